@@ -12,8 +12,8 @@ const NEGATED_CRT_PATTERN = new RegExp(
  * The server classifies by title, and descriptions are dropped because they hold contact details.
  */
 export function appendCrtHint(title, description) {
-  const isTitleAmbiguous =
-    DISPLAY_PATTERN.test(title) && !CRT_PATTERN.test(title) && !FLAT_PANEL_PATTERN.test(title);
+  const isTitleAmbiguous = DISPLAY_PATTERN.test(title) && !CRT_PATTERN.test(title);
   const describesCrt = CRT_PATTERN.test(description) && !NEGATED_CRT_PATTERN.test(description);
-  return isTitleAmbiguous && describesCrt ? `${title} (CRT)` : title;
+  const mentionsFlatPanel = FLAT_PANEL_PATTERN.test(`${title} ${description}`);
+  return isTitleAmbiguous && describesCrt && !mentionsFlatPanel ? `${title} (CRT)` : title;
 }
