@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import { useConfig } from '../../hooks/useConfig.js';
+import packageManifest from '../../package.json';
+import Logo from '../ui/Logo.js';
+import Notice from '../ui/Notice.js';
+import Screen from '../ui/Screen.js';
+import Text from '../ui/Text.js';
+import LinkSection from './LinkSection.js';
+import { DATA_CREDITS } from './credits.js';
+
+function getOperatorRows({ termsUrl, privacyUrl, contactUrl }) {
+  return [
+    { icon: 'document-text-outline', label: 'Terms of use', url: termsUrl },
+    { icon: 'shield-checkmark-outline', label: 'Privacy policy', url: privacyUrl },
+    { icon: 'help-buoy-outline', label: 'Contact us', url: contactUrl },
+  ].filter(({ url }) => url);
+}
+
+function getMarketplaceRows({ marketplaces }) {
+  return marketplaces.map(({ label, attribution }) => ({
+    icon: 'storefront-outline',
+    label,
+    description: attribution,
+  }));
+}
+
+const AboutScreen = () => {
+  const { tw } = useTheme();
+  const config = useConfig();
+
+  return (
+    <Screen title="About" isGrouped isScrollable>
+      <View style={tw`items-center gap-1 py-3`}>
+        <Logo size={72} />
+        <Text variant="heading" weight="mono-bold" style={tw`mt-2`}>
+          Scanline Scout
+        </Text>
+        <Text variant="small" color="secondary" selectable>
+          Version {packageManifest.version}
+        </Text>
+        <Text color="secondary" style={tw`mt-2 max-w-80 text-center`}>
+          CRT televisions and retro monitors for sale, and the collectors who keep them running.
+        </Text>
+      </View>
+      {config ? (
+        <>
+          <LinkSection title="Help and legal" tone="accent" rows={getOperatorRows(config)} />
+          <LinkSection title="Marketplaces" tone="warning" rows={getMarketplaceRows(config)} />
+        </>
+      ) : (
+        <Notice
+          tone="neutral"
+          message="Our terms, privacy policy and marketplaces will appear once the app is connected."
+        />
+      )}
+      <LinkSection title="Credits" tone="success" rows={DATA_CREDITS} />
+    </Screen>
+  );
+};
+
+export default AboutScreen;

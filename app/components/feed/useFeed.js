@@ -1,0 +1,38 @@
+import { isInFeed } from '@scanline-scout/common/lifecycle.js';
+import { useMemo } from 'react';
+import { useClockValue } from '../../hooks/useClockValue.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { fetchSets } from '../../service/sets.js';
+
+// A refetch requests every loaded page and shifts the cards, so a deep scroll is left as it is.
+const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
+
+function canRefetchAutomatically(query) {
+  return (query.state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
+}
+
+/** The paged query for `filterParams`. Its `items` drop ended sets on time, also while offline. */
+export function useFeed(filterParams) {
+  const query = usePagedQuery({
+    queryKey: ['sets', filterParams],
+    fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
+    meta: { persist: true },
+    refetchOnWindowFocus: canRefetchAutomatically,
+    refetchOnReconnect: canRefetchAutomatically,
+  });
+
+  // Joined into a string because useClockValue compares its result by identity.
+  const expiredIdList = useClockValue((now) =>
+    query.items
+      .filter((set) => !isInFeed(set, now))
+      .map((set) => set.id)
+      .join(','),
+  );
+
+  const items = useMemo(() => {
+    const expiredIds = new Set(expiredIdList.split(','));
+    return query.items.filter((set) => !expiredIds.has(set.id));
+  }, [query.items, expiredIdList]);
+
+  return { ...query, items };
+}

@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import SessionProvider from '../account/SessionProvider.js';
+import FiltersProvider from '../filters/FiltersProvider.js';
+import DraftsProvider from '../finds/DraftsProvider.js';
+import SocketProvider from '../messages/SocketProvider.js';
+import PushRegistration from '../savedSearches/PushRegistration.js';
+import TabNavigator from './TabNavigator.js';
+import { createLinking } from './linking.js';
+import { navigationRef } from './navigationRef.js';
+import { STACK_SCREENS } from './stackScreens.js';
+
+const Stack = createStackNavigator();
+const LINKING = createLinking(STACK_SCREENS);
+
+const AppNavigator = () => {
+  const { tw, colors, isDark } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={LINKING} theme={navigationTheme}>
+      <StatusBar
+        barStyle={isDark ? 'light-content' : 'dark-content'}
+        backgroundColor="transparent"
+        translucent
+      />
+      <SessionProvider>
+        <SocketProvider>
+          <DraftsProvider>
+            <BottomSheetModalProvider>
+              <FiltersProvider>
+                <PushRegistration />
+                <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
+                  <Stack.Screen name="Tabs" component={TabNavigator} />
+                  {STACK_SCREENS.map(({ name, component, options }) => (
+                    <Stack.Screen key={name} name={name} component={component} options={options} />
+                  ))}
+                </Stack.Navigator>
+              </FiltersProvider>
+            </BottomSheetModalProvider>
+          </DraftsProvider>
+        </SocketProvider>
+      </SessionProvider>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

@@ -1,0 +1,25 @@
+import { getStateFromPath } from '@react-navigation/native';
+
+// The operating system delivers only the https links of the app's associated domain.
+const LINK_PREFIXES = ['scanlinescout://', 'https://*'];
+const RESOURCE_PATH = /^\/?[a-z-]+\/\d+\/?$/;
+
+/** Accepts only `<resource>/<id>`, without its query string, so a link cannot set other params. */
+function getStateFromLink(link, config) {
+  const [path] = link.split(/[?#]/);
+  return RESOURCE_PATH.test(path) ? getStateFromPath(path, config) : undefined;
+}
+
+/** Builds React Navigation's `linking` option from the `screens` that declare a `path`. */
+export function createLinking(screens) {
+  const linkedScreens = screens
+    .filter(({ path }) => path)
+    .map(({ name, path, alias }) => [name, { path, alias }]);
+
+  return {
+    prefixes: LINK_PREFIXES,
+    // The tabs stay under a linked screen, so that Back reaches the Feed.
+    config: { initialRouteName: 'Tabs', screens: Object.fromEntries(linkedScreens) },
+    getStateFromPath: getStateFromLink,
+  };
+}

@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { hasEnded } from '@scanline-scout/common/lifecycle.js';
+import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
+import { useQuery } from '@tanstack/react-query';
+import { getServerNow } from '../../service/serverClock.js';
+import { fetchSets } from '../../service/sets.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import InlineQueryFallback from '../ui/InlineQueryFallback.js';
+import Text from '../ui/Text.js';
+import SetRow from './SetRow.js';
+import { useViewerOrigin } from './useViewerOrigin.js';
+
+const MAX_ROW_COUNT = 3;
+
+function selectAvailableSets({ items }) {
+  return items
+    .filter((set) => set.status !== 'owned' && !hasEnded(set, getServerNow()))
+    .slice(0, MAX_ROW_COUNT);
+}
+
+/** Points from an ended `set` to live sets of the same model. */
+const LiveAlternatives = ({ set }) => {
+  const navigation = useNavigation();
+  const params = { ...useViewerOrigin(), modelId: set.modelId, radiusMi: ANY_RADIUS };
+  const query = useQuery({
+    queryKey: ['sets', 'alternatives', params],
+    queryFn: ({ signal }) => fetchSets(params, { signal }),
+    select: selectAvailableSets,
+  });
+
+  const openModel = () =>
+    navigation.dispatch(StackActions.push('ModelDetail', { modelId: set.modelId }));
+
+  return (
+    <Card title="Same model, available now">
+      {!query.data && <InlineQueryFallback query={query} />}
+      {query.data?.length === 0 && <Text color="secondary">None is listed at the moment.</Text>}
+      {query.data?.map((liveSet) => (
+        <SetRow key={liveSet.id} set={liveSet} />
+      ))}
+      <Button label="See all sets of this model" variant="soft" isCompact onPress={openModel} />
+    </Card>
+  );
+};
+
+export default LiveAlternatives;

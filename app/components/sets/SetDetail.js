@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { Animated, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext.js';
+import SetModelSection from '../catalog/SetModelSection.js';
+import CommentsSection from '../comments/CommentsSection.js';
+import SetFindActions from '../finds/SetFindActions.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import InlineQueryFallback from '../ui/InlineQueryFallback.js';
+import Screen from '../ui/Screen.js';
+import StaleDataBanner from '../ui/StaleDataBanner.js';
+import LiveAlternatives from './LiveAlternatives.js';
+import ReportSetButton from './ReportSetButton.js';
+import SetAttribution from './SetAttribution.js';
+import SetDetailHeader from './SetDetailHeader.js';
+import SetGallery from './SetGallery.js';
+import SetListings from './SetListings.js';
+import SetSummary from './SetSummary.js';
+import SetTimeline from './SetTimeline.js';
+import { useEndedLabel } from './useEndedLabel.js';
+import { usePrimaryAction } from './usePrimaryAction.js';
+
+const GALLERY_ASPECT_RATIO = 1.2;
+const MAX_GALLERY_WINDOW_FRACTION = 0.45;
+
+/** The body of Set Detail. `set` is the card's data until `query` has loaded the details. */
+const SetDetail = ({ set, query }) => {
+  const { tw } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const endedLabel = useEndedLabel(set);
+  const isEnded = endedLabel !== null;
+  const primaryAction = usePrimaryAction(set, isEnded);
+  const galleryHeight = Math.round(
+    Math.min(width / GALLERY_ASPECT_RATIO, height * MAX_GALLERY_WINDOW_FRACTION),
+  );
+
+  const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
+    useNativeDriver: true,
+  });
+
+  return (
+    <Screen
+      isGrouped
+      header={
+        <View style={[tw`bg-card`, { paddingTop: top }]}>
+          <StaleDataBanner query={query} />
+        </View>
+      }
+      footer={primaryAction && <Button {...primaryAction} />}
+    >
+      <SetDetailHeader set={set} scrollOffset={scrollOffset} galleryHeight={galleryHeight} />
+      <Animated.ScrollView
+        testID="set-detail"
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: primaryAction ? 0 : bottom }}
+      >
+        <SetGallery set={set} height={galleryHeight} />
+        <View style={tw`column gap-3 px-2 pb-4 pt-2`}>
+          <SetSummary set={set} endedLabel={endedLabel} />
+          <SetListings set={set} />
+          {isEnded && set.modelId && <LiveAlternatives set={set} />}
+          <SetFindActions set={set} />
+          <SetModelSection set={set} />
+          <Card title="History">
+            {set.events ? <SetTimeline set={set} /> : <InlineQueryFallback query={query} />}
+          </Card>
+          <CommentsSection set={set} />
+          <ReportSetButton set={set} />
+          <SetAttribution set={set} />
+        </View>
+      </Animated.ScrollView>
+    </Screen>
+  );
+};
+
+export default SetDetail;

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import { formatDistance, formatLocality } from '../../utils/setLocation.js';
+import Tag from '../ui/Tag.js';
+import Text from '../ui/Text.js';
+import Touchable from '../ui/Touchable.js';
+import CountdownTag from './CountdownTag.js';
+import SetPrice from './SetPrice.js';
+import SetThumbnail from './SetThumbnail.js';
+import ShippingTag from './ShippingTag.js';
+import SourceTag from './SourceTag.js';
+import { useEndedLabel } from './useEndedLabel.js';
+import { useOpenSet } from './useOpenSet.js';
+
+/** A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it. */
+const SetRow = ({ set, onPress, subtitle, trailing, style }) => {
+  const { tw } = useTheme();
+  const openSet = useOpenSet(set);
+  const endedLabel = useEndedLabel(set);
+  const isEnded = endedLabel !== null;
+  const location = [formatLocality(set), formatDistance(set)].filter(Boolean).join(' · ');
+
+  return (
+    <View
+      testID="set-row"
+      style={[tw`flex-row items-center rounded-xl border border-border bg-card`, style]}
+    >
+      <Touchable onPress={onPress ?? openSet} style={tw`flex-1 flex-row items-center gap-3 p-2`}>
+        <SetThumbnail set={set} isEnded={isEnded} style={tw`h-24 w-24 rounded-lg`} />
+        <View style={tw`flex-1 gap-0.5`}>
+          {(set.source === 'marketplace' || set.lastSighting) && (
+            <SetPrice set={set} isEnded={isEnded} />
+          )}
+          <Text variant="small" weight="semibold" numberOfLines={2}>
+            {set.title}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {subtitle ?? location}
+          </Text>
+          <View style={tw`mt-0.5 flex-row flex-wrap gap-1`}>
+            <SourceTag set={set} />
+            {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
+            {!isEnded && set.auctionEndsAt && <CountdownTag set={set} />}
+            {!isEnded && <ShippingTag set={set} />}
+          </View>
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+};
+
+export default SetRow;

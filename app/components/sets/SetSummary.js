@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
+import { useTheme } from '../../context/ThemeContext.js';
+import { formatDistance, formatLocality } from '../../utils/setLocation.js';
+import { describeOutcome } from '../../utils/setStatus.js';
+import Card from '../ui/Card.js';
+import Tag from '../ui/Tag.js';
+import Text from '../ui/Text.js';
+import AuctionCountdown from './AuctionCountdown.js';
+import ListingFacts from './ListingFacts.js';
+import SetFact from './SetFact.js';
+import SetPrice from './SetPrice.js';
+import SourceTag from './SourceTag.js';
+
+function formatLocationDetail(set) {
+  const distance = formatDistance(set);
+  if (distance) {
+    return `${distance} away`;
+  }
+  return set.isLocationApproximate ? 'Approximate location' : null;
+}
+
+const SetSummary = ({ set, endedLabel }) => {
+  const { tw } = useTheme();
+  const isEnded = endedLabel !== null;
+  const typeLabel = set.type === 'other' ? null : SET_TYPE_DETAILS[set.type]?.label;
+
+  return (
+    <Card testID="set-summary">
+      <View style={tw`gap-1`}>
+        {!isEnded && <SetPrice set={set} isLarge />}
+        <Text role="heading" variant="subheading" selectable>
+          {set.title}
+        </Text>
+        <View style={tw`mt-1 flex-row flex-wrap gap-1.5`}>
+          <SourceTag set={set} isSolid />
+          {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
+          {set.brand && <Tag label={set.brand} />}
+          {typeLabel && <Tag label={typeLabel} />}
+        </View>
+      </View>
+      {isEnded && <SetFact isHighlighted icon="flag-outline" {...describeOutcome(set)} />}
+      {!isEnded && set.auctionEndsAt && <AuctionCountdown set={set} />}
+      <SetFact
+        icon="location-outline"
+        title={formatLocality(set)}
+        detail={formatLocationDetail(set)}
+      />
+      {set.source === 'marketplace' && <ListingFacts set={set} />}
+      {set.source === 'community' && set.logger && (
+        <SetFact icon="person-outline" title={`Found by ${set.logger.username}`} />
+      )}
+    </Card>
+  );
+};
+
+export default SetSummary;

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import Icon from './Icon.js';
+import IconTile from './IconTile.js';
+import Switch from './Switch.js';
+import Text from './Text.js';
+import Touchable from './Touchable.js';
+
+/** A settings row: a link when `onPress` is given, a switch when `onToggle` is given. */
+const MenuRow = ({
+  icon,
+  tone,
+  label,
+  description,
+  value,
+  onPress,
+  isOn,
+  onToggle,
+  trailing,
+  style,
+}) => {
+  const { tw } = useTheme();
+  const rowStyle = [
+    tw`min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-3 py-2.5 shadow-card`,
+    style,
+  ];
+
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={tw`flex-1`}>
+        <Text weight="medium">{label}</Text>
+        {Boolean(description) && (
+          <Text variant="small" color="secondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value != null && (
+        <Text color="secondary" numberOfLines={1} style={tw`max-w-2/5`}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable onPress={onPress} style={rowStyle}>
+        {content}
+        {!trailing && <Icon name="chevron-forward" size={18} color="secondary" />}
+      </Touchable>
+    );
+  }
+  return (
+    <View style={rowStyle}>
+      {content}
+      {onToggle && <Switch label={label} isOn={isOn} onToggle={onToggle} />}
+    </View>
+  );
+};
+
+export default MenuRow;

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import Text from './Text.js';
+
+const Section = ({ title, style, children }) => {
+  const { tw } = useTheme();
+
+  return (
+    <View style={[tw`gap-2`, style]}>
+      <Text role="heading" variant="overline" color="secondary" style={tw`px-1`}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+};
+
+export default Section;

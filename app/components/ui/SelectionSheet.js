@@ -1,0 +1,116 @@
+import { foldText } from '@scanline-scout/common/text.js';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import Button from './Button.js';
+import Icon from './Icon.js';
+import SearchField from './SearchField.js';
+import Sheet from './Sheet.js';
+import Spinner from './Spinner.js';
+import Text from './Text.js';
+import Touchable from './Touchable.js';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 8;
+
+function filterOptions(options, searchText) {
+  const searchTerm = foldText(searchText.trim());
+  return options.filter(({ label, description }) =>
+    foldText(`${label} ${description ?? ''}`).includes(searchTerm),
+  );
+}
+
+/**
+ * A list of `options` (`{value, label, description}`) to choose from. It filters them itself,
+ * unless the caller controls the search through `searchText` and `onSearchChange`.
+ */
+const SelectionSheet = ({
+  isVisible,
+  onClose,
+  title,
+  options,
+  selectedValues = [],
+  onSelect,
+  isMultiple = false,
+  searchText,
+  onSearchChange,
+  searchPlaceholder,
+  isLoading = false,
+  emptyText = 'Nothing matches that search.',
+  footer,
+}) => {
+  const { tw } = useTheme();
+  const [localSearchText, setLocalSearchText] = useState('');
+  const isSearchable = Boolean(onSearchChange) || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
+  const handleSelect = (option) => {
+    onSelect(option);
+    if (!isMultiple) {
+      onClose();
+    }
+  };
+
+  const renderOption = ({ item: option }) => {
+    const isSelected = selectedValues.includes(option.value);
+    return (
+      <Touchable
+        role={isMultiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        onPress={() => handleSelect(option)}
+        style={tw.style(
+          'min-h-12 flex-row items-center gap-3 px-5 py-2',
+          isSelected && 'bg-accent-soft',
+        )}
+      >
+        <View style={tw`flex-1`}>
+          <Text weight="medium">{option.label}</Text>
+          {Boolean(option.description) && (
+            <Text variant="small" color="secondary">
+              {option.description}
+            </Text>
+          )}
+        </View>
+        {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+      </Touchable>
+    );
+  };
+
+  const emptyMessage = (
+    <Text color="secondary" style={tw`p-6 text-center`}>
+      {emptyText}
+    </Text>
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      onClosed={() => setLocalSearchText('')}
+      title={title}
+      isTall={isSearchable}
+    >
+      {isSearchable && (
+        <SearchField
+          value={searchText ?? localSearchText}
+          onChangeText={onSearchChange ?? setLocalSearchText}
+          placeholder={searchPlaceholder}
+          style={tw`mx-4 mb-2`}
+        />
+      )}
+      <FlatList
+        data={filterOptions(options, localSearchText)}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={renderOption}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={isLoading ? <Spinner /> : emptyMessage}
+      />
+      {(footer || isMultiple) && (
+        <View style={tw`gap-2 px-4 pt-2`}>
+          {footer}
+          {isMultiple && <Button label="Done" onPress={onClose} />}
+        </View>
+      )}
+    </Sheet>
+  );
+};
+
+export default SelectionSheet;

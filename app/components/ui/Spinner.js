@@ -1,0 +1,17 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+
+const Spinner = ({ size = 'large', style }) => {
+  const { tw, colors } = useTheme();
+
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size={size}
+      color={colors.accent}
+      style={[tw`grow p-4`, style]}
+    />
+  );
+};
+
+export default Spinner;

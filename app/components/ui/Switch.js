@@ -1,0 +1,19 @@
+import { Switch as NativeSwitch } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+
+const Switch = ({ label, isOn, onToggle, isDisabled = false }) => {
+  const { colors } = useTheme();
+
+  return (
+    <NativeSwitch
+      aria-label={label}
+      value={isOn}
+      onValueChange={onToggle}
+      disabled={isDisabled}
+      thumbColor={colors.white}
+      trackColor={{ false: colors.secondary, true: colors['accent-fill'] }}
+    />
+  );
+};
+
+export default Switch;

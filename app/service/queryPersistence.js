@@ -1,0 +1,79 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { keepFirstPage } from '../utils/pages.js';
+
+export const QUERY_CACHE_KEY = 'queryCache';
+export const MAX_CACHE_BYTES = 900_000;
+// Increment when a persisted response changes shape, so that older caches are discarded.
+const CACHE_VERSION = '1';
+
+function countJsonBytes(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+/** Keeps the last good data of `query`, marked stale so that the next launch refetches it. */
+function createSnapshot(query) {
+  const { data } = query.state;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: data?.pages ? keepFirstPage(data) : data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      fetchMeta: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+/**
+ * Orders `queries` so that the newest of each resource comes first, then the second newest of each.
+ * Many Feed searches therefore cannot evict the favorites.
+ */
+function sortByPriority(queries) {
+  const countsByResource = new Map();
+  return [...queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map((query) => {
+      const [root, name] = query.queryKey;
+      const resource = root === 'me' ? `me/${name}` : root;
+      const rank = countsByResource.get(resource) ?? 0;
+      countsByResource.set(resource, rank + 1);
+      return { query, rank };
+    })
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ query }) => query);
+}
+
+function serializeCache(persistedClient) {
+  const queries = [];
+  const cache = { ...persistedClient, clientState: { mutations: [], queries } };
+  let remainingBytes = MAX_CACHE_BYTES - countJsonBytes(cache);
+  for (const query of sortByPriority(persistedClient.clientState.queries)) {
+    const snapshot = createSnapshot(query);
+    const byteCount = countJsonBytes(snapshot) + ','.length;
+    if (byteCount <= remainingBytes) {
+      queries.push(snapshot);
+      remainingBytes -= byteCount;
+    }
+  }
+  return JSON.stringify(cache);
+}
+
+export function createPersistOptions(storage) {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: QUERY_CACHE_KEY,
+      serialize: serializeCache,
+    }),
+    buster: CACHE_VERSION,
+    // Screens apply the life cycle rules to cached sets, so a cache of any age is safe to show.
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.persist === true && query.state.data !== undefined,
+    },
+  };
+}

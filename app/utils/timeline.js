@@ -1,0 +1,154 @@
+import { formatMoney } from '@scanline-scout/common/money.js';
+import { formatEndTime } from './auctionTime.js';
+import { formatCalendarDate, formatDateTime } from './dates.js';
+import { formatAskingPrice } from './setPrice.js';
+
+const SIGHTING_ROWS = {
+  still_there: { action: 'Seen still there', icon: 'eye-outline', tone: 'success' },
+  gone: { action: 'Reported gone', icon: 'eye-off-outline', tone: 'neutral' },
+};
+const LOGGED_ROW = { action: 'Logged', icon: 'eye-outline', tone: 'pink' };
+
+function isBidEvent(event) {
+  return event?.kind === 'price_changed' && event.data.isBid;
+}
+
+function isSameAuction(first, second) {
+  return (
+    first.data.marketplace === second.data.marketplace &&
+    first.data.currency === second.data.currency
+  );
+}
+
+/** Merges each run of bids in `events` (newest first) into one event with a `foldedCount`. */
+export function foldBidEvents(events) {
+  const foldedEvents = [];
+  for (const event of events) {
+    const newerEvent = foldedEvents.at(-1);
+    if (isBidEvent(event) && isBidEvent(newerEvent) && isSameAuction(event, newerEvent)) {
+      newerEvent.foldedCount += 1;
+      newerEvent.data = { ...newerEvent.data, fromCents: event.data.fromCents };
+    } else {
+      foldedEvents.push({ ...event, foldedCount: 1 });
+    }
+  }
+  return foldedEvents;
+}
+
+function getAuthorName({ user }) {
+  return user?.username ?? 'a collector';
+}
+
+function describeListed({ data: { priceCents, currency, isBid } }, marketplaceSuffix) {
+  const row = { icon: 'pricetag-outline', tone: 'accent', title: `Listed${marketplaceSuffix}` };
+  if (priceCents > 0) {
+    return {
+      ...row,
+      detail: `${isBid ? 'Bidding at' : 'Asking'} ${formatMoney(priceCents, currency)}`,
+    };
+  }
+  return priceCents === 0 && !isBid ? { ...row, detail: 'Offered free' } : row;
+}
+
+function describeBidChange({ data: { fromCents, toCents, currency }, foldedCount }) {
+  const formatBid = (cents) => (cents ? formatMoney(cents, currency) : 'No bid');
+  const title = toCents > fromCents ? 'Bidding rose' : 'Bidding changed';
+  return {
+    icon: 'gavel',
+    tone: 'warning',
+    title: foldedCount > 1 ? `${title} ${foldedCount} times` : title,
+    detail: `${formatBid(fromCents)} → ${formatBid(toCents)}`,
+  };
+}
+
+function describePriceChange(event) {
+  const { fromCents, toCents, currency, isBid } = event.data;
+  if (isBid) {
+    return describeBidChange(event);
+  }
+  const detail = `${formatAskingPrice(fromCents, currency)} → ${formatAskingPrice(toCents, currency)}`;
+  if (fromCents == null || toCents == null) {
+    return { icon: 'swap-horizontal', tone: 'neutral', title: 'Price changed', detail };
+  }
+  return toCents < fromCents
+    ? { icon: 'trending-down', tone: 'success', title: 'Price dropped', detail }
+    : { icon: 'trending-up', tone: 'warning', title: 'Price raised', detail };
+}
+
+function formatLastPrice({ priceCents, currency }) {
+  return priceCents > 0 ? `Last seen at ${formatMoney(priceCents, currency)}` : undefined;
+}
+
+function describeEnded({ data }, marketplaceSuffix) {
+  return {
+    icon: 'flag-outline',
+    tone: 'neutral',
+    title: `Ended${marketplaceSuffix}`,
+    detail: formatLastPrice(data),
+  };
+}
+
+function describeSold(event, marketplaceSuffix) {
+  return {
+    icon: 'checkmark-done',
+    tone: 'success',
+    title: event.user ? `Sold by ${getAuthorName(event)}` : `Sold${marketplaceSuffix}`,
+    detail: formatLastPrice(event.data),
+  };
+}
+
+function describeLogged(event) {
+  const { action, icon, tone } = SIGHTING_ROWS[event.data.sighting] ?? LOGGED_ROW;
+  return { icon, tone, title: `${action} by ${getAuthorName(event)}`, detail: event.data.notes };
+}
+
+function describeAcquired(event) {
+  return {
+    icon: 'albums-outline',
+    tone: 'purple',
+    title: `Acquired by ${getAuthorName(event)}`,
+    detail: event.data.notes,
+  };
+}
+
+// The body is omitted because the comments section follows the timeline.
+function describeComment(event) {
+  return {
+    icon: 'chatbubble-outline',
+    tone: 'accent',
+    title: `Comment by ${getAuthorName(event)}`,
+  };
+}
+
+const EVENT_DESCRIBERS = {
+  listed: describeListed,
+  price_changed: describePriceChange,
+  ended: describeEnded,
+  sold: describeSold,
+  logged: describeLogged,
+  acquired: describeAcquired,
+  comment: describeComment,
+};
+
+function formatEventTime({ kind, at, data }, set) {
+  if (data.date) {
+    return formatCalendarDate(data.date);
+  }
+  return kind === 'ended' || kind === 'sold' ? formatEndTime(set, at) : formatDateTime(at);
+}
+
+/**
+ * Converts the `events` of `set` to rows of `{id, icon, tone, title, detail, caption, photos}`.
+ * Kinds that a newer server may add are skipped.
+ */
+export function buildTimelineRows(events, set, marketplaces = []) {
+  return foldBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS)).map((event) => {
+    const marketplace = marketplaces.find(({ name }) => name === event.data.marketplace);
+    return {
+      id: event.id,
+      caption: [formatEventTime(event, set), event.data.locality].filter(Boolean).join(' · '),
+      photos: event.data.photos ?? [],
+      ...EVENT_DESCRIBERS[event.kind](event, marketplace ? ` on ${marketplace.label}` : ''),
+    };
+  });
+}
