@@ -1,0 +1,2 @@
+// TODO(accounts)
+export const accountCommands = [];

@@ -1,0 +1,2 @@
+// TODO(accounts)
+export function registerAccountRoutes() {}

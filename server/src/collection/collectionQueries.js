@@ -1,0 +1,4 @@
+// TODO(finds)
+export async function findCollectionItem(_database, _setIdAndUserId) {
+  return null;
+}

@@ -1,0 +1,2 @@
+// TODO(social)
+export function registerCommentRoutes() {}

@@ -1,0 +1,40 @@
+import { createIdParamsSchema } from '../http/validation.js';
+import { readSetDetail } from '../sets/setDetail.js';
+import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
+import { renderSharePage } from './sharePage.js';
+
+export function registerDeploymentRoutes(app, { database, clock, settings, adapters }) {
+  const config = { access: 'public' };
+  // Load balancers and every open app poll these two routes.
+  const probeOptions = { config, logLevel: 'warn' };
+
+  app.get('/health', probeOptions, async () => {
+    await database.query('SELECT 1');
+    return { status: 'ok' };
+  });
+
+  app.get('/ping', probeOptions, (_request, reply) => reply.code(204).send());
+
+  app.get('/config', { config }, async () => ({
+    marketplaces: adapters.map(({ name, label, attribution }) => ({ name, label, attribution })),
+    publicUrl: settings.publicUrl,
+    termsUrl: settings.termsUrl ?? null,
+    privacyUrl: settings.privacyUrl ?? null,
+    contactUrl: settings.contactUrl ?? null,
+    vapidPublicKey: settings.vapidPublicKey ?? null,
+  }));
+
+  app.get('/.well-known/apple-app-site-association', { config }, async () =>
+    buildAppleAssociation(settings),
+  );
+  app.get('/.well-known/assetlinks.json', { config }, async () => buildAndroidAssetLinks(settings));
+
+  app.get(
+    '/s/:id',
+    { config, schema: { params: createIdParamsSchema('id') } },
+    async (request, reply) => {
+      const set = await readSetDetail(database, { setId: request.params.id, now: clock.now() });
+      return reply.type('text/html; charset=utf-8').send(renderSharePage(set));
+    },
+  );
+}

@@ -1,0 +1,4 @@
+// TODO(finds)
+export async function findOwnFind(_database, _setIdAndUserId) {
+  return null;
+}

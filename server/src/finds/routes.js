@@ -1,0 +1,2 @@
+// TODO(finds)
+export function registerFindRoutes() {}

@@ -1,0 +1,2 @@
+// TODO(ingestion)
+export function registerIngestionRoutes() {}

@@ -1,0 +1,19 @@
+import { accountJobs } from '../accounts/jobs.js';
+import { ingestionJobs } from '../ingestion/jobs.js';
+import { mediaJobs } from '../media/jobs.js';
+import { modelJobs } from '../models/jobs.js';
+import { savedSearchJobs } from '../savedSearches/jobs.js';
+import { setJobs } from '../sets/jobs.js';
+
+/**
+ * A job is `{name, run(services, {signal})}`: an idempotent function of the clock that finds its
+ * due work in tables. Jobs that queue work come before those that consume it.
+ */
+export const JOBS = [
+  ...ingestionJobs,
+  ...setJobs,
+  ...modelJobs,
+  ...savedSearchJobs,
+  ...mediaJobs,
+  ...accountJobs,
+];

@@ -1,0 +1,4 @@
+// TODO(accounts)
+export function createSmtpMailer(_settings) {
+  return { async sendMail() {} };
+}

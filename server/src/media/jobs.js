@@ -1,0 +1,2 @@
+// TODO(native)
+export const mediaJobs = [];

@@ -1,0 +1,4 @@
+// TODO(catalog)
+export async function findModel(_database, _modelId) {
+  return null;
+}

@@ -1,0 +1,2 @@
+// TODO(catalog)
+export function registerModelRoutes() {}

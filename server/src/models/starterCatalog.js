@@ -1,0 +1,2 @@
+// TODO(catalog)
+export async function loadStarterCatalog(_transaction, _now) {}

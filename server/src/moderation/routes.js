@@ -1,0 +1,2 @@
+// TODO(moderation)
+export function registerModerationRoutes() {}

@@ -1,0 +1,104 @@
+import { getCountryName } from '@scanline-scout/common/countries.js';
+import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
+import { createFieldError } from '../http/apiError.js';
+import { convertRowToPlace, getNameKey } from './placeNames.js';
+import {
+  findNearestPostalCodes,
+  findNearestTowns,
+  findPostalCode,
+  findTownsByKeys,
+  findTownsByPrefix,
+  hasPostalCodes,
+} from './placeQueries.js';
+import { isTownInRegion } from './regions.js';
+import { filterTownsByRegion, selectUniqueTown } from './townMatching.js';
+
+// Lookups of what a user typed. Each returns `{locality, country, postalCode, lat, lng}`.
+
+const MAX_SUGGESTION_COUNT = 8;
+const MAX_REGION_WORD_COUNT = 3;
+
+/** Throws a 400 for an unknown code, or for a country whose codes have not been imported. */
+export async function resolvePostalCode(database, { postalCode, country }) {
+  const row = await findPostalCode(database, {
+    country,
+    postalKey: getPostalKey(postalCode, country),
+  });
+  if (row) {
+    return convertRowToPlace(row);
+  }
+  if (await hasPostalCodes(database, country)) {
+    throw createFieldError(
+      'postalCode',
+      "We couldn't find that postal code.",
+      'unknown_postal_code',
+    );
+  }
+  throw createFieldError(
+    'postalCode',
+    `We don't have postal codes for ${getCountryName(country)} yet.`,
+    'unsupported_country',
+  );
+}
+
+/** Returns the nearest town with the nearest postal code of its country, or null far from both. */
+export async function findNearestPlace(database, point) {
+  const [town] = await findNearestTowns(database, [point]);
+  const [postalRow] = await findNearestPostalCodes(database, [point]);
+  if (!town) {
+    return postalRow && convertRowToPlace(postalRow);
+  }
+  const postalKey = postalRow?.country === town.country ? postalRow.postalKey : null;
+  return convertRowToPlace({ ...town, postalKey });
+}
+
+/** Finds the towns that "Portland", "Portland, ME" or "portland maine" can mean. */
+async function findNamedTowns(database, { text, country }) {
+  const findTowns = (name) => findTownsByKeys(database, [{ country, key: getNameKey(name) }]);
+  const [name, region] = text.split(',').map((part) => part.trim());
+  const towns = filterTownsByRegion(await findTowns(name), region);
+
+  const words = name.split(/\s+/);
+  for (
+    let wordCount = 1;
+    towns.length === 0 && wordCount <= MAX_REGION_WORD_COUNT;
+    wordCount += 1
+  ) {
+    const trailingRegion = words.slice(-wordCount).join(' ');
+    const candidates = await findTowns(words.slice(0, -wordCount).join(' '));
+    towns.push(...candidates.filter((town) => isTownInRegion(town, trailingRegion)));
+  }
+  return towns;
+}
+
+/** Throws a 400 when `place` names no town, or several. */
+export async function resolveTown(database, { place, country }) {
+  const towns = await findNamedTowns(database, { text: place, country });
+  if (towns.length === 0) {
+    throw createFieldError('place', "We couldn't find that town.", 'unknown_place');
+  }
+  const town = selectUniqueTown(towns);
+  if (!town) {
+    const message = 'Several towns have that name. Add the state or region, or use a postal code.';
+    throw createFieldError('place', message, 'ambiguous_place');
+  }
+  return convertRowToPlace(town);
+}
+
+function hasRegionPrefix(town, regionPrefix) {
+  return [town.region, town.regionName].some((name) =>
+    getNameKey(name ?? '').startsWith(regionPrefix),
+  );
+}
+
+export async function suggestTowns(database, { query, country }) {
+  const [prefix, regionPrefix = ''] = query.split(',').map(getNameKey);
+  if (prefix === '') {
+    return [];
+  }
+  const candidates = await findTownsByPrefix(database, { country, prefix });
+  const completions = candidates.filter((town) => hasRegionPrefix(town, regionPrefix));
+  const towns =
+    completions.length > 0 ? completions : await findNamedTowns(database, { text: query, country });
+  return towns.slice(0, MAX_SUGGESTION_COUNT).map(convertRowToPlace);
+}

@@ -1,0 +1,24 @@
+import { foldText } from '@scanline-scout/common/text.js';
+
+const ABBREVIATIONS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
+
+/** Returns the key under which "St. Louis" and "saint louis" are equal. */
+export function getNameKey(name) {
+  return foldText(name)
+    .replace(/\b(sainte?|fort|mount)\b/g, (word) => ABBREVIATIONS[word])
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Formats "Portland, ME". A region that repeats the town ("State of Berlin") is left out. */
+export function formatLocality({ town, region }) {
+  if (!town) {
+    return region || null;
+  }
+  return !region || region.includes(town) ? town : `${town}, ${region}`;
+}
+
+/** Converts a row of `towns` or `postal_codes` to the API's place. */
+export function convertRowToPlace(row) {
+  const { country, postalKey = null, lat, lng } = row;
+  return { locality: formatLocality(row), country, postalCode: postalKey, lat, lng };
+}

@@ -1,0 +1,32 @@
+import sql from 'sql-template-tag';
+
+const AMOUNT_BY_REASON = {
+  model_edit: 5,
+  set_link: 2,
+  duplicate_flag_confirmed: 3,
+  find_logged: 1,
+};
+
+/** Credits each `{userId, refId}` of `awards`. A `reason` and `refId` pair is credited only once. */
+export async function awardPoints(database, { reason, awards, now }) {
+  await database.query(sql`
+    WITH entries AS (
+      INSERT INTO point_entries (user_id, ref_id, amount, reason, at)
+      SELECT "userId", "refId", ${AMOUNT_BY_REASON[reason]}, ${reason}, ${now}
+      FROM json_to_recordset(${JSON.stringify(awards)}) AS award("userId" bigint, "refId" bigint)
+      ON CONFLICT DO NOTHING
+      RETURNING user_id, amount
+    )
+    UPDATE users SET points = points + totals.amount
+    FROM (SELECT user_id, sum(amount) AS amount FROM entries GROUP BY user_id) AS totals
+    WHERE users.id = totals.user_id`);
+}
+
+export async function revokePoints(database, { reason, refId }) {
+  await database.query(sql`
+    WITH entry AS (
+      DELETE FROM point_entries WHERE reason = ${reason} AND ref_id = ${refId}
+      RETURNING user_id, amount
+    )
+    UPDATE users SET points = points - entry.amount FROM entry WHERE users.id = entry.user_id`);
+}

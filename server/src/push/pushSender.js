@@ -1,0 +1,4 @@
+// TODO(alerts)
+export function createPushSender(_settings) {
+  return { async sendPush() {}, async close() {} };
+}

@@ -1,0 +1,2 @@
+// TODO(alerts)
+export function registerSavedSearchRoutes() {}

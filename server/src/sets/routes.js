@@ -1,0 +1,99 @@
+import {
+  Joi,
+  idField,
+  latitudeField,
+  longitudeField,
+} from '@scanline-scout/common/schemas/fields.js';
+import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
+import { cursorField, pageQuerySchema } from '../http/pagination.js';
+import { createIdParamsSchema } from '../http/validation.js';
+import { resolvePostalCode } from '../places/placeLookup.js';
+import { listFeedBrands } from './brandQueries.js';
+import { readEventPage } from './eventQueries.js';
+import { readFeedPage, readModelSetsPage } from './feedQueries.js';
+import { parseCellId } from './mapCells.js';
+import { readMapClusters } from './mapQueries.js';
+import { readSetDetail } from './setDetail.js';
+import { resolveSetId } from './setQueries.js';
+
+const MAX_PAGE_NUMBER = 10_000;
+const PAGE_MESSAGE = `Page must be a number from 1 to ${MAX_PAGE_NUMBER}, or a nextPage value.`;
+
+const feedQuerySchema = filtersSchema.keys({
+  page: Joi.alternatives(Joi.number().integer().min(1).max(MAX_PAGE_NUMBER), cursorField)
+    .empty('')
+    .messages({ 'alternatives.match': PAGE_MESSAGE, 'alternatives.types': PAGE_MESSAGE }),
+  modelId: idField.label('Model'),
+  cluster: Joi.string().custom(
+    (cellId, helpers) => parseCellId(cellId) ?? helpers.message('Cluster is not valid.'),
+  ),
+});
+
+const mapQuerySchema = filtersSchema.keys({
+  west: longitudeField.required().label('West'),
+  east: longitudeField.required().label('East'),
+  south: latitudeField.required().label('South'),
+  north: latitudeField
+    .min(Joi.ref('south'))
+    .required()
+    .label('North')
+    .messages({ 'number.min': 'North must not be less than south.' }),
+});
+
+export function registerSetRoutes(app, { database, clock }) {
+  const config = { access: 'public' };
+  const params = createIdParamsSchema('id');
+
+  async function resolveOrigin(filters) {
+    return filters.postalCode ? resolvePostalCode(database, filters) : null;
+  }
+
+  app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
+    const { page, cluster, ...filters } = request.query;
+    const origin = await resolveOrigin(filters);
+    return readFeedPage(database, { filters, origin, page, cell: cluster, now: clock.now() });
+  });
+
+  app.get('/map', { config, schema: { querystring: mapQuerySchema } }, async (request) => {
+    const { west, south, east, north, ...filters } = request.query;
+    const clusters = await readMapClusters(database, {
+      filters,
+      origin: await resolveOrigin(filters),
+      viewport: { west, south, east, north },
+      now: clock.now(),
+    });
+    return { clusters };
+  });
+
+  app.get('/brands', { config }, async () => ({
+    items: await listFeedBrands(database),
+    nextPage: null,
+  }));
+
+  app.get(
+    '/sets/:id',
+    { config, schema: { params, querystring: filtersSchema } },
+    async (request) =>
+      readSetDetail(database, {
+        setId: request.params.id,
+        viewerId: request.user?.id,
+        origin: await resolveOrigin(request.query),
+        now: clock.now(),
+      }),
+  );
+
+  const pagedOptions = { config, schema: { params, querystring: pageQuerySchema } };
+
+  app.get('/sets/:id/events', pagedOptions, async (request) => {
+    const setId = await resolveSetId(database, request.params.id);
+    return readEventPage(database, { setId, cursor: request.query.page });
+  });
+
+  app.get('/models/:id/sets', pagedOptions, (request) =>
+    readModelSetsPage(database, {
+      modelId: request.params.id,
+      cursor: request.query.page,
+      now: clock.now(),
+    }),
+  );
+}

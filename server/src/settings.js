@@ -1,0 +1,90 @@
+import path from 'node:path';
+import Joi from 'joi';
+import { OperatorError } from './operatorError.js';
+
+const APP_ID = 'com.scanlinescout';
+
+const optionalText = Joi.string().trim().empty('');
+const webUrl = optionalText.uri({ scheme: ['http', 'https'] });
+
+const environmentSchema = Joi.object({
+  DATABASE_URL: optionalText.required(),
+  HOST: optionalText.default('127.0.0.1'),
+  PORT: Joi.number().port().empty('').default(3000),
+  PUBLIC_URL: webUrl.replace(/\/+$/, ''),
+  TRUST_PROXY: optionalText.default(''),
+  MEDIA_DIR: optionalText.default('media'),
+  LOG_LEVEL: optionalText
+    .lowercase()
+    .valid('debug', 'info', 'warn', 'error', 'silent')
+    .default('info'),
+  MARKETPLACES: optionalText
+    .lowercase()
+    .pattern(/^[a-z0-9,\s-]+$/, 'a comma-separated list of adapter names')
+    .default(''),
+  SMTP_URL: optionalText.pattern(/^smtps?:\/\/\S+$/, 'an smtp:// or smtps:// URL'),
+  MAIL_FROM: optionalText,
+  TERMS_URL: webUrl,
+  PRIVACY_URL: webUrl,
+  CONTACT_URL: optionalText.uri({ scheme: ['http', 'https', 'mailto'] }),
+  APPLE_TEAM_ID: optionalText,
+  IOS_BUNDLE_ID: optionalText.default(APP_ID),
+  ANDROID_PACKAGE: optionalText.default(APP_ID),
+  ANDROID_CERT_FINGERPRINTS: optionalText
+    .uppercase()
+    .pattern(/^(([\dA-F]{2}:){31}[\dA-F]{2}[,\s]*)+$/, 'a list of SHA-256 fingerprints (AB:CD:…)')
+    .default(''),
+  APNS_KEY_FILE: optionalText,
+  APNS_KEY_ID: optionalText,
+  APNS_ENVIRONMENT: optionalText.lowercase().valid('production', 'sandbox').default('production'),
+  VAPID_PUBLIC_KEY: optionalText,
+  VAPID_PRIVATE_KEY: optionalText,
+  VAPID_SUBJECT: optionalText.uri({ scheme: ['https', 'mailto'] }),
+  WEB_PUSH_HOSTS: optionalText.lowercase().default('fcm.googleapis.com'),
+})
+  .and('SMTP_URL', 'MAIL_FROM')
+  .and('VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY', 'VAPID_SUBJECT')
+  .with('APNS_KEY_FILE', ['APNS_KEY_ID', 'APPLE_TEAM_ID'])
+  // The default message quotes the value, which can hold a password.
+  .messages({ 'string.pattern.name': '{#label} must be {#name}' });
+
+function splitList(text) {
+  return [...new Set(text.split(/[,\s]+/).filter(Boolean))];
+}
+
+/** Validates `environment` and returns the settings. Throws an error naming each bad variable. */
+export function readSettings(environment) {
+  const { value: variables, error } = environmentSchema.validate(
+    { ...environment },
+    { abortEarly: false, stripUnknown: true, errors: { wrap: { label: false } } },
+  );
+  if (error) {
+    throw new OperatorError(`Invalid settings: ${error.message}. See .env.example.`);
+  }
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`,
+    trustedProxies: splitList(variables.TRUST_PROXY),
+    mediaDirectory: path.resolve(variables.MEDIA_DIR),
+    logLevel: variables.LOG_LEVEL,
+    marketplaceNames: splitList(variables.MARKETPLACES),
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    termsUrl: variables.TERMS_URL,
+    privacyUrl: variables.PRIVACY_URL,
+    contactUrl: variables.CONTACT_URL,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    iosBundleId: variables.IOS_BUNDLE_ID,
+    androidPackage: variables.ANDROID_PACKAGE,
+    androidCertFingerprints: splitList(variables.ANDROID_CERT_FINGERPRINTS),
+    apnsKeyFile: variables.APNS_KEY_FILE,
+    apnsKeyId: variables.APNS_KEY_ID,
+    apnsEnvironment: variables.APNS_ENVIRONMENT,
+    vapidPublicKey: variables.VAPID_PUBLIC_KEY,
+    vapidPrivateKey: variables.VAPID_PRIVATE_KEY,
+    vapidSubject: variables.VAPID_SUBJECT,
+    webPushHosts: splitList(variables.WEB_PUSH_HOSTS),
+  };
+}

@@ -1,0 +1,55 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { createHttpClient } from './httpClient.js';
+import { waitUntil } from './waitUntil.js';
+
+/** Runs a production entry in an empty directory, so that no `.env` or shell setting reaches it. */
+export function spawnEntry(fileName, commandArguments, environment) {
+  const workingDirectory = mkdtempSync(path.join(tmpdir(), 'scanline-scout-process-'));
+  const entryPath = fileURLToPath(new URL(`../../server/${fileName}`, import.meta.url));
+  const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
+  const child = spawn(process.execPath, [entryPath, ...commandArguments], {
+    cwd: workingDirectory,
+    env: { HOME: process.env.HOME, ...Object.fromEntries(postgresVariables), ...environment },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
+  child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
+  const result = once(child, 'close').then(([exitCode]) => {
+    rmSync(workingDirectory, { recursive: true, force: true });
+    return { exitCode, ...output };
+  });
+  return { child, output, result };
+}
+
+/** Runs `npm run admin`'s entry and resolves to `{exitCode, stdout, stderr}`. */
+export function runAdminCommand(commandArguments, environment) {
+  return spawnEntry('admin.js', commandArguments, environment).result;
+}
+
+/** Starts `npm start`'s entry on a free port. `stop(signal)` resolves as `runAdminCommand` does. */
+export async function startServerProcess(environment) {
+  const { child, output, result } = spawnEntry('main.js', [], { PORT: '0', ...environment });
+  const url = await waitUntil(
+    () => {
+      if (child.exitCode !== null) {
+        throw new Error(`Server exited with code ${child.exitCode}: ${output.stderr}`);
+      }
+      return /Server listening at (http:[^"]+)/.exec(output.stdout)?.[1];
+    },
+    { timeoutMs: 120_000 },
+  );
+  return {
+    url,
+    output,
+    guest: createHttpClient(url),
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return result;
+    },
+  };
+}
