@@ -1,6 +1,9 @@
 import { COUNTRY_CODES } from '@scanline-scout/common/countries.js';
 import { countries } from 'countries-list';
 
+const EUROPEAN_UNION =
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' ');
+
 function listContinentCountries(continentCode) {
   return COUNTRY_CODES.filter((code) => {
     const { continent, continents = [continent] } = countries[code];
@@ -17,11 +20,12 @@ export function buildShipsTo(countryCodes) {
   return countryCodes.length > 0 ? [...new Set(countryCodes)].sort() : null;
 }
 
-export const AFRICA = listContinentCountries('AF');
-export const ASIA = listContinentCountries('AS');
-export const EUROPE = listContinentCountries('EU');
-export const NORTH_AMERICA = listContinentCountries('NA');
-export const OCEANIA = listContinentCountries('OC');
-export const SOUTH_AMERICA = listContinentCountries('SA');
-export const EUROPEAN_UNION =
-  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' ');
+export const REGIONS = {
+  africa: listContinentCountries('AF'),
+  asia: listContinentCountries('AS'),
+  europe: listContinentCountries('EU'),
+  europeanUnion: EUROPEAN_UNION,
+  northAmerica: listContinentCountries('NA'),
+  oceania: listContinentCountries('OC'),
+  southAmerica: listContinentCountries('SA'),
+};

@@ -2,17 +2,7 @@ import { COUNTRY_CODES, isCountryCode } from '@scanline-scout/common/countries.j
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { getCountryCode } from 'countries-list';
 import { readArray, readText } from '../core/fields.js';
-import {
-  AFRICA,
-  ASIA,
-  buildShipsTo,
-  EUROPE,
-  EUROPEAN_UNION,
-  excludeCountries,
-  NORTH_AMERICA,
-  OCEANIA,
-  SOUTH_AMERICA,
-} from '../core/regions.js';
+import { buildShipsTo, excludeCountries, REGIONS } from '../core/regions.js';
 
 const MIDDLE_EAST = 'AE BH IL IQ JO KW LB OM QA SA TR YE'.split(' ');
 const SOUTHEAST_ASIA = 'BN HK ID KH LA MO MY PH SG TH TW VN'.split(' ');
@@ -20,19 +10,22 @@ const EBAY_NORTH_AMERICA = 'BM CA GL MX PM US'.split(' ');
 
 // The API names these regions without listing their countries.
 const COUNTRIES_BY_WORLD_REGION = new Map([
-  ['AFRICA', AFRICA],
-  ['AMERICAS', [...NORTH_AMERICA, ...SOUTH_AMERICA]],
-  ['ASIA', excludeCountries(ASIA, [...MIDDLE_EAST, ...SOUTHEAST_ASIA, ...EUROPEAN_UNION])],
+  ['AFRICA', REGIONS.africa],
+  ['AMERICAS', [...REGIONS.northAmerica, ...REGIONS.southAmerica]],
+  [
+    'ASIA',
+    excludeCountries(REGIONS.asia, [...MIDDLE_EAST, ...SOUTHEAST_ASIA, ...REGIONS.europeanUnion]),
+  ],
   ['AUSTRALIA', ['AU']],
-  ['CENTRAL_AMERICA_AND_CARIBBEAN', excludeCountries(NORTH_AMERICA, EBAY_NORTH_AMERICA)],
+  ['CENTRAL_AMERICA_AND_CARIBBEAN', excludeCountries(REGIONS.northAmerica, EBAY_NORTH_AMERICA)],
   ['CHANNEL_ISLANDS', ['GG', 'JE']],
-  ['EUROPE', EUROPE],
-  ['EUROPEAN_UNION', EUROPEAN_UNION],
+  ['EUROPE', REGIONS.europe],
+  ['EUROPEAN_UNION', REGIONS.europeanUnion],
   ['GREATER_CHINA', ['CN', 'HK', 'MO', 'TW']],
   ['MIDDLE_EAST', MIDDLE_EAST],
   ['NORTH_AMERICA', EBAY_NORTH_AMERICA],
-  ['OCEANIA', OCEANIA],
-  ['SOUTH_AMERICA', SOUTH_AMERICA],
+  ['OCEANIA', REGIONS.oceania],
+  ['SOUTH_AMERICA', REGIONS.southAmerica],
   ['SOUTHEAST_ASIA', SOUTHEAST_ASIA],
 ]);
 

@@ -52,6 +52,7 @@ export function createAdapter(environment, httpOptions = {}) {
   }
 
   async function fetchDetail(externalId, { sellerCurrency, ...context }) {
+    // The numeric id replaces the documented slug, which is known only from a search result.
     const url = httpClient.buildUrl(`/listings/${encodeURIComponent(externalId)}`);
     let item;
     try {

@@ -1,17 +1,7 @@
 import { isCountryCode } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { readArray } from '../core/fields.js';
-import {
-  AFRICA,
-  ASIA,
-  buildShipsTo,
-  EUROPE,
-  EUROPEAN_UNION,
-  excludeCountries,
-  NORTH_AMERICA,
-  OCEANIA,
-  SOUTH_AMERICA,
-} from '../core/regions.js';
+import { buildShipsTo, excludeCountries, REGIONS } from '../core/regions.js';
 
 const EVERYWHERE_ELSE_CODE = 'XX';
 const COUNTRIES_BY_REGION_CODE = new Map([
@@ -20,13 +10,13 @@ const COUNTRIES_BY_REGION_CODE = new Map([
   ['US_HI', ['US']],
   ['US_PR', ['PR']],
   ['US_OTHER', ['AS', 'GU', 'MP', 'VI']],
-  ['EUR_EU', EUROPEAN_UNION],
-  ['EUR_NON_EU', excludeCountries(EUROPE, EUROPEAN_UNION)],
-  ['NORTH_AMERICA', NORTH_AMERICA],
-  ['SOUTH_AMERICA', SOUTH_AMERICA],
-  ['ASIA', ASIA],
-  ['AFRICA', AFRICA],
-  ['OCEANIA', OCEANIA],
+  ['EUR_EU', REGIONS.europeanUnion],
+  ['EUR_NON_EU', excludeCountries(REGIONS.europe, REGIONS.europeanUnion)],
+  ['NORTH_AMERICA', REGIONS.northAmerica],
+  ['SOUTH_AMERICA', REGIONS.southAmerica],
+  ['ASIA', REGIONS.asia],
+  ['AFRICA', REGIONS.africa],
+  ['OCEANIA', REGIONS.oceania],
 ]);
 
 export function readShipsTo(item) {
