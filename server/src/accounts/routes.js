@@ -1,2 +1,51 @@
-// TODO(accounts)
-export function registerAccountRoutes() {}
+import { signInSchema, signUpSchema } from '@scanline-scout/common/schemas/accounts.js';
+import { Joi, countryField } from '@scanline-scout/common/schemas/fields.js';
+import { readProfile, updateProfile } from './profile.js';
+import { ADDRESS_LIMITS, createAuthRouteOptions } from './rateLimits.js';
+import { deleteSession } from './sessions.js';
+import { signInWithPassword, signUp } from './signIn.js';
+import { deleteUser } from './userQueries.js';
+
+// `updateProfile` validates the postal code, whose format can depend on the stored country.
+const profileChangesSchema = Joi.object({ homeCountry: countryField, homePostalCode: Joi.any() });
+
+function registerSessionRoutes(app, services) {
+  const { database, rateLimiter, realtime } = services;
+
+  app.post(
+    '/auth/signup',
+    createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.signUp, { body: signUpSchema }),
+    (request) => signUp(services, request.body),
+  );
+
+  app.post(
+    '/auth/login',
+    createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.signIn, { body: signInSchema }),
+    (request) => signInWithPassword(services, request.body),
+  );
+
+  app.post('/auth/logout', async (request, reply) => {
+    await deleteSession(database, request.sessionId);
+    realtime.disconnectSession(request.sessionId);
+    return reply.code(204).send();
+  });
+}
+
+function registerProfileRoutes(app, { database, realtime }) {
+  app.get('/me', (request) => readProfile(database, request.user.id));
+
+  app.patch('/me', { schema: { body: profileChangesSchema } }, (request) =>
+    updateProfile(database, request.user.id, request.body),
+  );
+
+  app.delete('/me', async (request, reply) => {
+    await deleteUser(database, request.user.id);
+    realtime.disconnectUser(request.user.id);
+    return reply.code(204).send();
+  });
+}
+
+export function registerAccountRoutes(app, services) {
+  registerSessionRoutes(app, services);
+  registerProfileRoutes(app, services);
+}

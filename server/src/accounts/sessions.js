@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import sql from 'sql-template-tag';
-import { queryFirstRow } from '../database/query.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Bounds how often reading a session also writes it.
@@ -39,4 +39,23 @@ export async function findSession(database, token, now) {
     await database.query(sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${sessionId}`);
   }
   return { id: sessionId, user };
+}
+
+export async function deleteSession(database, sessionId) {
+  await database.query(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(database, userId) {
+  const rows = await queryRows(
+    database,
+    sql`DELETE FROM sessions WHERE user_id = ${userId} RETURNING id`,
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function deleteExpiredSessions(database, now) {
+  await database.query(
+    sql`DELETE FROM sessions WHERE last_used_at <= ${new Date(now - SESSION_IDLE_TIMEOUT_MS)}`,
+  );
 }

@@ -1,0 +1,60 @@
+import sql from 'sql-template-tag';
+import { queryFirstRow } from '../database/query.js';
+
+/** Returns the new user's id, or null when `email` or `username` is taken. */
+export async function insertUser(database, { email, username, passwordHash, now }) {
+  const row = await queryFirstRow(
+    database,
+    sql`
+      INSERT INTO users (email, username, password_hash, created_at)
+      VALUES (${email}, ${username}, ${passwordHash}, ${now})
+      ON CONFLICT DO NOTHING RETURNING id`,
+  );
+  return row?.id ?? null;
+}
+
+/** `login` is an email address or a username. A username has no "@", so at most one row matches. */
+export function findUserByLogin(database, login) {
+  return queryFirstRow(
+    database,
+    sql`
+      SELECT id, username, email, password_hash AS "passwordHash",
+        passkey_handle AS "passkeyHandle"
+      FROM users WHERE email = ${login} OR username = ${login}`,
+  );
+}
+
+/** Reads a user's own view of their account. Users with equal points share a rank. */
+export function findProfile(database, userId) {
+  return queryFirstRow(
+    database,
+    sql`
+      SELECT id, username, email, home_postal_code AS "homePostalCode",
+        home_country AS "homeCountry", points, role, created_at AS "createdAt",
+        banned_at AS "bannedAt",
+        (
+          SELECT count(*)::integer + 1 FROM users AS others
+          WHERE others.points > users.points AND others.banned_at IS NULL
+        ) AS rank
+      FROM users WHERE id = ${userId}`,
+  );
+}
+
+export async function updateHomeLocation(database, userId, { homeCountry, homePostalCode }) {
+  await database.query(sql`
+    UPDATE users SET home_country = ${homeCountry}, home_postal_code = ${homePostalCode}
+    WHERE id = ${userId}`);
+}
+
+export async function updatePasswordHash(database, userId, passwordHash) {
+  await database.query(sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`);
+}
+
+export async function updateRole(database, userId, role) {
+  await database.query(sql`UPDATE users SET role = ${role} WHERE id = ${userId}`);
+}
+
+/** Foreign keys delete the user's private rows and clear the author of their public ones. */
+export async function deleteUser(database, userId) {
+  await database.query(sql`DELETE FROM users WHERE id = ${userId}`);
+}
