@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { createMemoryStorage } from './memoryStorage.js';
+
+function createFakeConnectivity() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
+
+/** A `device` for Jest that has no permissions. `connectivity.setOnline` switches its network. */
+export function createFakeDevice(overrides) {
+  return {
+    storage: createMemoryStorage(),
+    secureStore: createMemoryStorage(),
+    connectivity: createFakeConnectivity(),
+    photos: {
+      pickFromLibrary: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
+      takeWithCamera: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
+    },
+    files: { listDraftPhotos: async () => [] },
+    location: {
+      hasPermission: async () => false,
+      getCurrentPosition: jest.fn(async () => ({ status: 'denied' })),
+    },
+    passkeys: { isSupported: () => false },
+    share: { shareLink: jest.fn() },
+    haptics: { triggerImpact: jest.fn() },
+    push: {
+      hasPermission: async () => false,
+      requestPermission: jest.fn(async () => false),
+      registerDevice: jest.fn(async () => null),
+      unregisterDevice: jest.fn(),
+    },
+    crashReports: { recordError: jest.fn() },
+    system: { openAppSettings: jest.fn() },
+    map: { MapView: View },
+    ...overrides,
+  };
+}
