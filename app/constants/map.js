@@ -1,0 +1,2 @@
+/** The side of a map pin, in points. */
+export const PIN_SIZE = 56;
