@@ -7,6 +7,7 @@ import CommentsSection from '../comments/CommentsSection.js';
 import SetFindActions from '../finds/SetFindActions.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
+import FormScrollView from '../ui/FormScrollView.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
 import Screen from '../ui/Screen.js';
 import StaleDataBanner from '../ui/StaleDataBanner.js';
@@ -52,11 +53,11 @@ const SetDetail = ({ set, query }) => {
       footer={primaryAction && <Button {...primaryAction} />}
     >
       <SetDetailHeader set={set} scrollOffset={scrollOffset} galleryHeight={galleryHeight} />
-      <Animated.ScrollView
+      <FormScrollView
         testID="set-detail"
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={{ paddingBottom: primaryAction ? 0 : bottom }}
       >
         <SetGallery set={set} height={galleryHeight} />
@@ -73,7 +74,7 @@ const SetDetail = ({ set, query }) => {
           <ReportSetButton set={set} />
           <SetAttribution set={set} />
         </View>
-      </Animated.ScrollView>
+      </FormScrollView>
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
+import FormScrollView from './FormScrollView.js';
 import ScreenHeader from './ScreenHeader.js';
 
 /** The frame of a screen. `header` replaces the standard header, and `footer` is pinned. */
@@ -27,12 +28,11 @@ const Screen = ({
     >
       {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={actions} isTab={isTab} />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[tw`grow`, { paddingBottom: footer ? 0 : bottomInset }]}
         >
           <View style={tw`column grow gap-4 p-4`}>{children}</View>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={tw`flex-1`}>{children}</View>
       )}

@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+import { Animated, TextInput, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+
+// Leaves room for the field's error message.
+const FOCUSED_INPUT_MARGIN = 40;
+
+/** A scroll view that keeps the focused input visible when the keyboard shrinks it. */
+const FormScrollView = ({ children, ...scrollViewProps }) => {
+  const { tw } = useTheme();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+
+  const revealFocusedInput = () => {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current?.contains(input)) {
+      return;
+    }
+    const viewport = scrollViewRef.current.getBoundingClientRect();
+    const inputBottom = input.getBoundingClientRect().bottom + FOCUSED_INPUT_MARGIN;
+    if (inputBottom > viewport.bottom) {
+      const contentTop = contentRef.current.getBoundingClientRect().top;
+      scrollViewRef.current.scrollTo({ y: inputBottom - contentTop - viewport.height });
+    }
+  };
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      onLayout={revealFocusedInput}
+      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
+    >
+      <View ref={contentRef} style={tw`grow`}>
+        {children}
+      </View>
+    </Animated.ScrollView>
+  );
+};
+
+export default FormScrollView;
