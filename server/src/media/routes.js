@@ -1,2 +1,62 @@
-// TODO(native)
-export function registerMediaRoutes() {}
+import multipart from '@fastify/multipart';
+import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { Joi } from '@scanline-scout/common/schemas/fields.js';
+import { createNotFoundError } from '../http/apiError.js';
+import { OperatorError } from '../operatorError.js';
+import { convertPhoto } from './convertPhoto.js';
+import { createMediaUnavailableError } from './mediaErrors.js';
+import { createMediaDirectories, openPhotoFile } from './photoFiles.js';
+import { isPhotoVisible } from './photoQueries.js';
+import { PHOTO_SIZE_NAMES } from './photoSizes.js';
+import { receivePhoto } from './receivePhoto.js';
+import { PHOTO_KEY_PATTERN, storePhoto } from './storePhoto.js';
+
+const UPLOAD_RATE_LIMIT = { name: 'photo-upload', limit: 600, windowMs: HOUR_MS };
+// A key's files never change.
+const PHOTO_CACHE_CONTROL = 'public, max-age=31536000, immutable';
+
+const photoRequestSchema = {
+  params: Joi.object({ key: Joi.string().pattern(PHOTO_KEY_PATTERN).required() }),
+  querystring: Joi.object({
+    size: Joi.string()
+      .valid(...PHOTO_SIZE_NAMES)
+      .empty('')
+      .default('full')
+      .label('Size'),
+  }),
+};
+
+export async function registerMediaRoutes(app, services) {
+  const { database, rateLimiter } = services;
+  const { mediaDirectory } = services.settings;
+  await createMediaDirectories(mediaDirectory).catch((error) => {
+    throw new OperatorError(`${error.message}. Set MEDIA_DIR to a writable directory.`);
+  });
+  await app.register(multipart);
+
+  app.post('/media', async (request, reply) => {
+    const userId = request.user.id;
+    await rateLimiter.countAttempt(UPLOAD_RATE_LIMIT, userId);
+    const filePath = await receivePhoto(request, mediaDirectory);
+    const jpegsBySize = await convertPhoto(filePath);
+    const key = await storePhoto(services, { userId, jpegsBySize });
+    return reply.code(201).send({ key });
+  });
+
+  app.get(
+    '/media/:key',
+    { config: { access: 'public' }, schema: photoRequestSchema, compress: false },
+    async ({ params: { key }, query: { size } }, reply) => {
+      if (!(await isPhotoVisible(database, key))) {
+        throw createNotFoundError('photo');
+      }
+      const file = await openPhotoFile(mediaDirectory, key, size).catch((error) => {
+        throw createMediaUnavailableError(error);
+      });
+      return reply
+        .type('image/jpeg')
+        .headers({ 'cache-control': PHOTO_CACHE_CONTROL, 'content-length': file.byteLength })
+        .send(file.stream);
+    },
+  );
+}
