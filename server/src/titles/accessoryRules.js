@@ -1,0 +1,131 @@
+import { getClauseNeighbor, hasRole, isConnector, isSetMention } from './terms.js';
+
+const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube']);
+const LISTABLE_ROLES = new Set(['partNumber', 'accessory', 'tube']);
+const MODIFIER_ROLES = new Set([
+  'era',
+  'year',
+  'descriptor',
+  'size',
+  'brand',
+  'crt',
+  'qualifier',
+  'gaming',
+  'article',
+  'condition',
+]);
+// "With original Sony RM-Y168 remote" has four terms between the connector and the item.
+const MAX_CONNECTOR_DISTANCE = 5;
+
+/** Returns the first term after `index` that is not a modifier such as a size or a brand. */
+function findHeadTerm(terms, index) {
+  return terms.find((term, termIndex) => termIndex > index && !MODIFIER_ROLES.has(term.role));
+}
+
+/** "Tube color TV", "wood cabinet television". */
+function isDisplayModifier(terms, index) {
+  const canModify =
+    terms[index].role === 'tube' ||
+    (terms[index].role === 'accessory' &&
+      getClauseNeighbor(terms, index, -1)?.role === 'condition' &&
+      getClauseNeighbor(terms, index, 1)?.role === 'display');
+  return canModify && findHeadTerm(terms, index)?.role === 'display';
+}
+
+/** "Stand and tube TV", "no remote, Sony CRT". */
+function isIncludedBeforeSet(terms, index, mentionIndex) {
+  return (
+    getClauseNeighbor(terms, index, -1)?.role === 'without' ||
+    terms.some(
+      (term, connectorIndex) =>
+        connectorIndex > index &&
+        connectorIndex < mentionIndex &&
+        isConnector(term) &&
+        terms
+          .slice(connectorIndex + 1, mentionIndex)
+          .every(({ role }) => MODIFIER_ROLES.has(role) || role === 'tube'),
+    )
+  );
+}
+
+/** "TV with remote", "monitor, bad flyback", "TV remote included". */
+function isIncludedAfterSet(terms, index, mentionIndex) {
+  const precedingTerms = terms.slice(Math.max(mentionIndex, index - MAX_CONNECTOR_DISTANCE), index);
+  const previousTerm = getClauseNeighbor(terms, index, -1);
+  return (
+    precedingTerms.some((term) => isConnector(term) || term.role === 'without') ||
+    (previousTerm?.role === 'condition' && isSetDescribed(terms, index - 1)) ||
+    terms.some(
+      (term, suffixIndex) =>
+        suffixIndex > index &&
+        term.role === 'includedSuffix' &&
+        term.clauseIndex === terms[index].clauseIndex,
+    )
+  );
+}
+
+/** True when the terms before `index` read as a whole set, and not as the name of a part. */
+function isSetDescribed(terms, index) {
+  const precedingTerms = terms.slice(0, index);
+  return (
+    !getClauseNeighbor(terms, index, -1) ||
+    ['display', 'size', 'condition'].some((role) => hasRole(precedingTerms, role))
+  );
+}
+
+/** `13" CRT TV Retro Gaming Remote Tested` is a set, but `13" CRT TV Remote` is a remote. */
+function isListedAsKeyword(terms, index) {
+  const precedingTerms = terms.slice(0, index);
+  if (!LISTABLE_ROLES.has(terms[index].role) || hasRole(terms, 'spareMarker')) {
+    return false;
+  }
+  const previousTerm = getClauseNeighbor(terms, index, -1);
+  const evidence = [
+    hasRole(precedingTerms, 'size'),
+    hasRole(terms, 'gaming'),
+    !previousTerm || ['descriptor', 'gaming', 'era', 'qualifier'].includes(previousTerm.role),
+    /[,(]/.test(terms[index].separator),
+  ];
+  return hasRole(precedingTerms, 'display') && evidence.filter(Boolean).length >= 2;
+}
+
+/**
+ * Returns the term for what is on offer when that is a part, an accessory or other equipment.
+ * The first item after the set decides, because the rest continue its list.
+ */
+export function findOfferedItem(terms) {
+  const mentionIndex = terms.findIndex(isSetMention);
+  for (let index = 0; index < terms.length; index += 1) {
+    if (!ITEM_ROLES.has(terms[index].role) || isDisplayModifier(terms, index)) {
+      continue;
+    }
+    if (mentionIndex === -1) {
+      return terms[index];
+    }
+    if (index > mentionIndex) {
+      const isIncluded =
+        isIncludedAfterSet(terms, index, mentionIndex) || isListedAsKeyword(terms, index);
+      return isIncluded ? null : terms[index];
+    }
+    if (!isIncludedBeforeSet(terms, index, mentionIndex)) {
+      return terms[index];
+    }
+  }
+  return null;
+}
+
+/** True for "… for Sony KV-27FS120", whatever the item is called. */
+export function isOfferedForSet(terms) {
+  const forIndex = terms.findIndex((term) => term.role === 'for');
+  if (forIndex === -1) {
+    return false;
+  }
+  const precedingTerms = terms.slice(0, forIndex);
+  const followsSet =
+    precedingTerms.some(isSetMention) &&
+    (precedingTerms.at(-1).role !== 'unknown' || precedingTerms.some(isConnector));
+  const targetTerms = terms
+    .slice(forIndex + 1)
+    .filter((term) => term.clauseIndex === terms[forIndex].clauseIndex);
+  return !followsSet && targetTerms.some(isSetMention);
+}

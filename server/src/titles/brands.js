@@ -1,0 +1,19 @@
+import { getNameKey } from './nameKey.js';
+import { BRAND_GROUPS } from './vocabulary/brands.js';
+
+/** Every brand of the vocabulary, as `{name, spellings, type, monitorType}`. */
+export const KNOWN_BRANDS = BRAND_GROUPS.flatMap(({ names, type, monitorType }) =>
+  names.split(',').map((entry) => {
+    const spellings = entry.split('=').map((spelling) => spelling.trim());
+    return { name: spellings[0], spellings, type, monitorType };
+  }),
+);
+
+const BRANDS_BY_KEY = new Map(
+  KNOWN_BRANDS.flatMap((brand) => brand.spellings.map((spelling) => [getNameKey(spelling), brand])),
+);
+
+/** Returns the usual spelling of a known brand ("hewlett-packard" gives "HP"), or else `brand`. */
+export function normalizeBrand(brand) {
+  return BRANDS_BY_KEY.get(getNameKey(brand))?.name ?? brand;
+}

@@ -1,0 +1,97 @@
+import { KNOWN_BRANDS } from './brands.js';
+import { getNameKey } from './nameKey.js';
+import { isConnector, isSetMention } from './terms.js';
+
+const BRANDS_BY_NAME = new Map(KNOWN_BRANDS.map((brand) => [brand.name, brand]));
+// The second number of "PVM-20M2U/20M4U" or "PVM-14L2 or 20L2".
+const ALTERNATIVE_NUMBER_PATTERN = /^[a-z]?\d{1,2}[a-z]{1,3}\d/;
+
+function findFirstBrand(terms) {
+  const brandTerm = terms.find((term) => term.role === 'brand') ?? terms.find((term) => term.brand);
+  return brandTerm?.brand;
+}
+
+/** Prefers the brand nearest the set: "Atari 2600 with Zenith tube TV" is a Zenith. */
+export function chooseBrand(terms) {
+  const mentionIndex = terms.findIndex(isSetMention);
+  const startIndex = terms.findLastIndex(
+    (term, index) => index < mentionIndex && isConnector(term),
+  );
+  const numberBrand = terms.find((term) => term.role === 'modelNumber')?.brand;
+  const precedingTerms = terms.slice(startIndex + 1, mentionIndex + 1);
+  // Of two adjacent brands ("NEC Mitsubishi"), the model number tells which one is the maker.
+  if (precedingTerms.some((term) => term.role === 'brand' && term.brand === numberBrand)) {
+    return numberBrand;
+  }
+  return findFirstBrand(terms.slice(startIndex + 1)) ?? findFirstBrand(terms) ?? null;
+}
+
+function isOtherModelNumber(terms, index, matchedTerms) {
+  const term = terms[index];
+  if (term.role === 'modelNumber') {
+    return true;
+  }
+  if (term.role !== 'code' || !ALTERNATIVE_NUMBER_PATTERN.test(term.text)) {
+    return false;
+  }
+  const followsConjunction = ['and', 'article'].includes(terms[index - 1]?.role);
+  return followsConjunction
+    ? matchedTerms.includes(terms[index - 2])
+    : /[/,]/.test(term.separator) && matchedTerms.includes(terms[index - 1]);
+}
+
+/** Returns the one catalog model that the title names, or null when it names none or several. */
+export function chooseModel(terms, matches, brand) {
+  if (matches.length === 0) {
+    return null;
+  }
+  const entry = matches[0].entries.find((candidate) => candidate.brand === brand);
+  const isOnlyModel = (match) =>
+    match.entries.some(({ model }) => model === entry.model) &&
+    match.entries.every((other) => other.model === entry.model || other.brand !== brand);
+  if (!entry || !matches.every(isOnlyModel)) {
+    return null;
+  }
+  const matchedTerms = matches.flatMap((match) => match.terms);
+  const namesOtherModel = terms.some(
+    (term, index) =>
+      isOtherModelNumber(terms, index, matchedTerms) &&
+      !matchedTerms.includes(term) &&
+      !getNameKey(entry.model.modelNumber).includes(term.text),
+  );
+  return namesOtherModel ? null : entry.model;
+}
+
+function findType(terms, predicate) {
+  return terms.find((term) => term.type && predicate(term))?.type;
+}
+
+/** "Computer monitor TV" is a monitor, but "TV gaming monitor" and "monitor TV" are TVs. */
+function findDisplayType(terms) {
+  const displayIndex = terms.findIndex((term) => term.role === 'display');
+  const previousTerm = displayIndex > 0 ? terms[displayIndex - 1] : undefined;
+  if (previousTerm?.role === 'qualifier' && !terms[displayIndex].type) {
+    return previousTerm.type;
+  }
+  return findType(terms, (term) => term.role === 'display');
+}
+
+function getDefaultType(terms, brand) {
+  const knownBrand = BRANDS_BY_NAME.get(brand);
+  if (terms.some((term) => term.role === 'display')) {
+    return knownBrand?.monitorType ?? 'computer';
+  }
+  return knownBrand?.type ?? (terms.some(isSetMention) ? 'tv' : 'other');
+}
+
+/** Takes the most specific evidence first. Sellers add other brands' product lines as keywords. */
+export function chooseType(terms, brand) {
+  return (
+    findType(terms, (term) => term.role === 'modelNumber') ??
+    findType(terms, (term) => term.role === 'productLine' && term.brand === brand) ??
+    findDisplayType(terms) ??
+    findType(terms, (term) => term.role === 'qualifier') ??
+    findType(terms, () => true) ??
+    getDefaultType(terms, brand)
+  );
+}

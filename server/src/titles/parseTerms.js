@@ -1,0 +1,70 @@
+import { findCompoundMeaning, findPhrase } from './phraseIndex.js';
+import { tokenizeTitle } from './tokenizeTitle.js';
+
+const CENTIMETERS_PER_INCH = 2.54;
+const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|cm)$/;
+// As a separate word, "in" is a unit only after a likely size: not in "Commodore 64 in box".
+const SIZE_BEFORE_IN_PATTERN = /^([5-9]|[1-3]\d)$/;
+const ERA_PATTERN = /^(19[4-9]\d|200[0-3]|(19)?[4-9]0(s|er))$/;
+const PRICE_PREFIX_PATTERN = /[$£€]$/;
+
+function findSize(tokens, index) {
+  const { text } = tokens[index];
+  const nextText = tokens[index + 1]?.text ?? '';
+  const ownMatch = SIZE_PATTERN.exec(text);
+  const canJoinNext = nextText !== 'in' || SIZE_BEFORE_IN_PATTERN.test(text);
+  const match =
+    ownMatch ?? (canJoinNext && !/\d/.test(nextText) && SIZE_PATTERN.exec(text + nextText));
+  if (!match) {
+    return null;
+  }
+  const [, amount, unit] = match;
+  const sizeIn = unit === 'cm' ? Number(amount) / CENTIMETERS_PER_INCH : Number(amount);
+  return { meaning: { role: 'size', sizeIn }, tokenCount: ownMatch ? 1 : 2, text: amount };
+}
+
+function getNumberRole({ text, separator }) {
+  if (PRICE_PREFIX_PATTERN.test(separator)) {
+    return 'price';
+  }
+  return ERA_PATTERN.test(text) ? 'year' : 'code';
+}
+
+function matchUnlistedToken(tokens, index) {
+  const token = tokens[index];
+  if (!/\d/.test(token.text)) {
+    return { meaning: findCompoundMeaning(token.text) ?? { role: 'unknown' }, tokenCount: 1 };
+  }
+  return findSize(tokens, index) ?? { meaning: { role: getNumberRole(token) }, tokenCount: 1 };
+}
+
+function joinTokens(tokens, startIndex, tokenCount) {
+  let { text } = tokens[startIndex];
+  for (let offset = 1; offset < tokenCount; offset += 1) {
+    text += tokens[startIndex + offset].text;
+  }
+  return text;
+}
+
+/**
+ * Splits `title` into terms: vocabulary phrases, sizes and single words. Beside the roles of
+ * `PHRASE_GROUPS`, a term can be a brand, productLine, size, year, price, code or unknown.
+ */
+export function parseTerms(title, phraseIndex) {
+  const tokens = tokenizeTitle(title);
+  const terms = [];
+  let clauseIndex = 0;
+  let index = 0;
+  while (index < tokens.length) {
+    const match = findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index);
+    const { role, brand = null, type = null, isCrt = false, isEra = false, sizeIn } = match.meaning;
+    const { separator, isClauseStart } = tokens[index];
+    const text = match.text ?? joinTokens(tokens, index, match.tokenCount);
+    if (isClauseStart) {
+      clauseIndex += 1;
+    }
+    terms.push({ text, separator, clauseIndex, role, brand, type, isCrt, isEra, sizeIn });
+    index += match.tokenCount;
+  }
+  return terms;
+}

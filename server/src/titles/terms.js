@@ -1,0 +1,18 @@
+export function hasRole(terms, role) {
+  return terms.some((term) => term.role === role);
+}
+
+/** True for a term that can stand for a set: "TV", "CRT", "Trinitron" or a CRT's model number. */
+export function isSetMention(term) {
+  return term.role === 'display' || (term.isCrt && term.role !== 'tube');
+}
+
+export function isConnector(term) {
+  return term.role === 'with' || term.role === 'and';
+}
+
+/** Returns the term `offset` positions from `index`, unless punctuation separates the two. */
+export function getClauseNeighbor(terms, index, offset) {
+  const neighbor = index + offset >= 0 ? terms.at(index + offset) : undefined;
+  return neighbor?.clauseIndex === terms[index].clauseIndex ? neighbor : undefined;
+}

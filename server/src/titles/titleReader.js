@@ -1,0 +1,49 @@
+import { findRejectionReason } from './classifyTitle.js';
+import { chooseBrand, chooseModel, chooseType } from './describeSet.js';
+import { markModelNumbers } from './markModelNumbers.js';
+import { createModelIndex, findModelMatches } from './modelIndex.js';
+import { parseTerms } from './parseTerms.js';
+import { createPhraseIndex } from './phraseIndex.js';
+import { removeAsides } from './removeAsides.js';
+
+// Longer than any marketplace allows. The limit bounds the work for one title.
+const MAX_READ_LENGTH = 400;
+
+/** A catalog match is evidence of a CRT, whatever its words mean in the vocabulary. */
+function markCatalogMatches(matches) {
+  for (const { entries, terms } of matches) {
+    const [{ brand, model }] = entries;
+    for (const term of terms.filter(({ role }) => role !== 'flatPanel')) {
+      Object.assign(term, { role: 'modelNumber', brand, type: model.type, isCrt: true });
+    }
+  }
+}
+
+/**
+ * Builds a reader for a catalog of `{id, brand, modelNumber, type}`. `readTitle` fills `brand`,
+ * `type` and `model` also when `isSet` is false, for callers that already know they have a set.
+ */
+export function createTitleReader(models) {
+  const modelIndex = createModelIndex(models);
+  const phraseIndex = createPhraseIndex(modelIndex.brands);
+
+  function readTitle(title) {
+    const parsedTerms = parseTerms(title.slice(0, MAX_READ_LENGTH), phraseIndex);
+    const terms = removeAsides(markModelNumbers(parsedTerms));
+    const matches = findModelMatches(modelIndex, terms);
+    markCatalogMatches(matches);
+
+    const reason = findRejectionReason(terms);
+    const brand = chooseBrand(terms);
+    const model = chooseModel(terms, matches, brand);
+    return {
+      isSet: reason === null,
+      reason,
+      brand: model?.brand ?? brand,
+      type: model?.type ?? chooseType(terms, brand),
+      model,
+    };
+  }
+
+  return { readTitle };
+}
