@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { getCountryName } from '@scanline-scout/common/countries.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import AppearanceRow from '../about/AppearanceRow.js';
+import Screen from '../ui/Screen.js';
+import Section from '../ui/Section.js';
+import AccountActions from './AccountActions.js';
+import GuestSummary from './GuestSummary.js';
+import ProfileLinks from './ProfileLinks.js';
+import ProfileSummary from './ProfileSummary.js';
+import { PROFILE_QUERY_KEY } from './useProfileRefresh.js';
+
+const COLLECTING_LINKS = [
+  { screen: 'Collection', label: 'My Collection', icon: 'albums-outline', tone: 'success' },
+  { screen: 'Favorites', label: 'Favorites', icon: 'heart-outline', tone: 'pink' },
+  { screen: 'SavedSearches', label: 'Saved Searches', icon: 'bookmark-outline', tone: 'warning' },
+  { screen: 'Catalog', label: 'Catalog', icon: 'book-outline', tone: 'accent', isPublic: true },
+];
+const MODERATOR_LINKS = [
+  { screen: 'ModerationQueue', label: 'Moderation Queue', icon: 'shield-outline', tone: 'purple' },
+];
+const APP_LINKS = [
+  {
+    screen: 'About',
+    label: 'About',
+    icon: 'information-circle-outline',
+    tone: 'neutral',
+    isPublic: true,
+  },
+];
+
+function getAccountLinks({ homeCountry, homePostalCode }) {
+  const value = homePostalCode ? `${homePostalCode}, ${homeCountry}` : getCountryName(homeCountry);
+  return [
+    { screen: 'HomeLocation', label: 'Home location', icon: 'home-outline', tone: 'accent', value },
+    { screen: 'Passkeys', label: 'Passkeys', icon: 'finger-print', tone: 'success' },
+    { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
+  ];
+}
+
+const ProfileScreen = () => {
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+
+  // Points and rank change through other screens, other users and the passage of time.
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
+    }, [queryClient]),
+  );
+
+  return (
+    // The key returns the scroll position to the top after a sign-out.
+    <Screen key={user?.id} title="Profile" isTab isGrouped isScrollable>
+      {user ? <ProfileSummary user={user} /> : <GuestSummary />}
+      <Section title="Collecting">
+        <ProfileLinks links={COLLECTING_LINKS} />
+      </Section>
+      {user?.role === 'moderator' && (
+        <Section title="Moderation">
+          <ProfileLinks links={MODERATOR_LINKS} />
+        </Section>
+      )}
+      {user && (
+        <Section title="Account">
+          <ProfileLinks links={getAccountLinks(user)} />
+        </Section>
+      )}
+      <Section title="App">
+        <AppearanceRow />
+        <ProfileLinks links={APP_LINKS} />
+      </Section>
+      {user && <AccountActions />}
+    </Screen>
+  );
+};
+
+export default ProfileScreen;

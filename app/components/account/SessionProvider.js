@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+import { setUnauthorizedHandler } from '../../service/apiClient.js';
+import { createSignInGate } from '../../service/session/signInGate.js';
+import { SignInGateContext } from './SignInGateContext.js';
+import { signInNavigator } from './signInNavigator.js';
+import { useProfileRefresh } from './useProfileRefresh.js';
+import {
+  usePendingRevocations,
+  usePrivateQuerySync,
+  useSavedSession,
+} from './useSessionEffects.js';
+
+const RestoredSession = ({ children }) => {
+  const store = useStore();
+  const [gate] = useState(() => createSignInGate({ store, navigator: signInNavigator }));
+  useProfileRefresh();
+  usePrivateQuerySync();
+  usePendingRevocations();
+
+  useEffect(() => {
+    setUnauthorizedHandler(gate.handleUnauthorized);
+    return () => setUnauthorizedHandler(null);
+  }, [gate]);
+
+  return <SignInGateContext value={gate.runSignedIn}>{children}</SignInGateContext>;
+};
+
+/** Renders `children` once the saved session is known, so that no screen starts as a guest's. */
+const SessionProvider = ({ children }) => {
+  const isRestored = useSavedSession();
+
+  return isRestored ? <RestoredSession>{children}</RestoredSession> : null;
+};
+
+export default SessionProvider;

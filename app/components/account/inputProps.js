@@ -1,0 +1,27 @@
+import { MIN_PASSWORD_LENGTH } from '@scanline-scout/common/schemas/accounts.js';
+
+export const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
+
+export const EMAIL_INPUT_PROPS = {
+  ...VERBATIM_INPUT_PROPS,
+  label: 'Email',
+  inputMode: 'email',
+  autoComplete: 'email',
+};
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  ...VERBATIM_INPUT_PROPS,
+  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
+  secureTextEntry: true,
+  autoComplete: 'new-password',
+  enterKeyHint: 'go',
+};
+
+/** Returns the input props that make the return key focus the field `name` of `form`. */
+export function getNextFieldProps(form, name) {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(name),
+  };
+}

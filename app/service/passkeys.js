@@ -1,0 +1,29 @@
+import { postAsGuest } from './accounts.js';
+import { apiClient } from './apiClient.js';
+
+/** Resolves to `{token, user}`, or to null when the user cancels the system prompt. */
+export async function signInWithPasskey(authenticator) {
+  const options = await postAsGuest('/auth/passkey/options', {});
+  const credential = await authenticator.getCredential(options);
+  return credential && postAsGuest('/auth/passkey/verify', credential);
+}
+
+/** Resolves to false when the user cancels the system prompt. */
+export async function registerPasskey(authenticator) {
+  const { data: options } = await apiClient.post('/auth/passkey/options', {});
+  const credential = await authenticator.createCredential(options);
+  if (!credential) {
+    return false;
+  }
+  await apiClient.post('/auth/passkey/verify', credential);
+  return true;
+}
+
+export async function fetchPasskeys({ signal }) {
+  const { data } = await apiClient.get('/me/passkeys', { signal });
+  return data;
+}
+
+export async function deletePasskey(passkeyId) {
+  await apiClient.delete(`/me/passkeys/${passkeyId}`);
+}
