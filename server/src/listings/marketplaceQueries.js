@@ -1,0 +1,75 @@
+import sql from 'sql-template-tag';
+import { queryFirstRow, queryRows } from '../database/query.js';
+import { runInTransaction } from '../database/transaction.js';
+import { splitIntoBatches } from './batches.js';
+import { refillSets } from './refillSets.js';
+
+async function setMarketplaceEnabled(transaction, name, isEnabled) {
+  await transaction.query(
+    sql`UPDATE marketplaces SET is_enabled = ${isEnabled} WHERE name = ${name}`,
+  );
+  const rows = await queryRows(
+    transaction,
+    sql`
+      SELECT id FROM sets
+      WHERE (in_feed OR is_suspended OR status = 'active')
+        AND id IN (SELECT set_id FROM listings WHERE marketplace = ${name})
+      ORDER BY id`,
+  );
+  for (const batch of splitIntoBatches(rows)) {
+    await refillSets(
+      transaction,
+      batch.map((row) => row.id),
+    );
+  }
+}
+
+export function listMarketplaces(database) {
+  return queryRows(
+    database,
+    sql`SELECT name, label, attribution, is_enabled AS "isEnabled" FROM marketplaces ORDER BY name`,
+  );
+}
+
+/** Stores the marketplaces of `adapters`, and returns their suspended sets to the Feed. */
+export async function enableMarketplaces(database, adapters) {
+  const marketplaces = await listMarketplaces(database);
+  for (const { name, label, attribution } of adapters) {
+    const stored = marketplaces.find((marketplace) => marketplace.name === name);
+    if (stored?.label !== label || stored.attribution !== attribution) {
+      await database.query(sql`
+        INSERT INTO marketplaces (name, label, attribution) VALUES (${name}, ${label}, ${attribution})
+        ON CONFLICT (name) DO UPDATE SET label = excluded.label, attribution = excluded.attribution`);
+    }
+    if (stored && !stored.isEnabled) {
+      await runInTransaction(database, (transaction) =>
+        setMarketplaceEnabled(transaction, name, true),
+      );
+    }
+  }
+}
+
+/** Suspends the sets of every marketplace that is not among `adapters`. Nothing is ended. */
+export async function disableOtherMarketplaces(database, adapters) {
+  for (const { name, isEnabled } of await listMarketplaces(database)) {
+    if (isEnabled && !adapters.some((adapter) => adapter.name === name)) {
+      await runInTransaction(database, (transaction) =>
+        setMarketplaceEnabled(transaction, name, false),
+      );
+    }
+  }
+}
+
+export async function readLastSuccessAt(database, name) {
+  const row = await queryFirstRow(
+    database,
+    sql`SELECT last_success_at AS "lastSuccessAt" FROM marketplaces WHERE name = ${name}`,
+  );
+  return row?.lastSuccessAt ?? null;
+}
+
+export async function updateLastSuccessAt(transaction, name, now) {
+  await transaction.query(
+    sql`UPDATE marketplaces SET last_success_at = ${now} WHERE name = ${name}`,
+  );
+}
