@@ -1,0 +1,111 @@
+import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
+import { MODEL_FIELD_LABELS, newModelSchema } from '@scanline-scout/common/schemas/models.js';
+import { CsvError, parse } from 'csv-parse/sync';
+import { OperatorError } from '../operatorError.js';
+import { findColumnField, parseCell } from './modelCsvCells.js';
+import { getModelKey } from './modelRules.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const REQUIRED_FIELDS = ['brand', 'modelNumber', 'type'];
+// A sheet may have a title and notes above its header.
+const MAX_HEADER_LINE = 30;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+const CSV_OPTIONS = {
+  bom: true,
+  info: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+};
+
+const rowSchema = newModelSchema.prefs(VALIDATION_OPTIONS);
+
+function isHeader(cells) {
+  const fields = cells.map(findColumnField);
+  return REQUIRED_FIELDS.every((field) => fields.includes(field));
+}
+
+function findDelimiter(text) {
+  const options = { ...CSV_OPTIONS, to_line: MAX_HEADER_LINE, skip_records_with_error: true };
+  const delimiter = DELIMITERS.find((candidate) =>
+    parse(text, { ...options, delimiter: candidate }).some(({ record }) => isHeader(record)),
+  );
+  if (!delimiter) {
+    throw new OperatorError(
+      `No header row has the columns ${REQUIRED_FIELDS.join(', ')}. The file must be UTF-8 CSV.`,
+    );
+  }
+  return delimiter;
+}
+
+function readRows(text) {
+  try {
+    return parse(text, { ...CSV_OPTIONS, delimiter: findDelimiter(text) })
+      .map(({ record, info }) => ({ cells: record, line: info.lines }))
+      .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+  } catch (error) {
+    throw error instanceof CsvError ? new OperatorError(`Invalid CSV. ${error.message}`) : error;
+  }
+}
+
+function readColumnFields(headerCells) {
+  const fields = headerCells.map(findColumnField);
+  const repeatedField = fields.find((field, index) => field && fields.indexOf(field) !== index);
+  if (repeatedField) {
+    throw new OperatorError(`Two columns hold "${MODEL_FIELD_LABELS[repeatedField]}". Remove one.`);
+  }
+  return fields;
+}
+
+function formatValidationError({ message, context }) {
+  return context.value === undefined ? message : `${message} Found "${context.value}".`;
+}
+
+/** Returns `{model}` with the row's non-empty fields, or `{error}`. */
+function parseRow(cells, columnFields) {
+  if (cells.slice(columnFields.length).some((cell) => cell.trim() !== '')) {
+    return { error: 'It has more cells than the header. Quote values that hold the separator.' };
+  }
+  const usedCells = columnFields
+    .map((field, index) => [field, cells[index] ?? ''])
+    .filter(([field]) => field);
+  if (usedCells.some(([, cell]) => cell.includes(REPLACEMENT_CHARACTER))) {
+    return { error: 'It has characters that are not UTF-8. Save the file as "CSV UTF-8".' };
+  }
+  const entries = usedCells
+    .map(([field, cell]) => [field, parseCell(field, cell)])
+    .filter(([, value]) => value !== undefined);
+  const { value, error } = rowSchema.validate(Object.fromEntries(entries));
+  return error ? { error: formatValidationError(error.details[0]) } : { model: value };
+}
+
+/**
+ * Parses a spreadsheet export to `{models, errors, ignoredColumns}`. A model has only the fields
+ * whose cells were filled. Throws an OperatorError when the file as a whole is unusable.
+ */
+export function parseModelCsv(text) {
+  const rows = readRows(text);
+  const headerIndex = rows.findIndex(({ cells }) => isHeader(cells));
+  const headerCells = rows[headerIndex].cells;
+  const columnFields = readColumnFields(headerCells);
+
+  const models = [];
+  const errors = [];
+  const linesByModelKey = new Map();
+  for (const { cells, line } of rows.slice(headerIndex).filter((row) => !isHeader(row.cells))) {
+    const { model, error } = parseRow(cells, columnFields);
+    if (error) {
+      errors.push(`Line ${line}: ${error}`);
+    } else if (linesByModelKey.has(getModelKey(model))) {
+      const firstLine = linesByModelKey.get(getModelKey(model));
+      errors.push(`Line ${line}: ${model.brand} ${model.modelNumber} repeats line ${firstLine}.`);
+    } else {
+      linesByModelKey.set(getModelKey(model), line);
+      models.push(model);
+    }
+  }
+  const ignoredColumns = headerCells.filter((cell, index) => cell.trim() && !columnFields[index]);
+  return { models, errors, ignoredColumns };
+}
