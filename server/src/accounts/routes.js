@@ -1,10 +1,23 @@
-import { signInSchema, signUpSchema } from '@scanline-scout/common/schemas/accounts.js';
+import {
+  RESET_CODE_LIFETIME_MINUTES,
+  passwordResetSchema,
+  resetRequestSchema,
+  signInSchema,
+  signUpSchema,
+} from '@scanline-scout/common/schemas/accounts.js';
 import { Joi, countryField } from '@scanline-scout/common/schemas/fields.js';
+import { registerPasskeyRoutes } from './passkeys/routes.js';
+import { resetPassword, sendResetCode } from './passwordReset.js';
 import { readProfile, updateProfile } from './profile.js';
 import { ADDRESS_LIMITS, createAuthRouteOptions } from './rateLimits.js';
 import { deleteSession } from './sessions.js';
 import { signInWithPassword, signUp } from './signIn.js';
 import { deleteUser } from './userQueries.js';
+
+const resetBodySchema = Joi.alternatives().conditional(Joi.object().or('code', 'password'), {
+  then: passwordResetSchema,
+  otherwise: resetRequestSchema,
+});
 
 // `updateProfile` validates the postal code, whose format can depend on the stored country.
 const profileChangesSchema = Joi.object({ homeCountry: countryField, homePostalCode: Joi.any() });
@@ -22,6 +35,18 @@ function registerSessionRoutes(app, services) {
     '/auth/login',
     createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.signIn, { body: signInSchema }),
     (request) => signInWithPassword(services, request.body),
+  );
+
+  app.post(
+    '/auth/reset',
+    createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.reset, { body: resetBodySchema }),
+    async ({ body }) => {
+      if (body.code) {
+        return resetPassword(services, body);
+      }
+      await sendResetCode(services, body.email);
+      return { expiresInMinutes: RESET_CODE_LIFETIME_MINUTES };
+    },
   );
 
   app.post('/auth/logout', async (request, reply) => {
@@ -48,4 +73,5 @@ function registerProfileRoutes(app, { database, realtime }) {
 export function registerAccountRoutes(app, services) {
   registerSessionRoutes(app, services);
   registerProfileRoutes(app, services);
+  registerPasskeyRoutes(app, services);
 }

@@ -1,2 +1,34 @@
-// TODO(accounts)
-export function registerFavoriteRoutes() {}
+import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
+import { cursorField } from '../http/pagination.js';
+import { createIdParamsSchema } from '../http/validation.js';
+import { resolvePostalCode } from '../places/placeLookup.js';
+import { addFavorite } from './addFavorite.js';
+import { deleteFavorite, listFavoriteIds, readFavoritePage } from './favoriteQueries.js';
+
+export function registerFavoriteRoutes(app, { database, clock }) {
+  const params = createIdParamsSchema('setId');
+  const querystring = filtersSchema.keys({ page: cursorField });
+
+  async function resolveViewer({ user, query }) {
+    const origin = query.postalCode ? await resolvePostalCode(database, query) : null;
+    return { userId: user.id, origin, now: clock.now() };
+  }
+
+  app.get('/favorites', { schema: { querystring } }, async (request) =>
+    readFavoritePage(database, { ...(await resolveViewer(request)), cursor: request.query.page }),
+  );
+
+  app.get('/favorites/ids', async (request) => ({
+    items: await listFavoriteIds(database, request.user.id),
+    nextPage: null,
+  }));
+
+  app.put('/favorites/:setId', { schema: { params, querystring } }, async (request) =>
+    addFavorite(database, { ...(await resolveViewer(request)), setId: request.params.setId }),
+  );
+
+  app.delete('/favorites/:setId', { schema: { params } }, async (request, reply) => {
+    await deleteFavorite(database, { userId: request.user.id, setId: request.params.setId });
+    return reply.code(204).send();
+  });
+}

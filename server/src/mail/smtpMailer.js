@@ -1,4 +1,22 @@
-// TODO(accounts)
-export function createSmtpMailer(_settings) {
-  return { async sendMail() {} };
+import { SECOND_MS } from '@scanline-scout/common/durations.js';
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Returns `{sendMail({to, subject, text})}`, or null when SMTP_URL is not set. */
+export function createSmtpMailer({ smtpUrl, mailFrom }) {
+  if (!smtpUrl) {
+    return null;
+  }
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail({ to, subject, text }) {
+      // As an object, `to` is one address. As a string, it would be parsed as a list.
+      await transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
+    },
+  };
 }
