@@ -2,7 +2,9 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
+import { selectNavigationKey } from '../../store/sessionSlice.js';
 import SessionProvider from '../account/SessionProvider.js';
 import FiltersProvider from '../filters/FiltersProvider.js';
 import DraftsProvider from '../finds/DraftsProvider.js';
@@ -18,6 +20,7 @@ const LINKING = createLinking(STACK_SCREENS);
 
 const AppNavigator = () => {
   const { tw, colors, isDark } = useTheme();
+  const navigationKey = useSelector(selectNavigationKey);
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -39,9 +42,16 @@ const AppNavigator = () => {
                 <PushRegistration />
                 <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
                   <Stack.Screen name="Tabs" component={TabNavigator} />
-                  {STACK_SCREENS.map(({ name, component, options }) => (
-                    <Stack.Screen key={name} name={name} component={component} options={options} />
-                  ))}
+                  <Stack.Group navigationKey={navigationKey}>
+                    {STACK_SCREENS.map(({ name, component, options }) => (
+                      <Stack.Screen
+                        key={name}
+                        name={name}
+                        component={component}
+                        options={options}
+                      />
+                    ))}
+                  </Stack.Group>
                 </Stack.Navigator>
               </FiltersProvider>
             </BottomSheetModalProvider>

@@ -1,7 +1,19 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
+import { selectIsSignInOpen } from '../../store/sessionSlice.js';
+
+/** True while a 401 has opened Sign-in underneath an overlay that was already visible. */
+function useIsBlockingSignIn(isVisible) {
+  const isSignInOpen = useSelector(selectIsSignInOpen);
+  const [wasVisibleBeforeSignIn, setWasVisibleBeforeSignIn] = useState(false);
+  if (!isSignInOpen && wasVisibleBeforeSignIn !== isVisible) {
+    setWasVisibleBeforeSignIn(isVisible);
+  }
+  return isSignInOpen && wasVisibleBeforeSignIn;
+}
 
 /**
  * The modal scrim behind dialogs and sheets. `onClose` requests closing. `onClosed` fires once
@@ -10,6 +22,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 const Overlay = ({ isVisible, onClose, onClosed, label, style, children }) => {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
+  const isBlockingSignIn = useIsBlockingSignIn(isVisible);
   const wasVisible = useRef(isVisible);
 
   useEffect(() => {
@@ -22,14 +35,14 @@ const Overlay = ({ isVisible, onClose, onClosed, label, style, children }) => {
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && !isBlockingSignIn}
       aria-label={label}
       animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
-      onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
+      onDismiss={Platform.OS === 'ios' && !isVisible ? onClosed : undefined}
     >
       <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-scrim`}>
         <View onAccessibilityEscape={onClose} style={[tw`flex-1`, { paddingTop: top + 16 }, style]}>

@@ -2,12 +2,14 @@ import { NavigationContainer, createNavigationContainerRef } from '@react-naviga
 import { createStackNavigator } from '@react-navigation/stack';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 import FormField from '../../../app/components/ui/FormField.js';
 import FormScreen from '../../../app/components/ui/FormScreen.js';
 import { ConfirmProvider } from '../../../app/context/ConfirmContext.js';
 import { useDiscardGuard } from '../../../app/hooks/useDiscardGuard.js';
 import { applyServerError, useJoiForm } from '../../../app/hooks/useJoiForm.js';
 import { ApiError } from '../../../app/service/apiClient.js';
+import { createStore } from '../../../app/store/store.js';
 import { advanceTime } from '../support/renderApp.js';
 
 const Stack = createStackNavigator();
@@ -44,17 +46,19 @@ const NoteScreen = ({ navigation }) => {
 
 async function renderForm(note) {
   render(
-    <ConfirmProvider>
-      <NavigationContainer
-        ref={navigationRef}
-        initialState={{ routes: [{ name: 'Home' }, { name: 'Note' }] }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-          <Stack.Screen name="Home" component={HomeScreen} />
-          <Stack.Screen name="Note" component={NoteScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </ConfirmProvider>,
+    <Provider store={createStore()}>
+      <ConfirmProvider>
+        <NavigationContainer
+          ref={navigationRef}
+          initialState={{ routes: [{ name: 'Home' }, { name: 'Note' }] }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Note" component={NoteScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ConfirmProvider>
+    </Provider>,
   );
   fireEvent.changeText(await screen.findByLabelText('Note'), note);
   await advanceTime(0);
