@@ -14,7 +14,7 @@ async function importPostalDump({ database }, { positionals: [filePath] }) {
   }
   const postalCodeCount = await importPostalCodes(database, rows);
   const countries = [...new Set(rows.map((row) => row.country))];
-  console.log(`Imported ${postalCodeCount} postal codes for ${countries.join(', ')}.`);
+  console.log(`Imported postal codes for ${countries.join(', ')}: ${postalCodeCount}`);
   if (errors.length > 0) {
     console.log(`Skipped rows: ${errors.length}`);
     console.log(errors.slice(0, MAX_PRINTED_ERROR_COUNT).join('\n'));

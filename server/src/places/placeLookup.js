@@ -41,6 +41,11 @@ export async function resolvePostalCode(database, { postalCode, country }) {
   );
 }
 
+/** Returns the point that `filters` measure distances from, or null without a postal code. */
+export async function resolveFilterOrigin(database, filters) {
+  return filters.postalCode ? resolvePostalCode(database, filters) : null;
+}
+
 /** Returns the nearest town with the nearest postal code of its country, or null far from both. */
 export async function findNearestPlace(database, point) {
   const [town] = await findNearestTowns(database, [point]);

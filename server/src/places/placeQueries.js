@@ -69,22 +69,23 @@ export function findTownsByPrefix(database, { country, prefix }) {
   );
 }
 
-async function findNearestRows(database, points, { table, columns }) {
+// The indexes order by plain degrees. Their first few rows are then ordered by true distance.
+const NEAREST_FIRST = sql`ORDER BY point(lng, lat) <-> point(input.lng, input.lat) LIMIT 4`;
+
+async function findNearestRows(database, points, candidates) {
   if (points.length === 0) {
     return [];
   }
-  // The index orders by plain degrees. Its first few rows are then ordered by true distance.
+  const latitudes = points.map((point) => point.lat);
+  const longitudes = points.map((point) => point.lng);
   const rows = await queryRows(
     database,
     sql`
       SELECT nearest.*
-      FROM unnest(${points.map(({ lat }) => lat)}::float8[], ${points.map(({ lng }) => lng)}::float8[])
+      FROM unnest(${latitudes}::float8[], ${longitudes}::float8[])
         WITH ORDINALITY AS input(lat, lng, index),
       LATERAL (
-        SELECT * FROM (
-          SELECT ${columns} FROM ${table}
-          ORDER BY point(lng, lat) <-> point(input.lng, input.lat) LIMIT 4
-        ) AS candidates
+        SELECT * FROM (${candidates}) AS candidates
         ORDER BY (lat - input.lat) ^ 2 + ((lng - input.lng) * cosd(input.lat)) ^ 2 LIMIT 1
       ) AS nearest
       ORDER BY input.index`,
@@ -96,9 +97,24 @@ async function findNearestRows(database, points, { table, columns }) {
 
 /** Returns the nearest town of each point, or null where there is none in range. */
 export function findNearestTowns(database, points) {
-  return findNearestRows(database, points, { table: sql`towns`, columns: TOWN_COLUMNS });
+  // A US point gets the town of its mailing address ("Chicago"), not a neighborhood.
+  const candidates = sql`
+    (
+      SELECT country, town, region, lat, lng FROM towns
+      WHERE country <> 'US' OR postal_code_count > 0 ${NEAREST_FIRST}
+    )
+    UNION ALL
+    SELECT country, towns.town, region, nearby.lat, nearby.lng
+    FROM (SELECT * FROM postal_codes ${NEAREST_FIRST}) AS nearby
+    JOIN towns USING (country, town_key, region)
+    WHERE country = 'US'`;
+  return findNearestRows(database, points, candidates);
 }
 
 export function findNearestPostalCodes(database, points) {
-  return findNearestRows(database, points, { table: sql`postal_codes`, columns: POSTAL_COLUMNS });
+  return findNearestRows(
+    database,
+    points,
+    sql`SELECT ${POSTAL_COLUMNS} FROM postal_codes ${NEAREST_FIRST}`,
+  );
 }

@@ -32,6 +32,8 @@ const PROVINCE_BY_FIRST_LETTER = {
   Y: 'YT',
 };
 const MILITARY_POST_OFFICES = ['apo', 'dpo', 'fpo'];
+const MIN_CITY_POSTAL_CODE_COUNT = 3;
+const GRID_CELL_DEGREES = 0.04;
 
 const regionNamesByCode = new Map(regions.map(({ code, name }) => [code, name]));
 
@@ -66,12 +68,31 @@ function convertCity({ name, country, admin1, lat, lng }) {
   };
 }
 
-/** Returns the US towns that only the postal table names, such as "New York". */
+function getGridCell({ lat, lng }, latOffset = 0, lngOffset = 0) {
+  const [row, column] = [lat, lng].map((degrees) => Math.floor(degrees / GRID_CELL_DEGREES));
+  return `${row + latOffset}:${column + lngOffset}`;
+}
+
+function getSurroundingGridCells(point) {
+  const offsets = [-1, 0, 1];
+  return offsets.flatMap((latOffset) =>
+    offsets.map((lngOffset) => getGridCell(point, latOffset, lngOffset)),
+  );
+}
+
+/**
+ * Returns the US towns that only the postal table names: villages, and spellings such as "New
+ * York". A name with few codes beside a known town is left out, as it is usually a company.
+ */
 function derivePostalTowns(postalCodesByTown, knownTowns) {
   const knownIdentities = new Set(knownTowns.map(getTownIdentity));
+  const occupiedCells = new Set(knownTowns.map((town) => getGridCell(town)));
+  const isBesideKnownTown = (point) =>
+    getSurroundingGridCells(point).some((cell) => occupiedCells.has(cell));
   return [...postalCodesByTown.values()]
     .filter(([row]) => row.country === 'US' && !MILITARY_POST_OFFICES.includes(row.town_key))
     .filter(([row]) => !knownIdentities.has(getTownIdentity(row)))
+    .filter((rows) => rows.length >= MIN_CITY_POSTAL_CODE_COUNT || !isBesideKnownTown(rows[0]))
     .map((rows) => ({
       ...rows[0],
       ...getMedianPoint(rows),

@@ -43,20 +43,25 @@ function buildDistanceCondition({ radiusMi = DEFAULT_RADIUS_MI, shipsToMe, count
     : radiusCondition;
 }
 
-function buildPriceConditions({
-  priceMin,
-  priceMax,
-  country,
-  currency = getCountryCurrency(country),
-}) {
-  const conditions = [];
-  if (priceMin !== undefined) {
-    conditions.push(sql`sets.price_cents >= ${convertUnitsToCents(priceMin, currency)}`);
-  }
-  if (priceMax !== undefined) {
-    conditions.push(sql`sets.price_cents <= ${convertUnitsToCents(priceMax, currency)}`);
-  }
-  return conditions.length > 0 ? [...conditions, sql`sets.currency = ${currency}`] : [];
+/** Returns the filters' price bounds in minor units. A missing bound is null. */
+export function getPriceRange(filters) {
+  const currency = filters.currency ?? getCountryCurrency(filters.country);
+  const convertBound = (units) =>
+    units === undefined ? null : convertUnitsToCents(units, currency);
+  return {
+    currency,
+    minCents: convertBound(filters.priceMin),
+    maxCents: convertBound(filters.priceMax),
+  };
+}
+
+function buildPriceConditions(filters) {
+  const { currency, minCents, maxCents } = getPriceRange(filters);
+  return [
+    minCents !== null && sql`sets.price_cents >= ${minCents}`,
+    maxCents !== null && sql`sets.price_cents <= ${maxCents}`,
+    (minCents !== null || maxCents !== null) && sql`sets.currency = ${currency}`,
+  ];
 }
 
 /**

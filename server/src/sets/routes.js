@@ -7,7 +7,7 @@ import {
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { cursorField, pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { resolvePostalCode } from '../places/placeLookup.js';
+import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { listFeedBrands } from './brandQueries.js';
 import { readEventPage } from './eventQueries.js';
 import { readFeedPage, readModelSetsPage } from './feedQueries.js';
@@ -44,13 +44,9 @@ export function registerSetRoutes(app, { database, clock }) {
   const config = { access: 'public' };
   const params = createIdParamsSchema('id');
 
-  async function resolveOrigin(filters) {
-    return filters.postalCode ? resolvePostalCode(database, filters) : null;
-  }
-
   app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
     const { page, cluster, ...filters } = request.query;
-    const origin = await resolveOrigin(filters);
+    const origin = await resolveFilterOrigin(database, filters);
     return readFeedPage(database, { filters, origin, page, cell: cluster, now: clock.now() });
   });
 
@@ -58,7 +54,7 @@ export function registerSetRoutes(app, { database, clock }) {
     const { west, south, east, north, ...filters } = request.query;
     const clusters = await readMapClusters(database, {
       filters,
-      origin: await resolveOrigin(filters),
+      origin: await resolveFilterOrigin(database, filters),
       viewport: { west, south, east, north },
       now: clock.now(),
     });
@@ -77,7 +73,7 @@ export function registerSetRoutes(app, { database, clock }) {
       readSetDetail(database, {
         setId: request.params.id,
         viewerId: request.user?.id,
-        origin: await resolveOrigin(request.query),
+        origin: await resolveFilterOrigin(database, request.query),
         now: clock.now(),
       }),
   );

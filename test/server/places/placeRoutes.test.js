@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { runAdminCommand } from '../../support/serverProcess.js';
+import { startTestServer } from '../../support/testServer.js';
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.close());
+
+async function lookUpPostalCode(postalCode, country = 'US') {
+  return (await server.guest.get('/places/postal-code', { postalCode, country })).body;
+}
+
+async function fetchSuggestions(query) {
+  const { body } = await server.guest.get('/places', { query });
+  return body.items.map((place) => place.locality);
+}
+
+function formatDumpLine({ postalCode, town = 'Graz', lat = 47.07, lng = 15.44 }) {
+  return ['AT', postalCode, town, '', '', '', '', '', '', lat, lng, ''].join('\t');
+}
+
+async function importDump(contents) {
+  const { databaseUrl, mediaDirectory } = server.services.settings;
+  const filePath = path.join(mediaDirectory, 'dump.txt');
+  await writeFile(filePath, contents);
+  return runAdminCommand(['import-postal', filePath], { DATABASE_URL: databaseUrl });
+}
+
+test('an unknown postal code gets the specified message', async () => {
+  assert.equal((await lookUpPostalCode('00000')).message, "We couldn't find that postal code.");
+});
+
+test('a country without postal codes is named', async () => {
+  assert.equal(
+    (await lookUpPostalCode('75011', 'FR')).message,
+    "We don't have postal codes for France yet.",
+  );
+});
+
+test('the nearest place has the nearest postal code', async () => {
+  const { body } = await server.guest.get('/places/nearest', { lat: 41.9229, lng: -87.6483 });
+  assert.equal(body.postalCode, '60614');
+});
+
+test('there is no nearest place in the open ocean', async () => {
+  const { status } = await server.guest.get('/places/nearest', { lat: 30, lng: -40 });
+  assert.equal(status, 404);
+});
+
+test('suggestions list larger towns first', async () => {
+  assert.deepEqual((await fetchSuggestions('portl')).slice(0, 2), ['Portland, OR', 'Portland, ME']);
+});
+
+for (const query of ['Portland, ME', ' portland maine ', 'PORTLAND,mai']) {
+  test(`"${query}" suggests only the town in that region`, async () => {
+    assert.deepEqual(await fetchSuggestions(query), ['Portland, ME']);
+  });
+}
+
+test('import-postal stores the median of the rows of a code', async () => {
+  await importDump(
+    [47.08, 47.07, 12].map((lat) => formatDumpLine({ postalCode: '8010', lat })).join('\n'),
+  );
+  assert.equal((await lookUpPostalCode('8010', 'AT')).lat, 47.07);
+});
+
+test('import-postal reads a byte order mark, CRLF and empty lines', async () => {
+  const { stdout } = await importDump(
+    `\ufeff${formatDumpLine({ postalCode: '8020' })}\r\n\r\n\t\t\r\n`,
+  );
+  assert.equal(stdout, 'Imported postal codes for AT: 1\n');
+});
+
+test('import-postal names the line of a bad row', async () => {
+  const { stdout } = await importDump(
+    ['8036', '80'].map((postalCode) => formatDumpLine({ postalCode })).join('\n'),
+  );
+  assert.match(stdout, /line 2: "80" is not a postal code of AT/);
+});
+
+test('import-postal rejects a file of another format', async () => {
+  const { exitCode, stderr } = await importDump('zip,lat,lng\n8010,47,15');
+  assert.equal(exitCode, 1);
+  assert.match(stderr, /not a GeoNames postal dump \(line 1: expected 12 tab-separated columns/);
+});
