@@ -1,2 +1,51 @@
-// TODO(alerts)
-export function registerPushRoutes() {}
+import { Joi } from '@scanline-scout/common/schemas/fields.js';
+import { registerDevice } from './deviceQueries.js';
+
+function requireForPlatform(platform, field) {
+  return field.when('platform', { is: platform, then: Joi.required(), otherwise: Joi.forbidden() });
+}
+
+/** The server posts to whatever endpoint is stored, so only configured gateways are accepted. */
+function createEndpointField(gatewayHosts) {
+  return Joi.string()
+    .max(1000)
+    .uri()
+    .custom((endpoint, helpers) =>
+      gatewayHosts.some((host) => endpoint.startsWith(`https://${host}/`))
+        ? endpoint
+        : helpers.message("This phone's push service isn't supported."),
+    );
+}
+
+function createRegistrationSchema(gatewayHosts) {
+  const subscriptionSchema = Joi.object({
+    endpoint: createEndpointField(gatewayHosts).required(),
+    keys: Joi.object({
+      // Base64url of a 65-byte public key and a 16-byte secret.
+      p256dh: Joi.string()
+        .pattern(/^[\w-]{87}=?$/)
+        .required(),
+      auth: Joi.string()
+        .pattern(/^[\w-]{22}(==)?$/)
+        .required(),
+    }).required(),
+  });
+  return Joi.object({
+    platform: Joi.string().valid('ios', 'android').required(),
+    token: requireForPlatform('ios', Joi.string().lowercase().hex().max(200)),
+    subscription: requireForPlatform('android', subscriptionSchema),
+  });
+}
+
+export function registerPushRoutes(app, { database, settings }) {
+  const body = createRegistrationSchema(settings.webPushHosts);
+
+  app.post('/devices', { schema: { body } }, async (request, reply) => {
+    await registerDevice(database, {
+      userId: request.user.id,
+      sessionId: request.sessionId,
+      registration: request.body,
+    });
+    return reply.code(204).send();
+  });
+}
