@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
+import { useTheme } from '../../context/ThemeContext.js';
+import Icon from '../ui/Icon.js';
+import Text from '../ui/Text.js';
+import { formatFieldValue, formatYears } from './modelText.js';
+
+function listAttributes(model) {
+  const formatField = (field) => formatFieldValue(field, model[field]);
+  return [
+    { label: 'Type', icon: SET_TYPE_DETAILS[model.type].icon, value: formatField('type') },
+    { label: 'Screen size', icon: 'resize-outline', value: formatField('screenSizeIn') },
+    { label: 'Tube type', icon: 'aperture-outline', value: formatField('tubeType') },
+    { label: 'Made', icon: 'calendar-outline', value: formatYears(model) },
+    { label: 'Inputs', icon: 'video-input-component', value: formatField('inputs') },
+  ];
+}
+
+/** A model's specs as tiles in two columns. */
+const ModelAttributes = ({ model }) => {
+  const { tw } = useTheme();
+
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {listAttributes(model).map(({ label, icon, value }) => (
+        <View key={label} accessible style={tw`grow basis-2/5 gap-1 rounded-xl bg-inset p-3`}>
+          <View style={tw`flex-row items-center gap-1.5`}>
+            <Icon name={icon} size={14} color="accent" />
+            <Text variant="caption" color="secondary" style={tw`shrink`}>
+              {label}
+            </Text>
+          </View>
+          <Text weight={value ? 'semibold' : 'regular'} color={value ? 'primary' : 'secondary'}>
+            {value || 'Not known yet'}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default ModelAttributes;

@@ -1,0 +1,22 @@
+import { fetchModel } from '../../service/models.js';
+import { invalidateSets } from '../../service/queryClient.js';
+
+// 'me' covers the profile's points, and the sets in Favorites and My Collection.
+const CATALOG_QUERY_ROOTS = ['models', 'model', 'me'];
+
+export function getModelQueryOptions(modelId) {
+  return {
+    queryKey: ['model', modelId],
+    queryFn: ({ signal }) => fetchModel(modelId, { signal }),
+  };
+}
+
+/** Refreshes everything that a change to a model or to a set's link can affect. */
+export function invalidateCatalog(queryClient) {
+  return Promise.all([
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => CATALOG_QUERY_ROOTS.includes(queryKey[0]),
+    }),
+    invalidateSets(queryClient),
+  ]);
+}
