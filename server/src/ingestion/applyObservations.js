@@ -1,6 +1,6 @@
 import { splitIntoBatches, visitInTimeSlices } from '../listings/batches.js';
 import { findListingKeys } from '../listings/listingQueries.js';
-import { buildNewRows, insertNewRows } from './newListings.js';
+import { insertNewListings, prepareNewListings } from './newListings.js';
 import { queueDuplicates } from './queueDuplicates.js';
 import { incrementCount } from './runSummary.js';
 import { updateStoredListings } from './storedListings.js';
@@ -33,12 +33,12 @@ async function prepareBatch(run, observations) {
       newObservations.push(validatedObservation);
     }
   });
-  return { newRows: await buildNewRows(run, newObservations), storedObservations };
+  return { newListings: await prepareNewListings(run, newObservations), storedObservations };
 }
 
-async function writeBatch(run, { newRows, storedObservations }) {
+async function writeBatch(run, { newListings, storedObservations }) {
   return [
-    ...(await insertNewRows(run, newRows)),
+    ...(await insertNewListings(run, newListings)),
     ...(await updateStoredListings(run, storedObservations)),
   ];
 }

@@ -1,13 +1,14 @@
-import { visitInTimeSlices } from '../listings/batches.js';
+import sql from 'sql-template-tag';
+import { runInNextTurn, visitInTimeSlices } from '../listings/batches.js';
 import {
   buildEndingEvent,
+  buildEventsInsert,
   buildListedEvent,
-  insertListingEvents,
 } from '../listings/listingEvents.js';
-import { allocateListingKeys, insertListings } from '../listings/listingQueries.js';
+import { allocateListingKeys, buildListingsInsert } from '../listings/listingQueries.js';
 import { EMPTY_LISTING, reconcileListing } from '../listings/reconcileListing.js';
 import { buildSearchTokens } from '../sets/searchText.js';
-import { insertSets } from './setWrites.js';
+import { buildSetsInsert } from './setWrites.js';
 
 /** A future `listedAt` would pin the set to the top of the Feed. */
 function getListedAt({ listedAt }, { endedAt }, now) {
@@ -36,8 +37,7 @@ function buildSet(listing, { titleReading, place, listedAt }) {
   };
 }
 
-/** Builds the `{sets, listings, events}` of new listings. It does not use the run's transaction. */
-export async function buildNewRows(run, observations) {
+async function buildRows(run, observations) {
   const { database, marketplace, now } = run;
   const keys = await allocateListingKeys(database, observations.length);
   const places = await run.findPlaces(
@@ -61,15 +61,34 @@ export async function buildNewRows(run, observations) {
   return rows;
 }
 
-/** Writes the result of `buildNewRows`. Returns the ids of the sets to check for duplicates. */
-export async function insertNewRows(run, { sets, listings, events }) {
+/**
+ * Returns the `sets` of new listings, and the one `statement` that inserts them with their listings,
+ * events and alert candidates. It does not use the run's transaction.
+ */
+export async function prepareNewListings(run, observations) {
+  if (observations.length === 0) {
+    return { sets: [] };
+  }
+  const { sets, listings, events } = await buildRows(run, observations);
+  // Each builder serializes a whole batch, so each gets its own turn of the event loop.
+  const setsInsert = await runInNextTurn(() => buildSetsInsert(sets, run));
+  const listingsInsert = await runInNextTurn(() => buildListingsInsert(listings));
+  const eventsInsert = await runInNextTurn(() => buildEventsInsert(events));
+  const statement = sql`
+    WITH new_sets AS (${setsInsert} RETURNING id, status),
+      new_listings AS (${listingsInsert}),
+      new_events AS (${eventsInsert})
+    INSERT INTO alert_candidates (set_id, queued_at)
+    SELECT id, ${run.now} FROM new_sets WHERE status = 'active'`;
+  return { sets, statement };
+}
+
+/** Writes the result of `prepareNewListings`. Returns the ids of the sets to check for duplicates. */
+export async function insertNewListings({ transaction, summary }, { sets, statement }) {
   if (sets.length === 0) {
     return [];
   }
-  const { transaction, summary } = run;
-  await insertSets(transaction, sets, run);
-  await insertListings(transaction, listings);
-  await insertListingEvents(transaction, events);
+  await transaction.query(statement);
   summary.newCount += sets.length;
   summary.endedCount += sets.filter((set) => set.status !== 'active').length;
   return sets.filter((set) => set.modelId).map((set) => set.id);

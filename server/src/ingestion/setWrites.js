@@ -4,26 +4,20 @@ import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
 const PLACE_DEFINITION = sql`
   lat float8, lng float8, locality text, "postalCode" text, country text, "isApproximate" boolean`;
 
-/** Inserts new sets, and queues the live ones for saved searches. */
-export async function insertSets(transaction, sets, { marketplace, now }) {
-  await transaction.query(sql`
-    WITH inserted AS (
-      INSERT INTO sets (
-        source, marketplaces, first_seen_at, id, listing_id, title, brand, type, model_id,
-        search_tokens, price_cents, currency, ships_to, status, auction_ends_at, ended_at, listed_at,
-        lat, lng, locality, postal_code, country, is_location_approximate
-      )
-      SELECT 'marketplace', ${[marketplace]}::text[], ${now}::timestamptz, input.*
-      FROM jsonb_to_recordset(${JSON.stringify(sets)}) AS input(
-        id bigint, "listingId" bigint, title text, brand text, type set_type, "modelId" bigint,
-        "searchTokens" tsvector, "priceCents" integer, currency text, "shipsTo" text[], status text,
-        "auctionEndsAt" timestamptz, "endedAt" timestamptz, "listedAt" timestamptz,
-        ${PLACE_DEFINITION}
-      )
-      RETURNING id, status
+export function buildSetsInsert(sets, { marketplace, now }) {
+  return sql`
+    INSERT INTO sets (
+      source, marketplaces, first_seen_at, id, listing_id, title, brand, type, model_id,
+      search_tokens, price_cents, currency, ships_to, status, auction_ends_at, ended_at, listed_at,
+      lat, lng, locality, postal_code, country, is_location_approximate
     )
-    INSERT INTO alert_candidates (set_id, queued_at)
-    SELECT id, ${now} FROM inserted WHERE status = 'active'`);
+    SELECT 'marketplace', ${[marketplace]}::text[], ${now}::timestamptz, input.*
+    FROM jsonb_to_recordset(${JSON.stringify(sets)}) AS input(
+      id bigint, "listingId" bigint, title text, brand text, type set_type, "modelId" bigint,
+      "searchTokens" tsvector, "priceCents" integer, currency text, "shipsTo" text[], status text,
+      "auctionEndsAt" timestamptz, "endedAt" timestamptz, "listedAt" timestamptz,
+      ${PLACE_DEFINITION}
+    )`;
 }
 
 /** Moves each set to the place of the listing that it shows. A position is never removed. */

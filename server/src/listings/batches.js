@@ -21,3 +21,9 @@ export async function visitInTimeSlices(items, visitItem) {
     }
   }
 }
+
+/** Returns the result of `operation`, which runs after pending requests have had a turn. */
+export async function runInNextTurn(operation) {
+  await yieldToEventLoop();
+  return operation();
+}

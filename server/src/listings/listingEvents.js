@@ -61,11 +61,15 @@ export function buildChangeEvents(change, now) {
   return events;
 }
 
-export async function insertListingEvents(transaction, events) {
-  await transaction.query(sql`
+export function buildEventsInsert(events) {
+  return sql`
     INSERT INTO set_events (set_id, kind, data, at)
     SELECT * FROM jsonb_to_recordset(${JSON.stringify(events)})
-      AS input("setId" bigint, kind text, data jsonb, at timestamptz)`);
+      AS input("setId" bigint, kind text, data jsonb, at timestamptz)`;
+}
+
+export async function insertListingEvents(transaction, events) {
+  await transaction.query(buildEventsInsert(events));
 }
 
 /** Deletes the event of each listing's current ending, so that an amended one can replace it. */

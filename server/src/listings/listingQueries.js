@@ -96,10 +96,10 @@ export async function lockListings(transaction, keys) {
   );
 }
 
-export async function insertListings(transaction, listings) {
-  await transaction.query(sql`
+export function buildListingsInsert(listings) {
+  return sql`
     INSERT INTO listings (${COLUMN_NAMES})
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(listings)}) AS input(${RECORD_DEFINITION})`);
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(listings)}) AS input(${RECORD_DEFINITION})`;
 }
 
 export async function updateListings(transaction, listings) {
