@@ -1,6 +1,6 @@
 import { apiClient } from './apiClient.js';
 
-export async function fetchModels(query, { page, signal }) {
+export async function searchModels({ query, page, signal }) {
   const { data } = await apiClient.get('/models', { params: { query, page }, signal });
   return data;
 }
