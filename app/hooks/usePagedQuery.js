@@ -1,7 +1,7 @@
 import { onlineManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { PERSISTED_QUERY_OPTIONS } from '../service/queryClient.js';
-import { keepFirstPage } from '../utils/pages.js';
+import { keepFirstPages } from '../utils/pages.js';
 
 /**
  * An infinite query over `fetchPage({page, signal})`, which resolves to `{items, nextPage}`.
@@ -23,8 +23,11 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
     if (!onlineManager.isOnline()) {
       return;
     }
-    // A refetch requests every loaded page in sequence, so drop all but the first.
-    queryClient.setQueryData(queryKey, (data) => data && keepFirstPage(data));
+    // A refetch requests every loaded page in sequence, so the later pages are dropped first.
+    queryClient.setQueryData(
+      queryKey,
+      (data) => data && keepFirstPages(data, options.meta?.persistedPageCount),
+    );
     await query.refetch();
   };
 

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { keepFirstPage } from '../utils/pages.js';
+import { keepFirstPages } from '../utils/pages.js';
 
 export const QUERY_CACHE_KEY = 'queryCache';
 export const MAX_CACHE_BYTES = 900_000;
@@ -17,7 +17,7 @@ function createSnapshot(query) {
     ...query,
     state: {
       ...query.state,
-      data: data?.pages ? keepFirstPage(data) : data,
+      data: data?.pages ? keepFirstPages(data, query.meta.persistedPageCount) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
