@@ -1,0 +1,11 @@
+import { AppRegistry, TextInput } from 'react-native';
+import App from '../../../app/App.js';
+import { device } from './device/index.js';
+
+// The bottom sheet calls this method, which react-native-web has only under its former name.
+TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+const PreviewApp = () => <App apiUrl={window.location.origin} device={device} />;
+
+AppRegistry.registerComponent('ScanlineScout', () => PreviewApp);
+AppRegistry.runApplication('ScanlineScout', { rootTag: document.getElementById('root') });
