@@ -1,2 +1,52 @@
-// TODO(social)
-export function registerCommentRoutes() {}
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
+import { commentSchema } from '@scanline-scout/common/schemas/comments.js';
+import { runInTransaction } from '../database/transaction.js';
+import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
+import { pageQuerySchema } from '../http/pagination.js';
+import { createIdParamsSchema } from '../http/validation.js';
+import { lockSet, resolveSetId } from '../sets/setQueries.js';
+import { deleteComment, insertComment, readCommentPage, readComments } from './commentQueries.js';
+
+export const COMMENT_RATE_LIMIT = { name: 'comments', limit: 40, windowMs: 10 * MINUTE_MS };
+
+export function registerCommentRoutes(app, { database, clock, rateLimiter }) {
+  const params = createIdParamsSchema('id');
+
+  app.get(
+    '/sets/:id/comments',
+    { config: { access: 'public' }, schema: { params, querystring: pageQuerySchema } },
+    async (request) => {
+      const setId = await resolveSetId(database, request.params.id);
+      return readCommentPage(database, { setId, cursor: request.query.page });
+    },
+  );
+
+  app.post(
+    '/sets/:id/comments',
+    { schema: { params, body: commentSchema } },
+    async (request, reply) => {
+      await rateLimiter.countAttempt(COMMENT_RATE_LIMIT, request.user.id);
+      const comment = await runInTransaction(database, async (transaction) =>
+        insertComment(transaction, {
+          setId: await lockSet(transaction, request.params.id),
+          userId: request.user.id,
+          body: request.body.body,
+          now: clock.now(),
+        }),
+      );
+      return reply.code(201).send(comment);
+    },
+  );
+
+  app.delete('/comments/:id', { schema: { params } }, async (request, reply) => {
+    const [comment] = await readComments(database, [request.params.id]);
+    if (!comment) {
+      throw createNotFoundError('comment');
+    }
+    if (comment.userId !== request.user.id) {
+      throw createForbiddenError();
+    }
+    await deleteComment(database, comment.id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,59 @@
+import sql from 'sql-template-tag';
+import { moveComments } from '../comments/commentQueries.js';
+import { moveFindRecords } from '../finds/mergeFinds.js';
+import { lockSets, refillSets } from '../listings/refillSets.js';
+import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
+
+async function moveFavorites(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`
+    WITH moved AS (DELETE FROM favorites WHERE set_id = ${fromSetId} RETURNING user_id, created_at)
+    INSERT INTO favorites (user_id, set_id, created_at)
+    SELECT user_id, ${toSetId}, created_at FROM moved
+    ON CONFLICT DO NOTHING`);
+}
+
+async function moveListings(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`UPDATE listings SET set_id = ${toSetId} WHERE set_id = ${fromSetId}`);
+  await refillSets(transaction, [toSetId]);
+}
+
+/** A user's link replaces an automatic one, and any link replaces none. */
+async function copyModelLink(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`
+    UPDATE sets SET model_id = merged.model_id, brand = merged.brand, type = merged.type,
+      is_linked_by_user = merged.is_linked_by_user
+    FROM sets AS merged
+    WHERE sets.id = ${toSetId} AND merged.id = ${fromSetId} AND merged.model_id IS NOT NULL
+      AND NOT sets.is_linked_by_user AND (sets.model_id IS NULL OR merged.is_linked_by_user)`);
+  await refreshSearchTokens(transaction, [toSetId]);
+}
+
+/** Earlier redirects are updated too, so that `merged_into` is always the surviving set. */
+async function redirectSet(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`
+    UPDATE sets SET merged_into = ${toSetId} WHERE id = ${fromSetId} OR merged_into = ${fromSetId}`);
+}
+
+/** Only a marketplace set can hold listings, so it survives a merge with a community set. */
+function chooseMergeDirection({ duplicate, original }) {
+  return duplicate.source === 'marketplace' && original.source === 'community'
+    ? { fromSetId: original.id, toSetId: duplicate.id }
+    : { fromSetId: duplicate.id, toSetId: original.id };
+}
+
+/** Merges the sets `duplicate` and `original`, and returns the id of the surviving set. */
+export async function mergeSets(transaction, { duplicate, original, now }) {
+  // A report filed during the merge of its two sets names one set twice.
+  if (duplicate.id === original.id) {
+    return original.id;
+  }
+  const direction = chooseMergeDirection({ duplicate, original });
+  await lockSets(transaction, [duplicate.id, original.id]);
+  await moveFindRecords(transaction, { ...direction, now });
+  await moveComments(transaction, direction);
+  await moveFavorites(transaction, direction);
+  await moveListings(transaction, direction);
+  await copyModelLink(transaction, direction);
+  await redirectSet(transaction, direction);
+  return direction.toSetId;
+}

@@ -1,0 +1,98 @@
+import sql from 'sql-template-tag';
+import { buildUserSummary } from '../accounts/userSummary.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
+import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
+
+const REPORT_COLUMNS = sql`
+  id, target_type AS "targetType", target_id AS "targetId",
+  duplicate_of_set_id AS "duplicateOfSetId", reporter_id AS "reporterId", reason, note, status,
+  created_at AS "createdAt"`;
+
+const MODERATOR_COLUMNS = sql`
+  ${REPORT_COLUMNS}, is_automatic AS "isAutomatic",
+  ${buildUserSummary(sql`reporter_id`)} AS reporter, ${buildUserSummary(sql`author_id`)} AS author,
+  EXISTS (
+    SELECT FROM users WHERE users.id = author_id AND role = 'user' AND banned_at IS NULL
+  ) AS "canBanAuthor"`;
+
+/** Inserts a report, or updates the text of the reporter's open report on the same target. */
+export function upsertReport(
+  database,
+  { targetType, targetId, duplicateOfSetId, authorId, reporterId, reason, note, now },
+) {
+  return queryFirstRow(
+    database,
+    sql`
+      INSERT INTO reports (
+        target_type, target_id, duplicate_of_set_id, author_id, reporter_id, reason, note, created_at
+      ) VALUES (
+        ${targetType}, ${targetId}, ${duplicateOfSetId}, ${authorId}, ${reporterId}, ${reason},
+        ${note}, ${now}
+      )
+      ON CONFLICT (target_type, target_id, reporter_id, coalesce(duplicate_of_set_id, 0))
+        WHERE status = 'open'
+        DO UPDATE SET reason = excluded.reason, note = coalesce(nullif(excluded.note, ''), reports.note)
+      RETURNING ${REPORT_COLUMNS}`,
+  );
+}
+
+export function findReport(database, reportId) {
+  return queryFirstRow(
+    database,
+    sql`SELECT ${MODERATOR_COLUMNS} FROM reports WHERE id = ${reportId}`,
+  );
+}
+
+/** Returns one page of open reports, newest first. */
+export async function readOpenReportPage(database, cursor) {
+  const reports = await queryRows(
+    database,
+    sql`
+      SELECT ${MODERATOR_COLUMNS} FROM reports
+      WHERE status = 'open' ${buildCursorClause(cursor, sql`created_at`, sql`id`)}
+      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+  return buildPage(reports, 'createdAt');
+}
+
+/** The ids of the set `setId` and of every set that was merged into it. */
+function buildMergedSetIds(setId) {
+  return sql`ARRAY(SELECT id FROM sets WHERE id = ${setId} OR merged_into = ${setId})`;
+}
+
+/** Closes the open reports that match `condition`, and returns their `{id, reporterId}`. */
+function closeReports({ transaction, moderator, now }, condition, status = 'actioned') {
+  return queryRows(
+    transaction,
+    sql`
+      UPDATE reports SET status = ${status}, resolved_by = ${moderator.id}, resolved_at = ${now}
+      WHERE status = 'open' AND (${condition})
+      RETURNING id, reporter_id AS "reporterId"`,
+  );
+}
+
+export function closeReport(context, reportId, status) {
+  return closeReports(context, sql`id = ${reportId}`, status);
+}
+
+export function closeTargetReports(context, targetType, targetId) {
+  return closeReports(context, sql`target_type = ${targetType} AND target_id = ${targetId}`);
+}
+
+/** Closes the reports that name the set `setId`, as their target or as the other set. */
+export function closeSetReports(context, setId) {
+  const setIds = buildMergedSetIds(setId);
+  return closeReports(
+    context,
+    sql`(target_type = 'set' AND target_id = ANY(${setIds})) OR duplicate_of_set_id = ANY(${setIds})`,
+  );
+}
+
+/** Closes the duplicate reports whose two sets are now both part of the set `setId`. */
+export function closeConfirmedDuplicateReports(context, setId) {
+  const setIds = buildMergedSetIds(setId);
+  return closeReports(
+    context,
+    sql`target_id = ANY(${setIds}) AND duplicate_of_set_id = ANY(${setIds})`,
+  );
+}
