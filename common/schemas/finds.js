@@ -127,6 +127,11 @@ export const sightingSchema = Joi.object({
   location: locationField.empty(null),
 });
 
-export const acquisitionSchema = Joi.object({ ...submissionKeys, ...entryKeys, ...priceKeys });
+export const acquisitionSchema = Joi.object({
+  ...submissionKeys,
+  ...entryKeys,
+  ...priceKeys,
+  onlyIfAbsent: Joi.boolean(),
+});
 
 export const saleSchema = Joi.object({ date: entryKeys.date });

@@ -3,6 +3,7 @@ import { isPriceInRange } from '@scanline-scout/common/money.js';
 import { PRICE_RANGE_MESSAGE } from '@scanline-scout/common/schemas/finds.js';
 import { deleteEntry, insertEntry, updateEntry } from '../finds/entries.js';
 import { resolveEntryDate } from '../finds/entryDate.js';
+import { refreshOrDeleteSet, withdrawEntry } from '../finds/removal.js';
 import { refreshSetStatus } from '../finds/setStatus.js';
 import { ApiError, createFieldError } from '../http/apiError.js';
 import { lockSet } from '../sets/setQueries.js';
@@ -34,6 +35,9 @@ export async function saveCollectionItem(context, setId, input) {
   const { transaction, user, now } = context;
   const userId = user.id;
   const item = await findCollectionItem(transaction, { setId, userId });
+  if (item && input.onlyIfAbsent) {
+    throw new ApiError(409, 'already_in_collection', 'This set is already in your collection.');
+  }
   const price = resolvePricePaid(input, item, user);
   const date = resolveEntryDate(input.date ?? item?.acquiredOn, now);
   const data = { date, notes: input.notes, photos: input.photos };
@@ -57,7 +61,7 @@ export async function removeFromCollection(context, { setId: requestedId }) {
   if (item && !item.isFromFind) {
     await deleteEntry(transaction, item.eventId);
   }
-  await refreshSetStatus(context, setId);
+  await refreshOrDeleteSet(context, setId);
 }
 
 /** Replaces the user's collection item with a `sold` event. Returns the set's id. */
@@ -81,10 +85,7 @@ export const acquisitionHandler = {
     return { setId, eventId: isNew ? eventId : null };
   },
   async revise(context, { setId }, input) {
-    await saveCollectionItem(context, setId, input);
+    await saveCollectionItem(context, setId, { ...input, onlyIfAbsent: false });
   },
-  async withdraw(context, { setId, eventId }) {
-    await deleteEntry(context.transaction, eventId);
-    await refreshSetStatus(context, setId);
-  },
+  withdraw: withdrawEntry,
 };

@@ -37,33 +37,6 @@ export async function updateSetPhotos(transaction, setId, photos) {
   await transaction.query(sql`UPDATE sets SET photos = ${photos} WHERE id = ${setId}`);
 }
 
-/** True when a collection, another find or a listing still refers to the set. */
-export async function isSetReferenced(transaction, setId) {
-  const { isReferenced } = await queryFirstRow(
-    transaction,
-    sql`
-      SELECT EXISTS (SELECT FROM collection_items WHERE set_id = ${setId})
-        OR EXISTS (SELECT FROM finds WHERE set_id = ${setId})
-        OR EXISTS (SELECT FROM listings WHERE set_id = ${setId}) AS "isReferenced"`,
-  );
-  return isReferenced;
-}
-
-/** Erases a set's logger, photos and place. A find that was merged into it supplies the place. */
-export async function detachLogger(transaction, setId) {
-  await transaction.query(sql`
-    UPDATE sets SET logged_by = NULL, photos = '{}', (lat, lng, locality, country) = (
-      SELECT merged.lat, merged.lng, merged.locality, merged.country
-      FROM finds JOIN sets AS merged ON merged.id = finds.id
-      WHERE finds.set_id = ${setId} ORDER BY finds.id LIMIT 1
-    )
-    WHERE id = ${setId}`);
-}
-
-export async function deleteSet(transaction, setId) {
-  await transaction.query(sql`DELETE FROM sets WHERE id = ${setId}`);
-}
-
 export async function queueAlertCandidate(transaction, { setId, now }) {
   await transaction.query(
     sql`INSERT INTO alert_candidates (set_id, queued_at) VALUES (${setId}, ${now})`,

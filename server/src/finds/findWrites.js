@@ -1,17 +1,15 @@
-import sql from 'sql-template-tag';
 import { findCollectionItem } from '../collection/collectionQueries.js';
 import { saveCollectionItem } from '../collection/collectionWrites.js';
 import { createForbiddenError } from '../http/apiError.js';
-import { releasePhotos } from '../media/attachments.js';
 import { lockSet } from '../sets/setQueries.js';
-import { deleteEntries, deleteEntry, insertEntry, replacePhotos, updateEntry } from './entries.js';
+import { deleteEntry, insertEntry, replacePhotos, updateEntry } from './entries.js';
 import { resolveEntryDate } from './entryDate.js';
 import { identifyFind } from './findIdentity.js';
-import { awardFindPoint, revokeFindPoint } from './findPoints.js';
+import { awardFindPoint } from './findPoints.js';
 import * as queries from './findQueries.js';
 import { resolvePublicPlace } from './publicPlace.js';
+import { deleteFind } from './removal.js';
 import { refreshSetStatus } from './setStatus.js';
-import { markSubmissionWithdrawn } from './submissions.js';
 
 /** Locks a set and returns the user's find on it. Throws a 403 when they did not log it. */
 export async function lockOwnFind({ transaction, user }, { setId, eventId }) {
@@ -71,7 +69,9 @@ async function updateLocation(context, find, location) {
   const { transaction } = context;
   const place = await resolvePublicPlace(transaction, location);
   await queries.updateFindLocation(transaction, find.id, location);
-  await queries.updateSetPlace(transaction, find.id, place);
+  if (!find.isMerged) {
+    await queries.updateSetPlace(transaction, find.setId, place);
+  }
   await updateEntry(context, find.loggedEventId, { locality: place.locality });
 }
 
@@ -118,27 +118,6 @@ export async function updateFind(context, find, changes) {
     await changeKind(context, find, changes);
   } else if (find.kind === 'bought') {
     await updatePurchase(context, find, changes);
-  }
-}
-
-/** Deletes a `find` from `lockOwnFind`. Its set stays only while another record refers to it. */
-export async function deleteFind(context, find) {
-  const { transaction } = context;
-  const { setId, loggedEventId, acquiredEventId } = find;
-  await markSubmissionWithdrawn(transaction, loggedEventId);
-  // The rows of `finds` and `collection_items` cascade from their events.
-  await deleteEntries(transaction, sql`id IN (${loggedEventId}, ${acquiredEventId})`);
-  await releasePhotos(transaction, find.photos);
-  await revokeFindPoint(transaction, find.id);
-
-  if (find.isMerged) {
-    await refreshSetStatus(context, setId);
-  } else if (await queries.isSetReferenced(transaction, setId)) {
-    await queries.detachLogger(transaction, setId);
-    await refreshSetStatus(context, setId);
-  } else {
-    await deleteEntries(transaction, sql`set_id = ${setId}`);
-    await queries.deleteSet(transaction, setId);
   }
 }
 

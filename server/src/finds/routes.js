@@ -8,7 +8,8 @@ import {
 import { acquisitionHandler } from '../collection/collectionWrites.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
-import { deleteFind, findHandler, lockOwnFind, updateFind } from './findWrites.js';
+import { findHandler, lockOwnFind, updateFind } from './findWrites.js';
+import { deleteFind } from './removal.js';
 import { sightingHandler } from './sightings.js';
 import { applySubmission, withdrawSubmission } from './submissions.js';
 import { runUserWrite, writeAndReadSet } from './userWrite.js';

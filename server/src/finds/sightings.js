@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
 import { lockSet } from '../sets/setQueries.js';
-import { deleteEntry, insertEntry, updateEntry } from './entries.js';
+import { insertEntry, updateEntry } from './entries.js';
 import { resolveEntryDate } from './entryDate.js';
 import { resolvePublicPlace } from './publicPlace.js';
+import { withdrawEntry } from './removal.js';
 import { refreshSetStatus } from './setStatus.js';
 
 /** Only the town of `input.location` is stored, and the set does not move. */
@@ -40,8 +41,5 @@ export const sightingHandler = {
     await updateEntry(context, eventId, await buildSightingData(context, input));
     await refreshSetStatus(context, setId);
   },
-  async withdraw(context, { setId, eventId }) {
-    await deleteEntry(context.transaction, eventId);
-    await refreshSetStatus(context, setId);
-  },
+  withdraw: withdrawEntry,
 };

@@ -1,0 +1,3 @@
+import CollectionScreen from './CollectionScreen.js';
+
+export const collectionScreens = [{ name: 'Collection', component: CollectionScreen }];

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { getToday } from '../../service/drafts/draft.js';
+import { formatCalendarDate } from '../../utils/dates.js';
+import FieldFrame from '../ui/FieldFrame.js';
+import DateSheet from './DateSheet.js';
+import SegmentedControl from './SegmentedControl.js';
+import { getPreviousDay } from './dateParts.js';
+
+const OTHER_DAY = 'other';
+
+const DateField = () => {
+  const { field, fieldState } = useController({ name: 'date' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const date = field.value;
+  const today = getToday();
+  const yesterday = getPreviousDay(today);
+  const isOtherDay = date !== today && date !== yesterday;
+  const options = [
+    { value: today, label: 'Today' },
+    { value: yesterday, label: 'Yesterday' },
+    { value: OTHER_DAY, label: isOtherDay ? formatCalendarDate(date) : 'Another day' },
+  ];
+
+  return (
+    <FieldFrame label="Date" icon="calendar-outline" error={fieldState.error?.message}>
+      <SegmentedControl
+        label="Date"
+        options={options}
+        value={isOtherDay ? OTHER_DAY : date}
+        onChange={(value) => (value === OTHER_DAY ? setIsSheetOpen(true) : field.onChange(value))}
+      />
+      <DateSheet
+        isVisible={isSheetOpen}
+        date={date}
+        today={today}
+        onChange={field.onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </FieldFrame>
+  );
+};
+
+export default DateField;

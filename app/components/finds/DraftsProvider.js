@@ -1,0 +1,54 @@
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useDevice } from '../../context/DeviceContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { createDraftQueue } from '../../service/drafts/draftQueue.js';
+import { selectToken } from '../../store/sessionSlice.js';
+import { DraftQueueContext } from './DraftQueueContext.js';
+import { describeDraft } from './draftText.js';
+import { invalidateFinds } from './invalidateFinds.js';
+
+/** Runs the draft queue, and wakes it on launch, sign-in, reconnect and return to the foreground. */
+const DraftsProvider = ({ children }) => {
+  const { storage, files, crashReports } = useDevice();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const token = useSelector(selectToken);
+  const userId = useCurrentUser()?.id;
+  const isOnline = useIsOnline();
+
+  const handleResult = (draft, { status }) => {
+    invalidateFinds(queryClient);
+    if (status === 'uploaded') {
+      showToast(describeDraft(draft).uploadedMessage);
+    }
+  };
+
+  const [queue] = useState(() =>
+    createDraftQueue({
+      storage,
+      files,
+      onResult: handleResult,
+      onError: (error) => crashReports.recordError(error),
+    }),
+  );
+
+  useEffect(() => {
+    queue.setSession(userId ? { userId, token } : null);
+  }, [queue, token, userId]);
+
+  useEffect(() => () => queue.setSession(null), [queue]);
+
+  useEffect(() => {
+    queue.setOnline(isOnline);
+  }, [isOnline, queue]);
+
+  useEffect(() => focusManager.subscribe((isFocused) => isFocused && queue.retryNow()), [queue]);
+
+  return <DraftQueueContext value={queue}>{children}</DraftQueueContext>;
+};
+
+export default DraftsProvider;

@@ -1,0 +1,40 @@
+import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
+import { useQuery } from '@tanstack/react-query';
+import { useController, useWatch } from 'react-hook-form';
+import { useTheme } from '../../context/ThemeContext.js';
+import { fetchPostalCodePlace } from '../../service/places.js';
+import PostalCodeField from '../ui/PostalCodeField.js';
+import PlaceStatus from './PlaceStatus.js';
+import TypedPlaceRow from './TypedPlaceRow.js';
+
+const PostalCodePlace = () => {
+  const { tw } = useTheme();
+  const { field, fieldState } = useController({ name: 'postalCode' });
+  const country = useWatch({ name: 'country' });
+  const postalCode = getPostalKey(field.value, country);
+  const { data: place, error } = useQuery({
+    queryKey: ['places', 'postalCode', country, postalCode],
+    queryFn: ({ signal }) => fetchPostalCodePlace({ postalCode, country }, { signal }),
+    enabled: postalCode !== null,
+  });
+  // Any other failure is not shown, because the code is looked up again on upload.
+  const refusalMessage = error?.status === 400 ? error.message : undefined;
+
+  return (
+    <>
+      <TypedPlaceRow>
+        <PostalCodeField
+          ref={field.ref}
+          country={country}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message ?? refusalMessage}
+          style={tw`flex-1`}
+        />
+      </TypedPlaceRow>
+      {place && <PlaceStatus title={place.locality} />}
+    </>
+  );
+};
+
+export default PostalCodePlace;

@@ -1,0 +1,198 @@
+import { ApiError, getErrorMessage } from '../apiClient.js';
+import { importPickedPhotos } from './draftPhotos.js';
+import { createDraftStore } from './draftStore.js';
+import { createNextRevision } from './draft.js';
+import { createRetrySchedule } from './retrySchedule.js';
+import { uploadDraft } from './uploadDraft.js';
+
+/**
+ * Stores drafts and uploads those of the signed-in user, one at a time. `onResult(draft, result)`
+ * receives each result of `uploadDraft`, and `onError` each error that is not a failed request.
+ */
+export function createDraftQueue({ storage, files, onResult, onError }) {
+  const store = createDraftStore({ storage, files, onChange: publishSnapshot, onError });
+  const retrySchedule = createRetrySchedule(processQueue);
+  const subscribers = new Set();
+  const watchersByClientId = new Map();
+  const pauses = new Set();
+  let session = null;
+  let isOnline = false;
+  let activeAttempt = null;
+  let snapshot = [];
+
+  function getUploadState({ clientId, refusal }) {
+    if (activeAttempt?.clientId === clientId) {
+      return { status: 'uploading' };
+    }
+    if (refusal) {
+      return { status: 'refused', message: refusal.message };
+    }
+    if (!isOnline) {
+      return { status: 'offline' };
+    }
+    const error = retrySchedule.getError(clientId);
+    return error ? { status: 'retrying', message: getErrorMessage(error) } : { status: 'waiting' };
+  }
+
+  function publishSnapshot() {
+    snapshot = store
+      .listDrafts(session?.userId)
+      .filter((draft) => !draft.isDiscarded)
+      .map((draft) => ({ draft, ...getUploadState(draft) }));
+    subscribers.forEach((subscriber) => subscriber());
+  }
+
+  function isDue({ clientId, refusal }) {
+    const isPaused = [...pauses].some((pause) => pause.clientId === clientId);
+    return !refusal && !isPaused && !retrySchedule.isBackingOff(clientId);
+  }
+
+  function findNextDraft() {
+    const dueDrafts = store.listDrafts(session?.userId).filter(isDue);
+    return dueDrafts.find((draft) => watchersByClientId.has(draft.clientId)) ?? dueDrafts[0];
+  }
+
+  async function runAttempt(draft, signal) {
+    const { clientId } = draft;
+    // A change of user aborts `signal`, so no request leaves with another account's token.
+    const getRequestConfig = () => ({
+      signal,
+      headers: { Authorization: `Bearer ${session?.token}` },
+      isBackground: !watchersByClientId.has(clientId),
+    });
+    try {
+      const result = await uploadDraft(clientId, { store, files, getRequestConfig });
+      retrySchedule.clearFailure(clientId);
+      onResult(draft, result);
+      watchersByClientId.get(clientId)?.(result);
+    } catch (error) {
+      if (signal.aborted) {
+        return;
+      }
+      if (!(error instanceof ApiError)) {
+        onError(error);
+      }
+      retrySchedule.recordFailure(clientId, error);
+      watchersByClientId.get(clientId)?.({ status: 'failed' });
+    }
+  }
+
+  function startNextAttempt() {
+    const draft = isOnline && !activeAttempt && findNextDraft();
+    if (draft) {
+      const controller = new AbortController();
+      const promise = runAttempt(draft, controller.signal).finally(() => {
+        activeAttempt = null;
+        startNextAttempt();
+      });
+      activeAttempt = { clientId: draft.clientId, controller, promise };
+    }
+    publishSnapshot();
+  }
+
+  function processQueue() {
+    store.loadDrafts().then(startNextAttempt, onError);
+  }
+
+  function retryNow() {
+    retrySchedule.clearAllFailures();
+    processQueue();
+  }
+
+  /** Interrupts and prevents the upload of a draft until the returned function is called. */
+  function pauseDraft(clientId) {
+    const pause = { clientId };
+    pauses.add(pause);
+    if (activeAttempt?.clientId === clientId) {
+      activeAttempt.controller.abort();
+    }
+    return () => {
+      pauses.delete(pause);
+      processQueue();
+    };
+  }
+
+  /** Calls `change(storedDraft)` while no attempt is using that draft. */
+  async function changeDraft(clientId, change) {
+    const resumeDraft = pauseDraft(clientId);
+    try {
+      await store.loadDrafts();
+      if (activeAttempt?.clientId === clientId) {
+        await activeAttempt.promise;
+      }
+      await change(store.getDraft(clientId));
+      retrySchedule.clearFailure(clientId);
+    } finally {
+      resumeDraft();
+    }
+  }
+
+  function saveDraft(draft) {
+    return changeDraft(draft.clientId, (storedDraft) =>
+      store.writeDraft(createNextRevision(storedDraft ?? draft, draft)),
+    );
+  }
+
+  /** A draft that may have reached the server stays stored, empty, until it is withdrawn there. */
+  function discardDraft(clientId) {
+    return changeDraft(clientId, async (draft) => {
+      if (draft?.wasSubmitted) {
+        const emptyContent = { fields: {}, photos: [], refusal: null };
+        await store.writeDraft({ ...draft, ...emptyContent, isDiscarded: true });
+        await store.prunePhotos(clientId);
+      } else {
+        await store.removeDraft(clientId);
+      }
+    });
+  }
+
+  return {
+    /** Returns the signed-in user's drafts as `{draft, status, message?}`, oldest first. */
+    getSnapshot: () => snapshot,
+
+    subscribe(subscriber) {
+      subscribers.add(subscriber);
+      return () => subscribers.delete(subscriber);
+    },
+
+    /** `nextSession` is `{userId, token}`, or null for a guest. */
+    setSession(nextSession) {
+      if (nextSession?.userId !== session?.userId) {
+        activeAttempt?.controller.abort();
+      }
+      session = nextSession;
+      publishSnapshot();
+      retryNow();
+    },
+
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      retryNow();
+    },
+
+    /** Marks a draft as one that the user is waiting for: it goes first, and may open Sign-in. */
+    watchDraft(clientId, onAttemptResult) {
+      watchersByClientId.set(clientId, onAttemptResult);
+      return () => watchersByClientId.delete(clientId);
+    },
+
+    async importPhotos(request) {
+      // Loading deletes the files that no stored draft uses, which would include these.
+      await store.loadDrafts();
+      return importPickedPhotos(files, request);
+    },
+
+    /** Deletes the signed-in user's matching drafts from the phone, without telling the server. */
+    async deleteDrafts(isMatch = () => true) {
+      for (const { clientId } of store.listDrafts(session?.userId).filter(isMatch)) {
+        await changeDraft(clientId, () => store.removeDraft(clientId)).catch(onError);
+      }
+    },
+
+    prunePhotos: store.prunePhotos,
+    retryNow,
+    pauseDraft,
+    saveDraft,
+    discardDraft,
+  };
+}
