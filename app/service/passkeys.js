@@ -10,6 +10,8 @@ export async function signInWithPasskey(authenticator) {
 
 /** Resolves to false when the user cancels the system prompt. */
 export async function registerPasskey(authenticator) {
+  // A 401 under /auth/ never opens Sign-in, so this request detects an expired session first.
+  await fetchPasskeys();
   const { data: options } = await apiClient.post('/auth/passkey/options', {});
   const credential = await authenticator.createCredential(options);
   if (!credential) {
@@ -19,7 +21,7 @@ export async function registerPasskey(authenticator) {
   return true;
 }
 
-export async function fetchPasskeys({ signal }) {
+export async function fetchPasskeys({ signal } = {}) {
   const { data } = await apiClient.get('/me/passkeys', { signal });
   return data;
 }

@@ -9,6 +9,7 @@ import { deleteAccount } from '../../service/accounts.js';
 import { getErrorMessage } from '../../service/apiClient.js';
 import { queueRevocation, sendPendingRevocations } from '../../service/session/tokenRevocation.js';
 import { clearSession, selectToken } from '../../store/sessionSlice.js';
+import { useDraftQueue } from '../finds/DraftQueueContext.js';
 import Button from '../ui/Button.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
@@ -28,10 +29,12 @@ const AccountActions = () => {
   const confirm = useConfirm();
   const showToast = useToast();
   const { secureStore } = useDevice();
+  const draftQueue = useDraftQueue();
   const token = useSelector(selectToken);
   const deleteMutation = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => {
+      draftQueue.deleteDrafts();
       dispatch(clearSession());
       showToast('Your account has been deleted.');
     },

@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import AppearanceRow from '../about/AppearanceRow.js';
+import { useQueueItems } from '../finds/DraftQueueContext.js';
 import Screen from '../ui/Screen.js';
 import Section from '../ui/Section.js';
 import AccountActions from './AccountActions.js';
@@ -18,6 +19,12 @@ const COLLECTING_LINKS = [
   { screen: 'SavedSearches', label: 'Saved Searches', icon: 'bookmark-outline', tone: 'warning' },
   { screen: 'Catalog', label: 'Catalog', icon: 'book-outline', tone: 'accent', isPublic: true },
 ];
+const DRAFTS_LINK = {
+  screen: 'Drafts',
+  label: 'Drafts',
+  icon: 'cloud-upload-outline',
+  tone: 'purple',
+};
 const MODERATOR_LINKS = [
   { screen: 'ModerationQueue', label: 'Moderation Queue', icon: 'shield-outline', tone: 'purple' },
 ];
@@ -43,6 +50,7 @@ function getAccountLinks({ homeCountry, homePostalCode }) {
 const ProfileScreen = () => {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
+  const draftCount = useQueueItems().length;
 
   // Points and rank change through other screens, other users and the passage of time.
   useFocusEffect(
@@ -57,6 +65,7 @@ const ProfileScreen = () => {
       {user ? <ProfileSummary user={user} /> : <GuestSummary />}
       <Section title="Collecting">
         <ProfileLinks links={COLLECTING_LINKS} />
+        {draftCount > 0 && <ProfileLinks links={[{ ...DRAFTS_LINK, value: draftCount }]} />}
       </Section>
       {user?.role === 'moderator' && (
         <Section title="Moderation">

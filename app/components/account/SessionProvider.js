@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { setUnauthorizedHandler } from '../../service/apiClient.js';
 import { createSignInGate } from '../../service/session/signInGate.js';
+import { useFavoritesPrefetch } from '../favorites/useFavoriteList.js';
 import { SignInGateContext } from './SignInGateContext.js';
 import { signInNavigator } from './signInNavigator.js';
 import { useProfileRefresh } from './useProfileRefresh.js';
@@ -17,6 +18,7 @@ const RestoredSession = ({ children }) => {
   useProfileRefresh();
   usePrivateQuerySync();
   usePendingRevocations();
+  useFavoritesPrefetch();
 
   useEffect(() => {
     setUnauthorizedHandler(gate.handleUnauthorized);

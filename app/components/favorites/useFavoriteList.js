@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { fetchFavorites } from '../../service/favorites.js';
+import { keepFirstPages } from '../../utils/pages.js';
+import { useViewerOrigin } from '../sets/useViewerOrigin.js';
+import { FAVORITE_LIST_OPTIONS, OFFLINE_PAGE_COUNT } from './favoritesCache.js';
+
+export function useFavoriteList() {
+  const queryClient = useQueryClient();
+  const origin = useViewerOrigin();
+
+  // The next visit refetches every cached page in sequence, so unmounting drops the later ones.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(
+        FAVORITE_LIST_OPTIONS.queryKey,
+        (data) => data && keepFirstPages(data, OFFLINE_PAGE_COUNT),
+      );
+    },
+    [queryClient],
+  );
+
+  return usePagedQuery({
+    ...FAVORITE_LIST_OPTIONS,
+    fetchPage: (options) => fetchFavorites(origin, options),
+  });
+}
+
+/** Loads the list in the background, so that it works offline without ever having been opened. */
+export function useFavoritesPrefetch() {
+  const queryClient = useQueryClient();
+  const userId = useCurrentUser()?.id;
+  const isOnline = useIsOnline();
+  const origin = useViewerOrigin();
+
+  useEffect(() => {
+    if (userId && isOnline) {
+      queryClient.prefetchInfiniteQuery({
+        ...FAVORITE_LIST_OPTIONS,
+        queryFn: ({ pageParam, signal }) => fetchFavorites(origin, { page: pageParam, signal }),
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextPage,
+        pages: OFFLINE_PAGE_COUNT,
+      });
+    }
+  }, [isOnline, origin, queryClient, userId]);
+}

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
+import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
+import { QUERY_CACHE_KEY } from '../../app/service/queryPersistence.js';
+import { deleteUserSessions } from '../../server/src/accounts/sessions.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { goOffline, restartApp } from './support/phone.js';
+import { openTab, signIn, signOut, submitSignIn } from './support/signIn.js';
+import { setUpTestApp } from './support/testApp.js';
+
+const app = setUpTestApp();
+let setCount = 0;
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getEmptyHeart = (page, set) => getButton(page, `Add to favorites: ${set.title}`);
+const getFilledHeart = (page, set) => getButton(page, `Remove from favorites: ${set.title}`);
+const getFavoriteCard = (page, set) =>
+  page.getByTestId('favorites-grid').getByTestId('set-card').filter({ hasText: set.title });
+const waitForEmptyList = (page) =>
+  page.getByRole('heading', { name: 'No favorites yet' }).waitFor();
+
+async function addSet(overrides) {
+  setCount += 1;
+  const title = `Sony Trinitron CRT TV (${setCount})`;
+  const [id] = await app.server.addListings([{ title, ...overrides }]);
+  return { id, title };
+}
+
+async function openPhoneWithFavorites(setIds) {
+  const user = await app.server.signUp();
+  for (const setId of setIds) {
+    await user.put(`/favorites/${setId}`);
+  }
+  const page = await app.openPhone();
+  await signIn(page, user);
+  await waitUntil(async () => (await listSavedQueryKeys(page)).includes('me/favorites'));
+  return { page, user };
+}
+
+async function openFavorites(page) {
+  await openTab(page, 'Profile');
+  await getButton(page, 'Favorites').click();
+}
+
+async function listSavedQueryKeys(page) {
+  const json = await page.evaluate((key) => localStorage.getItem(key), QUERY_CACHE_KEY);
+  return JSON.parse(json)?.clientState.queries.map(({ queryKey }) => queryKey.join('/')) ?? [];
+}
+
+test("acceptance 2: a guest's heart opens Sign-in, and the set is then in Favorites", async () => {
+  const set = await addSet();
+  const page = await app.openPhone();
+
+  await getEmptyHeart(page, set).click();
+  await submitSignIn(page, await app.server.signUp());
+
+  await getFilledHeart(page, set).waitFor();
+  await openFavorites(page);
+  await getFavoriteCard(page, set).waitFor();
+});
+
+test('acceptance 5: an auction that has left the Feed opens from Favorites as "Ended"', async () => {
+  const auctionEndsAt = new Date(app.server.clock.now().getTime() + HOUR_MS).toISOString();
+  const set = await addSet({ auctionEndsAt });
+  const { page } = await openPhoneWithFavorites([set.id]);
+  await app.server.advanceClock(HOUR_MS);
+  await app.server.advanceClock(DAY_MS);
+  const { items: feedSets } = (await app.server.guest.get('/sets')).body;
+  assert.ok(feedSets.every(({ id }) => id !== set.id));
+
+  await openFavorites(page);
+  await getFavoriteCard(page, set).getByText(set.title).click();
+
+  await page.getByRole('heading', { name: set.title }).waitFor();
+  await page
+    .getByTestId('set-detail')
+    .getByText(/^Ended/)
+    .first()
+    .waitFor();
+});
+
+test('closing Sign-in returns to the Feed with the heart empty', async () => {
+  const set = await addSet();
+  const page = await app.openPhone();
+  await getEmptyHeart(page, set).click();
+
+  await getButton(page, 'Close').click();
+
+  await getEmptyHeart(page, set).waitFor();
+});
+
+test('emptying a heart removes the set from the list', async () => {
+  const set = await addSet();
+  const { page } = await openPhoneWithFavorites([set.id]);
+  await openFavorites(page);
+
+  await getFilledHeart(page, set).click();
+
+  await waitForEmptyList(page);
+});
+
+test('a list of several pages that was never opened works after an offline restart', async () => {
+  const oldestSet = await addSet();
+  const newerSetIds = await app.server.addListings(Array(PAGE_SIZE).fill({}));
+  const { page } = await openPhoneWithFavorites([oldestSet.id, ...newerSetIds]);
+  await goOffline(page);
+  await restartApp(page);
+
+  await openFavorites(page);
+
+  await waitUntil(async () => {
+    await page.getByTestId('favorites-grid').evaluate((grid) => grid.scrollBy(0, 500));
+    return getFilledHeart(page, oldestSet).count();
+  });
+});
+
+test("signing out removes the user's data from the saved cache", async () => {
+  const { page } = await openPhoneWithFavorites([(await addSet()).id]);
+
+  await signOut(page);
+
+  await waitUntil(async () =>
+    (await listSavedQueryKeys(page)).every((key) => !key.startsWith('me/')),
+  );
+});
+
+test('signing out empties hearts that were restored from the saved cache', async () => {
+  const set = await addSet();
+  const { page } = await openPhoneWithFavorites([set.id]);
+  await goOffline(page);
+  await restartApp(page);
+  await getFilledHeart(page, set).waitFor();
+
+  await signOut(page);
+
+  await openTab(page, 'Feed');
+  await getEmptyHeart(page, set).waitFor();
+});
+
+test('a heart pressed with an ended session is saved after sign-in', async () => {
+  const set = await addSet();
+  const { page, user } = await openPhoneWithFavorites([]);
+  await deleteUserSessions(app.server.database, user.id);
+
+  await getEmptyHeart(page, set).click();
+  await submitSignIn(page, user);
+
+  await openFavorites(page);
+  await getFavoriteCard(page, set).waitFor();
+});
+
+test('opening Favorites with an ended session shows the list after sign-in', async () => {
+  const set = await addSet();
+  const { page, user } = await openPhoneWithFavorites([set.id]);
+  await deleteUserSessions(app.server.database, user.id);
+
+  await openFavorites(page);
+  await submitSignIn(page, user);
+
+  await getFavoriteCard(page, set).waitFor();
+});
+
+test('closing the Sign-in that Favorites opened returns to Profile as a guest', async () => {
+  const { page, user } = await openPhoneWithFavorites([]);
+  await Promise.all([page.waitForResponse('**/me'), openTab(page, 'Profile')]);
+  await deleteUserSessions(app.server.database, user.id);
+  await getButton(page, 'Favorites').click();
+
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Sign in or sign up').waitFor();
+});
+
+test("another account that signs in after a 401 gets none of the first one's favorites", async () => {
+  const [savedSet, pressedSet] = [await addSet(), await addSet()];
+  const { page, user } = await openPhoneWithFavorites([savedSet.id]);
+  await deleteUserSessions(app.server.database, user.id);
+
+  await getEmptyHeart(page, pressedSet).click();
+  await submitSignIn(page, await app.server.signUp());
+
+  await getEmptyHeart(page, savedSet).waitFor();
+  await openFavorites(page);
+  await waitForEmptyList(page);
+});
