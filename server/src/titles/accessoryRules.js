@@ -2,7 +2,10 @@ import { getClauseNeighbor, hasRole, isConnector, isSetMention } from './terms.j
 
 const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube']);
 const LISTABLE_ROLES = new Set(['partNumber', 'accessory', 'tube']);
+const INCLUSION_ROLES = new Set(['with', 'without', 'for']);
 const MODIFIER_ROLES = new Set([
+  'tube',
+  'material',
   'era',
   'year',
   'descriptor',
@@ -24,37 +27,64 @@ function findHeadTerm(terms, index) {
 
 /** "Tube color TV", "wood cabinet television". */
 function isDisplayModifier(terms, index) {
-  const canModify =
-    terms[index].role === 'tube' ||
-    (terms[index].role === 'accessory' &&
-      getClauseNeighbor(terms, index, -1)?.role === 'condition' &&
-      getClauseNeighbor(terms, index, 1)?.role === 'display');
-  return canModify && findHeadTerm(terms, index)?.role === 'display';
+  if (terms[index].role === 'tube') {
+    return [findHeadTerm(terms, index), terms[index + 2]].some((term) => term?.role === 'display');
+  }
+  return (
+    terms[index].role === 'accessory' &&
+    getClauseNeighbor(terms, index, -1)?.role === 'material' &&
+    getClauseNeighbor(terms, index, 1)?.role === 'display'
+  );
 }
 
-/** "Stand and tube TV", "no remote, Sony CRT". */
-function isIncludedBeforeSet(terms, index, mentionIndex) {
+function isPlural(term) {
+  return term.text.endsWith('s');
+}
+
+/** "Stand and tube TV", "no remote, Sony CRT", "keyboards, CRT monitors". */
+function isIncludedBeforeSet(terms, index) {
+  if (getClauseNeighbor(terms, index, -1)?.role === 'without') {
+    return true;
+  }
+  const mentionIndex = terms.findIndex(
+    (term, termIndex) => termIndex > index && isSetMention(term),
+  );
+  if (mentionIndex === -1 || terms[index].role === 'part') {
+    return false;
+  }
+  const headTerm = findHeadTerm(terms, mentionIndex);
+  if (ITEM_ROLES.has(headTerm?.role)) {
+    return false;
+  }
+  const termBeforeSet = terms
+    .slice(0, mentionIndex)
+    .findLast(({ role }) => !MODIFIER_ROLES.has(role));
+  const isListOfPlurals =
+    isPlural(terms[index]) &&
+    terms[index + 1].separator.includes(',') &&
+    terms.some((term) => term.role === 'display' && isPlural(term));
+  return isListOfPlurals || (termBeforeSet !== undefined && isConnector(termBeforeSet));
+}
+
+function followsConnector(terms, index, mentionIndex) {
+  const precedingTerms = terms.slice(Math.max(mentionIndex, index - MAX_CONNECTOR_DISTANCE), index);
+  const andIndex = precedingTerms.findLastIndex((term) => term.role === 'and');
+  // In "PVM and BVM cable" or "TV & VCR remote", "and" joins the devices that the item fits.
+  const joinsDevices = precedingTerms
+    .slice(andIndex + 1)
+    .some((term) => isSetMention(term) || term.role === 'era');
   return (
-    getClauseNeighbor(terms, index, -1)?.role === 'without' ||
-    terms.some(
-      (term, connectorIndex) =>
-        connectorIndex > index &&
-        connectorIndex < mentionIndex &&
-        isConnector(term) &&
-        terms
-          .slice(connectorIndex + 1, mentionIndex)
-          .every(({ role }) => MODIFIER_ROLES.has(role) || role === 'tube'),
-    )
+    precedingTerms.some((term) => INCLUSION_ROLES.has(term.role)) ||
+    (andIndex !== -1 && !joinsDevices)
   );
 }
 
 /** "TV with remote", "monitor, bad flyback", "TV remote included". */
 function isIncludedAfterSet(terms, index, mentionIndex) {
-  const precedingTerms = terms.slice(Math.max(mentionIndex, index - MAX_CONNECTOR_DISTANCE), index);
   const previousTerm = getClauseNeighbor(terms, index, -1);
   return (
-    precedingTerms.some((term) => isConnector(term) || term.role === 'without') ||
-    (previousTerm?.role === 'condition' && isSetDescribed(terms, index - 1)) ||
+    followsConnector(terms, index, mentionIndex) ||
+    (['condition', 'material'].includes(previousTerm?.role) && isSetDescribed(terms, index - 1)) ||
     terms.some(
       (term, suffixIndex) =>
         suffixIndex > index &&
@@ -80,11 +110,12 @@ function isListedAsKeyword(terms, index) {
     return false;
   }
   const previousTerm = getClauseNeighbor(terms, index, -1);
+  const clauseStartTerm = terms.find((term) => term.clauseIndex === terms[index].clauseIndex);
   const evidence = [
     hasRole(precedingTerms, 'size'),
     hasRole(terms, 'gaming'),
     !previousTerm || ['descriptor', 'gaming', 'era', 'qualifier'].includes(previousTerm.role),
-    /[,(]/.test(terms[index].separator),
+    /[,(]/.test(clauseStartTerm.separator),
   ];
   return hasRole(precedingTerms, 'display') && evidence.filter(Boolean).length >= 2;
 }
@@ -99,15 +130,14 @@ export function findOfferedItem(terms) {
     if (!ITEM_ROLES.has(terms[index].role) || isDisplayModifier(terms, index)) {
       continue;
     }
-    if (mentionIndex === -1) {
-      return terms[index];
+    const followsSet = mentionIndex !== -1 && index > mentionIndex;
+    if (
+      followsSet &&
+      (isIncludedAfterSet(terms, index, mentionIndex) || isListedAsKeyword(terms, index))
+    ) {
+      return null;
     }
-    if (index > mentionIndex) {
-      const isIncluded =
-        isIncludedAfterSet(terms, index, mentionIndex) || isListedAsKeyword(terms, index);
-      return isIncluded ? null : terms[index];
-    }
-    if (!isIncludedBeforeSet(terms, index, mentionIndex)) {
+    if (!isIncludedBeforeSet(terms, index)) {
       return terms[index];
     }
   }

@@ -1,11 +1,11 @@
 import { getNameKey } from './nameKey.js';
 import { BRAND_GROUPS } from './vocabulary/brands.js';
 
-/** Every brand of the vocabulary, as `{name, spellings, type, monitorType}`. */
-export const KNOWN_BRANDS = BRAND_GROUPS.flatMap(({ names, type, monitorType }) =>
+/** Every brand of the vocabulary, as `{name, spellings, type, monitorType, isEra}`. */
+export const KNOWN_BRANDS = BRAND_GROUPS.flatMap(({ names, ...traits }) =>
   names.split(',').map((entry) => {
     const spellings = entry.split('=').map((spelling) => spelling.trim());
-    return { name: spellings[0], spellings, type, monitorType };
+    return { name: spellings[0], spellings, ...traits };
   }),
 );
 

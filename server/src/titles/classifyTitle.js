@@ -36,7 +36,11 @@ function hasCrtEvidence(terms) {
     return true;
   }
   // "CRT" also abbreviates carton, court and certificate.
-  return hasRole(terms, 'gaming') || hasFewUnknownWords(terms, crtTerms[0]);
+  return (
+    hasRole(terms, 'gaming') ||
+    hasRole(terms, 'qualifier') ||
+    hasFewUnknownWords(terms, crtTerms[0])
+  );
 }
 
 function isEraTerm(term) {
@@ -46,8 +50,11 @@ function isEraTerm(term) {
 /** True for a display that the title dates to the CRT era: "1978 Zenith portable TV". */
 function hasEraEvidence(terms) {
   const displayIndex = terms.findLastIndex((term) => term.role === 'display');
-  if (displayIndex === -1 || hasRole(terms, 'flatPanelHint')) {
-    return displayIndex !== -1 && terms.some((term) => term.isEra);
+  if (displayIndex === -1) {
+    return false;
+  }
+  if (hasRole(terms, 'flatPanelHint')) {
+    return terms.some((term) => term.role === 'productLine' && term.isEra);
   }
   const hasBrand = terms.some((term) => term.brand);
   const isTv = terms.some((term) => term.role === 'display' && term.type === 'tv');

@@ -1,5 +1,4 @@
 import { KNOWN_BRANDS } from './brands.js';
-import { getNameKey } from './nameKey.js';
 import { isConnector, isSetMention } from './terms.js';
 
 const BRANDS_BY_NAME = new Map(KNOWN_BRANDS.map((brand) => [brand.name, brand]));
@@ -26,7 +25,7 @@ export function chooseBrand(terms) {
   return findFirstBrand(terms.slice(startIndex + 1)) ?? findFirstBrand(terms) ?? null;
 }
 
-function isOtherModelNumber(terms, index, matchedTerms) {
+function isModelNumber(terms, index, isMatched) {
   const term = terms[index];
   if (term.role === 'modelNumber') {
     return true;
@@ -36,28 +35,21 @@ function isOtherModelNumber(terms, index, matchedTerms) {
   }
   const followsConjunction = ['and', 'article'].includes(terms[index - 1]?.role);
   return followsConjunction
-    ? matchedTerms.includes(terms[index - 2])
-    : /[/,]/.test(term.separator) && matchedTerms.includes(terms[index - 1]);
+    ? isMatched(terms[index - 2])
+    : /[/,]/.test(term.separator) && isMatched(terms[index - 1]);
 }
 
 /** Returns the one catalog model that the title names, or null when it names none or several. */
 export function chooseModel(terms, matches, brand) {
-  if (matches.length === 0) {
+  const entry = matches[0]?.entries[0];
+  const isSameModel = (match) => match.entries.every(({ model }) => model === entry.model);
+  if (!entry || entry.brand !== brand || !matches.every(isSameModel)) {
     return null;
   }
-  const entry = matches[0].entries.find((candidate) => candidate.brand === brand);
-  const isOnlyModel = (match) =>
-    match.entries.some(({ model }) => model === entry.model) &&
-    match.entries.every((other) => other.model === entry.model || other.brand !== brand);
-  if (!entry || !matches.every(isOnlyModel)) {
-    return null;
-  }
-  const matchedTerms = matches.flatMap((match) => match.terms);
+  const isMatched = (term) => matches.some((match) => match.terms.includes(term));
   const namesOtherModel = terms.some(
     (term, index) =>
-      isOtherModelNumber(terms, index, matchedTerms) &&
-      !matchedTerms.includes(term) &&
-      !getNameKey(entry.model.modelNumber).includes(term.text),
+      isModelNumber(terms, index, isMatched) && !isMatched(term) && !entry.key.includes(term.text),
   );
   return namesOtherModel ? null : entry.model;
 }

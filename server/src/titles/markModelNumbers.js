@@ -1,4 +1,4 @@
-import { getClauseNeighbor } from './terms.js';
+import { getClauseNeighbor, listBrands } from './terms.js';
 import {
   EXCLUSIVE_PREFIXES,
   MODEL_NUMBER_PATTERNS,
@@ -7,6 +7,7 @@ import {
 
 // "KV X 2581" has two terms before its digits.
 const MAX_PREFIX_TERM_COUNT = 2;
+const PREFIX_PATTERN = /^[a-z]{1,4}$/;
 const NON_CRT_KINDS = ['flatPanel', 'projection'];
 
 const SCHEMES_BY_BRAND = new Map(
@@ -43,7 +44,7 @@ function findCodeMeaning(terms, index, brands) {
   let text = '';
   for (let offset = 0; offset <= MAX_PREFIX_TERM_COUNT; offset += 1) {
     const firstTerm = getClauseNeighbor(terms, index, -offset);
-    if (!firstTerm || (offset > 0 && /\d/.test(firstTerm.text))) {
+    if (!firstTerm || (offset > 0 && !PREFIX_PATTERN.test(firstTerm.text))) {
       return undefined;
     }
     text = firstTerm.text + text;
@@ -55,12 +56,12 @@ function findCodeMeaning(terms, index, brands) {
   return undefined;
 }
 
-/** Returns `terms` with a meaning for each code that follows a known numbering scheme. */
+/** Gives a meaning, in place, to each code of `terms` that follows a known numbering scheme. */
 export function markModelNumbers(terms) {
-  const brands = new Set(terms.filter((term) => term.brand).map((term) => term.brand));
-  return terms.map((term, index) => {
-    const isCode = term.role === 'code' || term.role === 'year';
-    const meaning = isCode && findCodeMeaning(terms, index, brands);
-    return meaning ? { ...term, ...meaning } : term;
+  const brands = listBrands(terms);
+  terms.forEach((term, index) => {
+    if (term.role === 'code' || term.role === 'year') {
+      Object.assign(term, findCodeMeaning(terms, index, brands));
+    }
   });
 }

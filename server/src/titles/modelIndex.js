@@ -1,13 +1,12 @@
 import { groupByKey } from '../groupByKey.js';
 import { normalizeBrand } from './brands.js';
 import { getNameKey } from './nameKey.js';
-import { getClauseNeighbor } from './terms.js';
+import { getClauseNeighbor, listBrands } from './terms.js';
 
 // "SyncMaster 793MB" is also sold as "793MB". The remainder must mix letters and digits.
 const PRODUCT_LINE_PATTERN = /^(?:[A-Z][a-z]{2,}[A-Za-z]* )+(?=\S*\d)(?=\S*[A-Za-z])(\S{4,})$/;
 // Such a number could be a year or a quantity, so it must directly follow the brand.
 const AMBIGUOUS_KEY_PATTERN = /^(.{1,2}|\d{3}|19[3-9]\d|20[0-3]\d)$/;
-const NON_MODEL_ROLES = new Set(['size', 'price']);
 
 /** Lists the names under which titles mention `modelNumber`. */
 export function listModelNames(modelNumber) {
@@ -15,6 +14,19 @@ export function listModelNames(modelNumber) {
   return shortName ? [modelNumber, shortName] : [modelNumber];
 }
 
+function createBrandIndex(entries) {
+  const keyPrefixes = new Set();
+  for (const { key } of entries) {
+    for (let length = 1; length <= key.length; length += 1) {
+      keyPrefixes.add(key.slice(0, length));
+    }
+  }
+  const fullNameKeys = new Set(entries.filter((entry) => entry.isFullName).map(({ key }) => key));
+  const usableEntries = entries.filter((entry) => entry.isFullName || !fullNameKeys.has(entry.key));
+  return { keyPrefixes, entriesByKey: groupByKey(usableEntries, (entry) => entry.key) };
+}
+
+/** Returns a map from each brand to the index of its model numbers. */
 export function createModelIndex(models) {
   const entries = models.flatMap((model) =>
     listModelNames(model.modelNumber).map((name) => ({
@@ -24,17 +36,10 @@ export function createModelIndex(models) {
       model,
     })),
   );
-  const keyPrefixes = new Set();
-  for (const { key } of entries) {
-    for (let length = 1; length <= key.length; length += 1) {
-      keyPrefixes.add(key.slice(0, length));
-    }
-  }
-  return {
-    brands: [...new Set(entries.map((entry) => entry.brand))],
-    entriesByKey: groupByKey(entries, (entry) => entry.key),
-    keyPrefixes,
-  };
+  const entriesByBrand = groupByKey(entries, (entry) => entry.brand);
+  return new Map(
+    [...entriesByBrand].map(([brand, brandEntries]) => [brand, createBrandIndex(brandEntries)]),
+  );
 }
 
 /** True when the number goes on after `endIndex`, as "1084" does in "1084 S" and "1084-S". */
@@ -51,12 +56,6 @@ function isWholeModelNumber(terms, { key, startIndex, endIndex }) {
   return (followsBrand || !AMBIGUOUS_KEY_PATTERN.test(key)) && !hasSuffix(terms, endIndex);
 }
 
-function listMentionedModels(entries, terms) {
-  const brandEntries = entries.filter(({ brand }) => terms.some((term) => term.brand === brand));
-  const fullNameEntries = brandEntries.filter((entry) => entry.isFullName);
-  return fullNameEntries.length > 0 ? fullNameEntries : brandEntries;
-}
-
 function canContinueNumber(term) {
   // In "FE950 + cable" the plus sign is a connector.
   return term !== undefined && (term.text !== '+' || term.separator === '');
@@ -66,8 +65,8 @@ function findLongestMatch({ entriesByKey, keyPrefixes }, terms, startIndex) {
   let match = null;
   let key = terms[startIndex].text;
   for (let endIndex = startIndex; keyPrefixes.has(key); endIndex += 1) {
-    const entries = entriesByKey.has(key) ? listMentionedModels(entriesByKey.get(key), terms) : [];
-    if (entries.length > 0 && isWholeModelNumber(terms, { key, startIndex, endIndex })) {
+    const entries = entriesByKey.get(key);
+    if (entries && isWholeModelNumber(terms, { key, startIndex, endIndex })) {
       match = { entries, terms: terms.slice(startIndex, endIndex + 1) };
     }
     const nextTerm = getClauseNeighbor(terms, endIndex, 1);
@@ -82,15 +81,18 @@ function findLongestMatch({ entriesByKey, keyPrefixes }, terms, startIndex) {
 /** Lists `{entries, terms}` for each whole catalog model number whose brand is also in `terms`. */
 export function findModelMatches(modelIndex, terms) {
   const matches = [];
-  let index = 0;
-  while (index < terms.length) {
-    const match = NON_MODEL_ROLES.has(terms[index].role)
-      ? null
-      : findLongestMatch(modelIndex, terms, index);
-    if (match) {
-      matches.push(match);
+  for (const brand of listBrands(terms).filter((name) => modelIndex.has(name))) {
+    const brandIndex = modelIndex.get(brand);
+    let index = 0;
+    while (index < terms.length) {
+      const { role } = terms[index];
+      const match =
+        role === 'size' || role === 'price' ? null : findLongestMatch(brandIndex, terms, index);
+      if (match) {
+        matches.push(match);
+      }
+      index += match ? match.terms.length : 1;
     }
-    index += match?.terms.length ?? 1;
   }
   return matches;
 }

@@ -1,41 +1,48 @@
 import { findCompoundMeaning, findPhrase } from './phraseIndex.js';
+import { createMeaning } from './terms.js';
 import { tokenizeTitle } from './tokenizeTitle.js';
 
 const CENTIMETERS_PER_INCH = 2.54;
 const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|cm)$/;
+const SIZE_UNITS = ['"', 'inch', 'inches', 'zoll', 'cm'];
 // As a separate word, "in" is a unit only after a likely size: not in "Commodore 64 in box".
 const SIZE_BEFORE_IN_PATTERN = /^([5-9]|[1-3]\d)$/;
 const ERA_PATTERN = /^(19[4-9]\d|200[0-3]|(19)?[4-9]0(s|er))$/;
 const PRICE_PREFIX_PATTERN = /[$£€]$/;
 
+const UNKNOWN = createMeaning({ role: 'unknown' });
+const SIZE = createMeaning({ role: 'size' });
+const PRICE = createMeaning({ role: 'price' });
+const YEAR = createMeaning({ role: 'year' });
+const CODE = createMeaning({ role: 'code' });
+
 function findSize(tokens, index) {
   const { text } = tokens[index];
-  const nextText = tokens[index + 1]?.text ?? '';
-  const ownMatch = SIZE_PATTERN.exec(text);
-  const canJoinNext = nextText !== 'in' || SIZE_BEFORE_IN_PATTERN.test(text);
-  const match =
-    ownMatch ?? (canJoinNext && !/\d/.test(nextText) && SIZE_PATTERN.exec(text + nextText));
+  const nextText = tokens[index + 1]?.text;
+  const hasSeparateUnit =
+    nextText === 'in' ? SIZE_BEFORE_IN_PATTERN.test(text) : SIZE_UNITS.includes(nextText);
+  const match = SIZE_PATTERN.exec(hasSeparateUnit ? text + nextText : text);
   if (!match) {
     return null;
   }
   const [, amount, unit] = match;
-  const sizeIn = unit === 'cm' ? Number(amount) / CENTIMETERS_PER_INCH : Number(amount);
-  return { meaning: { role: 'size', sizeIn }, tokenCount: ownMatch ? 1 : 2, text: amount };
+  const sizeIn = Math.round(Number(amount) / (unit === 'cm' ? CENTIMETERS_PER_INCH : 1));
+  return { meaning: SIZE, tokenCount: hasSeparateUnit ? 2 : 1, text: amount, sizeIn };
 }
 
-function getNumberRole({ text, separator }) {
-  if (PRICE_PREFIX_PATTERN.test(separator)) {
-    return 'price';
+function getNumberMeaning({ text, separator }) {
+  if (separator !== ' ' && PRICE_PREFIX_PATTERN.test(separator)) {
+    return PRICE;
   }
-  return ERA_PATTERN.test(text) ? 'year' : 'code';
+  return ERA_PATTERN.test(text) ? YEAR : CODE;
 }
 
 function matchUnlistedToken(tokens, index) {
   const token = tokens[index];
   if (!/\d/.test(token.text)) {
-    return { meaning: findCompoundMeaning(token.text) ?? { role: 'unknown' }, tokenCount: 1 };
+    return { meaning: findCompoundMeaning(token.text) ?? UNKNOWN, tokenCount: 1 };
   }
-  return findSize(tokens, index) ?? { meaning: { role: getNumberRole(token) }, tokenCount: 1 };
+  return findSize(tokens, index) ?? { meaning: getNumberMeaning(token), tokenCount: 1 };
 }
 
 function joinTokens(tokens, startIndex, tokenCount) {
@@ -57,7 +64,8 @@ export function parseTerms(title, phraseIndex) {
   let index = 0;
   while (index < tokens.length) {
     const match = findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index);
-    const { role, brand = null, type = null, isCrt = false, isEra = false, sizeIn } = match.meaning;
+    const { role, brand, type, isCrt, isEra } = match.meaning;
+    const { sizeIn = 0 } = match;
     const { separator, isClauseStart } = tokens[index];
     const text = match.text ?? joinTokens(tokens, index, match.tokenCount);
     if (isClauseStart) {

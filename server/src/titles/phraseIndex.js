@@ -1,5 +1,6 @@
 import { foldText } from '@scanline-scout/common/text.js';
 import { KNOWN_BRANDS } from './brands.js';
+import { createMeaning } from './terms.js';
 import { tokenizeTitle } from './tokenizeTitle.js';
 import { PRODUCT_LINES } from './vocabulary/brands.js';
 import { ENGLISH_PHRASES } from './vocabulary/english.js';
@@ -23,8 +24,8 @@ function listSpellings(phrase) {
   return [phrase, phrase.replace(/[äöü]/g, (umlaut) => UMLAUT_DIGRAPHS[umlaut])];
 }
 
-function createBrandEntry(phrase, brand) {
-  return { phrase, meaning: { role: 'brand', brand } };
+function createBrandEntry(phrase, brand, isEra) {
+  return { phrase, meaning: { role: 'brand', brand, isEra } };
 }
 
 const LANGUAGE_ENTRIES = [...listEntries(ENGLISH_PHRASES), ...listEntries(GERMAN_PHRASES)];
@@ -32,8 +33,8 @@ const LANGUAGE_ENTRIES = [...listEntries(ENGLISH_PHRASES), ...listEntries(GERMAN
 // The first entry for a phrase wins, so generated plurals come last.
 const VOCABULARY_ENTRIES = [
   ...LANGUAGE_ENTRIES,
-  ...KNOWN_BRANDS.flatMap(({ name, spellings }) =>
-    spellings.map((spelling) => createBrandEntry(spelling, name)),
+  ...KNOWN_BRANDS.flatMap(({ name, spellings, isEra }) =>
+    spellings.map((spelling) => createBrandEntry(spelling, name, isEra)),
   ),
   ...PRODUCT_LINES.flatMap(({ names, ...meaning }) =>
     splitList(names).map((phrase) => ({ phrase, meaning: { role: 'productLine', ...meaning } })),
@@ -46,7 +47,7 @@ const VOCABULARY_ENTRIES = [
 
 const MEANINGS_BY_COMPOUND_HEAD = new Map(
   listEntries(GERMAN_COMPOUND_HEADS).flatMap(({ phrase, meaning }) =>
-    listSpellings(phrase).map((spelling) => [foldText(spelling), meaning]),
+    listSpellings(phrase).map((spelling) => [foldText(spelling), createMeaning(meaning)]),
   ),
 );
 const COMPOUND_HEAD_PATTERN = new RegExp(`(${[...MEANINGS_BY_COMPOUND_HEAD.keys()].join('|')})$`);
@@ -63,7 +64,7 @@ function insertPhrase(root, phrase, meaning) {
     }
     node = node.children.get(text);
   }
-  node.meaning ??= meaning;
+  node.meaning ??= createMeaning(meaning);
 }
 
 /** Builds a word trie of the vocabulary. `catalogBrands` add to it and never redefine a phrase. */
@@ -81,16 +82,21 @@ export function createPhraseIndex(catalogBrands) {
 /** Returns `{meaning, tokenCount}` for the longest phrase at `startIndex`, or null. */
 export function findPhrase(phraseIndex, tokens, startIndex) {
   let match = null;
-  let node = phraseIndex;
-  for (let index = startIndex; index < tokens.length && node?.children.size > 0; index += 1) {
-    node = node.children.get(tokens[index].text);
+  let node = phraseIndex.children.get(tokens[startIndex].text);
+  for (let tokenCount = 1; node !== undefined; tokenCount += 1) {
+    if (node.meaning) {
+      match = { meaning: node.meaning, tokenCount };
+    }
+    const nextIndex = startIndex + tokenCount;
     // A phrase does not span punctuation: "TV, show quality" is no TV show.
-    if (index > startIndex && tokens[index].isClauseStart) {
+    if (
+      nextIndex === tokens.length ||
+      tokens[nextIndex].isClauseStart ||
+      node.children.size === 0
+    ) {
       break;
     }
-    if (node?.meaning) {
-      match = { meaning: node.meaning, tokenCount: index - startIndex + 1 };
-    }
+    node = node.children.get(tokens[nextIndex].text);
   }
   return match;
 }

@@ -25,11 +25,12 @@ function markCatalogMatches(matches) {
  */
 export function createTitleReader(models) {
   const modelIndex = createModelIndex(models);
-  const phraseIndex = createPhraseIndex(modelIndex.brands);
+  const phraseIndex = createPhraseIndex([...modelIndex.keys()]);
 
   function readTitle(title) {
     const parsedTerms = parseTerms(title.slice(0, MAX_READ_LENGTH), phraseIndex);
-    const terms = removeAsides(markModelNumbers(parsedTerms));
+    markModelNumbers(parsedTerms);
+    const terms = removeAsides(parsedTerms);
     const matches = findModelMatches(modelIndex, terms);
     markCatalogMatches(matches);
 

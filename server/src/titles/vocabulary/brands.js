@@ -1,6 +1,9 @@
 // Each list is comma-separated. "Name = alias = alias" gives a brand's other spellings.
 
-/** `type` is what the brand mostly made, and `monitorType` what "monitor" means beside it. */
+/**
+ * `type` is what the brand mostly made, and `monitorType` what "monitor" means beside it.
+ * `isEra` marks names whose displays are CRTs unless the title says otherwise.
+ */
 export const BRAND_GROUPS = [
   {
     type: 'tv',
@@ -10,16 +13,22 @@ export const BRAND_GROUPS = [
   {
     type: 'tv',
     monitorType: 'computer',
-    names: `Admiral, Advent, Aiwa, Akai, Alba, Apex, Audiovox, Bang & Olufsen = Bang and Olufsen =
-      Bang Olufsen = B & O, Beko, Bentley, Blaupunkt, Braun, Brionvega, Broksonic, Bush, Coby,
-      Craig, Crosley, Curtis Mathes, Daewoo, Daytron, Disney, DuMont, Durabrand, Dynex, Emerson, ESA,
-      Ferguson, Finlux, Fisher, Funai, GE = General Electric, GoldStar = Gold Star, Goodmans, GPX,
-      Graetz, Grundig, Haier, Hitachi, Ilo, Insignia, ITT, JCPenney = JC Penney, Jensen, jWIN, Konka,
-      KTV, LG, Loewe = Löwe, Magnasonic, Magnavox, Matsui, Medion, Memorex, Metz, Mitsubishi, Mivar,
-      Montgomery Ward, Motorola, Nordmende, Orion, Philco, Philips = Phillips, Prima, ProScan,
-      Proton, Pye, Quasar, Realistic, RFT, Roadstar, SABA, Salora, Sampo, Samsung, Sansui, Schneider,
-      Sears, SEG, Sharp, Siemens, Sylvania, Symphonic, TEAC, TechniSat, Telefunken, Tevion, Thomson,
-      Toshiba, TruTech, Universum, Vestel, Westinghouse, Zenith`,
+    names: `Admiral, Advent, Aiwa, Akai, Akura, Alba, Amtel, Anitech, Apex, Audiovox,
+      Bang & Olufsen = Bang and Olufsen = Bang Olufsen = B & O, Beko, Bentley, Blaupunkt, Brandt,
+      Braun, Brionvega, Broksonic, Bush, Capehart, Celera, Citizen, Clatronic, Coby, Craig,
+      Crosley, Curtis Mathes, Daewoo, Daytron, Decca, Disney, DuMont, Durabrand, Dynex, Ekco,
+      Electrophonic, Elta, Emerson, ESA, Ferguson, Finlux, Fisher, Funai, GE = General Electric,
+      GoldStar = Gold Star, Goodmans, GPX, Graetz, Grundig, Haier, Hallicrafters, Hanseatic,
+      Hinari, Hisense, Hitachi, Ilo, Insignia, Irradio, ITT, JCPenney = JC Penney, Jensen, jWIN,
+      Kendo, Konka, KTV, Lenco, LG, Lifetec, Loewe = Löwe, Luxor, Magnasonic, Magnavox, Marconi,
+      Matsui, Medion, Memorex, Metz, Mitsubishi, Mivar, Montgomery Ward, Motorola, Naxa, Nordmende,
+      Onida, Orion, Palladium, Philco, Philips = Phillips, Polaroid, Prima, ProScan, Proton, Pye,
+      Quasar, Radio Shack = RadioShack, Radiola, Realistic, RFT, Rhapsody, Roadstar, SABA, Saisho,
+      Salora, Sampo, Samsung, Sansui, Schaub Lorenz, Schneider, Sears, SEG, Seleco, Sharp, Siemens,
+      Sinclair, Sinudyne, Soundesign, Supersonic, SV2000, Sylvania, Symphonic, TCL, TEAC,
+      TechniSat, Techwood, Telefunken, Telestar = Tele Star, Teletech, Tensai, Tevion, Thomson,
+      Toshiba, TruTech, Universum, Venturer, Vestel, Videocon, Westinghouse, White-Westinghouse,
+      Zenith`,
   },
   {
     type: 'computer',
@@ -40,6 +49,7 @@ export const BRAND_GROUPS = [
   {
     type: 'arcade',
     monitorType: 'arcade',
+    isEra: true,
     names: `Electrohome, Hantarex, Happ, Kortek, Makvision, Nanao, Neotec, Pentranic, Rodotron,
       Sanwa, Toei, Wei-Ya = Weiya, Wells-Gardner = Wells Gardener = WellsGardner`,
   },

@@ -42,6 +42,7 @@ export const PHRASE_GROUPS = {
   for: { role: 'for' },
   includedSuffix: { role: 'includedSuffix' },
   condition: { role: 'condition' },
+  material: { role: 'material' },
   comparisonPrefix: { role: 'comparisonPrefix' },
   comparisonSuffix: { role: 'comparisonSuffix' },
   article: { role: 'article' },

@@ -14,7 +14,7 @@ export const MODEL_NUMBER_PATTERNS = {
   JVC: {
     flatPanel: /^(lt\d\d|dt[a-z]\d{1,2}[lg]\d)/,
     broadcast: /^(tm[a-z]?\d{2}|bmh\d{4}|dtv\d{4})/,
-    tv: /^(av[a-z]?\d\d|c\d{4,5})/,
+    tv: /^(av[a-z]?\d\d|c\d{4,5}[a-z]{0,2}$)/,
   },
   Panasonic: {
     flatPanel: /^(th\d\d|t[cx][lp]\d\d|t[cx]\d\dl|btlh)/,
@@ -34,7 +34,7 @@ export const MODEL_NUMBER_PATTERNS = {
     tv: /^\d\dp[tw]\d{3}/,
   },
   Magnavox: { computer: /^\d?cm\d{3}/, tv: /^(\d\dm[st]\d{3}|mwc\d\d)/ },
-  RCA: { tv: /^(\d\d[fv]\d{3}t|[ef]\d{5})/ },
+  RCA: { tv: /^(\d\d[fv]\d{3}t|[ef]\d{5}[a-z]{0,2}$)/ },
   Sanyo: { arcade: /^20ez/, tv: /^(ds\d{5}|avm\d{2})/ },
   Emerson: { tv: /^ew[cft]\d{2}/ },
   Daewoo: { tv: /^d[tv]q\d\d/ },
@@ -49,8 +49,11 @@ export const MODEL_NUMBER_PATTERNS = {
   Atari: { computer: /^s[cm]1\d{2,3}$/ },
   Amstrad: { computer: /^(ctm6\d\d|gt6\d)$/ },
   IBM: { computer: /^(515[134]|85(03|1[1-8])|[egp](\d\d|2\d\d))$/ },
-  Dell: { computer: /^([mp](\d{3}|11[13]0|1230)[a-z]?|e[57]\d\d[a-z]?)$/ },
-  NEC: { broadcast: /^x[mp](29|37)/, computer: /^(f[ep]\d{3,4}|multisync[2-6](d|ds|fg|v)e?$)/ },
+  Dell: {
+    flatPanel: /^(e?\d{3,4}w?fp|[epsu]\d{4}[hdqw])/,
+    computer: /^([mp](\d{3}|11[13]0|1230)[a-z]?|e[57]\d\d[a-z]?)$/,
+  },
+  NEC: { broadcast: /^x[mp](29|37)/, computer: /^(f[ep]\d{3,4}|[2-6](ds?|fge?)$)/ },
   ViewSonic: { flatPanel: /^v[aegpx]\d{3}/, computer: /^(pf|gs|[aegp])\d{2,3}[a-z]{0,2}$/ },
   'Wells-Gardner': { arcade: /^(\d\d)?[kdu]\d{4}/ },
   Electrohome: { arcade: /^g[0o][578]/ },
@@ -63,4 +66,4 @@ export const EXCLUSIVE_PREFIXES = [{ brand: 'Sony', pattern: /^(pvm|bvm|kv|gdm|c
 
 /** Part numbers of remote controls, option cards, stands and bare picture tubes. */
 export const PART_NUMBER_PATTERN =
-  /^(rm[a-z]{0,2}\d{3}|bkm\d{2}|su\d\d[a-z]|[amw]\d\d[a-z]{3}\d\d)/;
+  /^(rm[a-z]{0,2}\d{3}|bkm\d{2}|su\d\d[a-z]|[amw]\d\d[a-z]{3}\d\d|\d{1,2}[a-z]{1,4}p([147]|22|31)a?$)/;
