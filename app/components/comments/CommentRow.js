@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import Age from '../ui/Age.js';
+import Avatar from '../ui/Avatar.js';
+import IconButton from '../ui/IconButton.js';
+import Text from '../ui/Text.js';
+
+const CommentRow = ({ comment, onOpenMenu }) => {
+  const { tw } = useTheme();
+  const authorName = comment.user?.username ?? 'Deleted account';
+
+  return (
+    <View testID="comment" style={tw`flex-row gap-3 border-t border-border pt-3`}>
+      <Avatar username={comment.user?.username} size={36} />
+      <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-row items-baseline gap-2`}>
+          <Text
+            variant="small"
+            weight="semibold"
+            color={comment.user ? 'primary' : 'secondary'}
+            numberOfLines={1}
+            style={tw`shrink`}
+          >
+            {authorName}
+          </Text>
+          <Age time={comment.createdAt} />
+        </View>
+        <Text selectable>{comment.body}</Text>
+      </View>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for the comment by ${authorName}`}
+        color="secondary"
+        iconSize={18}
+        onPress={() => onOpenMenu(comment)}
+        style={tw`-mx-2.5 -mt-2.5`}
+      />
+    </View>
+  );
+};
+
+export default CommentRow;

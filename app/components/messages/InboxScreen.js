@@ -1,0 +1,28 @@
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useSignInGate } from '../../hooks/useSignInGate.js';
+import EmptyState from '../ui/EmptyState.js';
+import Screen from '../ui/Screen.js';
+import ConversationList from './ConversationList.js';
+
+const InboxScreen = () => {
+  const currentUser = useCurrentUser();
+  const runSignedIn = useSignInGate();
+
+  return (
+    <Screen title="Inbox" isTab isGrouped>
+      {currentUser ? (
+        <ConversationList />
+      ) : (
+        <EmptyState
+          icon="chatbubbles-outline"
+          title="Talk to other collectors"
+          hint="Ask about a find, arrange a pickup or trade repair tips."
+          actionLabel="Sign in to see messages"
+          onAction={runSignedIn}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default InboxScreen;

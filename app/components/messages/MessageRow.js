@@ -1,0 +1,27 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import { formatTime } from '../../utils/dates.js';
+import Bubble from './Bubble.js';
+import DayLabel from './DayLabel.js';
+import { isFirstOfDay } from './messageText.js';
+
+const MessageRow = ({ message, previousMessage, isOutgoing, isRead, onSelect }) => {
+  const { tw } = useTheme();
+  const isReportable = !isOutgoing && message.body !== null;
+
+  return (
+    <View style={tw`py-0.75`}>
+      {isFirstOfDay(message, previousMessage) && <DayLabel time={message.createdAt} />}
+      <Bubble
+        body={message.body}
+        caption={formatTime(message.createdAt)}
+        status={isRead ? 'Read' : 'Sent'}
+        isOutgoing={isOutgoing}
+        onPress={isReportable ? () => onSelect(message) : undefined}
+      />
+    </View>
+  );
+};
+
+export default memo(MessageRow);

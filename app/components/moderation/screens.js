@@ -1,0 +1,3 @@
+import ModerationQueueScreen from './ModerationQueueScreen.js';
+
+export const moderationScreens = [{ name: 'ModerationQueue', component: ModerationQueueScreen }];
