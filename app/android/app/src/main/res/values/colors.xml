@@ -1,0 +1,6 @@
+<resources>
+    <color name="brand">#2563EB</color>
+    <color name="accent">#2563EB</color>
+    <color name="header">#2563EB</color>
+    <color name="page">#FFFFFF</color>
+</resources>

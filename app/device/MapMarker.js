@@ -1,0 +1,30 @@
+import { useRef } from 'react';
+import { Marker } from 'react-native-maps';
+import { PIN_SIZE } from '../constants/map.js';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const MARKER_STYLE = { width: PIN_SIZE, height: PIN_SIZE };
+
+const MapMarker = ({ pin, renderPin, onPress }) => {
+  const markerRef = useRef(null);
+
+  // Android draws the children into a bitmap, which must be drawn again once the photo is there.
+  const handleImageLoad = () => markerRef.current?.redraw();
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      anchor={CENTER_ANCHOR}
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={pin.label}
+      onPress={() => onPress(pin)}
+      style={MARKER_STYLE}
+    >
+      {renderPin(pin, { onImageLoad: handleImageLoad })}
+    </Marker>
+  );
+};
+
+export default MapMarker;

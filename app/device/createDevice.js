@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import HapticFeedback from 'react-native-haptic-feedback';
+import Share from 'react-native-share';
+import { createConnectivity } from './connectivity.js';
+import { createCrashReports } from './crashReports.js';
+import { deletePickerCopies, files } from './files.js';
+import { location } from './location.js';
+import MapView from './MapView.js';
+import { passkeys } from './passkeys.js';
+import { photos } from './photos.js';
+import { push } from './push.js';
+import { secureStore } from './secureStore.js';
+
+async function shareLink({ title, url }) {
+  await Share.open({ title, subject: title, url, failOnCancel: false });
+}
+
+/** Starts the phone's platform services and returns them as the `device` that App takes. */
+export function createDevice(apiUrl) {
+  const crashReports = createCrashReports();
+  deletePickerCopies().catch(crashReports.recordError);
+
+  return {
+    storage: AsyncStorage,
+    secureStore,
+    connectivity: createConnectivity(apiUrl),
+    photos,
+    files,
+    location,
+    passkeys,
+    share: { shareLink },
+    haptics: { triggerImpact: () => HapticFeedback.trigger('impactLight') },
+    push,
+    crashReports,
+    system: { openAppSettings: () => Linking.openSettings() },
+    map: { MapView },
+  };
+}
