@@ -14,7 +14,7 @@ export function formatTime(time) {
 
 /** Formats a heading above `rows`, which are `[label, value]` pairs. */
 export function formatSection(heading, rows) {
-  return [heading, ...rows.map(([label, value]) => `  ${label.padEnd(14)}${value}`)].join('\n');
+  return [heading, ...rows.map(([label, value]) => `  ${label.padEnd(15)}${value}`)].join('\n');
 }
 
 export function buildSummaryRows(summary) {

@@ -2,15 +2,10 @@ import { createRequestBudget } from '@scanline-scout/common/requestBudget.js';
 import { isTransientDatabaseError } from '../database/errors.js';
 import { createPool } from '../database/pool.js';
 import { runInTransaction } from '../database/transaction.js';
+import { acquireRunLock } from '../listings/marketplaceQueries.js';
 import { ingestListings } from './ingestListings.js';
 import { parseText } from './listingFields.js';
-import {
-  acquireRunLock,
-  countLastDayRequests,
-  finishRun,
-  listSlotStatuses,
-  startRun,
-} from './runQueries.js';
+import { countLastDayRequests, finishRun, listSlotStatuses, startRun } from './runQueries.js';
 import { hasMassVanish } from './runSummary.js';
 import { getRequestLimit, isRunDue } from './schedule.js';
 

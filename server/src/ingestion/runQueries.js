@@ -13,17 +13,6 @@ function buildLastDayCondition(marketplace, now) {
   return sql`marketplace = ${marketplace} AND slot_start > ${windowStart}`;
 }
 
-/** Takes the marketplace's run lock until `transaction` ends. Returns false if another holds it. */
-export async function acquireRunLock(transaction, marketplace) {
-  // The transaction idles while the adapter fetches. The limit frees the lock of a frozen server.
-  await transaction.query("SET LOCAL idle_in_transaction_session_timeout = '10min'");
-  const { isAcquired } = await queryFirstRow(
-    transaction,
-    sql`SELECT pg_try_advisory_xact_lock(hashtext('ingestion'), hashtext(${marketplace})) AS "isAcquired"`,
-  );
-  return isAcquired;
-}
-
 export async function listSlotStatuses(database, marketplace, now) {
   const rows = await queryRows(
     database,

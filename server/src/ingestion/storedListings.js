@@ -86,10 +86,10 @@ function listAlertCandidates(change) {
 }
 
 async function updateSets({ transaction }, changes) {
-  await refillSets(
-    transaction,
-    changes.map(({ after }) => after.setId),
-  );
+  const refilledSetIds = changes
+    .filter((change) => hasVisibleChange(change) || hasFieldChanged(change, 'status'))
+    .map(({ after }) => after.setId);
+  await refillSets(transaction, refilledSetIds);
   const places = changes
     .filter((change) => change.location)
     .map(({ after, place }) => ({ setId: after.setId, listingId: after.id, ...place }));

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 // Small enough that serializing one batch holds the event loop for about a millisecond.
-export const BATCH_SIZE = 250;
+export const BATCH_SIZE = 200;
 const TIME_SLICE_MS = 0.5;
 
 export function splitIntoBatches(items) {

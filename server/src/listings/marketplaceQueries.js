@@ -4,6 +4,17 @@ import { runInTransaction } from '../database/transaction.js';
 import { splitIntoBatches } from './batches.js';
 import { refillSets } from './refillSets.js';
 
+/** Takes the marketplace's run lock until `transaction` ends. Returns false if another holds it. */
+export async function acquireRunLock(transaction, marketplace) {
+  // The transaction idles while the adapter fetches. The limit frees the lock of a frozen server.
+  await transaction.query("SET LOCAL idle_in_transaction_session_timeout = '10min'");
+  const { isAcquired } = await queryFirstRow(
+    transaction,
+    sql`SELECT pg_try_advisory_xact_lock(hashtext('ingestion'), hashtext(${marketplace})) AS "isAcquired"`,
+  );
+  return isAcquired;
+}
+
 async function setMarketplaceEnabled(transaction, name, isEnabled) {
   await transaction.query(
     sql`UPDATE marketplaces SET is_enabled = ${isEnabled} WHERE name = ${name}`,
@@ -53,9 +64,12 @@ export async function enableMarketplaces(database, adapters) {
 export async function disableOtherMarketplaces(database, adapters) {
   for (const { name, isEnabled } of await listMarketplaces(database)) {
     if (isEnabled && !adapters.some((adapter) => adapter.name === name)) {
-      await runInTransaction(database, (transaction) =>
-        setMarketplaceEnabled(transaction, name, false),
-      );
+      await runInTransaction(database, async (transaction) => {
+        // A server with the old settings may be inserting sets. The next tick suspends those too.
+        if (await acquireRunLock(transaction, name)) {
+          await setMarketplaceEnabled(transaction, name, false);
+        }
+      });
     }
   }
 }

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { buildStatusReport } from '../../../server/src/ingestion/statusReport.js';
+import { buildListing } from '../../support/fixedMarketplace.js';
+import { setUpScenarios } from './support/scenario.js';
+
+const createScenario = setUpScenarios();
+
+async function readStatusSection({ services, adapter }) {
+  const sections = (await buildStatusReport(services)).split('\n\n');
+  return sections.find((section) => section.startsWith(`${adapter.name}:`));
+}
+
+test('a new marketplace has not run yet', async () => {
+  assert.match(await readStatusSection(createScenario()), /: not run yet/);
+});
+
+test('a healthy marketplace shows its rejections by reason', async () => {
+  const scenario = createScenario();
+  await scenario.runCycle([buildListing({ title: 'WANTED tube TV' })]);
+  assert.match(await readStatusSection(scenario), /: healthy.*Rejected +1 \(wanted 1\)/s);
+});
+
+test('a failing marketplace shows its error', async () => {
+  const scenario = createScenario();
+  await scenario.runFailedCycle();
+  assert.match(await readStatusSection(scenario), /: failing.*configured to fail/s);
+});
+
+test('a marketplace with no recent run is overdue', async () => {
+  const scenario = createScenario();
+  await scenario.runCycle([]);
+  scenario.clock.advanceBy(HOUR_MS);
+  assert.match(await readStatusSection(scenario), /: overdue/);
+});
+
+test('a mass vanish is still shown after later runs', async () => {
+  const scenario = createScenario();
+  const listings = [buildListing(), buildListing(), buildListing()];
+  await scenario.runCycle(listings);
+  await scenario.runCycle([listings[0]]);
+  await scenario.runCycle(listings);
+  assert.match(await readStatusSection(scenario), /2 of 3 listings vanished at once/);
+});
+
+test('a removed marketplace is still listed', async () => {
+  const scenario = createScenario();
+  await scenario.runCycle([]);
+  scenario.services.adapters = [];
+  assert.match(await readStatusSection(scenario), /: not in MARKETPLACES/);
+});
