@@ -19,6 +19,7 @@ const ReportSetButton = ({ set }) => {
       <ReportDialog
         targetType="set"
         targetId={set.id}
+        duplicateSearchText={set.modelNumber ?? set.brand ?? ''}
         isVisible={isReporting}
         onClose={() => setIsReporting(false)}
       />

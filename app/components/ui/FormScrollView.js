@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { Animated, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 
-// Leaves room for the field's error message.
-const FOCUSED_INPUT_MARGIN = 40;
+// Leaves room for the field's error message or a row of suggestions.
+const FOCUSED_INPUT_MARGIN = 72;
 
 /** A scroll view that keeps the focused input visible when the keyboard shrinks it. */
 const FormScrollView = ({ children, ...scrollViewProps }) => {

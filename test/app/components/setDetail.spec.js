@@ -15,6 +15,7 @@ async function launchWithLink(url, routes) {
 async function openSetDetail(overrides, routes) {
   const app = await launchWithLink('scanlinescout://sets/1', {
     'GET /sets/1': () => createSetDetail(overrides),
+    'GET /sets/1/comments': () => createPage([]),
     ...routes,
   });
   await screen.findByTestId('set-summary');

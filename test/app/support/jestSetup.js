@@ -12,6 +12,10 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
+jest.mock('../../../app/service/socket.js', () => ({
+  connectSocket: () => ({ socket: { on: jest.fn() }, disconnect: jest.fn() }),
+}));
+
 beforeEach(() => {
   jest.setSystemTime(NOW_MS);
 });
