@@ -8,17 +8,15 @@ export async function signInWithPasskey(authenticator) {
   return credential && postAsGuest('/auth/passkey/verify', credential);
 }
 
-/** Resolves to false when the user cancels the system prompt. */
+/** Does nothing when the user cancels the system prompt. */
 export async function registerPasskey(authenticator) {
   // A 401 under /auth/ never opens Sign-in, so this request detects an expired session first.
   await fetchPasskeys();
   const { data: options } = await apiClient.post('/auth/passkey/options', {});
   const credential = await authenticator.createCredential(options);
-  if (!credential) {
-    return false;
+  if (credential) {
+    await apiClient.post('/auth/passkey/verify', credential);
   }
-  await apiClient.post('/auth/passkey/verify', credential);
-  return true;
 }
 
 export async function fetchPasskeys({ signal } = {}) {

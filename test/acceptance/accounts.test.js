@@ -173,7 +173,7 @@ test('Profile shows a saved home location', async () => {
   await pressButton(page, /^Home location/);
   await submitForm(page, { 'Postal code': '60614' }, 'Save');
 
-  await page.getByRole('button', { name: 'Home location 60614, US' }).waitFor();
+  await page.getByRole('button', { name: 'Home location 60614, United States' }).waitFor();
 });
 
 test("another account that signs in after a 401 does not get the first one's form", async () => {

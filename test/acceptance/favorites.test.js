@@ -43,6 +43,15 @@ async function openFavorites(page) {
   await getButton(page, 'Favorites').click();
 }
 
+/** Ends the sessions when `urlGlob` is requested, so that no earlier request gets the first 401. */
+function endSessionsOnRequest(page, user, urlGlob) {
+  const handleRoute = async (route) => {
+    await deleteUserSessions(app.server.database, user.id);
+    await route.continue();
+  };
+  return page.route(urlGlob, handleRoute, { times: 1 });
+}
+
 async function listSavedQueryKeys(page) {
   const json = await page.evaluate((key) => localStorage.getItem(key), QUERY_CACHE_KEY);
   return JSON.parse(json)?.clientState.queries.map(({ queryKey }) => queryKey.join('/')) ?? [];
@@ -141,7 +150,7 @@ test('signing out empties hearts that were restored from the saved cache', async
 test('a heart pressed with an ended session is saved after sign-in', async () => {
   const set = await addSet();
   const { page, user } = await openPhoneWithFavorites([]);
-  await deleteUserSessions(app.server.database, user.id);
+  await endSessionsOnRequest(page, user, `**/favorites/${set.id}*`);
 
   await getEmptyHeart(page, set).click();
   await submitSignIn(page, user);
@@ -153,7 +162,7 @@ test('a heart pressed with an ended session is saved after sign-in', async () =>
 test('opening Favorites with an ended session shows the list after sign-in', async () => {
   const set = await addSet();
   const { page, user } = await openPhoneWithFavorites([set.id]);
-  await deleteUserSessions(app.server.database, user.id);
+  await endSessionsOnRequest(page, user, '**/favorites*');
 
   await openFavorites(page);
   await submitSignIn(page, user);
@@ -163,9 +172,8 @@ test('opening Favorites with an ended session shows the list after sign-in', asy
 
 test('closing the Sign-in that Favorites opened returns to Profile as a guest', async () => {
   const { page, user } = await openPhoneWithFavorites([]);
-  await Promise.all([page.waitForResponse('**/me'), openTab(page, 'Profile')]);
-  await deleteUserSessions(app.server.database, user.id);
-  await getButton(page, 'Favorites').click();
+  await endSessionsOnRequest(page, user, '**/favorites*');
+  await openFavorites(page);
 
   await getButton(page, 'Close').click();
 
@@ -175,7 +183,7 @@ test('closing the Sign-in that Favorites opened returns to Profile as a guest', 
 test("another account that signs in after a 401 gets none of the first one's favorites", async () => {
   const [savedSet, pressedSet] = [await addSet(), await addSet()];
   const { page, user } = await openPhoneWithFavorites([savedSet.id]);
-  await deleteUserSessions(app.server.database, user.id);
+  await endSessionsOnRequest(page, user, `**/favorites/${pressedSet.id}*`);
 
   await getEmptyHeart(page, pressedSet).click();
   await submitSignIn(page, await app.server.signUp());

@@ -18,8 +18,9 @@ const DELETE_PROMPT = {
   icon: 'trash-outline',
   title: 'Delete your account?',
   message:
-    'Your profile, messages, favorites, saved searches and collection will be deleted for good. ' +
-    'Sets you logged, their photos, your comments and your catalog edits stay, without your name.',
+    'This permanently deletes your profile, messages, favorites, saved searches, drafts and ' +
+    'collection. Sets you logged, their photos, your comments and your catalog edits stay, ' +
+    'without your name.',
   confirmLabel: 'Delete',
 };
 

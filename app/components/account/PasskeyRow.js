@@ -11,7 +11,7 @@ const PasskeyRow = ({ passkey, onRemove }) => {
       icon="finger-print"
       tone="success"
       label={passkey.isSynced ? 'Synced passkey' : 'Passkey on one device'}
-      description={`Added ${addedOn} · ${usage}`}
+      description={`Added ${addedOn}\n${usage}`}
       trailing={
         <IconButton
           icon="trash-outline"

@@ -27,10 +27,7 @@ const PasskeysScreen = () => {
   const query = useQuery({ queryKey: ['me', 'passkeys'], queryFn: fetchPasskeys, staleTime: 0 });
   const addMutation = useMutation({
     mutationFn: () => registerPasskey(authenticator),
-    onSuccess: (isAdded) => isAdded && showToast('Passkey added.'),
-    onSettled: () => {
-      query.refetch();
-    },
+    onSuccess: () => query.refetch(),
   });
   const removeMutation = useMutation({
     mutationFn: deletePasskey,

@@ -39,9 +39,15 @@ const APP_LINKS = [
 ];
 
 function getAccountLinks({ homeCountry, homePostalCode }) {
-  const value = homePostalCode ? `${homePostalCode}, ${homeCountry}` : getCountryName(homeCountry);
+  const description = [homePostalCode, getCountryName(homeCountry)].filter(Boolean).join(', ');
   return [
-    { screen: 'HomeLocation', label: 'Home location', icon: 'home-outline', tone: 'accent', value },
+    {
+      screen: 'HomeLocation',
+      label: 'Home location',
+      icon: 'home-outline',
+      tone: 'accent',
+      description,
+    },
     { screen: 'Passkeys', label: 'Passkeys', icon: 'finger-print', tone: 'success' },
     { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
   ];

@@ -13,7 +13,7 @@ const ProfileSummary = ({ user }) => {
     <>
       <View style={tw`items-center gap-1`}>
         <Avatar username={user.username} size={80} />
-        <Text role="heading" variant="heading" style={tw`pt-1 text-center`}>
+        <Text role="heading" variant="heading" style={tw`max-w-full pt-1 text-center`}>
           {user.username}
         </Text>
         <Text variant="small" color="secondary" numberOfLines={1}>

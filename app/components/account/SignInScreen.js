@@ -11,7 +11,7 @@ import SignUpForm from './SignUpForm.js';
 import { useCompleteSignIn } from './useCompleteSignIn.js';
 
 const SIGN_IN_TEXT = {
-  title: 'Welcome back',
+  greeting: 'Welcome to',
   subtitle: 'Sign in to save favorites, log finds and talk to other collectors.',
   togglePrompt: 'New to Scanline Scout?',
   toggleLabel: 'Sign up',
@@ -21,7 +21,7 @@ const EXPIRED_SESSION_TEXT = {
   subtitle: "You've been signed out. Sign in again to pick up where you left off.",
 };
 const SIGN_UP_TEXT = {
-  title: 'Join Scanline Scout',
+  greeting: 'Join',
   subtitle: 'A free account keeps your favorites, finds and collection.',
   togglePrompt: 'Already have an account?',
   toggleLabel: 'Sign in',
@@ -34,7 +34,15 @@ const SignInScreen = () => {
   const [hasSessionExpired] = useState(useCurrentUser() !== null);
   const [isSigningUp, setIsSigningUp] = useState(false);
   const signInText = hasSessionExpired ? EXPIRED_SESSION_TEXT : SIGN_IN_TEXT;
-  const { title, subtitle, togglePrompt, toggleLabel } = isSigningUp ? SIGN_UP_TEXT : signInText;
+  const { greeting, subtitle, togglePrompt, toggleLabel } = isSigningUp ? SIGN_UP_TEXT : signInText;
+  const title = (
+    <>
+      {greeting}{' '}
+      <Text variant="title" color="accent">
+        Scanline&nbsp;Scout
+      </Text>
+    </>
+  );
 
   return (
     <AuthLayout title={title} subtitle={subtitle} backIcon="close" backLabel="Close">

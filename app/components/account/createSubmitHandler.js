@@ -1,8 +1,11 @@
+import { Keyboard } from 'react-native';
 import { applyServerError } from '../../hooks/useJoiForm.js';
 
 /** Returns a handler that validates `form`, awaits `sendValues` and shows its failure in the form. */
 export function createSubmitHandler(form, sendValues) {
   const submitForm = form.handleSubmit(async (values) => {
+    // The keyboard could cover the error message.
+    Keyboard.dismiss();
     try {
       await sendValues(values);
     } catch (error) {

@@ -21,12 +21,16 @@ function findSignInIndex() {
   return getRoutes().findIndex((route) => route.name === SIGN_IN_SCREEN);
 }
 
+function isSignInOpen() {
+  return findSignInIndex() !== -1;
+}
+
 /** Opens Sign-in and resolves when it has closed, whether by success, a button or a gesture. */
 function showSignIn() {
   navigationRef.navigate(SIGN_IN_SCREEN);
   return new Promise((resolve) => {
     const unsubscribe = navigationRef.addListener('state', () => {
-      if (findSignInIndex() === -1) {
+      if (!isSignInOpen()) {
         unsubscribe();
         resolve();
       }
@@ -36,10 +40,7 @@ function showSignIn() {
 
 /** Closes Sign-in and any screen that was opened from it. */
 function closeSignIn() {
-  const index = findSignInIndex();
-  if (index !== -1) {
-    navigationRef.dispatch(StackActions.pop(getRoutes().length - index));
-  }
+  navigationRef.dispatch(StackActions.pop(getRoutes().length - findSignInIndex()));
 }
 
 /** Returns the route keys of the screens above the tabs. */
@@ -60,6 +61,7 @@ function closeAccountScreen() {
 }
 
 export const signInNavigator = {
+  isSignInOpen,
   showSignIn,
   closeSignIn,
   getScreenKeys,

@@ -6,7 +6,10 @@ import { signInNavigator } from './signInNavigator.js';
 export function useCompleteSignIn() {
   const dispatch = useDispatch();
   return (session) => {
-    dispatch(setSession(session));
-    signInNavigator.closeSignIn();
+    // A response can arrive after the user has cancelled.
+    if (signInNavigator.isSignInOpen()) {
+      dispatch(setSession(session));
+      signInNavigator.closeSignIn();
+    }
   };
 }

@@ -17,7 +17,7 @@ async function updateQuery(queryClient, queryKey, updateData) {
   queryClient.setQueryData(queryKey, (data) => data && updateData(data));
   const isCurrent = queryClient.getQueryData(queryKey) && !queryClient.isFetching({ queryKey });
   if (!isCurrent) {
-    await queryClient.cancelQueries({ queryKey }, { revert: false });
+    await queryClient.cancelQueries({ queryKey });
     await queryClient.refetchQueries({ queryKey });
   }
 }

@@ -6,11 +6,16 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { fetchFavorites } from '../../service/favorites.js';
 import { keepFirstPages } from '../../utils/pages.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
-import { FAVORITE_LIST_OPTIONS, OFFLINE_PAGE_COUNT } from './favoritesCache.js';
+import { FAVORITE_IDS_KEY, FAVORITE_LIST_OPTIONS, OFFLINE_PAGE_COUNT } from './favoritesCache.js';
 
 export function useFavoriteList() {
   const queryClient = useQueryClient();
   const origin = useViewerOrigin();
+
+  // The hearts must agree with the list, which can include changes from another device.
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: FAVORITE_IDS_KEY });
+  }, [queryClient]);
 
   // The next visit refetches every cached page in sequence, so unmounting drops the later ones.
   useEffect(

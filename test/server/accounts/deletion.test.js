@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
 import pg from 'pg';
-import { io } from 'socket.io-client';
 import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../../../server/src/database/query.js';
+import { sendMessage } from '../../support/messaging.js';
 import { uploadPhoto } from '../../support/photos.js';
 import { startTestServer } from '../../support/testServer.js';
 import { logFind, readSet } from '../finds/support.js';
@@ -65,13 +65,6 @@ async function findTablesContaining(text) {
   return tableNames.sort();
 }
 
-async function sendMessage(sender, recipient, body) {
-  const conversation = await sender.post('/conversations', { userId: recipient.id });
-  const socket = io(server.url, { transports: ['websocket'], auth: { token: sender.token } });
-  await socket.emitWithAck('message:send', { conversationId: conversation.body.id, body });
-  socket.close();
-}
-
 test('every reference to a user cascades, except the anonymized ones', async () => {
   const columns = await listUserColumns();
 
@@ -119,7 +112,7 @@ describe('after an active collector has deleted their account', () => {
     await user.post(`/sets/${setId}/comments`, { body: 'The geometry is good.' });
     await user.post('/saved-searches', { name: MARKER, filters: {} });
     await user.post('/devices', { platform: 'ios', token: MARKER.repeat(8) });
-    await sendMessage(user, await server.signUp(), MARKER);
+    await sendMessage(server.url, { sender: user, recipient: await server.signUp(), body: MARKER });
     const options = await user.post('/auth/passkey/options');
     const registration = await user.post(
       '/auth/passkey/verify',

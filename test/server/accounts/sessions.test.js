@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
-import { io } from 'socket.io-client';
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../../../server/src/database/query.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { connectClient } from '../../support/messaging.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { requestResetCode } from './support/resetCodes.js';
@@ -91,13 +90,8 @@ for (const [cause, endSession] of Object.entries(SESSION_ENDINGS)) {
 
   test(`${cause} disconnects the session's socket`, async (context) => {
     const user = await server.signUp();
-    const socket = io(server.url, {
-      transports: ['websocket'],
-      auth: { token: user.token },
-      forceNew: true,
-    });
+    const { socket } = await connectClient(server.url, user.token);
     context.after(() => socket.close());
-    await once(socket, 'connect');
 
     await endSession(user);
 
