@@ -11,14 +11,15 @@ const DateSheet = ({ isVisible, date, today, onChange, onClose }) => {
   const renderPicker = ({ part, label, value, options }) => (
     <View key={part} style={tw`flex-1 overflow-hidden rounded-xl bg-field`}>
       <Picker
-        aria-label={label}
+        // The native pickers do not read aria-label.
+        accessibilityLabel={label}
         mode="dropdown"
         selectedValue={value}
         onValueChange={(_value, index) =>
           onChange(changeDatePart(date, { part, value: options[index].value, today }))
         }
         dropdownIconColor={colors.secondary}
-        style={tw`min-h-13 border-0 bg-field px-2 font-regular text-[16px] text-primary`}
+        style={tw`min-h-13 border-0 bg-field pl-2 font-regular text-[16px] text-primary`}
         itemStyle={tw`text-primary`}
       >
         {options.map((option) => (

@@ -41,7 +41,7 @@ const ModelField = () => {
         name="title"
         label="Model or description"
         icon="television-classic"
-        placeholder="e.g. PVM-20M2U or wood-grain Zenith"
+        placeholder="e.g. PVM-20M2U or old Zenith"
         autoCorrect={false}
         returnKeyType="done"
         maxLength={MAX_TITLE_LENGTH}

@@ -5,13 +5,15 @@ import Photo from '../ui/Photo.js';
 import Tag from '../ui/Tag.js';
 import Touchable from '../ui/Touchable.js';
 
-export const PHOTO_TILE_CLASSES = 'h-26 w-26 rounded-xl';
+// The cell's padding holds the corner of the remove button.
+export const PHOTO_CELL_CLASSES = 'w-[33.3%] pr-2 pt-2';
+export const PHOTO_TILE_CLASSES = 'aspect-square w-full rounded-xl';
 
 const PhotoTile = ({ source, number, isCover, onPress, onRemove }) => {
   const { tw } = useTheme();
 
   return (
-    <View style={tw`pr-2 pt-2`}>
+    <View style={tw.style(PHOTO_CELL_CLASSES)}>
       <Touchable aria-label={`Photo ${number}${isCover ? ', cover' : ''}`} onPress={onPress}>
         <Photo photo={source} size="card" style={tw.style(PHOTO_TILE_CLASSES)} />
         {isCover && (

@@ -8,7 +8,7 @@ import FieldFrame from '../ui/FieldFrame.js';
 import PhotoViewer from '../ui/PhotoViewer.js';
 import Skeleton from '../ui/Skeleton.js';
 import DeviceNotice from './DeviceNotice.js';
-import PhotoTile, { PHOTO_TILE_CLASSES } from './PhotoTile.js';
+import PhotoTile, { PHOTO_CELL_CLASSES, PHOTO_TILE_CLASSES } from './PhotoTile.js';
 import PhotoUploadBox from './PhotoUploadBox.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
@@ -63,7 +63,7 @@ const PhotosField = ({ picker, hasCover }) => {
       )}
       <DeviceNotice {...picker.notice} />
       {photos.length + picker.importingCount > 0 && (
-        <View style={tw`flex-row flex-wrap gap-x-1`}>
+        <View style={tw`-mr-2 flex-row flex-wrap`}>
           {photos.map((photo, index) => (
             <PhotoTile
               key={photo.fileName ?? photo.key}
@@ -75,7 +75,9 @@ const PhotosField = ({ picker, hasCover }) => {
             />
           ))}
           {Array.from({ length: picker.importingCount }, (_, index) => (
-            <Skeleton key={index} style={tw.style(PHOTO_TILE_CLASSES, 'mr-2 mt-2')} />
+            <View key={index} style={tw.style(PHOTO_CELL_CLASSES)}>
+              <Skeleton style={tw.style(PHOTO_TILE_CLASSES)} />
+            </View>
           ))}
         </View>
       )}

@@ -1,6 +1,6 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { parseTypedPrice } from '@scanline-scout/common/money.js';
-import { formatPriceInput } from './priceInput.js';
+import { formatPriceInput } from '../../utils/priceInput.js';
 
 // Converts between a draft, whose `fields` are the request body, and the values of the form.
 

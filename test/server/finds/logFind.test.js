@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
+import fc from 'fast-check';
 import { startTestServer } from '../../support/testServer.js';
 import {
   buildFind,
@@ -208,4 +209,49 @@ describe('alerts', () => {
 
     assert.equal(await countAlertCandidates(id), 0);
   });
+});
+
+test('no value of any field causes a server error', async () => {
+  const { id } = await logFind(user, { kind: 'bought' });
+  const routes = [
+    ['post', '/sets'],
+    ['patch', `/sets/${id}`],
+    ['post', `/sets/${id}/sightings`],
+    ['put', `/collection/${id}`],
+  ];
+  const fields = [
+    ...Object.keys(buildFind()),
+    'revision',
+    'modelId',
+    'date',
+    'loggedAt',
+    'notes',
+    'photos',
+    'pricePaidCents',
+    'currency',
+    'sighting',
+  ];
+  const scalar = fc.oneof(
+    fc.jsonValue({ maxDepth: 1 }),
+    fc.constantFrom(null, '', '\0', '\ud83d', 'US', '60614', 0, 90, 2 ** 31, 1e30),
+  );
+  const location = fc.dictionary(
+    fc.constantFrom('lat', 'lng', 'postalCode', 'place', 'country'),
+    scalar,
+  );
+  const overrides = fc.dictionary(
+    fc.constantFrom(...fields),
+    fc.oneof(scalar, location, fc.array(scalar)),
+    { maxKeys: 2 },
+  );
+
+  const property = fc.asyncProperty(
+    fc.constantFrom(...routes),
+    overrides,
+    async ([method, path], body) => {
+      const { status } = await user[method](path, buildFind({ kind: 'bought', ...body }));
+      assert.ok(status < 500);
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 300 });
 });

@@ -1,0 +1,280 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  listLoggedSetIds,
+  logFind,
+  readPhotoWidths,
+  readPoints,
+  readSet,
+  uploadPhotos,
+} from '../support/finds.js';
+import {
+  PORTLAND_POSITION,
+  WITH_GPS,
+  addPhotos,
+  chooseOption,
+  getButton,
+  getTextbox,
+  openCollection,
+  openLogFind,
+  openSignedInPhone,
+} from './support/findForm.js';
+import { goOffline, goOnline, restartApp } from './support/phone.js';
+import { submitSignIn } from './support/signIn.js';
+import { setUpTestApp } from './support/testApp.js';
+
+const app = setUpTestApp();
+
+function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+function getDraftsBanner(page) {
+  return page.getByRole('button', { name: '1 draft on this phone' });
+}
+
+async function readOnlyFind(user) {
+  const setIds = await listLoggedSetIds(app.server, user);
+  assert.equal(setIds.length, 1);
+  return readSet(user, setIds[0]);
+}
+
+async function saveFind(page) {
+  await getButton(page, 'Save find').click();
+  await page.getByTestId('set-summary').waitFor();
+}
+
+async function saveOfflineDraft(page, { title, postalCode }) {
+  await goOffline(page);
+  await openLogFind(page, title);
+  await getTextbox(page, 'Postal code').fill(postalCode);
+  await getButton(page, 'Save find').click();
+  await getDraftsBanner(page).click();
+}
+
+async function chooseOwnerAction(page, name) {
+  await getButton(page, 'Manage').click();
+  await getButton(page, name).click();
+}
+
+test('acceptance 6: a bought find shows its photos and events, joins the collection and earns a point', async () => {
+  const { page, user } = await openSignedInPhone(app);
+
+  await openLogFind(page, 'Thrift store Trinitron');
+  await chooseOption(page, 'Bought');
+  await addPhotos(page, [600, 700]);
+  await getTextbox(page, 'Postal code').fill('60614');
+  await waitForText(page, 'Chicago, IL');
+  await getTextbox(page, 'Price paid').fill('$1,250.00');
+  await saveFind(page);
+
+  await waitForText(page, `Logged by ${user.username}`);
+  await waitForText(page, `Acquired by ${user.username}`);
+  const { photos } = await readOnlyFind(user);
+  assert.deepEqual(await readPhotoWidths(user, photos), [600, 700]);
+  for (const key of photos) {
+    await page
+      .getByTestId('set-detail')
+      .locator(`img[src$="${key}"]`)
+      .waitFor({ state: 'attached' });
+  }
+  await getButton(page, 'Back').click();
+  await openCollection(page);
+  await page.getByTestId('set-row').getByText('Thrift store Trinitron').waitFor();
+  await page.getByTestId('collection-summary').getByText('$1,250').waitFor();
+  assert.equal(await readPoints(user), 1);
+});
+
+test('acceptance 10: a find logged in airplane mode is a draft, and uploads on reconnect', async () => {
+  const { page, user } = await openSignedInPhone(app, WITH_GPS);
+  await goOffline(page);
+
+  await openLogFind(page, 'Console TV on the curb');
+  await addPhotos(page, [600]);
+  await getButton(page, 'Save find').click();
+  await waitForText(page, 'Saved as a draft');
+  await restartApp(page);
+  await getDraftsBanner(page).waitFor();
+  await page.context().setGeolocation({ latitude: 41.9, longitude: -87.6 });
+  await goOnline(page);
+
+  const card = page.getByTestId('set-card').filter({ hasText: 'Console TV on the curb' });
+  await card.getByText('Spotted').waitFor();
+  await getDraftsBanner(page).waitFor({ state: 'detached' });
+  const { ownFind, photos } = await readOnlyFind(user);
+  assert.equal(ownFind.location.lat, PORTLAND_POSITION.latitude);
+  assert.deepEqual(await readPhotoWidths(user, photos), [600]);
+});
+
+test('a photo can be removed, and another made the cover', async () => {
+  const { page, user } = await openSignedInPhone(app, WITH_GPS);
+  await openLogFind(page, 'Three angles');
+  await addPhotos(page, [600, 700, 800]);
+
+  await getButton(page, 'Remove photo 2').click();
+  await getButton(page, 'Photo 2').click();
+  await getButton(page, 'Use as cover').click();
+  await saveFind(page);
+
+  assert.deepEqual(await readPhotoWidths(user, (await readOnlyFind(user)).photos), [800, 600]);
+});
+
+test('a model and a town can be chosen from suggestions', async () => {
+  const { page, user } = await openSignedInPhone(app);
+
+  await openLogFind(page, 'pvm20m2');
+  await getButton(page, 'Sony PVM-20M2U').click();
+  await chooseOption(page, 'Town');
+  await getTextbox(page, 'Town').fill('portl');
+  await getButton(page, 'Portland, OR').click();
+  await saveFind(page);
+
+  const set = await readOnlyFind(user);
+  assert.deepEqual([set.modelNumber, set.locality], ['PVM-20M2U', 'Portland, OR']);
+});
+
+test('a refused location permission is explained, and a typed place still saves', async () => {
+  const { page } = await openSignedInPhone(app);
+  await openLogFind(page, 'No permission');
+
+  await chooseOption(page, 'My location');
+
+  await waitForText(page, 'Location access is off');
+  await getButton(page, 'Open Settings').waitFor();
+  await getTextbox(page, 'Postal code').fill('60614');
+  await saveFind(page);
+});
+
+test('a find that the server refuses returns to the form with its input', async () => {
+  const { page, user } = await openSignedInPhone(app);
+  await openLogFind(page, 'Mistyped town');
+  await addPhotos(page, [600]);
+  await chooseOption(page, 'Town');
+  await getTextbox(page, 'Town').fill('Nowheresville');
+
+  await getButton(page, 'Save find').click();
+  await waitForText(page, "not uploaded. We couldn't find that town.");
+  await getTextbox(page, 'Town').fill('Portland, ME');
+  await saveFind(page);
+
+  const set = await readOnlyFind(user);
+  assert.deepEqual([set.title, set.photos.length], ['Mistyped town', 1]);
+});
+
+test('a refused draft says why, and can be corrected', async () => {
+  const { page, user } = await openSignedInPhone(app);
+  await saveOfflineDraft(page, { title: 'Mistyped code', postalCode: '00000' });
+  await goOnline(page);
+
+  await page.getByTestId('draft-row').getByText("We couldn't find that postal code.").waitFor();
+  await getButton(page, 'Edit').click();
+  await waitForText(page, 'Saved as a draft, but not uploaded.');
+  await getTextbox(page, 'Postal code').fill('04101');
+  await saveFind(page);
+
+  assert.equal((await readOnlyFind(user)).locality, 'Portland, ME');
+});
+
+test('a draft can be discarded', async () => {
+  const { page } = await openSignedInPhone(app);
+  await saveOfflineDraft(page, { title: 'Only a microwave', postalCode: '60614' });
+
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Discard draft').click();
+
+  await page.getByRole('heading', { name: 'No drafts' }).waitFor();
+});
+
+test('an expired session opens Sign-in, and the find then uploads', async () => {
+  const { page, user } = await openSignedInPhone(app, WITH_GPS);
+  await openLogFind(page, 'Logged while signed out');
+  await addPhotos(page, [600, 700]);
+  await app.server.database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
+
+  await getButton(page, 'Save find').click();
+  await submitSignIn(page, user);
+
+  await page.getByTestId('set-summary').waitFor();
+  assert.equal((await readOnlyFind(user)).photos.length, 2);
+});
+
+test('leaving a form with input asks first', async () => {
+  const { page } = await openSignedInPhone(app);
+  await openLogFind(page, 'Half typed');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  assert.equal(await getTextbox(page, 'Model or description').inputValue(), 'Half typed');
+});
+
+test('a guest signs in to report a find gone', async () => {
+  const set = await logFind(await app.server.signUp());
+  const user = await app.server.signUp();
+  const page = await app.openPhone({ path: `/sets/${set.id}` });
+
+  await getButton(page, 'Log sighting').click();
+  await submitSignIn(page, user);
+  await chooseOption(page, 'Gone');
+  await getButton(page, 'Save sighting').click();
+
+  await waitForText(page, `Reported gone by ${user.username}`);
+});
+
+test('a set is added to the collection, and later sold from there', async () => {
+  const set = await logFind(await app.server.signUp());
+  const { page, user } = await openSignedInPhone(app);
+  await page.goto(`/sets/${set.id}`);
+
+  await getButton(page, 'Add to collection').click();
+  await getTextbox(page, 'Price paid').fill('1.250,00 €');
+  await getButton(page, 'Save to collection').click();
+  await waitForText(page, 'Paid €1,250');
+  await getButton(page, 'Back').click();
+  await openCollection(page);
+  await getButton(page, `Actions for ${set.title}`).click();
+  await getButton(page, 'I sold it').click();
+  await getButton(page, 'Mark as sold').click();
+
+  await page.getByRole('heading', { name: 'No sets yet' }).waitFor();
+  assert.equal((await readSet(user, set.id)).status, 'sold');
+});
+
+test('the logger edits a find', async () => {
+  const { page, user } = await openSignedInPhone(app);
+  const photos = await uploadPhotos(user, 2);
+  const { id } = await logFind(user, { kind: 'bought', pricePaidCents: 4050, photos });
+  await page.goto(`/sets/${id}`);
+
+  await chooseOwnerAction(page, 'Edit find');
+  await getTextbox(page, 'Model or description').fill('Recapped console');
+  await getButton(page, 'Remove photo 1').click();
+  await getButton(page, 'Save changes').click();
+
+  await page.getByTestId('set-summary').getByText('Recapped console').waitFor();
+  const set = await readOnlyFind(user);
+  assert.deepEqual([set.photos, set.collectionItem.pricePaidCents], [[photos[1]], 4050]);
+});
+
+test('the logger deletes a find', async () => {
+  const { page, user } = await openSignedInPhone(app, WITH_GPS);
+  await openLogFind(page, 'Logged by mistake');
+  await saveFind(page);
+
+  await chooseOwnerAction(page, 'Delete find');
+  await getButton(page, 'Delete').click();
+
+  await page.getByTestId('set-detail').waitFor({ state: 'detached' });
+  await page.getByText('Logged by mistake').waitFor({ state: 'detached' });
+  assert.deepEqual(await listLoggedSetIds(app.server, user), []);
+});
+
+test('a form that only filled in the place by itself closes without asking', async () => {
+  const { page } = await openSignedInPhone(app, WITH_GPS);
+  await getButton(page, 'Log Find').click();
+  await getButton(page, 'Update to where I am now').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await page.getByText('Save find').waitFor({ state: 'detached' });
+});

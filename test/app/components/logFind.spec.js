@@ -1,0 +1,129 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { HttpError, createPage } from '../support/fakeApi.js';
+import { createFakeDevice } from '../support/fakeDevice.js';
+import { createMemoryStorage } from '../support/memoryStorage.js';
+import { advanceTime, renderApp } from '../support/renderApp.js';
+import { createSet } from '../support/sets.js';
+
+const SESSION = { token: 'token', user: { id: '7', username: 'tube_fan', homeCountry: 'US' } };
+const POSITION = { lat: 43.65913, lng: -70.25684 };
+
+function rejectAsUnavailable() {
+  throw new HttpError(503, 'The service is unavailable.');
+}
+
+async function pressButton(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(1);
+}
+
+/** Returns a location service with permission, whose fix arrives on `resolveFix(result)`. */
+function createSlowLocation() {
+  const location = { hasPermission: async () => true };
+  location.getCurrentPosition = () =>
+    new Promise((resolve) => {
+      location.resolveFix = resolve;
+    });
+  return location;
+}
+
+async function openForm({ routes, ...deviceOverrides } = {}) {
+  const secureStore = createMemoryStorage({ session: JSON.stringify(SESSION) });
+  const device = createFakeDevice({ secureStore, ...deviceOverrides });
+  const postFind = jest.fn(rejectAsUnavailable);
+  await renderApp({
+    device,
+    routes: { 'POST /sets': postFind, 'GET /models': () => createPage([]), ...routes },
+  });
+  await screen.findByLabelText('Log Find');
+  await pressButton('Log Find');
+  fireEvent.changeText(screen.getByLabelText('Model or description'), 'Old TV');
+  await advanceTime(1);
+  return { device, postFind };
+}
+
+async function saveWithPostalCode() {
+  fireEvent.changeText(screen.getByPlaceholderText('e.g. 60614'), '60614');
+  await pressButton('Save find');
+}
+
+test.each([
+  ['Take photo', 'takeWithCamera', /^Camera access is off/],
+  ['Choose photos', 'pickFromLibrary', /^Photo access is off/],
+])(
+  'a refused permission for "%s" is explained, with a link to Settings',
+  async (label, method, message) => {
+    const { device } = await openForm();
+    device.photos[method].mockResolvedValue({ status: 'denied', uris: [] });
+
+    await pressButton(label);
+    fireEvent.press(screen.getByText('Open Settings'));
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(device.system.openAppSettings).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('opening the form does not prompt for the location', async () => {
+  const { device } = await openForm();
+
+  expect(device.location.getCurrentPosition).not.toHaveBeenCalled();
+});
+
+test('a GPS position is confirmed by its town, which is looked up with the rounded point', async () => {
+  const location = createSlowLocation();
+  const getNearestPlace = jest.fn(() => ({ locality: 'Portland, ME' }));
+  await openForm({ location, routes: { 'GET /places/nearest': getNearestPlace } });
+
+  location.resolveFix({ status: 'located', ...POSITION });
+
+  expect(await screen.findByText('Portland, ME')).toBeOnTheScreen();
+  expect(getNearestPlace.mock.calls[0][0].params).toEqual({ lat: 43.66, lng: -70.26 });
+});
+
+test('saving waits for a GPS fix that is under way', async () => {
+  const location = createSlowLocation();
+  const { postFind } = await openForm({ location });
+  await pressButton('Save find');
+
+  location.resolveFix({ status: 'located', ...POSITION });
+  await screen.findByText(/^Saved as a draft/);
+
+  expect(JSON.parse(postFind.mock.calls[0][0].data).location).toEqual(POSITION);
+});
+
+test('a GPS fix that fails while saving asks for a typed place', async () => {
+  const location = createSlowLocation();
+  await openForm({ location });
+  await pressButton('Save find');
+
+  location.resolveFix({ status: 'unavailable' });
+
+  expect(await screen.findByText(/^Enter a postal code/)).toBeOnTheScreen();
+});
+
+test('a full disk is reported, and the input stays', async () => {
+  const { device } = await openForm();
+  jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await saveWithPostalCode();
+
+  expect(screen.getByText(/^We couldn't save this/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Old TV')).toBeOnTheScreen();
+});
+
+test('a return to the foreground retries a failed draft without waiting for its backoff', async () => {
+  AppState.addEventListener.mockClear();
+  const { postFind } = await openForm();
+  await saveWithPostalCode();
+  await screen.findByText(/^Saved as a draft/);
+  postFind.mockImplementation(() => createSet());
+
+  for (const appState of ['background', 'active']) {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  }
+  await advanceTime(1);
+
+  expect(screen.getByText('Find logged.')).toBeOnTheScreen();
+});
