@@ -12,6 +12,9 @@ const STATUS_ICONS = {
   Read: 'checkmark-done',
 };
 
+// A long press selects text. Without a handler, releasing it would also count as a press.
+function ignoreLongPress() {}
+
 /** A chat bubble. An outgoing one has a `status`, which is a key of `STATUS_ICONS`. */
 const Bubble = ({ body, caption, status, isOutgoing, onPress }) => {
   const { tw } = useTheme();
@@ -25,6 +28,7 @@ const Bubble = ({ body, caption, status, isOutgoing, onPress }) => {
       aria-label={isOutgoing ? `You: ${text}. ${status}` : `${text}. ${caption}`}
       testID="message-bubble"
       onPress={onPress}
+      onLongPress={ignoreLongPress}
       style={tw.style(
         'max-w-[82%] gap-0.5 rounded-2xl px-3 py-2',
         isOutgoing ? 'self-end rounded-br bg-accent-fill' : 'self-start rounded-bl bg-neutral-soft',

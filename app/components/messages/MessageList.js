@@ -57,6 +57,8 @@ const MessageList = ({ ref, thread, outbox, userId, onSelectMessage }) => {
       onEndReachedThreshold={1}
       initialNumToRender={15}
       windowSize={9}
+      // Android cannot select text in clipped subviews.
+      removeClippedSubviews={false}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`column px-3 py-2`}

@@ -6,7 +6,7 @@ import { editModel, fileReport, findQueueItem, postComment } from '../../support
 import { uploadPhoto } from '../../support/photos.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { readInbox, readUnreadCount } from '../conversations/support.js';
-import { logFind, readPoints, readVisibility } from '../finds/support.js';
+import { logFind, readPoints, readVisibility } from '../../support/finds.js';
 import { setUpModeration } from './support.js';
 
 const fixture = setUpModeration();

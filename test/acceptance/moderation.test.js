@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { logFind, readPoints, readSet } from '../support/finds.js';
+import { sendMessage } from '../support/messaging.js';
+import {
+  editModel,
+  fileReport,
+  flagDuplicate,
+  listComments,
+  postComment,
+} from '../support/moderation.js';
+import { getButton } from './support/findForm.js';
+import { openTab, signIn, submitSignIn } from './support/signIn.js';
+import { setUpTestApp } from './support/testApp.js';
+
+const app = setUpTestApp();
+let author;
+let reporter;
+
+beforeEach(async () => {
+  author = await app.server.signUp();
+  reporter = await app.server.signUp();
+});
+
+const getReportCard = (page) => page.getByTestId('report').filter({ hasText: reporter.username });
+
+async function sendReport(page) {
+  await getButton(page, 'Send report').click();
+  await page.getByText('A moderator will take a look.').waitFor();
+}
+
+async function openQueue() {
+  const page = await app.openPhone();
+  await signIn(page, await app.server.signUpModerator());
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Moderation Queue' }).click();
+  return page;
+}
+
+async function confirmAction(page, label) {
+  await getButton(getReportCard(page), label).click();
+  await getButton(page.getByRole('dialog'), label).click();
+}
+
+async function resolveInQueue(page, label) {
+  await confirmAction(page, label);
+  await getReportCard(page).waitFor({ state: 'detached' });
+}
+
+test('a user reports a comment and a moderator hides it', async () => {
+  const [setId] = await app.server.addListings([{}]);
+  await postComment(author, setId, 'Cheap watches');
+  const page = await app.openPhone({ path: `/sets/${setId}` });
+  await getButton(page, `Options for the comment by ${author.username}`).click();
+  await getButton(page, 'Report comment').click();
+  await submitSignIn(page, reporter);
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Posted on every set');
+  await sendReport(page);
+
+  const queuePage = await openQueue();
+  assert.match(await getReportCard(queuePage).innerText(), /Posted on every set.*Cheap watches/s);
+  await resolveInQueue(queuePage, 'Hide');
+
+  assert.deepEqual(await listComments(app.server.guest, setId), []);
+});
+
+test('a user flags a duplicate set and a moderator merges the two', async () => {
+  const [originalId, duplicateId] = await app.server.addListings([
+    { title: 'Zenith CRT TV with remote' },
+    { title: 'Zenith CRT TV, works' },
+  ]);
+  const page = await app.openPhone({ path: `/sets/${duplicateId}` });
+  await getButton(page, 'Report this set').click();
+  await submitSignIn(page, reporter);
+  await page.getByRole('radio', { name: 'Duplicate' }).click();
+  await page.getByRole('button', { name: 'Duplicate of' }).click();
+  await page.getByRole('textbox', { name: 'Search for the other set' }).fill('zenith remote');
+  await page.getByTestId('set-row').filter({ hasText: 'with remote' }).click();
+  await sendReport(page);
+
+  await resolveInQueue(await openQueue(), 'Merge sets');
+
+  assert.equal((await readSet(reporter, duplicateId)).id, originalId);
+  assert.equal(await readPoints(reporter), 3);
+});
+
+test('a user reports a message and a moderator bans its sender', async () => {
+  await sendMessage(app.server.url, { sender: author, recipient: reporter, body: 'Wire $500' });
+  const page = await app.openPhone();
+  await signIn(page, reporter);
+  await openTab(page, 'Inbox');
+  await page.getByRole('button', { name: author.username }).click();
+  await page.getByTestId('message-bubble').click();
+  await getButton(page, 'Report message').click();
+  await page.getByRole('radio', { name: 'Scam' }).click();
+  await sendReport(page);
+
+  await resolveInQueue(await openQueue(), 'Ban user');
+
+  assert.equal((await author.get('/me')).status, 401);
+});
+
+test('a moderator reverts a reported edit', async () => {
+  const { model, revision } = await editModel(author, 'PVM-20M2U', { tubeType: 'Cardboard' });
+  await fileReport(reporter, 'revision', revision.id);
+  const page = await openQueue();
+  await getReportCard(page).getByText('Cardboard').waitFor();
+
+  await resolveInQueue(page, 'Revert');
+
+  assert.equal((await author.get(`/models/${model.id}`)).body.tubeType, model.tubeType);
+});
+
+test('a refused merge says why and keeps the report', async () => {
+  const firstFind = await logFind(author, { kind: 'bought' });
+  const secondFind = await logFind(reporter, { kind: 'bought' });
+  await flagDuplicate(reporter, firstFind.id, secondFind.id);
+  const page = await openQueue();
+
+  await confirmAction(page, 'Merge sets');
+
+  await page.getByText('two different collections').waitFor();
+  assert.equal(await getReportCard(page).count(), 1);
+});
