@@ -29,7 +29,7 @@ const RevisionRow = ({ revision }) => {
         <Avatar username={revision.user?.username} size={32} />
         <View style={tw`flex-1`}>
           <Text variant="small" weight="semibold" numberOfLines={1}>
-            {revision.user?.username ?? 'Former member'}
+            {revision.user?.username ?? 'Deleted account'}
           </Text>
           <Text variant="caption" color="secondary">
             {revision.kind === 'create' ? 'Added the model' : 'Edited'} {age}

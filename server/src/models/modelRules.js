@@ -75,3 +75,22 @@ export function buildRevertChanges(history, revisionId) {
     .map(([field, { from }]) => [field, findRestoredValue(field, from, history.slice(index + 1))]);
   return Object.fromEntries(entries);
 }
+
+/**
+ * Returns the revisions after `revisionId` in `history` (newest first), rewritten to start from the
+ * values that it replaced. Otherwise they would still show a hidden revision's text as "from".
+ */
+export function redactLaterRevisions(history, revisionId) {
+  const index = history.findIndex((revision) => revision.id === revisionId);
+  const hiddenDiff = history[index].diff;
+  const redactChange = ([field, { from, to }]) => {
+    const isHiddenValue = field in hiddenDiff && isSameFieldValue(from, hiddenDiff[field].to);
+    return [field, { from: isHiddenValue ? hiddenDiff[field].from : from, to }];
+  };
+  return history
+    .slice(0, index)
+    .map(({ id, diff }) => ({
+      id,
+      diff: Object.fromEntries(Object.entries(diff).map(redactChange)),
+    }));
+}

@@ -20,6 +20,9 @@ const CSV_OPTIONS = {
   relax_quotes: true,
 };
 
+// Spreadsheets turn a model number such as 107E5 into 1.07E+07.
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+
 const rowSchema = newModelSchema.prefs(VALIDATION_OPTIONS);
 
 function isHeader(cells) {
@@ -78,7 +81,15 @@ function parseRow(cells, columnFields) {
     .map(([field, cell]) => [field, parseCell(field, cell)])
     .filter(([, value]) => value !== undefined);
   const { value, error } = rowSchema.validate(Object.fromEntries(entries));
-  return error ? { error: formatValidationError(error.details[0]) } : { model: value };
+  if (error) {
+    return { error: formatValidationError(error.details[0]) };
+  }
+  if (SCIENTIFIC_NOTATION_PATTERN.test(value.modelNumber)) {
+    return {
+      error: `Model number "${value.modelNumber}" was saved as a number. Format the column as text.`,
+    };
+  }
+  return { model: value };
 }
 
 /**

@@ -3,13 +3,14 @@ import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
 import { revokePoints } from '../points/ledger.js';
 import { applyModelChanges } from './editModel.js';
 import { findModel, lockCatalog, markModelRemoved } from './modelQueries.js';
-import { buildRevertChanges } from './modelRules.js';
+import { buildRevertChanges, redactLaterRevisions } from './modelRules.js';
 import {
   cancelPendingPoints,
   findRevision,
   listRevisionHistory,
   markRevisionHidden,
   markRevisionReverted,
+  updateRevisionDiffs,
 } from './revisionQueries.js';
 import { propagateModelChanges } from './setLinks.js';
 
@@ -26,6 +27,12 @@ async function restoreFields(transaction, { revision, user, now }) {
   if (model && Object.keys(changes).length > 0) {
     await applyModelChanges(transaction, { model, changes, userId: user.id, now });
   }
+}
+
+async function hideRevision(transaction, { revision, now }) {
+  const history = await listRevisionHistory(transaction, revision.modelId);
+  await markRevisionHidden(transaction, revision.id, now);
+  await updateRevisionDiffs(transaction, redactLaterRevisions(history, revision.id));
 }
 
 /**
@@ -48,6 +55,6 @@ export async function revertRevision(transaction, { revisionId, user, now, shoul
     await revokePoints(transaction, { reason: 'model_edit', refId: revisionId });
   }
   if (shouldHide) {
-    await markRevisionHidden(transaction, revisionId, now);
+    await hideRevision(transaction, { revision, now });
   }
 }

@@ -63,6 +63,13 @@ export async function markRevisionHidden(transaction, revisionId, now) {
   );
 }
 
+export async function updateRevisionDiffs(transaction, revisions) {
+  await transaction.query(sql`
+    UPDATE model_revisions SET diff = input.diff
+    FROM json_to_recordset(${JSON.stringify(revisions)}) AS input(id bigint, diff jsonb)
+    WHERE model_revisions.id = input.id AND model_revisions.diff <> input.diff`);
+}
+
 export async function cancelPendingPoints(transaction, modelId) {
   await transaction.query(
     sql`UPDATE model_revisions SET points_due_at = NULL WHERE model_id = ${modelId}`,

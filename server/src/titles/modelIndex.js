@@ -7,6 +7,8 @@ import { getClauseNeighbor, listBrands } from './terms.js';
 const PRODUCT_LINE_PATTERN = /^(?:[A-Z][a-z]{2,}[A-Za-z]* )+(?=\S*\d)(?=\S*[A-Za-z])(\S{4,})$/;
 // Such a number could be a year or a quantity, so it must directly follow the brand.
 const AMBIGUOUS_KEY_PATTERN = /^(.{1,2}|\d{3}|19[3-9]\d|20[0-3]\d)$/;
+// A model named only with vocabulary words ("Trinitron", "TV") would match unrelated titles.
+const NAME_ROLES = new Set(['modelNumber', 'partNumber', 'code', 'year', 'size', 'unknown']);
 
 /** Lists the names under which titles mention `modelNumber`. */
 export function listModelNames(modelNumber) {
@@ -53,7 +55,10 @@ function hasSuffix(terms, endIndex) {
 
 function isWholeModelNumber(terms, { key, startIndex, endIndex }) {
   const followsBrand = Boolean(getClauseNeighbor(terms, startIndex, -1)?.brand);
-  return (followsBrand || !AMBIGUOUS_KEY_PATTERN.test(key)) && !hasSuffix(terms, endIndex);
+  const hasName = terms.slice(startIndex, endIndex + 1).some(({ role }) => NAME_ROLES.has(role));
+  return (
+    hasName && (followsBrand || !AMBIGUOUS_KEY_PATTERN.test(key)) && !hasSuffix(terms, endIndex)
+  );
 }
 
 function canContinueNumber(term) {

@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+
+let modelCount = 0;
+
+export async function findModelByNumber(server, modelNumber) {
+  const { body } = await server.guest.get('/models', { query: modelNumber });
+  assert.equal(body.items[0]?.modelNumber, modelNumber);
+  return body.items[0];
+}
+
+/** Adds a model with a unique number as `user`, and returns its detail. */
+export async function addModel(user, fields) {
+  modelCount += 1;
+  const model = { brand: 'Zenith', modelNumber: `ZT-${modelCount}X`, type: 'tv', ...fields };
+  const { status, body } = await user.post('/models', model);
+  assert.equal(status, 201, body.message);
+  return body;
+}
+
+/** Edits a model as `user`, and returns the newest revision. */
+export async function editModel(user, model, changes) {
+  const { status, body } = await user.put(`/models/${model.id}`, changes);
+  assert.equal(status, 200, body.message);
+  return body.revisions[0];
+}
+
+export async function getModel(server, model) {
+  return (await server.guest.get(`/models/${model.id}`)).body;
+}
+
+export async function getSet(server, setId) {
+  return (await server.guest.get(`/sets/${setId}`)).body;
+}
+
+export async function getPoints(user) {
+  return (await user.get('/me')).body.points;
+}

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SET_TYPES } from '@scanline-scout/common/enums.js';
+import fc from 'fast-check';
+import { createTitleReader } from '../../../server/src/titles/titleReader.js';
+import { STARTER_MODELS, readFixtureRows } from './support.js';
+
+const PROPERTY_OPTIONS = { seed: 20, numRuns: 2000 };
+
+const { readTitle } = createTitleReader(STARTER_MODELS);
+
+function readModelNumber(title, { brand, modelNumbers }) {
+  const models = modelNumbers.map((modelNumber) => ({ brand, modelNumber, type: 'computer' }));
+  return createTitleReader(models).readTitle(title).model?.modelNumber ?? null;
+}
+
+test('each set title gives its brand, type and model', () => {
+  for (const [title, brand, type, modelNumber] of readFixtureRows('sets.txt')) {
+    const { model, ...reading } = readTitle(title);
+    assert.deepEqual(
+      { title, ...reading, modelNumber: model?.modelNumber ?? null },
+      { title, isSet: true, reason: null, brand, type, modelNumber },
+    );
+  }
+});
+
+test('no look-alike is a set', () => {
+  const titles = readFixtureRows('look-alikes.txt').flat();
+  assert.deepEqual(
+    titles.filter((title) => readTitle(title).isSet),
+    [],
+  );
+});
+
+for (const [title, expectedReason] of [
+  ['WANTED tube TV', 'wanted'],
+  ['Sony Trinitron T-shirt', 'other_product'],
+  ['Remote for Sony KV-27FS120', 'part_or_accessory'],
+  ['Sony rear projection CRT TV', 'projection'],
+  ['Sony PVM-740 OLED', 'flat_panel'],
+  ['Samsung TV', 'no_crt_evidence'],
+]) {
+  test(`"${title}" is rejected as ${expectedReason}`, () => {
+    assert.equal(readTitle(title).reason, expectedReason);
+  });
+}
+
+test('every starter model is linked from its bare name', () => {
+  for (const model of STARTER_MODELS) {
+    const { brand, modelNumber, type } = model;
+    assert.deepEqual(readTitle(`${brand} ${modelNumber}`), {
+      isSet: true,
+      reason: null,
+      brand,
+      type,
+      model,
+    });
+  }
+});
+
+test('case, separators and unknown words never change the linked model', () => {
+  const unknownWords = fc.array(fc.stringMatching(/^(zq[a-z0-9]{2,6}|#\d{5,7})$/), {
+    maxLength: 3,
+  });
+  const titleParts = fc.record({
+    model: fc.constantFrom(...STARTER_MODELS),
+    separator: fc.constantFrom('', ' ', '-', '\u2011'),
+    isUppercase: fc.boolean(),
+    prefix: unknownWords,
+    suffix: unknownWords,
+  });
+  const property = fc.property(titleParts, ({ model, separator, isUppercase, prefix, suffix }) => {
+    const modelNumber = model.modelNumber.replace(/[- ]/g, separator);
+    const title = [...prefix, model.brand, modelNumber, ...suffix].join(' ');
+    const reading = readTitle(isUppercase ? title.toUpperCase() : title.toLowerCase());
+    assert.deepEqual([reading.isSet, reading.model], [true, model]);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('any sequence of words and characters gives a well-formed reading', () => {
+  const words = [...readFixtureRows('sets.txt'), ...readFixtureRows('look-alikes.txt')].flatMap(
+    ([title]) => title.split(' '),
+  );
+  const word = fc.oneof(
+    { arbitrary: fc.constantFrom(...words), weight: 9 },
+    { arbitrary: fc.string({ unit: 'binary' }), weight: 1 },
+  );
+  const property = fc.property(fc.array(word), (titleWords) => {
+    const { isSet, reason, type } = readTitle(titleWords.join(' '));
+    assert.equal(isSet, reason === null);
+    assert.ok(SET_TYPES.includes(type));
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('the longest model number wins', () => {
+  const catalog = { brand: 'Commodore', modelNumbers: ['1084', '1084S', '1084S-D2'] };
+  assert.equal(readModelNumber('Commodore 1084 S D2', catalog), '1084S-D2');
+});
+
+test('a number with a suffix is not the shorter model', () => {
+  assert.equal(
+    readModelNumber('Commodore 1084-S', { brand: 'Commodore', modelNumbers: ['1084'] }),
+    null,
+  );
+});
+
+test('a plus sign belongs to the model number only when attached', () => {
+  const catalog = { brand: 'NEC', modelNumbers: ['FE950', 'FE950+'] };
+  assert.equal(readModelNumber('NEC FE950+', catalog), 'FE950+');
+  assert.equal(readModelNumber('NEC FE950 + cable', catalog), 'FE950');
+});
+
+test('a year is not a model number', () => {
+  const catalog = { brand: 'Commodore', modelNumbers: ['2002'] };
+  assert.equal(readModelNumber('Commodore monitor, stored since 2002', catalog), null);
+});
+
+test('a model number without its brand is not linked', () => {
+  assert.equal(readTitle('Zenith 1702 CRT TV').model, null);
+});
+
+test('a brand that only the catalog knows is recognized', () => {
+  assert.equal(
+    readModelNumber('Elektronika VL-100', { brand: 'Elektronika', modelNumbers: ['VL-100'] }),
+    'VL-100',
+  );
+});
+
+test('a catalog entry named after a vocabulary word does not let look-alikes in', () => {
+  const reader = createTitleReader([{ brand: 'Sony', modelNumber: 'Remote', type: 'tv' }]);
+  assert.equal(reader.readTitle('Sony remote').isSet, false);
+});
