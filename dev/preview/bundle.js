@@ -6,13 +6,27 @@ function resolvePath(relativePath) {
   return fileURLToPath(new URL(relativePath, import.meta.url));
 }
 
+// Under `"type": "module"`, Rolldown follows Node and ignores a CommonJS library's `__esModule`
+// flag, which Metro honors. Resolving each file to itself, without its package.json, restores that.
+const metroInteropPlugin = {
+  name: 'metro-interop',
+  resolveId: {
+    filter: { id: /^\.\.?\/.*\.js$/ },
+    async handler(specifier, importer) {
+      return importer.includes('node_modules')
+        ? null
+        : (await this.resolve(specifier, importer))?.id;
+    },
+  },
+};
+
 // `react-native` stays external, and the page's import map points it at the second entry.
 function createBundleOptions({ outputDirectory, mode = 'development' }) {
   return {
     cwd: resolvePath('../..'),
     input: { app: resolvePath('browser/index.js'), 'react-native-web': 'react-native-web' },
     platform: 'browser',
-    plugins: [esmExternalRequirePlugin({ external: ['react-native'] })],
+    plugins: [esmExternalRequirePlugin({ external: ['react-native'] }), metroInteropPlugin],
     resolve: { extensions: ['.web.js', '.js', '.json'] },
     moduleTypes: { '.js': 'jsx', '.png': 'dataurl' },
     transform: {

@@ -17,6 +17,16 @@ test('a tablet window shows the app without a frame', async () => {
   assert.equal(await page.locator('iframe').count(), 0);
 });
 
+test('airplane mode cuts the app off from the API', async () => {
+  const page = await app.openPhone();
+  await goOffline(page);
+  await restartApp(page);
+  await assert.rejects(
+    page.evaluate(() => fetch('/health')),
+    /Failed to fetch/,
+  );
+});
+
 test('the app restarts without a network', async () => {
   const page = await app.openPhone();
   await goOffline(page);

@@ -1,9 +1,12 @@
 import { AppRegistry, TextInput } from 'react-native';
 import App from '../../../app/App.js';
+import { installBackButton } from './backButton.js';
 import { device } from './device/index.js';
 
 // The bottom sheet calls this method, which react-native-web has only under its former name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+installBackButton();
 
 const PreviewApp = () => <App apiUrl={window.location.origin} device={device} />;
 

@@ -31,7 +31,7 @@ textarea {
   background: #0b1120;
   color: #cbd5e1;
   font:
-    10px/16px system-ui,
+    10px/16px 'Inter-Regular',
     sans-serif;
   text-align: center;
 }
@@ -51,7 +51,7 @@ textarea {
     radial-gradient(circle at 60% 45%, #1e3a8a, #0b1120 70%);
   color: #cbd5e1;
   font:
-    16px/1.6 system-ui,
+    16px/1.6 'Inter-Regular',
     sans-serif;
 }
 
@@ -81,7 +81,7 @@ textarea {
 .map-label {
   color: var(--map-label);
   font:
-    500 11px/14px system-ui,
+    500 11px/14px 'Inter-Medium',
     sans-serif;
   text-align: center;
   text-shadow: 0 0 3px var(--map-land);

@@ -20,9 +20,14 @@ async function serveAppFiles(route) {
   const request = route.request();
   const isAsset = new URL(request.url()).pathname.startsWith(ASSET_PREFIX);
   if (request.resourceType() === 'eventsource' || !(isAsset || request.isNavigationRequest())) {
-    return route.abort('internetdisconnected');
+    return route.fallback();
   }
-  return route.fulfill({ response: await route.fetch() });
+  const response = await fetch(request.url(), { headers: { accept: request.headers().accept } });
+  return route.fulfill({
+    status: response.status,
+    contentType: response.headers.get('content-type'),
+    body: Buffer.from(await response.arrayBuffer()),
+  });
 }
 
 /** Turns on airplane mode. `restartApp` still works. */
@@ -32,7 +37,6 @@ export async function goOffline(page) {
 }
 
 export async function goOnline(page) {
-  await page.context().unroute('**', serveAppFiles);
   await page.context().setOffline(false);
 }
 

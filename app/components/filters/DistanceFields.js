@@ -1,0 +1,100 @@
+import { MAX_RADIUS_MI, MIN_RADIUS_MI } from '@scanline-scout/common/limits.js';
+import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import Chip from '../ui/Chip.js';
+import FieldFrame from '../ui/FieldFrame.js';
+import Switch from '../ui/Switch.js';
+import Text from '../ui/Text.js';
+import StepSlider from './StepSlider.js';
+
+const RADIUS_STEPS_MI = [
+  MIN_RADIUS_MI,
+  10,
+  15,
+  20,
+  25,
+  30,
+  40,
+  50,
+  75,
+  100,
+  150,
+  200,
+  250,
+  300,
+  400,
+  MAX_RADIUS_MI,
+  Infinity,
+];
+const RADIUS_CHOICES = [25, 50, 100, ANY_RADIUS];
+
+const DistanceFields = () => {
+  const { tw } = useTheme();
+  const { field: radiusField } = useController({ name: 'radiusMi' });
+  const { field: shippingField } = useController({ name: 'shipsToMe' });
+  const hasOrigin = Boolean(useWatch({ name: 'postalCode' }));
+  const isAnyRadius = radiusField.value === ANY_RADIUS;
+  const hasRadius = hasOrigin && !isAnyRadius;
+  const radiusText = isAnyRadius ? 'Any distance' : `Within ${radiusField.value} mi`;
+
+  const renderChoice = (radiusMi) => (
+    <Chip
+      key={radiusMi}
+      role="radio"
+      label={radiusMi === ANY_RADIUS ? 'Any' : `${radiusMi} mi`}
+      isSelected={radiusField.value === radiusMi}
+      disabled={!hasOrigin}
+      onPress={() => radiusField.onChange(radiusMi)}
+      style={tw`grow`}
+    />
+  );
+
+  return (
+    <FieldFrame
+      label="Distance"
+      icon="navigate-outline"
+      counter={hasOrigin ? radiusText : 'Enter a postal code first'}
+    >
+      <View style={tw.style(!hasOrigin && 'opacity-50')}>
+        <StepSlider
+          label="Distance"
+          steps={RADIUS_STEPS_MI}
+          value={isAnyRadius ? Infinity : radiusField.value}
+          valueText={radiusText}
+          isDisabled={!hasOrigin}
+          onChange={(radiusMi) =>
+            radiusField.onChange(radiusMi === Infinity ? ANY_RADIUS : radiusMi)
+          }
+        />
+        <View
+          role="radiogroup"
+          aria-label="Common distances"
+          style={tw`flex-row flex-wrap gap-x-2`}
+        >
+          {RADIUS_CHOICES.map(renderChoice)}
+        </View>
+      </View>
+      <View
+        aria-disabled={!hasRadius}
+        style={tw.style('min-h-11 flex-row items-center gap-3', !hasRadius && 'opacity-50')}
+      >
+        <View style={tw`flex-1`}>
+          <Text weight="medium">Ships to me</Text>
+          <Text variant="small" color="secondary">
+            Add farther sets that ship to your country.
+          </Text>
+        </View>
+        <Switch
+          label="Ships to me"
+          isOn={shippingField.value}
+          onToggle={shippingField.onChange}
+          isDisabled={!hasRadius}
+        />
+      </View>
+    </FieldFrame>
+  );
+};
+
+export default DistanceFields;

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { usePermittedPosition } from '../../hooks/usePermittedPosition.js';
+import { fetchNearestPlace } from '../../service/places.js';
+import {
+  prefillDeviceOrigin,
+  prefillHomeOrigin,
+  removeHomeOrigin,
+  selectNeedsOrigin,
+} from '../../store/filtersSlice.js';
+
+/** Fills in the origin from the profile, or else from the device if location is already granted. */
+export function useOriginPrefill() {
+  const dispatch = useDispatch();
+  const { id: userId, homeCountry, homePostalCode } = useCurrentUser() ?? {};
+  const needsOrigin = useSelector(selectNeedsOrigin);
+  const { data: position } = usePermittedPosition({ enabled: needsOrigin && !homePostalCode });
+  const { data: nearestPlace } = useQuery({
+    queryKey: ['nearestPlace', position],
+    queryFn: ({ signal }) => fetchNearestPlace(position, { signal }),
+    enabled: needsOrigin && Boolean(position),
+  });
+
+  useEffect(() => {
+    const home = { userId, country: homeCountry, postalCode: homePostalCode };
+    dispatch(userId ? prefillHomeOrigin(home) : removeHomeOrigin());
+  }, [dispatch, userId, homeCountry, homePostalCode]);
+
+  useEffect(() => {
+    if (needsOrigin && nearestPlace?.postalCode) {
+      dispatch(prefillDeviceOrigin(nearestPlace));
+    }
+  }, [dispatch, needsOrigin, nearestPlace]);
+}

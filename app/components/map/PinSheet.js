@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, View } from 'react-native';
+import { View as AnimatableView } from 'react-native-animatable';
+import { useTheme } from '../../context/ThemeContext.js';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { fetchSet, fetchSets } from '../../service/sets.js';
+import { formatCount } from '../../utils/plural.js';
+import SetRow from '../sets/SetRow.js';
+import IconButton from '../ui/IconButton.js';
+import PagedList from '../ui/PagedList.js';
+import Skeleton from '../ui/Skeleton.js';
+import Text from '../ui/Text.js';
+import { isInBounds } from './pins.js';
+
+async function fetchPinSets(pin, filters, { page, signal }) {
+  if (pin.count === 1) {
+    const { postalCode, country } = filters;
+    return {
+      items: [await fetchSet(pin.setId, { postalCode, country }, { signal })],
+      nextPage: null,
+    };
+  }
+  const { items, nextPage } = await fetchSets(
+    { ...filters, cluster: pin.clusterId, page },
+    { signal },
+  );
+  // A cell at the edge of the map also holds sets that are out of view and not part of the pin.
+  return { items: items.filter((set) => isInBounds(set, pin.bounds)), nextPage };
+}
+
+function renderSet({ item }) {
+  return <SetRow set={item} />;
+}
+
+/** The sets of one pin. It is not modal, so that the map can still be moved and tapped. */
+const PinSheet = ({ pin, filters, onClose }) => {
+  const { tw } = useTheme();
+  const query = usePagedQuery({
+    queryKey: ['map', 'pin', pin, filters],
+    fetchPage: (request) => fetchPinSets(pin, filters, request),
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <AnimatableView
+      animation="fadeInUp"
+      duration={180}
+      useNativeDriver
+      style={tw`column absolute bottom-0 max-h-3/5 rounded-t-3xl bg-card shadow-floating`}
+    >
+      <View style={tw`flex-row items-center pl-5 pr-2 pt-1.5`}>
+        <Text role="heading" variant="subheading" style={tw`flex-1`}>
+          {`${formatCount(pin.count, 'set')} here`}
+        </Text>
+        <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+      </View>
+      <PagedList
+        query={query}
+        renderItem={renderSet}
+        refreshControl={undefined}
+        loading={<Skeleton style={tw`h-28 rounded-xl`} />}
+        empty={<Text color="secondary">These sets are no longer listed.</Text>}
+        contentContainerStyle={tw`pt-0.5`}
+      />
+    </AnimatableView>
+  );
+};
+
+export default PinSheet;

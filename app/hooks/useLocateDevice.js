@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { useDevice } from '../context/DeviceContext.js';
+import { getErrorMessage } from '../service/apiClient.js';
+
+const FAILURE_MESSAGES = {
+  denied: 'Location is off for Scanline Scout. Turn it on, or enter a postal code.',
+  unavailable: "We couldn't find your location. Try again, or enter a postal code.",
+};
+
+/**
+ * `locateDevice()` asks for the position, prompting if needed, and awaits `onLocated({lat, lng})`.
+ * After a failure, `notice` holds the props of a `Notice` that explains it.
+ */
+export function useLocateDevice(onLocated) {
+  const { location, system } = useDevice();
+  const {
+    mutate,
+    reset,
+    isPending,
+    error,
+    data: status,
+  } = useMutation({
+    mutationFn: async () => {
+      const result = await location.getCurrentPosition();
+      if (result.status === 'located') {
+        await onLocated(result);
+      }
+      return result.status;
+    },
+  });
+
+  const notice = {
+    tone: 'warning',
+    message: error ? getErrorMessage(error) : FAILURE_MESSAGES[status],
+    actionLabel: 'Open Settings',
+    onAction: status === 'denied' ? () => system.openAppSettings() : undefined,
+  };
+  return { locateDevice: () => mutate(), isLocating: isPending, notice, clearNotice: reset };
+}
