@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import { getErrorMessage } from '../../service/apiClient.js';
+import { updateSavedSearch } from '../../service/savedSearches.js';
+import IconTile from '../ui/IconTile.js';
+import Switch from '../ui/Switch.js';
+import Tag from '../ui/Tag.js';
+import Text from '../ui/Text.js';
+import Touchable from '../ui/Touchable.js';
+import SavedSearchMenu from './SavedSearchMenu.js';
+import { useFilterSummary } from './useFilterSummary.js';
+import { useEnablePush } from './usePushStatus.js';
+import { useRunSearch, useSavedSearchMutation } from './useSavedSearches.js';
+
+const SavedSearchCard = ({ search }) => {
+  const { tw } = useTheme();
+  const showToast = useToast();
+  const runSearch = useRunSearch();
+  const enablePush = useEnablePush();
+  const summary = useFilterSummary(search.filters);
+  const alertMutation = useSavedSearchMutation(
+    (alertsOn) => updateSavedSearch(search.id, { alertsOn }),
+    {
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    },
+  );
+
+  const handleToggle = (alertsOn) => {
+    alertMutation.mutate(alertsOn);
+    if (alertsOn) {
+      enablePush();
+    }
+  };
+
+  return (
+    <View testID="saved-search" style={tw`rounded-xl bg-card shadow-card`}>
+      <View style={tw`flex-row items-center pr-1`}>
+        <Touchable
+          onPress={() => runSearch(search)}
+          style={tw`flex-1 flex-row items-center gap-3 py-3 pl-3`}
+        >
+          <IconTile icon="search" tone="accent" />
+          <View style={tw`flex-1 gap-0.5`}>
+            <Text variant="label" numberOfLines={2}>
+              {search.name}
+            </Text>
+            <Text variant="small" color="secondary" numberOfLines={3}>
+              {summary}
+            </Text>
+          </View>
+          {search.newMatchCount > 0 && (
+            <View>
+              <Tag label={`${search.newMatchCount} new`} tone="accent" isSolid />
+            </View>
+          )}
+        </Touchable>
+        <SavedSearchMenu search={search} />
+      </View>
+      <View style={tw`min-h-12 flex-row items-center gap-3 border-t border-border px-3`}>
+        <Text variant="small" weight="medium" style={tw`flex-1`}>
+          Alert me about new matches
+        </Text>
+        <Switch
+          label={`Alerts for ${search.name}`}
+          isOn={alertMutation.isPending ? alertMutation.variables : search.alertsOn}
+          onToggle={handleToggle}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default SavedSearchCard;

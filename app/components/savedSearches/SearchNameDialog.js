@@ -1,0 +1,68 @@
+import {
+  MAX_SEARCH_NAME_LENGTH,
+  savedSearchChangesSchema,
+} from '@scanline-scout/common/schemas/savedSearches.js';
+import { useController } from 'react-hook-form';
+import { useTheme } from '../../context/ThemeContext.js';
+import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
+import Dialog from '../ui/Dialog.js';
+import FormField from '../ui/FormField.js';
+import MenuRow from '../ui/MenuRow.js';
+import Notice from '../ui/Notice.js';
+import { useEnablePush } from './usePushStatus.js';
+import { useSavedSearchMutation } from './useSavedSearches.js';
+
+/** Asks for a search's name and alert setting, and passes `{name, alertsOn}` to `onSave`. */
+const SearchNameDialog = ({ title, message, defaultValues, onSave, isVisible, onClose }) => {
+  const { tw } = useTheme();
+  const form = useJoiForm(savedSearchChangesSchema, { defaultValues });
+  const { field: alertsField } = useController({ control: form.control, name: 'alertsOn' });
+  const saveMutation = useSavedSearchMutation(onSave);
+  const enablePush = useEnablePush();
+
+  const handleSubmit = form.handleSubmit(async (values) => {
+    try {
+      await saveMutation.mutateAsync(values);
+    } catch (error) {
+      applyServerError(form, error);
+      return;
+    }
+    onClose();
+    if (values.alertsOn) {
+      await enablePush();
+    }
+  });
+
+  return (
+    <Dialog
+      isVisible={isVisible}
+      onClose={onClose}
+      icon="bookmark"
+      title={title}
+      message={message}
+      actions={[
+        { label: 'Cancel', variant: 'secondary', onPress: onClose },
+        { label: 'Save', isLoading: saveMutation.isPending, onPress: handleSubmit },
+      ]}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="PVMs near me"
+        maxLength={MAX_SEARCH_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      <MenuRow
+        label="Alert me"
+        description="At most one alert every 6 hours"
+        isOn={alertsField.value}
+        onToggle={alertsField.onChange}
+        style={tw`bg-inset`}
+      />
+      <Notice message={form.formState.errors.root?.message} />
+    </Dialog>
+  );
+};
+
+export default SearchNameDialog;
