@@ -4,7 +4,7 @@ import { PALETTE } from '../../app/assets/css/palette.js';
 
 const MIN_CONTRAST_RATIO = 4.5;
 const TONES = ['accent', 'success', 'warning', 'danger', 'purple', 'pink', 'neutral'];
-const SURFACES = ['page', 'grouped', 'card', 'tile', 'inset', 'field'];
+const SURFACES = ['bar', 'page', 'grouped', 'card', 'tile', 'inset', 'field'];
 const TEXT_COLORS = ['primary', 'secondary'];
 
 const COLOR_PAIRS = [

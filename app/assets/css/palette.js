@@ -18,6 +18,7 @@ export const PALETTE = {
   light: {
     ...SHARED_COLORS,
     header: '#2563EB',
+    bar: '#FFFFFF',
     page: '#FFFFFF',
     grouped: '#F5F7FA',
     card: '#FFFFFF',
@@ -46,6 +47,7 @@ export const PALETTE = {
   dark: {
     ...SHARED_COLORS,
     header: '#0F172A',
+    bar: '#0F172A',
     page: '#121212',
     grouped: '#121212',
     card: '#1E293B',

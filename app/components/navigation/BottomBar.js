@@ -19,6 +19,8 @@ const BottomBar = ({ state, navigation }) => {
   const runSignedIn = useSignInGate();
   const unreadCount = useUnreadCount();
 
+  const bottomMargin = Math.max(bottom, BOTTOM_BAR_MARGIN);
+
   const selectTab = (route) => {
     // useScrollToTop listens for this event.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -39,14 +41,21 @@ const BottomBar = ({ state, navigation }) => {
     <View
       pointerEvents="box-none"
       style={[
-        tw`absolute inset-x-2 items-center`,
-        { bottom: Math.max(bottom, BOTTOM_BAR_MARGIN), paddingTop: BOTTOM_BAR_OVERHANG },
+        tw`absolute inset-x-0 bottom-0 items-center px-2`,
+        { paddingBottom: bottomMargin, paddingTop: BOTTOM_BAR_OVERHANG },
       ]}
     >
+      {/* Hides the content that scrolls between the bar and the edge of the screen. */}
+      <View
+        style={[
+          tw`absolute inset-x-0 bottom-0 bg-page`,
+          { height: bottomMargin + BOTTOM_BAR_HEIGHT / 2 },
+        ]}
+      />
       <View
         role="tablist"
         style={[
-          tw`column flex-row rounded-2xl border border-border bg-card shadow-floating`,
+          tw`w-full flex-row rounded-2xl border border-border bg-bar shadow-floating`,
           { height: BOTTOM_BAR_HEIGHT },
         ]}
       >
@@ -57,10 +66,13 @@ const BottomBar = ({ state, navigation }) => {
       <Touchable
         aria-label="Log Find"
         onPress={() => runSignedIn(() => navigation.navigate('LogFind'))}
-        style={tw`absolute inset-y-0 w-18 items-center justify-between pb-1.5`}
+        style={[
+          tw`absolute top-0 w-18 items-center justify-between pb-1.5`,
+          { bottom: bottomMargin },
+        ]}
       >
         <View
-          style={tw`h-14 w-14 items-center justify-center rounded-full border-4 border-card bg-pink-fill`}
+          style={tw`h-14 w-14 items-center justify-center rounded-full border-4 border-bar bg-pink-fill`}
         >
           <Icon name="add" size={30} color="white" />
         </View>

@@ -20,23 +20,30 @@ import SetListings from './SetListings.js';
 import SetSummary from './SetSummary.js';
 import SetTimeline from './SetTimeline.js';
 import { useEndedLabel } from './useEndedLabel.js';
-import { usePrimaryAction } from './usePrimaryAction.js';
+import { usePinnedActions } from './usePinnedActions.js';
 
 const GALLERY_ASPECT_RATIO = 1.2;
 const MAX_GALLERY_WINDOW_FRACTION = 0.45;
+const EMPTY_GALLERY_HEIGHT = 180;
+
+function getGalleryHeight(set, { width, height }) {
+  if (set.photos.length === 0 && !set.thumbnailUrl) {
+    return EMPTY_GALLERY_HEIGHT;
+  }
+  return Math.round(Math.min(width / GALLERY_ASPECT_RATIO, height * MAX_GALLERY_WINDOW_FRACTION));
+}
 
 /** The body of Set Detail. `set` is the card's data until `query` has loaded the details. */
 const SetDetail = ({ set, query }) => {
   const { tw } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const endedLabel = useEndedLabel(set);
   const isEnded = endedLabel !== null;
-  const primaryAction = usePrimaryAction(set, isEnded);
-  const galleryHeight = Math.round(
-    Math.min(width / GALLERY_ASPECT_RATIO, height * MAX_GALLERY_WINDOW_FRACTION),
-  );
+  const pinnedActions = usePinnedActions(set, isEnded);
+  const hasFooter = pinnedActions.length > 0;
+  const galleryHeight = getGalleryHeight(set, windowSize);
 
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
     useNativeDriver: true,
@@ -50,7 +57,7 @@ const SetDetail = ({ set, query }) => {
           <StaleDataBanner query={query} />
         </View>
       }
-      footer={primaryAction && <Button {...primaryAction} />}
+      footer={hasFooter && pinnedActions.map((action) => <Button key={action.icon} {...action} />)}
     >
       <SetDetailHeader set={set} scrollOffset={scrollOffset} galleryHeight={galleryHeight} />
       <FormScrollView
@@ -58,7 +65,7 @@ const SetDetail = ({ set, query }) => {
         onScroll={handleScroll}
         scrollEventThrottle={16}
 
-        contentContainerStyle={{ paddingBottom: primaryAction ? 0 : bottom }}
+        contentContainerStyle={{ paddingBottom: hasFooter ? 0 : bottom }}
       >
         <SetGallery set={set} height={galleryHeight} />
         <View style={tw`column gap-3 px-2 pb-4 pt-2`}>

@@ -25,7 +25,7 @@ const SetGallery = ({ set, height }) => {
         photo={photo}
         thumbnail={index === 0 ? (thumbnailUrl ?? photo) : null}
         placeholderSize={72}
-        style={tw`flex-1`}
+        style={tw`column flex-1`}
       />
     </Touchable>
   );
@@ -34,7 +34,7 @@ const SetGallery = ({ set, height }) => {
     return <Photo photo={thumbnailUrl} placeholderSize={72} style={{ height }} />;
   }
   return (
-    <View style={{ height }}>
+    <View style={[tw`bg-neutral-soft`, { height }]}>
       <PhotoPager
         photos={photos}
         height={height}

@@ -9,18 +9,24 @@ const GRID_GAP = 8;
 const ROWS_PER_BATCH = 4;
 const RENDERED_VIEWPORT_COUNT = 7;
 
-function getColumnCount(windowWidth) {
-  if (windowWidth >= 900) {
-    return 5;
-  }
-  return windowWidth >= 600 ? 4 : 2;
+const BREAKPOINTS = [
+  { minWidth: 900, columnCount: 5 },
+  { minWidth: 600, columnCount: 4 },
+  { minWidth: 250, columnCount: 2 },
+  { minWidth: 0, columnCount: 1 },
+];
+
+/** Large text needs wider cards, so it counts as a narrower window. */
+function getColumnCount(windowWidth, fontScale) {
+  const effectiveWidth = windowWidth / Math.max(fontScale, 1);
+  return BREAKPOINTS.find(({ minWidth }) => effectiveWidth >= minWidth).columnCount;
 }
 
 /** A virtualized grid of set cards. It takes the props of `PagedList`. */
 const SetGrid = (listProps) => {
   const { tw } = useTheme();
-  const { width } = useWindowDimensions();
-  const columnCount = getColumnCount(width);
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = getColumnCount(width, fontScale);
   const cardWidth = Math.floor((width - GRID_GAP * (columnCount + 1)) / columnCount);
   const cardStyle = useMemo(() => ({ width: cardWidth }), [cardWidth]);
 

@@ -24,7 +24,7 @@ const Sheet = ({ title, isTall = false, onClose, children, ...overlayProps }) =>
         ]}
       >
         <View style={tw`flex-row items-center gap-2 py-2 pl-5 pr-2`}>
-          <Text role="heading" variant="subheading" numberOfLines={2} style={tw`flex-1`}>
+          <Text role="heading" variant="subheading" numberOfLines={2} style={tw`min-w-0 flex-1`}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />

@@ -3,27 +3,29 @@ import { useMarketplace } from '../../hooks/useMarketplace.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useStartConversation } from '../messages/useStartConversation.js';
 
-/** Returns the `Button` props of the pinned action of `set`, or null when it has none. */
-export function usePrimaryAction(set, isEnded) {
+/** Returns the `Button` props of each pinned action of `set`. A merged set can have both. */
+export function usePinnedActions(set, isEnded) {
   const currentUser = useCurrentUser();
   const marketplace = useMarketplace(set.marketplace);
   const openLink = useOpenLink();
   const startConversation = useStartConversation();
+  const actions = [];
 
   if (set.externalUrl) {
-    return {
+    actions.push({
       label: `View on ${marketplace.label}`,
       icon: 'open-outline',
       variant: isEnded ? 'secondary' : 'primary',
       onPress: () => openLink(set.externalUrl),
-    };
+    });
   }
   if (set.loggedBy && set.loggedBy !== currentUser?.id) {
-    return {
+    actions.push({
       label: `Message ${set.logger?.username ?? 'the collector'}`,
       icon: 'chatbubble-ellipses-outline',
+      variant: set.externalUrl ? 'soft' : 'primary',
       onPress: () => startConversation(set.loggedBy),
-    };
+    });
   }
-  return null;
+  return actions;
 }

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp } from '../support/renderApp.js';
+import { MARKETPLACES } from '../support/sets.js';
+
+const CONFIG = {
+  marketplaces: MARKETPLACES,
+  termsUrl: 'https://scout.test/terms',
+  privacyUrl: null,
+};
+
+beforeEach(async () => {
+  await renderApp({ routes: { 'GET /config': () => CONFIG } });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  fireEvent.press(await screen.findByRole('button', { name: /About/ }));
+  await screen.findByText(/^Version \d/);
+});
+
+test("opens the operator's terms", () => {
+  fireEvent.press(screen.getByText('Terms of use'));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(CONFIG.termsUrl);
+});
+
+test('omits a link that the operator has not configured', () => {
+  expect(screen.queryByText('Privacy policy')).toBeNull();
+});
+
+test("shows each marketplace's attribution from the server", () => {
+  expect(screen.getAllByText(/^Listing from/)).toHaveLength(MARKETPLACES.length);
+});
