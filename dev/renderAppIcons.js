@@ -1,4 +1,4 @@
-// Renders the icons and launch images of both native projects from app/assets/images/logo.svg.
+// Renders the in-app logo and the native icons and launch images from app/assets/images/logo.svg.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -13,6 +13,7 @@ const BRAND_COLOR = PALETTE.light['accent-fill'];
 // `logoScale` is the logo's share of the side. Android scales xxxhdpi images down for other screens,
 // and masks adaptive and launch icons to a circle of two thirds of their side.
 const IMAGES = [
+  { file: 'assets/images/logo.png', sidePx: 192 },
   {
     file: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
     sidePx: 1024,

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Marker } from 'react-native-maps';
 import { PIN_SIZE } from '../constants/map.js';
 
@@ -8,8 +8,11 @@ const MARKER_STYLE = { width: PIN_SIZE, height: PIN_SIZE };
 const MapMarker = ({ pin, renderPin, onPress }) => {
   const markerRef = useRef(null);
 
-  // Android draws the children into a bitmap, which must be drawn again once the photo is there.
-  const handleImageLoad = () => markerRef.current?.redraw();
+  // Android draws the children into a bitmap, which a loaded photo or a new color does not update.
+  const redrawMarker = useCallback(() => {
+    markerRef.current?.redraw();
+  }, []);
+  useEffect(redrawMarker);
 
   return (
     <Marker
@@ -22,7 +25,7 @@ const MapMarker = ({ pin, renderPin, onPress }) => {
       onPress={() => onPress(pin)}
       style={MARKER_STYLE}
     >
-      {renderPin(pin, { onImageLoad: handleImageLoad })}
+      {renderPin(pin, { onImageLoad: redrawMarker })}
     </Marker>
   );
 };

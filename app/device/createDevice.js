@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 import { createConnectivity } from './connectivity.js';
@@ -14,6 +14,11 @@ import { secureStore } from './secureStore.js';
 
 async function shareLink({ title, url }) {
   await Share.open({ title, subject: title, url, failOnCancel: false });
+}
+
+/** Applies `theme` ('light', 'dark' or 'system') to pickers, keyboards and system bars. */
+function setTheme(theme) {
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
 }
 
 /** Starts the phone's platform services and returns them as the `device` that App takes. */
@@ -33,7 +38,7 @@ export function createDevice(apiUrl) {
     haptics: { triggerImpact: () => HapticFeedback.trigger('impactLight') },
     push,
     crashReports,
-    system: { openAppSettings: () => Linking.openSettings() },
+    system: { openAppSettings: () => Linking.openSettings(), setTheme },
     map: { MapView },
   };
 }

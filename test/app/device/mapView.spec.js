@@ -39,7 +39,15 @@ test('pressing a marker reports its pin', () => {
 
 test('a marker is redrawn once its photo has loaded', () => {
   render(buildMap());
+  mockRedraw.mockClear();
   fireEvent(screen.getByTestId('photo'), 'load');
+  expect(mockRedraw).toHaveBeenCalledTimes(1);
+});
+
+test('a marker is redrawn when its content changes', () => {
+  render(buildMap());
+  mockRedraw.mockClear();
+  screen.rerender(buildMap({ renderPin: () => <Image style={{ borderColor: 'pink' }} /> }));
   expect(mockRedraw).toHaveBeenCalledTimes(1);
 });
 
