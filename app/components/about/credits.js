@@ -8,7 +8,7 @@ export const DATA_CREDITS = [
   {
     icon: 'mail-outline',
     label: 'US and Canadian postal codes',
-    description: 'The zipcodes project by Dav Glass. BSD license.',
+    description: 'federalgovernmentzipcodes.us and AggData, through the zipcodes project.',
     url: 'https://github.com/davglass/zipcodes',
   },
   {

@@ -3,22 +3,22 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Photo from '../ui/Photo.js';
 import PhotoPager from '../ui/PhotoPager.js';
-import PhotoViewer from '../ui/PhotoViewer.js';
 import Tag from '../ui/Tag.js';
 import Touchable from '../ui/Touchable.js';
+import { usePhotoViewer } from './usePhotoViewer.js';
 
 const MAX_DOT_COUNT = 10;
 
 const SetGallery = ({ set, height }) => {
   const { tw } = useTheme();
   const [visibleIndex, setVisibleIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState(null);
+  const { openPhoto, photoViewer } = usePhotoViewer(set.photos);
   const { photos, thumbnailUrl } = set;
 
   const renderPhoto = (photo, index) => (
     <Touchable
       aria-label={`Open photo ${index + 1} of ${photos.length}`}
-      onPress={() => setViewerIndex(index)}
+      onPress={() => openPhoto(index)}
       style={tw`flex-1`}
     >
       <Photo
@@ -60,13 +60,7 @@ const SetGallery = ({ set, height }) => {
           )}
         </View>
       )}
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-        />
-      )}
+      {photoViewer}
     </View>
   );
 };

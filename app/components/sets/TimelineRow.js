@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import IconTile from '../ui/IconTile.js';
 import Photo from '../ui/Photo.js';
-import PhotoViewer from '../ui/PhotoViewer.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
+import { usePhotoViewer } from './usePhotoViewer.js';
 
 const TimelineRow = ({ row, isLast }) => {
   const { tw } = useTheme();
-  const [viewerIndex, setViewerIndex] = useState(null);
+  const { openPhoto, photoViewer } = usePhotoViewer(row.photos);
   const { icon, tone, title, detail, caption, photos } = row;
 
   return (
@@ -30,7 +29,7 @@ const TimelineRow = ({ row, isLast }) => {
               <Touchable
                 key={photo}
                 aria-label={`Open entry photo ${index + 1} of ${photos.length}`}
-                onPress={() => setViewerIndex(index)}
+                onPress={() => openPhoto(index)}
               >
                 <Photo
                   photo={photo}
@@ -43,13 +42,7 @@ const TimelineRow = ({ row, isLast }) => {
           </View>
         )}
       </View>
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-        />
-      )}
+      {photoViewer}
     </View>
   );
 };

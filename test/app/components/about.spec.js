@@ -13,7 +13,7 @@ beforeEach(async () => {
   await renderApp({ routes: { 'GET /config': () => CONFIG } });
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   fireEvent.press(await screen.findByRole('button', { name: /About/ }));
-  await screen.findByText(/^Version \d/);
+  await screen.findByText('Help and legal');
 });
 
 test("opens the operator's terms", () => {
