@@ -6,9 +6,9 @@ import { buildBoxCondition } from './filterConditions.js';
 // The projection below is that of the `map_x` and `map_y` columns.
 const WORLD_SIZE = 2 ** 24;
 const MAX_MERCATOR_LATITUDE = 85;
-// Cells are then at least as large as a pin on a phone's screen.
-const MAX_CELLS_PER_VIEWPORT = 60;
-const MAX_CELLS_PER_SIDE = 14;
+// These bound the size of a reply. The app merges the pins that would still overlap.
+const MAX_CELLS_PER_VIEWPORT = 80;
+const MAX_CELLS_PER_SIDE = 16;
 const CELL_ID_PATTERN = /^(1?\d|2[0-4])_(\d{1,8})_(-?\d{1,9})$/;
 
 function projectLatitude(lat) {

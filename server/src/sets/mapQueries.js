@@ -7,12 +7,12 @@ import {
 } from './filterConditions.js';
 import { chooseCellShift, formatCellId } from './mapCells.js';
 
-function convertRowToCluster({ x, y, count, setId, photo, ...bounds }, shift) {
+function convertRowToCluster({ x, y, count, lat, lng, setId, photo, ...bounds }, shift) {
   return {
     id: formatCellId({ shift, x, y }),
     count,
-    lat: (bounds.south + bounds.north) / 2,
-    lng: (bounds.west + bounds.east) / 2,
+    lat,
+    lng,
     setId,
     photo,
     isSinglePoint: bounds.south === bounds.north && bounds.west === bounds.east,
@@ -33,6 +33,7 @@ export async function readMapClusters(database, { filters, origin, viewport, now
       ) AS photo
       FROM (
         SELECT map_x >> ${shift} AS x, map_y >> ${shift} AS y, count(*)::integer, max(id) AS "setId",
+          avg(lat)::real AS lat, avg(lng)::real AS lng,
           min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north
         FROM sets
         WHERE ${buildInFeedCondition(now)} AND ${buildBoxCondition(viewport)}
