@@ -1,13 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { getErrorMessage } from '../../service/apiClient.js';
 import { deleteComment } from '../../service/comments.js';
 import { useStartConversation } from '../messages/useStartConversation.js';
-import ReportDialog from '../moderation/ReportDialog.js';
+import ReportMenu from '../moderation/ReportMenu.js';
 import ActionSheet from '../ui/ActionSheet.js';
 import { invalidateComments } from './commentCache.js';
 
@@ -18,14 +16,12 @@ const DELETE_PROMPT = {
   confirmLabel: 'Delete',
 };
 
-const CommentMenu = ({ comment, isVisible, onClose }) => {
+const CommentMenu = ({ comment, ...sheetProps }) => {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
   const currentUser = useCurrentUser();
-  const runSignedIn = useSignInGate();
   const startConversation = useStartConversation();
-  const [isReporting, setIsReporting] = useState(false);
   const deletion = useMutation({
     mutationFn: () => deleteComment(comment.id),
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
@@ -38,37 +34,30 @@ const CommentMenu = ({ comment, isVisible, onClose }) => {
     }
   };
 
-  const authorActions = [
-    { label: 'Delete comment', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
-  ];
-  const readerActions = [
-    comment.user && {
-      label: `Message ${comment.user.username}`,
-      icon: 'chatbubble-ellipses-outline',
-      onPress: () => startConversation(comment.userId),
-    },
-    {
-      label: 'Report comment',
-      icon: 'flag-outline',
-      onPress: () => runSignedIn(() => setIsReporting(true)),
-    },
-  ].filter(Boolean);
+  if (comment.userId === currentUser?.id) {
+    const deleteAction = {
+      label: 'Delete comment',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: handleDelete,
+    };
+    return <ActionSheet title={comment.body} actions={[deleteAction]} {...sheetProps} />;
+  }
+
+  const messageAction = comment.user && {
+    label: `Message ${comment.user.username}`,
+    icon: 'chatbubble-ellipses-outline',
+    onPress: () => startConversation(comment.userId),
+  };
 
   return (
-    <>
-      <ActionSheet
-        title={comment.body}
-        actions={comment.userId === currentUser?.id ? authorActions : readerActions}
-        isVisible={isVisible}
-        onClose={onClose}
-      />
-      <ReportDialog
-        targetType="comment"
-        targetId={comment.id}
-        isVisible={isReporting}
-        onClose={() => setIsReporting(false)}
-      />
-    </>
+    <ReportMenu
+      title={comment.body}
+      targetType="comment"
+      targetId={comment.id}
+      otherActions={messageAction ? [messageAction] : []}
+      {...sheetProps}
+    />
   );
 };
 

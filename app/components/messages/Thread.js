@@ -2,13 +2,13 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useItemMenu } from '../../hooks/useItemMenu.js';
+import ReportMenu from '../moderation/ReportMenu.js';
 import EmptyState from '../ui/EmptyState.js';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
 import ConnectionBanner from './ConnectionBanner.js';
 import MessageComposer from './MessageComposer.js';
 import MessageList from './MessageList.js';
-import MessageMenu from './MessageMenu.js';
 import ThreadMenu from './ThreadMenu.js';
 import { useOutbox } from './useOutbox.js';
 import { useReadReceipt } from './useReadReceipt.js';
@@ -70,9 +70,11 @@ const Thread = ({ conversation, userId }) => {
         renderEmptyThread()
       )}
       {menu.item && (
-        <MessageMenu
+        <ReportMenu
           key={menu.item.id}
-          message={menu.item}
+          title={menu.item.body}
+          targetType="message"
+          targetId={menu.item.id}
           isVisible={menu.isOpen}
           onClose={menu.closeMenu}
         />

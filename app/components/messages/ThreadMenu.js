@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import ReportDialog from '../moderation/ReportDialog.js';
-import ActionSheet from '../ui/ActionSheet.js';
+import ReportMenu from '../moderation/ReportMenu.js';
 import IconButton from '../ui/IconButton.js';
 import { useBlocking } from './useBlocking.js';
 
@@ -8,14 +7,10 @@ const ThreadMenu = ({ conversation }) => {
   const { otherUser, isOtherUserBlocked } = conversation;
   const { blockUser, unblockUser } = useBlocking(otherUser);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isReporting, setIsReporting] = useState(false);
 
-  const actions = [
-    { label: 'Report user', icon: 'flag-outline', onPress: () => setIsReporting(true) },
-    isOtherUserBlocked
-      ? { label: 'Unblock user', icon: 'lock-open-outline', onPress: unblockUser }
-      : { label: 'Block user', icon: 'ban-outline', isDestructive: true, onPress: blockUser },
-  ];
+  const blockAction = isOtherUserBlocked
+    ? { label: 'Unblock user', icon: 'lock-open-outline', onPress: unblockUser }
+    : { label: 'Block user', icon: 'ban-outline', isDestructive: true, onPress: blockUser };
 
   return (
     <>
@@ -24,17 +19,13 @@ const ThreadMenu = ({ conversation }) => {
         label="Conversation options"
         onPress={() => setIsMenuOpen(true)}
       />
-      <ActionSheet
+      <ReportMenu
         title={otherUser.username}
-        actions={actions}
-        isVisible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-      />
-      <ReportDialog
         targetType="user"
         targetId={otherUser.id}
-        isVisible={isReporting}
-        onClose={() => setIsReporting(false)}
+        otherActions={[blockAction]}
+        isVisible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
       />
     </>
   );

@@ -28,7 +28,7 @@ function buildRevertPrompt({ target }) {
 }
 
 function buildBanPrompt(report) {
-  const effect = "They are signed out everywhere and can't sign in again.";
+  const effect = 'They are signed out everywhere and can never sign in again.';
   return {
     icon: 'ban-outline',
     title: `Ban ${report.author.username}?`,
