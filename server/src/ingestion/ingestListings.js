@@ -2,20 +2,11 @@ import { readLastSuccessAt, updateLastSuccessAt } from '../listings/marketplaceQ
 import { loadTitleReader } from '../titles/loadTitleReader.js';
 import { applyObservations } from './applyObservations.js';
 import { diffListings } from './diffListings.js';
-import { fetchListings, indexByExternalId } from './fetchListings.js';
+import { fetchListings } from './fetchListings.js';
 import { lookUpListings } from './lookUpListings.js';
 import { createPlaceFinder } from './placeFinder.js';
 import { planLookups } from './planLookups.js';
-import { createRunSummary, incrementCount } from './runSummary.js';
-
-async function addLookups(run, diff, rawListingsById) {
-  const externalIds = await planLookups(run, diff);
-  for (const [externalId, detail] of await lookUpListings(run, externalIds, rawListingsById)) {
-    const presence = rawListingsById.has(externalId) ? 'seen' : run.absentPresence;
-    const observation = diff.observations.get(externalId) ?? { externalId, presence };
-    diff.observations.set(externalId, { ...observation, isLookedUp: true, detail });
-  }
-}
+import { createRunSummary } from './runSummary.js';
 
 /** Fetches one marketplace, writes the differences in `transaction`, and returns the summary. */
 export async function ingestListings(services, { adapter, transaction, budget, signal, isRepeat }) {
@@ -41,12 +32,9 @@ export async function ingestListings(services, { adapter, transaction, budget, s
     findPlaces: createPlaceFinder(database),
   };
 
-  const rawListingsById = await indexByExternalId(rawListings, (_rawListing, reason) =>
-    incrementCount(summary.rejections, reason),
-  );
-  const diff = await diffListings(run, rawListingsById);
+  const diff = await diffListings(run, rawListings);
   if (adapter.fetchDetail) {
-    await addLookups(run, diff, rawListingsById);
+    await lookUpListings(run, await planLookups(run, diff), diff.observations);
   }
   await applyObservations(run, [...diff.observations.values()]);
   await updateLastSuccessAt(transaction, marketplace, run.now);

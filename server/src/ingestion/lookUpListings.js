@@ -16,35 +16,40 @@ function isQuotaError(error) {
   );
 }
 
+async function fetchDetail(run, { externalId, rawListing }, { storedKey, deadlineMs }) {
+  const { adapter, budget } = run;
+  const sellerCurrency =
+    parseCurrency(rawListing?.sellerCurrency ?? rawListing?.currency) ?? storedKey?.sellerCurrency;
+  const rawDetail = await runWithTimeout(
+    (signal) => adapter.fetchDetail(externalId, { signal, budget, sellerCurrency }),
+    { parentSignal: run.signal, timeoutMs: deadlineMs - Date.now() },
+  );
+  return validateDetail(rawDetail);
+}
+
 /**
- * Looks up `externalIds` in order until the budget or the time runs out. Returns a map from each
- * id that was asked for to its detail, or to null when the lookup failed.
+ * Looks up `externalIds` in order until the budget or the time runs out, and adds each outcome to
+ * the map `observations`.
  */
-export async function lookUpListings(run, externalIds, rawListingsById) {
-  const { adapter, transaction, marketplace, budget, logger, summary } = run;
+export async function lookUpListings(run, externalIds, observations) {
+  const { transaction, marketplace, budget, logger, summary } = run;
   const storedKeys = await findListingKeys(transaction, marketplace, externalIds);
   const deadlineMs = Date.now() + LOOKUP_TIMEOUT_MS;
-  const details = new Map();
-
-  async function fetchDetail(externalId) {
-    const rawListing = rawListingsById.get(externalId);
-    const sellerCurrency =
-      parseCurrency(rawListing?.sellerCurrency ?? rawListing?.currency) ??
-      storedKeys.get(externalId)?.sellerCurrency;
-    const rawDetail = await runWithTimeout(
-      (signal) => adapter.fetchDetail(externalId, { signal, budget, sellerCurrency }),
-      { parentSignal: run.signal, timeoutMs: deadlineMs - Date.now() },
-    );
-    return validateDetail(rawDetail);
-  }
 
   for (const externalId of externalIds) {
     if (budget.getRemainingCount() === 0 || Date.now() >= deadlineMs) {
       break;
     }
+    const storedKey = storedKeys.get(externalId);
+    // A listing with no observation is as present or absent as in the previous fetch.
+    const observation = observations.get(externalId) ?? {
+      externalId,
+      presence: storedKey.wasInPreviousFetch ? 'seen' : 'omitted',
+    };
+    let detail = null;
     summary.lookupCount += 1;
     try {
-      details.set(externalId, await fetchDetail(externalId));
+      detail = await fetchDetail(run, observation, { storedKey, deadlineMs });
     } catch (error) {
       run.signal?.throwIfAborted();
       logger.warn({ err: error, marketplace, externalId }, 'Listing lookup failed');
@@ -52,8 +57,7 @@ export async function lookUpListings(run, externalIds, rawListingsById) {
       if (isQuotaError(error)) {
         break;
       }
-      details.set(externalId, null);
     }
+    observations.set(externalId, { ...observation, isLookedUp: true, detail });
   }
-  return details;
 }

@@ -51,7 +51,7 @@ const ASSIGNMENTS = formatColumns(
   ([property, column]) => `${column} = input."${property}"`,
 );
 
-/** Returns a map from each stored one of `externalIds` to `{id, setId, sellerCurrency}`. */
+/** Maps each stored one of `externalIds` to its ids, and to what a lookup needs to know. */
 export async function findListingKeys(database, marketplace, externalIds) {
   // LIMIT keeps this an index probe per id, also when the table's statistics are out of date.
   const rows = await queryRows(
@@ -60,7 +60,8 @@ export async function findListingKeys(database, marketplace, externalIds) {
       SELECT found.* FROM json_array_elements_text(${JSON.stringify(externalIds)}) AS input(id),
       LATERAL (
         SELECT external_id AS "externalId", listings.id, set_id AS "setId",
-          coalesce(seller_currency, currency) AS "sellerCurrency"
+          coalesce(seller_currency, currency) AS "sellerCurrency",
+          last_seen_at IS NULL AS "wasInPreviousFetch"
         FROM listings WHERE marketplace = ${marketplace} AND external_id = input.id LIMIT 1
       ) AS found`,
   );
