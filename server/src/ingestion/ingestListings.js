@@ -1,10 +1,10 @@
 import { readLastSuccessAt, updateLastSuccessAt } from '../listings/marketplaceQueries.js';
+import { createGeocoder } from '../places/geocodeLocations.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
 import { applyObservations } from './applyObservations.js';
 import { diffListings } from './diffListings.js';
 import { fetchListings } from './fetchListings.js';
 import { lookUpListings } from './lookUpListings.js';
-import { createPlaceFinder } from './placeFinder.js';
 import { planLookups } from './planLookups.js';
 import { createRunSummary } from './runSummary.js';
 
@@ -29,7 +29,7 @@ export async function ingestListings(services, { adapter, transaction, budget, s
     absentPresence: isComplete && !isRepeat ? 'missed' : 'omitted',
     previousSuccessAt: await readLastSuccessAt(transaction, marketplace),
     titleReader: await loadTitleReader(transaction),
-    findPlaces: createPlaceFinder(database),
+    findPlaces: createGeocoder(database),
   };
 
   const diff = await diffListings(run, rawListings);

@@ -30,16 +30,28 @@ function parseLocation(location) {
   };
 }
 
-/** Looks up the `keyName` of all `locations` at once, and returns a getter for one's rows. */
-async function loadCandidates(database, locations, keyName, findRows) {
-  const inputs = locations
-    .filter((location) => location[keyName] && !location.point)
-    .map((location) => ({ country: location.country, key: location[keyName] }));
-  const rowsByKey = groupByKey(
-    await findRows(database, inputs),
-    (row) => `${row.country}:${row.key}`,
-  );
-  return (location) => rowsByKey.get(`${location.country}:${location[keyName]}`) ?? [];
+/**
+ * Returns a loader that looks up the `keyName` of all its locations at once, and returns a getter
+ * for one's rows. It looks up each key only once.
+ */
+function createCandidateLoader(database, keyName, findRows) {
+  const rowsByKey = new Map();
+  const getCacheKey = (location) => `${location.country}:${location[keyName]}`;
+
+  return async function loadCandidates(locations) {
+    const uncachedLocations = locations.filter(
+      (location) => location[keyName] && !location.point && !rowsByKey.has(getCacheKey(location)),
+    );
+    const rows = await findRows(
+      database,
+      uncachedLocations.map((location) => ({ country: location.country, key: location[keyName] })),
+    );
+    const foundRowsByKey = groupByKey(rows, (row) => `${row.country}:${row.key}`);
+    for (const cacheKey of uncachedLocations.map(getCacheKey)) {
+      rowsByKey.set(cacheKey, foundRowsByKey.get(cacheKey) ?? []);
+    }
+    return (location) => rowsByKey.get(getCacheKey(location)) ?? [];
+  };
 }
 
 async function loadNearestTowns(database, locations) {
@@ -92,35 +104,40 @@ function matchLocation(location, { postalRows, towns, nearestTown }) {
   return selectUniqueTown(filterTownsByRegion(towns, location.region));
 }
 
+/** Returns a function like `geocodeLocations` that caches the rows it reads, for many batches. */
+export function createGeocoder(database) {
+  const loadPostalRows = createCandidateLoader(database, 'postalPrefix', findPostalCodesByPrefixes);
+  const loadTowns = createCandidateLoader(database, 'townKey', findTownsByKeys);
+
+  return async function geocodeBatch(rawLocations) {
+    const locations = rawLocations.map(parseLocation);
+    const getPostalRows = await loadPostalRows(locations);
+    const getTowns = await loadTowns(locations);
+    const nearestTowns = await loadNearestTowns(database, locations);
+
+    return locations.map((location) => {
+      const match = matchLocation(location, {
+        postalRows: getPostalRows(location),
+        towns: getTowns(location),
+        nearestTown: nearestTowns.get(location),
+      });
+      return {
+        lat: match?.lat ?? null,
+        lng: match?.lng ?? null,
+        locality: formatLocality(match ?? location),
+        postalCode: location.postalKey,
+        country: location.country ?? match?.country ?? null,
+        isApproximate: match !== null && !match.isExact,
+      };
+    });
+  };
+}
+
 /**
  * Geocodes each `{country, postalCode?, city?, region?, lat?, lng?}` in at most three statements.
  * Returns `{lat, lng, locality, postalCode, country, isApproximate}` for each, in order, with null
  * coordinates where the location is unknown or ambiguous.
  */
-export async function geocodeLocations(database, rawLocations) {
-  const locations = rawLocations.map(parseLocation);
-  const getPostalRows = await loadCandidates(
-    database,
-    locations,
-    'postalPrefix',
-    findPostalCodesByPrefixes,
-  );
-  const getTowns = await loadCandidates(database, locations, 'townKey', findTownsByKeys);
-  const nearestTowns = await loadNearestTowns(database, locations);
-
-  return locations.map((location) => {
-    const match = matchLocation(location, {
-      postalRows: getPostalRows(location),
-      towns: getTowns(location),
-      nearestTown: nearestTowns.get(location),
-    });
-    return {
-      lat: match?.lat ?? null,
-      lng: match?.lng ?? null,
-      locality: formatLocality(match ?? location),
-      postalCode: location.postalKey,
-      country: location.country ?? match?.country ?? null,
-      isApproximate: match !== null && !match.isExact,
-    };
-  });
+export function geocodeLocations(database, rawLocations) {
+  return createGeocoder(database)(rawLocations);
 }
