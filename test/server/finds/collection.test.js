@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
 import {
   listEventKinds,
@@ -9,19 +9,9 @@ import {
   readVisibility,
   uploadPhotos,
 } from '../../support/finds.js';
-import { startTestServer } from '../../support/testServer.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-let otherUser;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  [user, otherUser] = await Promise.all([server.signUp(), server.signUp()]);
-});
-after(() => server.close());
+setUpCollectors();
 
 function logPurchase(pricePaidCents, currency) {
   return logFind(user, { kind: 'bought', pricePaidCents, currency });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
-import { after, before, beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   listEventKinds,
   logFind,
@@ -11,19 +11,9 @@ import {
   readVisibility,
   uploadPhotos,
 } from '../../support/finds.js';
-import { startTestServer } from '../../support/testServer.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-let otherUser;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  [user, otherUser] = await Promise.all([server.signUp(), server.signUp()]);
-});
-after(() => server.close());
+setUpCollectors();
 
 async function editFind(setId, changes) {
   return (await user.patch(`/sets/${setId}`, changes)).body;

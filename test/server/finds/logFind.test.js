@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
 import fc from 'fast-check';
-import { startTestServer } from '../../support/testServer.js';
 import {
   buildFind,
   listEventKinds,
@@ -15,17 +14,9 @@ import {
   readVisibility,
   uploadPhotos,
 } from '../../support/finds.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  user = await server.signUp();
-});
-after(() => server.close());
+setUpCollectors();
 
 async function countAlertCandidates(setId) {
   const query = 'SELECT FROM alert_candidates WHERE set_id = $1';
@@ -158,7 +149,7 @@ describe('photos', () => {
   });
 
   test('only the uploader can attach one', async () => {
-    const photos = await uploadPhotos(await server.signUp(), 1);
+    const photos = await uploadPhotos(otherUser, 1);
 
     const { body } = await user.post('/sets', buildFind({ photos }));
 

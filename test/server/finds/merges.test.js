@@ -1,21 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, test } from 'node:test';
+import { test } from 'node:test';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
 import { moveFindRecords } from '../../../server/src/finds/mergeFinds.js';
 import { logFind, readCollection, readPoints, readSet, uploadPhotos } from '../../support/finds.js';
-import { startTestServer } from '../../support/testServer.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-let otherUser;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  [user, otherUser] = await Promise.all([server.signUp(), server.signUp()]);
-});
-after(() => server.close());
+setUpCollectors();
 
 function mergeSets(fromSet, toSet) {
   return runInTransaction(server.database, async (transaction) => {

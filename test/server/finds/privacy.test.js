@@ -1,20 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { logFind, logSighting, readSet } from '../../support/finds.js';
-import { startTestServer } from '../../support/testServer.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-let otherUser;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  [user, otherUser] = await Promise.all([server.signUp(), server.signUp()]);
-});
-after(() => server.close());
+setUpCollectors();
 
 const HOME_POSITION = { lat: 41.923871, lng: -87.648219 };
 const PURCHASE = { kind: 'bought', pricePaidCents: 7_654_321, currency: 'USD' };

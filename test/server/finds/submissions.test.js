@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import {
   buildFind,
   listEventKinds,
@@ -11,19 +11,9 @@ import {
   readSet,
   uploadPhotos,
 } from '../../support/finds.js';
-import { startTestServer } from '../../support/testServer.js';
+import { otherUser, server, setUpCollectors, user } from './collectors.js';
 
-let server;
-let user;
-let otherUser;
-
-before(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  [user, otherUser] = await Promise.all([server.signUp(), server.signUp()]);
-});
-after(() => server.close());
+setUpCollectors();
 
 describe('a repeated request', () => {
   test('eight simultaneous copies give one set, one collection item and one point', async () => {
