@@ -23,7 +23,7 @@ const ModelRow = ({
       <View style={tw`flex-1`}>
         <Text variant="label" numberOfLines={2}>
           {model.brand}{' '}
-          <Text variant="label" style={tw`font-mono-bold`}>
+          <Text variant="label" style={tw`font-mono`}>
             {model.modelNumber}
           </Text>
         </Text>

@@ -4,7 +4,7 @@ import ModelFormScreen from './ModelFormScreen.js';
 import ModelRevisionsScreen from './ModelRevisionsScreen.js';
 
 export const catalogScreens = [
-  { name: 'Catalog', component: CatalogScreen, path: 'models' },
+  { name: 'Catalog', component: CatalogScreen },
   { name: 'ModelDetail', component: ModelDetailScreen, path: 'models/:modelId' },
   { name: 'ModelRevisions', component: ModelRevisionsScreen },
   { name: 'ModelForm', component: ModelFormScreen },

@@ -2,7 +2,7 @@ import { getClauseNeighbor, hasRole, isConnector, isSetMention } from './terms.j
 
 const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube']);
 const LISTABLE_ROLES = new Set(['partNumber', 'accessory', 'tube']);
-const INCLUSION_ROLES = new Set(['with', 'without', 'for']);
+const INCLUSION_ROLES = new Set(['with', 'without', 'for', 'defect']);
 const MODIFIER_ROLES = new Set([
   'tube',
   'material',
@@ -43,7 +43,7 @@ function isPlural(term) {
 
 /** "Stand and tube TV", "no remote, Sony CRT", "keyboards, CRT monitors". */
 function isIncludedBeforeSet(terms, index) {
-  if (getClauseNeighbor(terms, index, -1)?.role === 'without') {
+  if (['without', 'defect'].includes(getClauseNeighbor(terms, index, -1)?.role)) {
     return true;
   }
   const mentionIndex = terms.findIndex(
@@ -79,18 +79,28 @@ function followsConnector(terms, index, mentionIndex) {
   );
 }
 
+/** "TV remote included" and "monitor, door missing", but not "TV remote batteries included". */
+function precedesInclusionWord(terms, index, mentionIndex) {
+  const { clauseIndex } = terms[index];
+  const isOwnClause = clauseIndex !== terms[mentionIndex].clauseIndex;
+  const followingTerms = terms.slice(index + 1).filter((term) => term.clauseIndex === clauseIndex);
+  const suffixIndex = followingTerms.findIndex(
+    ({ role }) => role === 'includedSuffix' || (role === 'defect' && isOwnClause),
+  );
+  const termsBetween = followingTerms.slice(0, suffixIndex);
+  const concernsOtherItem =
+    termsBetween.some(({ role }) => ITEM_ROLES.has(role) && role !== 'partNumber') &&
+    !hasRole(termsBetween, 'and');
+  return suffixIndex !== -1 && !concernsOtherItem;
+}
+
 /** "TV with remote", "monitor, bad flyback", "TV remote included". */
 function isIncludedAfterSet(terms, index, mentionIndex) {
   const previousTerm = getClauseNeighbor(terms, index, -1);
   return (
     followsConnector(terms, index, mentionIndex) ||
     (['condition', 'material'].includes(previousTerm?.role) && isSetDescribed(terms, index - 1)) ||
-    terms.some(
-      (term, suffixIndex) =>
-        suffixIndex > index &&
-        term.role === 'includedSuffix' &&
-        term.clauseIndex === terms[index].clauseIndex,
-    )
+    precedesInclusionWord(terms, index, mentionIndex)
   );
 }
 
@@ -117,7 +127,9 @@ function isListedAsKeyword(terms, index) {
     !previousTerm || ['descriptor', 'gaming', 'era', 'qualifier'].includes(previousTerm.role),
     /[,(]/.test(clauseStartTerm.separator),
   ];
-  return hasRole(precedingTerms, 'display') && evidence.filter(Boolean).length >= 2;
+  const followsDescription =
+    hasRole(precedingTerms, 'display') || hasRole(precedingTerms, 'gaming');
+  return followsDescription && evidence.filter(Boolean).length >= 2;
 }
 
 /**

@@ -61,9 +61,13 @@ function isWholeModelNumber(terms, { key, startIndex, endIndex }) {
   );
 }
 
-function canContinueNumber(term) {
-  // In "FE950 + cable" the plus sign is a connector.
-  return term !== undefined && (term.text !== '+' || term.separator === '');
+/** A plus sign or a bracket continues a number only when attached: "FE950+", "TM-9U(A)". */
+function findNextNumberPart(terms, index) {
+  const nextTerm = terms[index + 1];
+  if (nextTerm?.text === '+') {
+    return nextTerm.separator === '' ? nextTerm : undefined;
+  }
+  return nextTerm?.separator === '(' ? nextTerm : getClauseNeighbor(terms, index, 1);
 }
 
 function findLongestMatch({ entriesByKey, keyPrefixes }, terms, startIndex) {
@@ -74,8 +78,8 @@ function findLongestMatch({ entriesByKey, keyPrefixes }, terms, startIndex) {
     if (entries && isWholeModelNumber(terms, { key, startIndex, endIndex })) {
       match = { entries, terms: terms.slice(startIndex, endIndex + 1) };
     }
-    const nextTerm = getClauseNeighbor(terms, endIndex, 1);
-    if (!canContinueNumber(nextTerm)) {
+    const nextTerm = findNextNumberPart(terms, endIndex);
+    if (!nextTerm) {
       break;
     }
     key += nextTerm.text;

@@ -24,10 +24,17 @@ function listComparedTerms(terms, index) {
   return endIndex === -1 ? followingTerms : followingTerms.slice(0, endIndex);
 }
 
+/** False for the "like" of "PVM-like" and the "VS" of the model number "VS-190". */
+function isStandaloneWord(terms, index) {
+  const nextTerm = terms[index + 1];
+  const startsModelNumber = nextTerm?.separator === '-' && /\d/.test(nextTerm.text);
+  return terms[index].separator !== '-' && !startsModelNumber;
+}
+
 function listComparisonTerms(terms) {
   const comparisonTerms = [];
   terms.forEach((term, index) => {
-    if (term.role === 'comparisonPrefix' && term.separator !== '-') {
+    if (term.role === 'comparisonPrefix' && isStandaloneWord(terms, index)) {
       comparisonTerms.push(...listComparedTerms(terms, index));
     } else if (term.role === 'comparisonSuffix') {
       const previousTerm = getClauseNeighbor(terms, index, -1);

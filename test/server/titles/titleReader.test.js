@@ -112,6 +112,13 @@ test('a plus sign belongs to the model number only when attached', () => {
   assert.equal(readModelNumber('NEC FE950 + cable', catalog), 'FE950');
 });
 
+for (const modelNumber of ['VS-190P', 'TM-9U(A)']) {
+  test(`the words and punctuation inside ${modelNumber} do not prevent its link`, () => {
+    const catalog = { brand: 'KDS', modelNumbers: [modelNumber] };
+    assert.equal(readModelNumber(`KDS ${modelNumber} CRT`, catalog), modelNumber);
+  });
+}
+
 test('a year is not a model number', () => {
   const catalog = { brand: 'Commodore', modelNumbers: ['2002'] };
   assert.equal(readModelNumber('Commodore monitor, stored since 2002', catalog), null);

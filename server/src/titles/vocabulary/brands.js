@@ -57,7 +57,11 @@ export const BRAND_GROUPS = [
 
 /** Names that only one brand uses. `isCrt` marks those that it used for CRTs alone, or nearly. */
 export const PRODUCT_LINES = [
-  { brand: 'Sony', isCrt: true, names: 'trinitron, triniton, trinatron, trinitrons' },
+  {
+    brand: 'Sony',
+    isCrt: true,
+    names: 'trinitron, triniton, trinatron, trinitrons, trinitron röhre',
+  },
   { brand: 'Sony', isCrt: true, type: 'broadcast', names: 'pvm, pvms, bvm, bvms, profeel' },
   { brand: 'Sony', isCrt: true, type: 'tv', names: 'wega, watchman' },
   { brand: 'Sony', type: 'computer', names: 'multiscan' },

@@ -42,6 +42,8 @@ export const PHRASE_GROUPS = {
   for: { role: 'for' },
   includedSuffix: { role: 'includedSuffix' },
   condition: { role: 'condition' },
+  // Nobody advertises a broken spare part, so a defective part belongs to the set on offer.
+  defect: { role: 'defect' },
   material: { role: 'material' },
   comparisonPrefix: { role: 'comparisonPrefix' },
   comparisonSuffix: { role: 'comparisonSuffix' },
