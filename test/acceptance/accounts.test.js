@@ -167,6 +167,16 @@ test('an offline sign-out ends the server session after a restart and a reconnec
   await waitUntil(async () => (await countSessions(user)) === sessionCount - 1);
 });
 
+test('a sign-out request that fails is retried', async () => {
+  const { page, user } = await openProfileOfNewUser();
+  const sessionCount = await countSessions(user);
+  await page.route('**/auth/logout', (route) => route.abort(), { times: 1 });
+
+  await signOut(page);
+
+  await waitUntil(async () => (await countSessions(user)) === sessionCount - 1);
+});
+
 test('Profile shows a saved home location', async () => {
   const { page } = await openProfileOfNewUser();
 

@@ -7,7 +7,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { deleteAccount } from '../../service/accounts.js';
 import { getErrorMessage } from '../../service/apiClient.js';
-import { queueRevocation, sendPendingRevocations } from '../../service/session/tokenRevocation.js';
+import { queueRevocation } from '../../service/session/tokenRevocation.js';
 import { clearSession, selectToken } from '../../store/sessionSlice.js';
 import { useDraftQueue } from '../finds/DraftQueueContext.js';
 import Button from '../ui/Button.js';
@@ -46,7 +46,6 @@ const AccountActions = () => {
     await queueRevocation(secureStore, token);
     dispatch(clearSession());
     showToast("You're signed out.");
-    await sendPendingRevocations(secureStore);
   };
 
   const handleDelete = async () => {

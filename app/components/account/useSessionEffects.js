@@ -1,9 +1,8 @@
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { removePrivateQueries, syncPrivateQueries } from '../../service/session/privateQueries.js';
 import { persistSession, restoreSession } from '../../service/session/sessionStorage.js';
 import { sendPendingRevocations } from '../../service/session/tokenRevocation.js';
@@ -49,13 +48,18 @@ export function usePrivateQuerySync() {
   }, [queryClient, token, userId]);
 }
 
+/** Sends queued revocations at launch and after each sign-out, with backoff until they succeed. */
 export function usePendingRevocations() {
   const { secureStore } = useDevice();
-  const isOnline = useIsOnline();
+  const token = useSelector(selectToken);
+  const { mutate: sendRevocations } = useMutation({
+    mutationFn: () => sendPendingRevocations(secureStore),
+    networkMode: 'online',
+    retry: true,
+    scope: { id: 'revocations' },
+  });
 
   useEffect(() => {
-    if (isOnline) {
-      sendPendingRevocations(secureStore);
-    }
-  }, [isOnline, secureStore]);
+    sendRevocations();
+  }, [sendRevocations, token]);
 }

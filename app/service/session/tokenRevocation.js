@@ -20,7 +20,7 @@ async function dequeueRevocation(secureStore, token) {
   await writeCachedJson(secureStore, PENDING_TOKENS_KEY, remainingTokens);
 }
 
-/** Ends the session of each queued token. A token stays queued when its request fails. */
+/** Ends the session of each queued token. A failed request rejects and keeps its token queued. */
 export async function sendPendingRevocations(secureStore) {
   for (const token of await readPendingTokens(secureStore)) {
     try {
@@ -28,7 +28,7 @@ export async function sendPendingRevocations(secureStore) {
     } catch (error) {
       const isAlreadyRevoked = error.status === 401;
       if (!isAlreadyRevoked) {
-        return;
+        throw error;
       }
     }
     await dequeueRevocation(secureStore, token);

@@ -4,10 +4,10 @@ import { DAY_MS } from '@scanline-scout/common/durations.js';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../../../server/src/database/query.js';
+import { logFind, readSet } from '../../support/finds.js';
 import { sendMessage } from '../../support/messaging.js';
 import { uploadPhoto } from '../../support/photos.js';
 import { startTestServer } from '../../support/testServer.js';
-import { logFind, readSet } from '../finds/support.js';
 import { createSoftwareAuthenticator } from './support/softwareAuthenticator.js';
 
 // The rows that outlive their user. Every other row that references a user is deleted with them.
