@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { moveComments } from '../comments/commentQueries.js';
 import { moveFindRecords } from '../finds/mergeFinds.js';
 import { lockSets, refillSets } from '../listings/refillSets.js';
+import { moveMatches } from '../savedSearches/moveMatches.js';
 import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
 
 async function moveFavorites(transaction, { fromSetId, toSetId }) {
@@ -53,6 +54,7 @@ export async function mergeSets(transaction, { duplicate, original, now }) {
   await moveComments(transaction, direction);
   await moveFavorites(transaction, direction);
   await moveListings(transaction, direction);
+  await moveMatches(transaction, direction);
   await copyModelLink(transaction, direction);
   await redirectSet(transaction, direction);
   return direction.toSetId;

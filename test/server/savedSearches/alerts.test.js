@@ -5,6 +5,7 @@ import { ingestionJobs } from '../../../server/src/ingestion/jobs.js';
 import { savedSearchJobs } from '../../../server/src/savedSearches/jobs.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { flagDuplicate, resolveReport } from '../../support/moderation.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const FIRST_TOKEN = 'a1'.repeat(32);
@@ -209,4 +210,15 @@ test('signing out stops the alerts of that phone', async () => {
   await user.post('/auth/logout');
   await server.addListings([{}]);
   assert.deepEqual(getPushTokens(), []);
+});
+
+test('a waiting match follows its set into a merge', async () => {
+  const [survivingSetId] = await server.addListings([{}]);
+  await saveSearch();
+  await server.addListings([{}]);
+  const [mergedSetId] = await server.addListings([{}], 'reverb');
+  const report = await flagDuplicate(user, mergedSetId, survivingSetId);
+  await resolveReport(await server.signUpModerator(), report, 'merge');
+  await server.advanceClock(7 * HOUR_MS);
+  assert.equal(getPushBodies().length, 2);
 });
