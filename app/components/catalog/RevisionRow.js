@@ -35,7 +35,7 @@ const RevisionRow = ({ revision }) => {
             {revision.kind === 'create' ? 'Added the model' : 'Edited'} {age}
           </Text>
         </View>
-        {!isLive && <Tag label="Reverted" tone="warning" />}
+        {!isLive && <Tag label="Reverted" tone="warning" style={tw`self-center`} />}
         {canRevert && <RevertButton revision={revision} />}
         {revision.userId !== currentUser?.id && (
           <IconButton
