@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import fileSystem, { mkdir, readdir, rename, rmdir } from 'node:fs/promises';
-import { request as sendHttpRequest } from 'node:http';
 import { syncBuiltinESMExports } from 'node:module';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { deleteReleasedPhotos, releasePhotos } from '../../server/src/media/attachments.js';
 import { getIncomingDirectory } from '../../server/src/media/photoFiles.js';
-import { buildPhotoForm, createPhoto, uploadPhoto } from '../support/photos.js';
+import { buildPhotoForm, createPhoto, startPartialUpload, uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -48,16 +47,7 @@ async function countIncomingFiles() {
 }
 
 test('an aborted upload leaves no incoming file', async () => {
-  const request = sendHttpRequest(`${server.url}/media`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${user.token}`,
-      'content-type': 'multipart/form-data; boundary=b',
-    },
-  });
-  request.on('error', () => {});
-  request.write('--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n');
-  request.write(Buffer.alloc(1000));
+  const request = startPartialUpload(server.url, user);
   await waitUntil(async () => (await countIncomingFiles()) === 1);
 
   request.destroy();

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { request as sendHttpRequest } from 'node:http';
 import sharp from 'sharp';
 
 export const METADATA_MARKER = 'private-location-marker';
@@ -41,4 +42,20 @@ export async function uploadPhoto(user, bytes) {
   const { body } = await user.post('/media', buildPhotoForm(bytes ?? (await createPhoto())));
   assert.ok(body.key, `POST /media failed: ${JSON.stringify(body)}`);
   return body.key;
+}
+
+/** Sends the start of an upload as `user`, and returns the request without ending it. */
+export function startPartialUpload(baseUrl, user) {
+  const request = sendHttpRequest(`${baseUrl}/media`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  });
+  // The caller cuts the connection on purpose.
+  request.on('error', () => {});
+  request.write('--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n');
+  request.write(Buffer.alloc(1000));
+  return request;
 }

@@ -4,10 +4,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { IMAGE_SIGNATURE_LENGTH, detectImageFormat } from '@scanline-scout/common/imageFormat.js';
-import { MAX_PHOTO_SIDE_PX, MAX_UPLOAD_PIXELS } from '@scanline-scout/common/limits.js';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
-import { encodePhoto } from './encodePhoto.js';
 import {
   createDamagedPhotoError,
   createMediaUnavailableError,
@@ -18,9 +15,9 @@ import {
 const ENCODER_PROCESS_URL = new URL('./encoderProcess.js', import.meta.url);
 const ENCODER_TIMEOUT_MS = 2 * MINUTE_MS;
 
-// sharp runs on libuv's four threads, which gzip, file reads and password hashing need too.
-const inProcessQueue = pLimit(1);
-const childProcessQueue = pLimit(1);
+// HEIC takes seconds per file, so it does not queue ahead of the JPEGs and PNGs that the app sends.
+const heicQueue = pLimit(1);
+const defaultQueue = pLimit(1);
 
 async function readSignature(filePath) {
   try {
@@ -30,55 +27,48 @@ async function readSignature(filePath) {
   }
 }
 
-async function encodeInChildProcess(filePath, format) {
+/**
+ * In the server's own process, the decoders would keep their memory after each photo, take libuv
+ * threads from gzip and, for HEIC, block the event loop.
+ */
+async function runEncoderProcess(filePath, format) {
   const child = fork(ENCODER_PROCESS_URL, [filePath, format], {
     execArgv: [],
     serialization: 'advanced',
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     timeout: ENCODER_TIMEOUT_MS,
   });
-  let jpegsBySize = null;
+  let result = null;
   child.once('message', (message) => {
-    jpegsBySize = message;
+    result = message;
   });
   const [exitCode, signal] = await once(child, 'close');
-  if (exitCode !== 0) {
-    throw createMediaUnavailableError(new Error(`Encoder exited with ${signal ?? exitCode}.`));
+  if (!result) {
+    throw new Error(`Encoder process exited with ${signal ?? exitCode} and no result.`);
   }
-  return jpegsBySize;
+  return result;
 }
 
-/** Resolves to the result of `encodePhoto`, or to null when the file cannot be decoded. */
-async function encodeFile(filePath, format) {
-  const header = await sharp(filePath, { failOn: 'error', limitInputPixels: false })
-    .metadata()
-    .catch(() => null);
-  if (!header) {
-    return null;
-  }
-  const pixelCount = header.width * header.height;
-  if (pixelCount > MAX_UPLOAD_PIXELS) {
-    throw createPixelCountError();
-  }
-  // Decoding an original can take hundreds of megabytes, and decoding HEIC blocks the event loop.
-  if (format === 'heic' || pixelCount > MAX_PHOTO_SIDE_PX ** 2) {
-    return childProcessQueue(() => encodeInChildProcess(filePath, format));
-  }
-  return inProcessQueue(() => encodePhoto(filePath).catch(() => null));
-}
-
-/** Converts the uploaded file at `filePath` to a JPEG per size, or throws an ApiError. */
+/**
+ * Converts the uploaded file at `filePath` to upright sRGB JPEGs without metadata, as
+ * `{full, card, pin}`, or throws an ApiError.
+ */
 export async function convertPhoto(filePath) {
   // Checked first, so that sharp's SVG, TIFF and other parsers never see an upload.
   const format = detectImageFormat(await readSignature(filePath));
   if (!format) {
     throw createUnsupportedPhotoError();
   }
-  const jpegsBySize = await encodeFile(filePath, format);
-  if (!jpegsBySize) {
+  const queue = format === 'heic' ? heicQueue : defaultQueue;
+  const { jpegsBySize, failure } = await queue(runEncoderProcess, filePath, format).catch(
+    (error) => {
+      throw createMediaUnavailableError(error);
+    },
+  );
+  if (failure) {
     // Throws a 503 instead if decoding failed because the media directory went away meanwhile.
     await readSignature(filePath);
-    throw createDamagedPhotoError();
+    throw failure === 'too_large' ? createPixelCountError() : createDamagedPhotoError();
   }
   return jpegsBySize;
 }
