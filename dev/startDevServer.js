@@ -19,8 +19,9 @@ import { claimDatabase } from './devState.js';
 import { createOutbox } from './outbox.js';
 import { startPreview } from './preview/startPreview.js';
 import { runAllJobs } from './runAllJobs.js';
+import { renderFirstThumbnails } from './samples/photoCache.js';
 import { formatPhotoUrl, registerPhotoRoutes } from './samples/photoRoutes.js';
-import { seedCommunity } from './samples/seedCommunity.js';
+import { seedDatabase } from './samples/seedDatabase.js';
 
 const DEFAULT_DATABASE_NAME = 'scanline_scout_dev';
 const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('.data/media', import.meta.url));
@@ -55,7 +56,10 @@ export async function startDevServer({
   const database = createPool({ databaseUrl, logger });
   await claimDatabase(database);
   const clock = await loadClock(database);
-  await prepareDatabase({ database, logger, clock });
+  await Promise.all([
+    prepareDatabase({ database, logger, clock }),
+    renderFirstThumbnails(clock.now()),
+  ]);
 
   // Either port may be 0, and each server needs the other's address.
   let apiUrl = null;
@@ -80,6 +84,11 @@ export async function startDevServer({
   const runDueJobs = () => runExclusively(() => runAllJobs(services));
 
   const app = await createServer(services);
+  // Requests wait for the seeding, which needs the port for its photo URLs.
+  let seeding = null;
+  app.addHook('onRequest', async () => {
+    await seeding;
+  });
   registerControlRoutes(app, { services, outbox, runExclusively });
   registerPhotoRoutes(app);
   await app
@@ -87,8 +96,8 @@ export async function startDevServer({
     .catch((error) => explainPortError(error, 'PORT'));
   apiUrl = `http://localhost:${app.server.address().port}`;
 
-  await runDueJobs();
-  await seedCommunity(app, services);
+  seeding = seedDatabase(services, getPhotoUrl).then(runDueJobs);
+  await seeding;
   const jobTimer = setInterval(() => {
     runDueJobs().catch((error) => logger.error({ err: error }, 'Job run failed'));
   }, MINUTE_MS);

@@ -33,6 +33,7 @@ export function registerAssetRoutes(app, bundleDirectory) {
   const directories = {
     bundle: bundleDirectory,
     fonts: FONT_DIRECTORY,
+    images: path.join(FONT_DIRECTORY, '../images'),
     icons: path.join(getPackageDirectory('react-native-vector-icons'), 'Fonts'),
     leaflet: path.join(getPackageDirectory('leaflet'), 'dist'),
     'us-atlas': getPackageDirectory('us-atlas'),

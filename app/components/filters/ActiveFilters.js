@@ -14,17 +14,17 @@ const ActiveFilters = () => {
     return null;
   }
   return (
-    <View
-      style={tw`mx-2 mt-1.5 flex-row flex-wrap items-center gap-x-1.5 rounded-xl border border-border px-2 py-0.5`}
-    >
-      <FilterPills />
+    <View style={tw`mx-2 mt-1.5 flex-row items-start rounded-xl border border-border px-2 py-0.5`}>
+      <View style={tw`flex-1 flex-row flex-wrap gap-x-1.5`}>
+        <FilterPills />
+      </View>
       <Button
         label="Reset"
         aria-label="Reset filters"
         variant="text"
         isCompact
         onPress={() => dispatch(clearFilters())}
-        style={tw`ml-auto px-2`}
+        style={tw`px-2`}
       />
     </View>
   );

@@ -35,6 +35,8 @@ const DraggableSheet = ({ title, onClose, children, ...overlayProps }) => {
         <BottomSheet
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           // Dragging the content would compete with its sliders.
           enableContentPanningGesture={false}

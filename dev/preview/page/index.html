@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Scanline Scout</title>
-    <link rel="icon" href="/preview/icon.svg" />
+    <link rel="icon" href="/preview/images/logo.svg" />
     <link rel="stylesheet" href="/preview/fonts.css" />
     <link rel="stylesheet" href="/preview/leaflet/leaflet.css" />
     <link rel="stylesheet" href="/preview/page.css" />

@@ -27,6 +27,15 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores a switch's thumbColor while it is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
+option {
+  background-color: Canvas;
+}
+
 .notice {
   background: #0b1120;
   color: #cbd5e1;

@@ -10,8 +10,9 @@ import {
 import { drawTube } from './tube.js';
 
 const BEZEL_DEPTH = 7;
+const UNTAPERED_DEPTH = 23;
 const RECESS_DEPTH = 1.5;
-const STEEL_COLOR = '#b4b09a';
+const STEEL_COLOR = '#9d9f9a';
 
 function getVisibleSideSign(scene) {
   return Math.sign(scene.camera.position[0]);
@@ -22,7 +23,7 @@ function drawShell(scene, { front, depth, taper }, color) {
   const back = [x + taper, y + 0.3, width - 2 * taper, height - 1.4 * taper, radius + taper / 3];
   const sections = [
     { rect: back, z: -depth },
-    { rect: insetRect(front, 0.3), z: -BEZEL_DEPTH - (taper > 1 ? 9 : 0.1) },
+    { rect: insetRect(front, 0.3), z: taper > 1 ? -UNTAPERED_DEPTH : -BEZEL_DEPTH - 0.1 },
     { rect: insetRect(front, 0.3), z: -BEZEL_DEPTH },
   ];
   const seam = [-0.6, 0].map((offset) => ({
@@ -50,7 +51,7 @@ function drawBezel(scene, front, backZ, color) {
 /** Draws wood grain or wear, and the vents, on the faces that the camera sees. */
 function drawFinish(scene, { front, depth, taper, hasWoodGrain }) {
   const [x, y, width, height, radius] = front;
-  const flatDepth = taper > 1 ? BEZEL_DEPTH + 9 : depth;
+  const flatDepth = taper > 1 ? UNTAPERED_DEPTH : depth;
   const [cameraX, cameraY] = scene.camera.position;
   const side = createSideSurface(scene, getVisibleSideSign(scene) * (width / 2 - 0.2));
   const isSideVisible = Math.abs(cameraX) > width / 2;
@@ -103,7 +104,10 @@ function drawEnclosedSet(scene, design, { brand, picture, bezelColor, shellColor
     { rect: opening, z: 0 },
     { rect: glassRect, z: -RECESS_DEPTH },
   ];
+  const antenna = design.hasAntenna ? drawAntenna(scene, front) : [];
+  const isTopVisible = scene.camera.position[1] > front[1] + front[3];
   return [
+    isTopVisible ? [] : antenna,
     design.hasPedestal
       ? [
           drawBox(scene, [-14, 0, 28, 1.8, 0.8], [-30, -1], bezelColor),
@@ -113,7 +117,7 @@ function drawEnclosedSet(scene, design, { brand, picture, bezelColor, shellColor
     design.hasWoodGrain ? [] : drawShell(scene, design, shellColor),
     drawBezel(scene, front, design.hasWoodGrain ? -design.depth : -BEZEL_DEPTH, bezelColor),
     drawFinish(scene, design),
-    design.hasAntenna ? drawAntenna(scene, front) : [],
+    isTopVisible ? antenna : [],
     design.trimColor ? drawBox(scene, insetRect(opening, -0.6), [0, 0.1], design.trimColor) : [],
     scene.drawClipped(panel.drawRect(opening, '#000'), [
       panel.drawRect(opening, '#0c0d0e'),
@@ -164,7 +168,7 @@ function drawOpenFrameSet(scene, { front, opening, depth, curvature }, { picture
           [-1, 27],
           [-1, 31],
         ],
-        '#77745f',
+        '#666865',
       ),
       drawBox(scene, [sign * 23.8 - 0.2, 0, 0.4, 3], [-depth, -1], STEEL_COLOR),
     ];

@@ -139,7 +139,7 @@ export const DESIGNS = {
     bezelColors: ['#c3c7cc', '#b2b6bc'],
     shellColors: ['#8f949b', '#62666c'],
     recessColor: '#55595f',
-    pictures: [...GAMES, 'blueInput', 'colorBars', 'off'],
+    pictures: [...GAMES, 'racingGame', 'colorBars', 'off'],
     drawPanel: drawSilverPanel,
   },
   black: {
@@ -160,7 +160,7 @@ export const DESIGNS = {
     curvature: 0.55,
     bezelColors: ['#e0d8c2', '#dccda6', '#dedcd3'],
     hasPedestal: true,
-    pictures: ['desktop', 'desktop', 'terminal', 'terminal', 'platformGame', 'spaceGame', 'off'],
+    pictures: ['desktop', 'desktop', 'terminal', 'terminal', 'platformGame', 'grid', 'off'],
     drawPanel: drawBeigePanel,
   },
   portable: {

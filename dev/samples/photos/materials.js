@@ -17,7 +17,7 @@ export function drawConcrete(_scene, surface, rect, color) {
   return [
     surface.drawRect(rect, color),
     surface.drawTexture(rect, [1.4, 1.4], 0.2),
-    surface.drawTexture(rect, [0.11, 0.11], 0.16),
+    surface.drawSpeckles(rect, [0.11, 0.11], 0.16),
   ];
 }
 
@@ -25,7 +25,7 @@ export function drawCarpet(_scene, surface, rect, color) {
   return [
     surface.drawRect(rect, color),
     surface.drawTexture(rect, [0.9, 0.9], 0.12),
-    surface.drawTexture(rect, [0.06, 0.09], 0.42),
+    surface.drawSpeckles(rect, [0.06, 0.09], 0.42),
   ];
 }
 
@@ -66,7 +66,7 @@ function drawMasonry(scene, surface, rect, { color, mortarColor, size: [length, 
       }),
     ),
     surface.drawTexture(rect, [1.2, 1.2], 0.16),
-    surface.drawTexture(rect, [0.16, 0.16], 0.16),
+    surface.drawSpeckles(rect, [0.16, 0.16], 0.16),
   ];
 }
 

@@ -85,8 +85,8 @@ function drawColorBars(screen) {
 function drawStatic(screen) {
   return [
     screen.drawRect(FULL_RASTER, '#9aa8b8'),
-    screen.drawTexture(FULL_RASTER, [0.43, 0.17], 1),
-    screen.drawTexture(FULL_RASTER, [0.29, 0.13], 1),
+    screen.drawSpeckles(FULL_RASTER, [0.43, 0.17], 1),
+    screen.drawSpeckles(FULL_RASTER, [0.29, 0.13], 1),
     screen.drawTexture(FULL_RASTER, [60, 2], 0.3),
   ];
 }

@@ -47,7 +47,7 @@ function drawCardboardBox(scene, x) {
   const front = createFrontSurface(scene, -16);
   return [
     drawFootprint(scene, [x - 13.5, -43, 27, 29]),
-    drawBox(scene, [x - 12, 0, 24, height, 0.3], [-42, -16], '#bf935c'),
+    drawBox(scene, [x - 12, 0, 24, height, 0.3], [-42, -16], '#a9855a'),
     front.drawTexture([x - 12, 0, 24, height], [0.4, 0.4], 0.08),
     createLevelSurface(scene, height).drawRect([x - 2.2, -42, 4.4, 26], '#a57a42'),
     front.drawRect([x - 2.2, height - 7, 4.4, 7], '#8d6636'),

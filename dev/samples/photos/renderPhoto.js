@@ -2,10 +2,11 @@ import sharp from 'sharp';
 import { createRandom } from '../random.js';
 import { drawSet } from './cabinet.js';
 import { DESIGNS } from './designs.js';
+import { NOISE_DEFINITIONS } from './noise.js';
 import { ROOMS, drawRoom } from './rooms.js';
-import { CANVAS_HEIGHT, CANVAS_WIDTH, createScene, formatElement } from './scene.js';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, createScene, formatElement, formatSvg } from './scene.js';
 
-const NOISE_SIZE = 192;
+const CROP = { left: 8, top: 6 };
 
 // The photos of one listing: its cover, from the front, the other side switched off, and close up.
 const VIEWS = [
@@ -17,46 +18,6 @@ const VIEWS = [
 
 export const VIEW_COUNT = VIEWS.length;
 
-function formatSvg(attributes, children) {
-  return Buffer.from(
-    formatElement('svg', { xmlns: 'http://www.w3.org/2000/svg', ...attributes }, children),
-  );
-}
-
-// Turbulence is slow to rasterize, so it is rendered once and tiled as an image. Values above the
-// midpoint become translucent white, and those below it translucent black.
-async function createNoisePattern() {
-  const size = { width: NOISE_SIZE, height: NOISE_SIZE };
-  const matrices = [
-    '0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 2.2 0 0 0 -1.1',
-    '0 0 0 0 0 0 0 0 0 0 0 0 0 0 0 -4 0 0 0 2',
-  ];
-  const layers = matrices.map((values, index) => [
-    formatElement(
-      'filter',
-      { id: `f${index}`, x: 0, y: 0, width: 1, height: 1, 'color-interpolation-filters': 'sRGB' },
-      [
-        formatElement('feTurbulence', {
-          type: 'fractalNoise',
-          baseFrequency: 0.0625,
-          numOctaves: 4,
-          stitchTiles: 'stitch',
-        }),
-        formatElement('feColorMatrix', { values }),
-      ],
-    ),
-    formatElement('rect', { ...size, filter: `url(#f${index})` }),
-  ]);
-  const png = await sharp(formatSvg(size, layers)).png().toBuffer();
-  const image = formatElement('image', {
-    ...size,
-    href: `data:image/png;base64,${png.toString('base64')}`,
-  });
-  return formatElement('pattern', { id: 'noise', patternUnits: 'userSpaceOnUse', ...size }, image);
-}
-
-const NOISE_PATTERN = await createNoisePattern();
-
 function drawLensEffects(scene) {
   const canvas = { width: CANVAS_WIDTH, height: CANVAS_HEIGHT };
   const vignette = scene.createRadialGradient(
@@ -67,7 +28,7 @@ function drawLensEffects(scene) {
     { r: 0.75 },
   );
   const grain = scene.addDefinition('pattern', {
-    href: '#noise',
+    href: '#noise-pattern',
     patternTransform: 'rotate(31) scale(0.3)',
   });
   return [
@@ -88,29 +49,30 @@ function drawPhoto({ design: designName, brand, seed, viewIndex = 0, room: roomN
     view: {
       target: [random.nextFloat(-2, 2), height * 0.49, -9],
       distance: (height * random.nextFloat(2.1, 2.45) + 12) * distanceScale,
-      yaw: sideSign * random.nextFloat(0.2, 0.58) * yawScale,
+      yaw: sideSign * random.nextFloat(0.22, 0.66) * yawScale,
       pitch: random.nextFloat(0.16, 0.36) * pitchScale,
     },
     light: {
       position: [-sideSign * random.nextFloat(30, 110), random.nextFloat(110, 150), 140],
       tint: room.tint,
+      isDaylight: room.isOutdoors,
     },
   });
   const bezelColor = design.bezelColors && random.pickItem(design.bezelColors);
   const shellColor = design.shellColors ? random.pickItem(design.shellColors) : bezelColor;
   const litPicture = random.pickItem(design.pictures);
   const picture = isSwitchedOff || room.isOutdoors ? 'off' : litPicture;
-  // A handheld camera is never level. The enlargement keeps the corners covered.
+  // A handheld camera is never level.
   const center = `${CANVAS_WIDTH / 2} ${CANVAS_HEIGHT / 2}`;
   const tilt = `rotate(${random.nextFloat(-1.4, 1.4)} ${center})`;
   const content = [
     formatElement('g', { transform: tilt }, [
-      drawRoom(scene, room, design),
+      drawRoom(scene, room, design, { isUnplugged: picture === 'off' }),
       drawSet(scene, design, { brand: brand.toUpperCase(), picture, bezelColor, shellColor }),
     ]),
     drawLensEffects(scene),
   ];
-  return [formatElement('defs', {}, [NOISE_PATTERN, scene.definitions]), content];
+  return [formatElement('defs', {}, [NOISE_DEFINITIONS, scene.definitions]), content];
 }
 
 /**
@@ -118,10 +80,13 @@ function drawPhoto({ design: designName, brand, seed, viewIndex = 0, room: roomN
  * the same set in the same room from every view.
  */
 export function renderPhoto(subject, width = CANVAS_WIDTH) {
+  const size = { width, height: (width * CANVAS_HEIGHT) / CANVAS_WIDTH };
   const viewBox = `0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`;
-  const svg = formatSvg(
-    { width, height: (width * CANVAS_HEIGHT) / CANVAS_WIDTH, viewBox },
-    drawPhoto(subject),
-  );
-  return sharp(svg).flatten({ background: '#3a332c' }).jpeg({ quality: 84 }).toBuffer();
+  // A blur fades out at the edge of the canvas, so a margin is rendered and then cropped.
+  const canvas = { width: width + 2 * CROP.left, height: size.height + 2 * CROP.top, viewBox };
+  return sharp(formatSvg(canvas, drawPhoto(subject)))
+    .extract({ ...CROP, ...size })
+    .flatten({ background: '#3a332c' })
+    .jpeg({ quality: 84 })
+    .toBuffer();
 }

@@ -41,7 +41,7 @@ export const ROOMS = {
   },
   den: {
     wall: [drawPaneling, ['#84542c', '#6a4224']],
-    floor: [drawCarpet, ['#a8906a', '#7c7a48', '#9a5f36', '#8b8f96']],
+    floor: [drawCarpet, ['#a8906a', '#80795c', '#9a5f36', '#8b8f96']],
     props: ['tapes', 'speaker', 'plant'],
     tint: WARM_TINT,
   },
@@ -71,7 +71,7 @@ export const ROOMS = {
     floor: [drawCarpet, ['#3a3a44']],
     tableColors: ['#4a3526', '#34302f'],
     props: ['tapes'],
-    tint: [0.84, 0.8, 0.9],
+    tint: [0.86, 0.84, 0.88],
     hasShelves: true,
     dimColors: ['#150b33', '#061a30', '#261005'],
   },
@@ -185,7 +185,7 @@ function drawBackground(scene, room, wallZ, floorY) {
 }
 
 /** Draws `room` around a set of `design`, with the shadows that the set casts in it. */
-export function drawRoom(scene, room, { front, depth, taper = 0 }) {
+export function drawRoom(scene, room, { front, depth, taper = 0 }, { isUnplugged }) {
   const { random } = scene;
   const halfWidth = front[2] / 2;
   const wallZ = -depth - (room.isOutdoors ? 28 : 14);
@@ -203,13 +203,12 @@ export function drawRoom(scene, room, { front, depth, taper = 0 }) {
   const shadowDepths = [-depth + taper, 0];
   const footprint = [front[0], -depth + 2 * taper, front[2], depth - 2 * taper, 2];
   const fullCanvas = { x: -100, y: -100, width: CANVAS_WIDTH + 200, height: CANVAS_HEIGHT + 200 };
-  const cordSign = random.pickItem([-1, 1]);
   const drawProp = (sign) => PROPS[random.pickItem(room.props)](scene, sign * (halfWidth + 17));
   const farSign = -Math.sign(scene.camera.position[0]);
 
   return [
     scene.drawBlurred(
-      room.hasShelves ? 4.5 : 1.6,
+      room.hasShelves ? 5 : 2.6,
       drawBackground(scene, room, wallZ, room.tableColors ? -TABLE_HEIGHT : 0),
     ),
     room.dimColors
@@ -239,7 +238,7 @@ export function drawRoom(scene, room, { front, depth, taper = 0 }) {
     scene.drawBlurred(6, ground.drawRect(insetRect(footprint, front[1] - 1.2), '#000'), {
       opacity: 0.85,
     }),
-    random.nextBoolean(0.55) ? drawPowerCord(scene, cordSign, halfWidth) : [],
     random.nextBoolean(0.8) ? drawProp(farSign) : [],
+    isUnplugged ? drawPowerCord(scene, -farSign, halfWidth) : [],
   ];
 }

@@ -20,6 +20,12 @@ export function formatElement(name, attributes, children = []) {
   return `<${name} ${attributeText}>${[children].flat(Infinity).join('')}</${name}>`;
 }
 
+export function formatSvg(attributes, children) {
+  return Buffer.from(
+    formatElement('svg', { xmlns: 'http://www.w3.org/2000/svg', ...attributes }, children),
+  );
+}
+
 function createCamera({ target, distance, yaw, pitch }) {
   const backward = [
     Math.sin(yaw) * Math.cos(pitch),

@@ -1,8 +1,15 @@
-import { traceRect } from './geometry.js';
+import { mapRange, traceRect } from './geometry.js';
+import { NOISE_SIZE } from './noise.js';
 import { formatElement } from './scene.js';
 
 // Text is laid out at a large size and scaled down, because tiny font sizes lose their spacing.
 const TEXT_LAYOUT_SIZE = 100;
+// The near side of a surface in perspective reaches beyond its affine approximation.
+const TEXTURE_OVERSCAN = 1.5;
+
+function getRectCenter([u, v, width, height]) {
+  return [u + width / 2, v + height / 2];
+}
 
 /** Draws 2D shapes in perspective. `getPoint(u, v)` maps them into space. */
 export function createSurface(scene, getPoint) {
@@ -51,12 +58,26 @@ export function createSurface(scene, getPoint) {
       return formatElement('text', { ...style, fill, transform, ...attributes }, text);
     },
 
-    /** Mottles `rect` with the noise texture, one texel of which covers `scaleU` by `scaleV`. */
-    drawTexture(rect, [scaleU, scaleV], opacity) {
-      const [u, v, width, height] = rect;
-      const patternTransform = formatTransform(u + width / 2, v + height / 2, scaleU, scaleV);
-      const fill = scene.addDefinition('pattern', { href: '#noise', patternTransform });
+    /** Covers `rect` with fine noise, one texel of which measures `scaleU` by `scaleV`. */
+    drawSpeckles(rect, scales, opacity) {
+      const patternTransform = formatTransform(...getRectCenter(rect), ...scales);
+      const fill = scene.addDefinition('pattern', { href: '#noise-pattern', patternTransform });
       return drawPolygon(traceRect(rect), fill, { 'fill-opacity': opacity });
+    },
+
+    /** The same for coarse noise, where a pattern's enlarged tile would be slow to rasterize. */
+    drawTexture(rect, scales, opacity) {
+      const transform = formatTransform(...getRectCenter(rect), ...scales);
+      const tileCount = Math.ceil((TEXTURE_OVERSCAN * rect[3]) / (scales[1] * NOISE_SIZE));
+      const tiles = mapRange(tileCount, (index) =>
+        formatElement('use', {
+          href: '#noise',
+          x: -NOISE_SIZE / 2,
+          y: (index - tileCount / 2) * NOISE_SIZE,
+        }),
+      );
+      const outline = drawPolygon(traceRect(rect), '#000');
+      return scene.drawClipped(outline, formatElement('g', { transform, opacity }, tiles));
     },
 
     createGradient: (from, to, stops) =>
@@ -81,9 +102,5 @@ export function createSideSurface(scene, x) {
 
 /** Draws wood grain along the first axis of `surface`, over what is already in `rect`. */
 export function drawWoodGrain(scene, surface, rect) {
-  const stretch = scene.random.nextFloat(0.8, 1.3);
-  return [
-    surface.drawTexture(rect, [3 * stretch, 0.16], 0.3),
-    surface.drawTexture(rect, [1.1 * stretch, 0.035], 0.28),
-  ];
+  return surface.drawTexture(rect, [scene.random.nextFloat(2, 3.4), 0.1], 0.34);
 }

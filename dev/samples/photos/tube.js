@@ -55,7 +55,9 @@ function drawReflections(scene, glass, strength) {
   );
   return [
     glass.drawRect(FULL_RASTER, sheen),
-    scene.drawBlurred(random.nextFloat(3, 7), windowPanes, { opacity: strength }),
+    scene.drawBlurred(light.isDaylight ? 26 : random.nextFloat(3, 13), windowPanes, {
+      opacity: strength,
+    }),
   ];
 }
 

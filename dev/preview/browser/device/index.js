@@ -27,6 +27,9 @@ export const device = {
   haptics: { triggerImpact() {} },
   crashReports: { recordError: (error) => window.reportError(error) },
   system: {
+    setTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     async openAppSettings() {
       window.alert('A phone opens its settings. Here, use the site settings in the address bar.');
     },
