@@ -14,7 +14,8 @@ export const DATA_CREDITS = [
   {
     icon: 'library-outline',
     label: 'Model catalog',
-    description: 'A starter list, extended and corrected by collectors.',
+    description:
+      'A starter list checked against CRT Database (CC BY-NC-SA 4.0), the Orlandu Registry, hwdata and Switchres, extended by collectors.',
   },
   {
     icon: 'text-outline',

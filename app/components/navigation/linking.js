@@ -1,4 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 // The operating system delivers only the https links of the app's associated domain.
 const LINK_PREFIXES = ['scanlinescout://', 'https://*'];
@@ -21,5 +22,7 @@ export function createLinking(screens) {
     // The tabs stay under a linked screen, so that Back reaches the Feed.
     config: { initialRouteName: 'Tabs', screens: Object.fromEntries(linkedScreens) },
     getStateFromPath: getStateFromLink,
+    // The default times out after 150 ms, which drops the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
   };
 }

@@ -34,7 +34,7 @@ const Dialog = ({
         >
           <View style={tw`items-center gap-2`}>
             {icon && <IconTile icon={icon} tone={tone} size={64} isRound style={tw`mb-1`} />}
-            <Text role="heading" variant="heading" style={tw`text-center`}>
+            <Text role="heading" variant="heading" style={tw`max-w-full text-center`}>
               {title}
             </Text>
             {Boolean(message) && (

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
+import logoImage from '../../assets/images/logo.png';
 import { useTheme } from '../../context/ThemeContext.js';
-import Icon from './Icon.js';
 
 const Logo = ({ size = 40, isInverted = false }) => {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
 
   return (
     <View
@@ -12,10 +12,11 @@ const Logo = ({ size = 40, isInverted = false }) => {
         { width: size, height: size, borderRadius: size / 4 },
       ]}
     >
-      <Icon
-        name="television-classic"
-        size={size * 0.65}
-        color={isInverted ? 'accent-fill' : 'white'}
+      <Image
+        aria-hidden
+        source={logoImage}
+        tintColor={isInverted ? colors['accent-fill'] : colors.white}
+        style={tw`h-3/4 w-3/4`}
       />
     </View>
   );

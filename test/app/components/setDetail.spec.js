@@ -42,6 +42,14 @@ test('a shared https link opens the set', async () => {
   expect(await screen.findByTestId('set-summary')).toBeOnTheScreen();
 });
 
+test('a link that arrives late on a cold start still opens the set', async () => {
+  const delayedUrl = new Promise((resolve) => setTimeout(resolve, 500, 'scanlinescout://sets/1'));
+
+  await launchWithLink(delayedUrl, { 'GET /sets/1': () => createSetDetail() });
+
+  expect(await screen.findByTestId('set-summary')).toBeOnTheScreen();
+});
+
 test('Back from a linked set reaches the Feed', async () => {
   await openSetDetail();
 

@@ -42,7 +42,7 @@ export function createFakeDevice(overrides) {
       unregisterDevice: jest.fn(),
     },
     crashReports: { recordError: jest.fn() },
-    system: { openAppSettings: jest.fn() },
+    system: { openAppSettings: jest.fn(), setTheme: jest.fn() },
     map: { MapView: View },
     ...overrides,
   };
