@@ -28,7 +28,7 @@ const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('.data/media', import.meta
 const DEFAULT_PREVIEW_PORT = 8080;
 const PORT_ERROR_CODES = ['EADDRINUSE', 'EACCES', 'ERR_SOCKET_BAD_PORT'];
 
-function explainPortError(error, variableName) {
+function throwListenError(error, variableName) {
   throw PORT_ERROR_CODES.includes(error.code)
     ? new OperatorError(`${error.message}. Set ${variableName} to a free port.`)
     : error;
@@ -67,7 +67,7 @@ export async function startDevServer({
     port: Number(environment.PREVIEW_PORT || DEFAULT_PREVIEW_PORT),
     getApiUrl: () => apiUrl,
     shouldWatch,
-  }).catch((error) => explainPortError(error, 'PREVIEW_PORT'));
+  }).catch((error) => throwListenError(error, 'PREVIEW_PORT'));
 
   const settings = readSettings({
     ...environment,
@@ -91,9 +91,10 @@ export async function startDevServer({
   });
   registerControlRoutes(app, { services, outbox, runExclusively });
   registerPhotoRoutes(app);
-  await app
-    .listen({ host: '127.0.0.1', port: settings.port })
-    .catch((error) => explainPortError(error, 'PORT'));
+  await app.listen({ host: '127.0.0.1', port: settings.port }).catch(async (error) => {
+    await preview.close();
+    throwListenError(error, 'PORT');
+  });
   apiUrl = `http://localhost:${app.server.address().port}`;
 
   seeding = seedDatabase(services, getPhotoUrl).then(runDueJobs);

@@ -31,7 +31,16 @@ const MARKETPLACE_PROFILES = {
     auctionShare: 0.35,
     shippingShare: 0.55,
     priceFactor: 1,
-    designs: ['broadcast', 'silver', 'black', 'woodgrain', 'beige', 'arcade', 'portable'],
+    designs: [
+      'broadcast',
+      'silver',
+      'black',
+      'woodgrain',
+      'beige',
+      'terminal',
+      'arcade',
+      'portable',
+    ],
     rooms: [...HOME_ROOMS, 'garage'],
     titleSuffixes: [
       '',

@@ -52,6 +52,10 @@ const PRODUCT_ROWS = {
     ['ViewSonic', 'G90f', '19" VGA CRT monitor', 210],
     ['Gateway', 'EV700', '17" beige VGA CRT monitor', 110],
   ],
+  terminal: [
+    ['DEC', 'VT100', '12" CRT video terminal', 480],
+    ['DEC', 'VT220', '12" CRT serial terminal', 260],
+  ],
   arcade: [
     ['Wells-Gardner', 'K7000', '19" arcade CRT monitor', 320],
     ['Electrohome', 'G07', '19" arcade CRT monitor', 300],

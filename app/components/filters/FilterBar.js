@@ -26,7 +26,7 @@ const FilterBar = () => {
     <View style={tw`flex-row gap-2 p-2`}>
       <SearchField
         label="Search sets"
-        placeholder="Search brand or model"
+        placeholder="Brand or model"
         value={text}
         onChangeText={changeText}
         onSubmitEditing={flushQuery}

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { BOTTOM_BAR_OVERHANG } from '../../constants/layout.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import LocationPrompt from './LocationPrompt.js';
 import MapControls from './MapControls.js';
@@ -16,6 +18,7 @@ const SetMap = ({ filters, origin, initialCenter }) => {
   const { tw, isDark } = useTheme();
   const { MapView } = useDevice().map;
   const isFocused = useIsFocused();
+  const bottomInset = useBottomInset();
   const mapRef = useRef(null);
   const shownOriginRef = useRef(origin.region);
   const [region, setRegion] = useState(initialCenter.region);
@@ -70,7 +73,8 @@ const SetMap = ({ filters, origin, initialCenter }) => {
         renderPin={renderPin}
         onPinPress={handlePinPress}
         isDark={isDark}
-        style={tw`flex-1`}
+        // The bottom bar must not cover the map provider's logo and legal link.
+        style={[tw`flex-1`, { marginBottom: bottomInset - BOTTOM_BAR_OVERHANG }]}
       />
       <MapStatus query={query} pins={pins} />
       {selectedPin ? (

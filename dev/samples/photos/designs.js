@@ -91,6 +91,14 @@ function drawBeigePanel(scene, panel, { brand, isOn }) {
   ];
 }
 
+function drawTerminalPanel(scene, panel, { brand, isOn }) {
+  return [
+    panel.drawText(brand, [18.6, 27.5], 2.4, '#3d3a36'),
+    drawSlots(panel, [15.8, 9, 5.6, 15], 1.1),
+    drawIndicator(scene, [18.6, 5.8], '#4dff6a', isOn),
+  ];
+}
+
 function drawPortablePanel(scene, panel, { brand }) {
   return [
     panel.drawRect([11.2, 4, 9, 26, 2], '#1f2022'),
@@ -162,6 +170,18 @@ export const DESIGNS = {
     hasPedestal: true,
     pictures: ['desktop', 'desktop', 'terminal', 'terminal', 'platformGame', 'grid', 'off'],
     drawPanel: drawBeigePanel,
+  },
+  terminal: {
+    front: [-24, 0.6, 48, 34, 2.2],
+    opening: [-21, 4.4, 34, 26.4, 2.6],
+    depth: 36,
+    taper: 3,
+    curvature: 0.9,
+    bezelColors: ['#dcd3b8', '#d6d2c4'],
+    trimColor: '#2f2d2b',
+    recessColor: '#2f2d2b',
+    pictures: ['terminal'],
+    drawPanel: drawTerminalPanel,
   },
   portable: {
     front: [-22, 1, 44, 32, 5],

@@ -1,0 +1,199 @@
+import assert from 'node:assert/strict';
+import { before, describe, test } from 'node:test';
+import { waitUntil } from '../support/waitUntil.js';
+import { applyFilters, openFilters, openFiltersWithPostalCode } from './support/filters.js';
+import { goOffline, restartApp } from './support/phone.js';
+import { signIn, submitSignIn } from './support/signIn.js';
+import { setUpTestApp } from './support/testApp.js';
+
+const app = setUpTestApp();
+
+function buildListing(title, postalCode, overrides) {
+  return { title, location: { country: 'US', postalCode }, ...overrides };
+}
+
+// Distances from 60614: Evanston 9 mi, Joliet 35 mi, Milwaukee 79 mi, Denver about 915 mi.
+const EVANSTON = buildListing('Sony PVM-20M2U CRT monitor', '60201', { priceCents: 125_000 });
+const JOLIET = buildListing('Toshiba 20AF44 CRT TV', '60435');
+const MILWAUKEE = buildListing('Commodore 1702 CRT monitor', '53202');
+const DENVER_SHIPS = buildListing('JVC AV-27D201 CRT TV', '80205', { shipsTo: ['US'] });
+const DENVER_PICKUP = buildListing('Zenith woodgrain CRT TV', '80205');
+const ALL_LISTINGS = [EVANSTON, JOLIET, MILWAUKEE, DENVER_SHIPS, DENVER_PICKUP];
+
+/** Waits until the Feed shows exactly `expectedListings`, and returns the cards' texts. */
+function waitForFeed(page, expectedListings) {
+  return waitUntil(async () => {
+    const cardTexts = await page.getByTestId('set-card').allInnerTexts();
+    const hasEveryListing = expectedListings.every(({ title }) =>
+      cardTexts.some((text) => text.includes(title)),
+    );
+    return cardTexts.length === expectedListings.length && hasEveryListing && cardTexts;
+  });
+}
+
+async function submitRefusedFilters(sheet) {
+  await sheet.getByRole('button', { name: 'Apply' }).click();
+  return sheet.getByRole('alert').innerText();
+}
+
+describe('filters', () => {
+  before(() => app.server.addListings(ALL_LISTINGS));
+
+  test('acceptance 3: with a 25 mi radius, every card shows at most 25 mi', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFiltersWithPostalCode(page, '60614');
+    await sheet.getByRole('radio', { name: '25 mi' }).click();
+    await applyFilters(sheet);
+
+    const [cardText] = await waitForFeed(page, [EVANSTON]);
+    assert.match(cardText, /^~?9 mi$/m);
+  });
+
+  test('acceptance 4: "ships to me" adds a far set that ships, but no far pickup', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFiltersWithPostalCode(page, '60614');
+    await sheet.getByRole('switch', { name: 'Ships to me' }).click();
+    await applyFilters(sheet);
+
+    await waitForFeed(page, [EVANSTON, JOLIET, DENVER_SHIPS]);
+  });
+
+  test('acceptance 12: "00000X" shows a validation error and applies nothing', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFiltersWithPostalCode(page, '00000X');
+    await sheet.getByRole('checkbox', { name: 'Sony' }).click();
+
+    assert.equal(await submitRefusedFilters(sheet), 'Enter a valid postal code, like 60614.');
+    await sheet.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Set location' }).waitFor();
+    await waitForFeed(page, ALL_LISTINGS);
+  });
+
+  test('an unknown postal code is explained', async () => {
+    const sheet = await openFiltersWithPostalCode(await app.openPhone(), '00000');
+
+    assert.equal(await submitRefusedFilters(sheet), "We couldn't find that postal code.");
+  });
+
+  test('a country without postal data says so', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFiltersWithPostalCode(page, 'sw1a 1aa');
+    await sheet.getByRole('button', { name: /^Country/ }).click();
+    await page.getByRole('textbox', { name: 'Search countries' }).fill('United Kingdom');
+    await page.getByText('United Kingdom').click();
+
+    assert.match(await submitRefusedFilters(sheet), /postal codes for United Kingdom/);
+  });
+
+  test('a new postal code fails visibly while offline', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFiltersWithPostalCode(page, '60614');
+    await goOffline(page);
+
+    assert.match(await submitRefusedFilters(sheet), /connection/);
+  });
+
+  test('the right end of the distance slider is any distance', async () => {
+    const sheet = await openFiltersWithPostalCode(await app.openPhone(), '60614');
+    const slider = sheet.getByRole('slider', { name: 'Distance' });
+    const { width, height } = await slider.boundingBox();
+    await slider.click({ position: { x: width - 2, y: height / 2 } });
+
+    await sheet.getByText('Any distance').waitFor();
+  });
+
+  test('a price typed with separators filters the Feed', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFilters(page);
+    await sheet.getByRole('textbox', { name: 'Min price' }).fill('$1,250.00');
+    await applyFilters(sheet);
+
+    await waitForFeed(page, [EVANSTON]);
+  });
+
+  test('the type picker filters the Feed', async () => {
+    const page = await app.openPhone();
+    const sheet = await openFilters(page);
+    await sheet.getByRole('combobox', { name: 'Type' }).selectOption('Computer monitor');
+    await applyFilters(sheet);
+
+    await waitForFeed(page, [MILWAUKEE]);
+  });
+
+  test('removing a pill undoes a choice in the type strip', async () => {
+    const page = await app.openPhone();
+    await page.getByRole('radio', { name: 'PVM/BVM' }).click();
+    await waitForFeed(page, [EVANSTON]);
+    await page.getByRole('button', { name: 'Remove PVM/BVM' }).click();
+
+    await waitForFeed(page, ALL_LISTINGS);
+  });
+
+  test('filters survive a restart', async () => {
+    const page = await app.openPhone();
+    await applyFilters(await openFiltersWithPostalCode(page, '53202-1234'));
+    await restartApp(page);
+
+    await waitForFeed(page, [MILWAUKEE]);
+  });
+
+  test('typing in the search row finds a model without its hyphen', async () => {
+    const page = await app.openPhone();
+    await page.getByRole('textbox', { name: 'Search sets' }).pressSequentially('sony pvm20m2');
+
+    await waitForFeed(page, [EVANSTON]);
+  });
+
+  test('an empty result offers a wider radius', async () => {
+    const page = await app.openPhone();
+    await applyFilters(await openFiltersWithPostalCode(page, '60614'));
+    await page.getByRole('radio', { name: 'Computer' }).click();
+    await page.getByRole('button', { name: 'Widen to 100 mi' }).click();
+
+    await waitForFeed(page, [MILWAUKEE]);
+  });
+
+  test('clearing an empty result also empties the search row', async () => {
+    const page = await app.openPhone();
+    const searchField = page.getByRole('textbox', { name: 'Search sets' });
+    await searchField.fill('betamax');
+    await page.getByRole('button', { name: 'Clear filters' }).click();
+
+    await waitForFeed(page, ALL_LISTINGS);
+    assert.equal(await searchField.inputValue(), '');
+  });
+
+  test('granted location prefills the nearest postal code', async () => {
+    const page = await app.openPhone({
+      permissions: ['geolocation'],
+      geolocation: { latitude: 43.04, longitude: -87.91 },
+    });
+
+    await waitForFeed(page, [MILWAUKEE]);
+  });
+
+  test('signing in prefills the home postal code', async () => {
+    const user = await app.server.signUp();
+    await user.patch('/me', { homeCountry: 'US', homePostalCode: '80205' });
+    const page = await app.openPhone();
+    await signIn(page, user);
+
+    await waitForFeed(page, [DENVER_SHIPS, DENVER_PICKUP]);
+  });
+
+  test("a guest's search is saved after signing in", async () => {
+    const user = await app.server.signUp();
+    const page = await app.openPhone();
+    const sheet = await openFilters(page);
+    await sheet.getByRole('checkbox', { name: 'JVC' }).click();
+    await sheet.getByRole('button', { name: 'Save search' }).click();
+    await submitSignIn(page, user);
+    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('D-Series');
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+    const savedSearch = await waitUntil(
+      async () => (await user.get('/saved-searches')).body.items[0],
+    );
+    assert.deepEqual(savedSearch.filters.brands, ['JVC']);
+  });
+});

@@ -1,0 +1,27 @@
+export function getFiltersSheet(page) {
+  return page.getByRole('dialog', { name: 'Filters' });
+}
+
+/** Opens the Filters sheet from the Feed or the Map, and returns it once it is on screen. */
+export async function openFilters(page) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  const sheet = getFiltersSheet(page);
+  const applyButton = await sheet.getByRole('button', { name: 'Apply' }).elementHandle();
+  await page.waitForFunction(
+    (button) => button.getBoundingClientRect().bottom <= window.innerHeight,
+    applyButton,
+  );
+  await applyButton.waitForElementState('stable');
+  return sheet;
+}
+
+export async function openFiltersWithPostalCode(page, postalCode) {
+  const sheet = await openFilters(page);
+  await sheet.getByRole('textbox', { name: 'Postal code' }).fill(postalCode);
+  return sheet;
+}
+
+export async function applyFilters(sheet) {
+  await sheet.getByRole('button', { name: 'Apply' }).click();
+  await sheet.page().getByRole('button', { name: 'Apply' }).waitFor({ state: 'detached' });
+}
