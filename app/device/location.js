@@ -8,6 +8,8 @@ const POSITION_OPTIONS = {
   // High accuracy uses GPS, the only source that works without a network.
   enableHighAccuracy: true,
   accuracy: { android: 'high', ios: 'hundredMeters' },
+  // Android otherwise refuses to use GPS while Google's Location Accuracy setting is off.
+  forceRequestLocation: true,
   timeout: 20 * SECOND_MS,
   maximumAge: MINUTE_MS,
 };
@@ -22,12 +24,16 @@ async function requestPermission() {
   if (Platform.OS === 'ios') {
     return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
   }
-  // The user may grant only the approximate position, which is enough.
+  // The approximate position is enough. Another request would prompt for the precise one.
+  if (await hasPermission()) {
+    return true;
+  }
   await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
   return hasPermission();
 }
 
-async function getCurrentPosition() {
+/** With `showLocationDialog`, Android offers to turn on location services that are off. */
+async function getCurrentPosition({ showLocationDialog = true } = {}) {
   if (!(await requestPermission())) {
     return { status: 'denied' };
   }
@@ -36,7 +42,7 @@ async function getCurrentPosition() {
       ({ coords }) => resolve({ status: 'located', lat: coords.latitude, lng: coords.longitude }),
       ({ code }) =>
         resolve({ status: code === PositionError.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-      POSITION_OPTIONS,
+      { ...POSITION_OPTIONS, showLocationDialog },
     );
   });
 }

@@ -5,7 +5,8 @@ async function readPermittedPosition(location) {
   if (!(await location.hasPermission())) {
     return null;
   }
-  const { status, lat, lng } = await location.getCurrentPosition();
+  // Closing a system dialog refocuses the app, which would refetch this query and reopen it.
+  const { status, lat, lng } = await location.getCurrentPosition({ showLocationDialog: false });
   return status === 'located' ? { lat, lng } : null;
 }
 

@@ -46,11 +46,21 @@ test('checking the iOS permission does not prompt', async () => {
   expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
 });
 
-test("Android's approximate permission is enough", async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
-  jest
-    .spyOn(PermissionsAndroid, 'check')
-    .mockImplementation(async (permission) => permission.endsWith('ACCESS_COARSE_LOCATION'));
-  expect((await location.getCurrentPosition()).status).toBe('located');
+describe("with Android's approximate permission", () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
+    jest
+      .spyOn(PermissionsAndroid, 'check')
+      .mockImplementation(async (permission) => permission.endsWith('ACCESS_COARSE_LOCATION'));
+  });
+
+  test('a position is returned', async () => {
+    expect((await location.getCurrentPosition()).status).toBe('located');
+  });
+
+  test('the precise permission is not requested', async () => {
+    await location.getCurrentPosition();
+    expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+  });
 });
