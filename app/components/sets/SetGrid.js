@@ -28,7 +28,8 @@ const SetGrid = (listProps) => {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = getColumnCount(width, fontScale);
   const cardWidth = Math.floor((width - GRID_GAP * (columnCount + 1)) / columnCount);
-  const cardStyle = useMemo(() => ({ width: cardWidth }), [cardWidth]);
+  // The gap is a margin, because FlatList throws on a columnWrapperStyle with a single column.
+  const cardStyle = useMemo(() => ({ width: cardWidth, marginLeft: GRID_GAP }), [cardWidth]);
 
   const renderCard = useCallback(
     ({ item }) => <SetCard set={item} style={cardStyle} />,
@@ -46,7 +47,6 @@ const SetGrid = (listProps) => {
       initialNumToRender={ROWS_PER_BATCH}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={RENDERED_VIEWPORT_COUNT}
-      columnWrapperStyle={tw`gap-2 px-2`}
       contentContainerStyle={tw`max-w-full px-0 pt-2`}
       {...listProps}
     />

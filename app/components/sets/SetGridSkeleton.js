@@ -10,7 +10,7 @@ const SetGridSkeleton = ({ cardCount, cardStyle }) => {
       accessible
       role="progressbar"
       aria-label="Loading sets"
-      style={tw`flex-row flex-wrap gap-2 px-2`}
+      style={tw`flex-row flex-wrap gap-y-2`}
     >
       {Array.from({ length: cardCount }, (_, index) => (
         <View key={index} style={[tw`overflow-hidden rounded-lg bg-tile`, cardStyle]}>
