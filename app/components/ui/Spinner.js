@@ -6,7 +6,8 @@ const Spinner = ({ size = 'large', style }) => {
 
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      // The native indicator does not read aria-label.
+      accessibilityLabel="Loading"
       size={size}
       color={colors.accent}
       style={[tw`grow p-4`, style]}

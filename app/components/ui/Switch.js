@@ -6,7 +6,8 @@ const Switch = ({ label, isOn, onToggle, isDisabled = false }) => {
 
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch does not read aria-label.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onToggle}
       disabled={isDisabled}

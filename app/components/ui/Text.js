@@ -21,6 +21,8 @@ const Text = ({ variant = 'body', color = 'primary', weight, style, ...textProps
 
   return (
     <NativeText
+      // Unlike View, Text does not translate aria-live.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         tw.style(VARIANT_CLASSES[variant], `text-${color}`, weight && `font-${weight}`),
