@@ -17,10 +17,11 @@ const FormScrollView = ({ children, ...scrollViewProps }) => {
       return;
     }
     const viewport = scrollViewRef.current.getBoundingClientRect();
-    const inputBottom = input.getBoundingClientRect().bottom + FOCUSED_INPUT_MARGIN;
-    if (inputBottom > viewport.bottom) {
-      const contentTop = contentRef.current.getBoundingClientRect().top;
-      scrollViewRef.current.scrollTo({ y: inputBottom - contentTop - viewport.height });
+    const content = contentRef.current.getBoundingClientRect();
+    const inputBottom = input.getBoundingClientRect().bottom;
+    const targetBottom = Math.min(inputBottom + FOCUSED_INPUT_MARGIN, content.bottom);
+    if (targetBottom > viewport.bottom) {
+      scrollViewRef.current.scrollTo({ y: targetBottom - content.top - viewport.height });
     }
   };
 
@@ -28,6 +29,8 @@ const FormScrollView = ({ children, ...scrollViewProps }) => {
     <Animated.ScrollView
       ref={scrollViewRef}
       onLayout={revealFocusedInput}
+      // iOS would clamp scrollTo to the view's height before the keyboard's layout animation.
+      scrollToOverflowEnabled
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
     >
