@@ -8,7 +8,9 @@ const StepSlider = ({ label, steps, value, valueText, onChange, isDisabled = fal
 
   return (
     <Slider
-      aria-label={label}
+      // The native slider is not a View, so it ignores the aria props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={1}
       aria-valuemax={steps.length}
       aria-valuenow={position}
