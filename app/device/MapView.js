@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import NativeMapView from 'react-native-maps';
 import MapMarker from './MapMarker.js';
 
@@ -12,10 +12,26 @@ const MapView = ({
   isDark,
   style,
 }) => {
+  const nativeMapRef = useRef(null);
+  const pendingRegionRef = useRef(null);
   const [lastRegion, setLastRegion] = useState(initialRegion);
   const colorScheme = isDark ? 'dark' : 'light';
 
+  const animateToRegion = (region) => {
+    pendingRegionRef.current = region;
+    nativeMapRef.current.animateToRegion(region);
+  };
+  useImperativeHandle(ref, () => ({ animateToRegion }));
+
+  // Android recreates the map whenever its screen is shown, and drops an animation until it is ready.
+  const handleMapReady = () => {
+    if (pendingRegionRef.current) {
+      animateToRegion(pendingRegionRef.current);
+    }
+  };
+
   const handleRegionChangeComplete = (region) => {
+    pendingRegionRef.current = null;
     setLastRegion(region);
     onRegionChangeComplete(region);
   };
@@ -24,9 +40,10 @@ const MapView = ({
     <NativeMapView
       // Android reads userInterfaceStyle only on mount, so a new theme remounts at lastRegion.
       key={colorScheme}
-      ref={ref}
+      ref={nativeMapRef}
       userInterfaceStyle={colorScheme}
       initialRegion={lastRegion}
+      onMapReady={handleMapReady}
       onRegionChangeComplete={handleRegionChangeComplete}
       // A region describes what is visible only while north is up and the map is flat.
       rotateEnabled={false}

@@ -1,13 +1,18 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Image } from 'react-native';
 import MapView from '../../../app/device/MapView.js';
 
+const mockAnimateToRegion = jest.fn();
 const mockRedraw = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
-  const NativeMapView = (props) => <View testID="map" {...props} />;
+  const NativeMapView = ({ ref, ...props }) => {
+    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    return <View testID="map" {...props} />;
+  };
   const Marker = ({ ref, ...props }) => {
     useImperativeHandle(ref, () => ({ redraw: mockRedraw }));
     return <View {...props} />;
@@ -57,4 +62,26 @@ test('a change of theme keeps the region', () => {
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', movedRegion);
   screen.rerender(buildMap({ isDark: true }));
   expect(screen.getByTestId('map')).toHaveProp('initialRegion', movedRegion);
+});
+
+describe('when the map becomes ready', () => {
+  const targetRegion = { ...REGION, latitude: 30 };
+
+  beforeEach(() => {
+    const ref = createRef();
+    render(buildMap({ ref }));
+    ref.current.animateToRegion(targetRegion);
+    mockAnimateToRegion.mockClear();
+  });
+
+  test('an unfinished animation is repeated', () => {
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+    expect(mockAnimateToRegion).toHaveBeenCalledWith(targetRegion);
+  });
+
+  test('a finished animation is not repeated', () => {
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', targetRegion);
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  });
 });
