@@ -1,5 +1,7 @@
-// SQLSTATE classes 08, 53 and 57, deadlocks, and socket errors.
-const TRANSIENT_CODE = /^(08|53|57|40P01|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/;
+// Classes 08, 53 and 57, a deadlock, and a write to a database that a failover made read-only.
+const TRANSIENT_SQLSTATE = /^(08|53|57|40P01|25006)/;
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'EPIPE', 'ETIMEDOUT'];
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 // The pg client raises these without a code.
 const TRANSIENT_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
 
@@ -14,8 +16,9 @@ export function isForeignKeyViolation(error) {
 /** True when the same request is likely to succeed once the database is available again. */
 export function isTransientDatabaseError(error) {
   return (
-    error.syscall === 'connect' ||
-    TRANSIENT_CODE.test(error.code) ||
+    CONNECTION_SYSCALLS.includes(error.syscall) ||
+    SOCKET_ERROR_CODES.includes(error.code) ||
+    TRANSIENT_SQLSTATE.test(error.code) ||
     TRANSIENT_MESSAGE.test(error.message)
   );
 }

@@ -20,12 +20,14 @@ export function registerAccessControl(app, { database, clock }) {
     }
   });
 
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     const token = readBearerToken(request);
     const session = token ? await findSession(database, token, clock.now()) : null;
     if (session) {
       request.user = session.user;
       request.sessionId = session.id;
+      // The phone's HTTP cache would keep private responses on disk after a sign-out.
+      reply.header('cache-control', 'no-store');
     }
 
     const { access } = request.routeOptions.config;

@@ -25,7 +25,9 @@ export function convertToApiError(error) {
 export function sendError(error, request, reply) {
   const { statusCode, headers, code, message, fields } = convertToApiError(error);
   if (statusCode >= 500) {
-    request.log.error({ err: error }, 'Request failed');
+    // An ApiError's own message is written for users. Its cause is what the operator needs.
+    const loggedError = error instanceof ApiError ? (error.cause ?? error) : error;
+    request.log.error({ err: loggedError }, 'Request failed');
   }
   return reply.code(statusCode).headers(headers).send({ error: code, message, fields });
 }

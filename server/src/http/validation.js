@@ -22,8 +22,17 @@ export function createIdParamsSchema(...names) {
   return Joi.object(Object.fromEntries(names.map((name) => [name, idField.required()])));
 }
 
+/** Clients such as axios send a Content-Type with an empty body, which Fastify would fail to parse. */
+async function removeEmptyBodyContentType({ headers }) {
+  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+  if (!hasBody) {
+    delete headers['content-type'];
+  }
+}
+
 /** Lets routes declare joi schemas as `schema: {params, querystring, body}`. */
 export function registerValidation(app) {
+  app.addHook('onRequest', removeEmptyBodyContentType);
   app.setValidatorCompiler(({ schema, httpPart }) => {
     const validate = compileValidator(schema);
     return (input) => {
