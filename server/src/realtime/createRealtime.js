@@ -1,41 +1,18 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { findSession } from '../accounts/sessions.js';
-import { createPool } from '../database/pool.js';
+import { attachAdapter } from './attachAdapter.js';
 
 const MAX_PACKET_BYTES = 64 * 1024;
-
-/**
- * The adapter never releases its LISTEN connection after a drop. Each drop would then occupy a
- * slot of the pool for good, and `pool.end()` would not return.
- */
-function createAdapterPool({ settings, logger }) {
-  const pool = createPool({ databaseUrl: settings.databaseUrl, logger, maxConnections: 2 });
-  const acquiredClients = new Set();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) => {
-    client.once('end', () => {
-      if (acquiredClients.has(client)) {
-        client.release(true);
-      }
-    });
-  });
-  return pool;
-}
 
 /** Attaches Socket.IO to `app`. Connected sockets have `socket.data.user` and `.sessionId`. */
 export function createRealtime(app, services) {
   const { database, clock, logger } = services;
-  const adapterPool = createAdapterPool(services);
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
-    adapter: createAdapter(adapterPool, {
-      errorHandler: (error) => logger.warn({ err: error }, 'Socket.IO adapter query failed'),
-    }),
   });
+  const adapterPool = attachAdapter(io, services);
 
   io.use(async (socket, next) => {
     const { token } = socket.handshake.auth;

@@ -1,0 +1,59 @@
+import { SECOND_MS } from '@scanline-scout/common/durations.js';
+import { createPool } from '../database/pool.js';
+
+// The adapter's heartbeat arrives every 5 seconds, so only a dead connection is idle this long.
+const QUERY_TIMEOUT_MS = 15 * SECOND_MS;
+
+/**
+ * Returns the pool of the Socket.IO adapter, which publishes with `query` and listens on a client
+ * from `connect`. The adapter neither reports nor releases a lost listener, so this pool does both.
+ */
+export function createAdapterPool({ settings, logger }, { onNotification, onListenerLost }) {
+  const pool = createPool({
+    databaseUrl: settings.databaseUrl,
+    logger,
+    maxConnections: 2,
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
+  });
+  let listener = null;
+  let isConnecting = false;
+
+  pool.on('release', (_error, client) => {
+    if (client === listener) {
+      listener = null;
+    }
+  });
+
+  async function connect() {
+    // The adapter can start a second retry loop, and keeps one running after it is closed. It
+    // retries after every rejection, so only a pending promise ends such a loop.
+    if (listener || isConnecting || pool.ending) {
+      return new Promise(() => {});
+    }
+    isConnecting = true;
+    const client = await pool.connect().finally(() => {
+      isConnecting = false;
+    });
+    listener = client;
+    client.on('notification', onNotification);
+    client.once('end', () => {
+      if (client === listener) {
+        client.release(true);
+        onListenerLost();
+      }
+    });
+    if (pool.ending) {
+      client.release(true);
+    }
+    return client;
+  }
+
+  return {
+    connect,
+    query: (text, values) => pool.query(text, values),
+    async end() {
+      listener?.release(true);
+      await pool.end();
+    },
+  };
+}
