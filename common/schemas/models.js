@@ -81,7 +81,9 @@ const FIELD_SCHEMAS = {
   yearFrom: yearField,
   yearTo: yearField.custom((yearTo, helpers) => {
     const { yearFrom } = helpers.state.ancestors[0];
-    return yearTo < yearFrom ? helpers.message(YEAR_ORDER_MESSAGE) : yearTo;
+    return typeof yearFrom === 'number' && yearTo < yearFrom
+      ? helpers.message(YEAR_ORDER_MESSAGE)
+      : yearTo;
   }),
   notes: multilineTextField.max(MAX_BODY_LENGTH).allow(''),
 };
