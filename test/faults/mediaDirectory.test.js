@@ -4,10 +4,9 @@ import { syncBuiltinESMExports } from 'node:module';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { deleteReleasedPhotos, releasePhotos } from '../../server/src/media/attachments.js';
-import { getIncomingDirectory } from '../../server/src/media/photoFiles.js';
 import { buildPhotoForm, createPhoto, startPartialUpload, uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { waitForIncomingFiles } from './support/incomingFiles.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -42,17 +41,13 @@ async function runWhileFull(context, operation) {
   }
 }
 
-async function countIncomingFiles() {
-  return (await readdir(getIncomingDirectory(mediaDirectory))).length;
-}
-
 test('an aborted upload leaves no incoming file', async () => {
   const request = startPartialUpload(server.url, user);
-  await waitUntil(async () => (await countIncomingFiles()) === 1);
+  await waitForIncomingFiles(mediaDirectory, 1);
 
   request.destroy();
 
-  assert.ok(await waitUntil(async () => (await countIncomingFiles()) === 0));
+  assert.ok(await waitForIncomingFiles(mediaDirectory, 0));
 });
 
 test('an upload to an unmounted volume answers 503', async () => {

@@ -7,14 +7,36 @@ import { fileURLToPath } from 'node:url';
 import { createHttpClient } from './httpClient.js';
 import { waitUntil } from './waitUntil.js';
 
+// The unit of `ulimit -f` in a POSIX shell.
+const FILE_BLOCK_BYTES = 512;
+// pg reads these to complete a DATABASE_URL.
+const INHERITED_VARIABLE_PATTERN = /^(PG.+|HOME|USER)$/;
+
+/** Returns `command` wrapped so that the kernel fails every write past `maxFileBytes`. */
+function limitFileSize(command, maxFileBytes) {
+  return [
+    '/bin/sh',
+    '-c',
+    `ulimit -f ${maxFileBytes / FILE_BLOCK_BYTES}; exec "$@"`,
+    'sh',
+    ...command,
+  ];
+}
+
 /** Runs a production entry in an empty directory, so that no `.env` or shell setting reaches it. */
-export function spawnEntry(fileName, commandArguments, environment) {
+export function spawnEntry(fileName, commandArguments, environment, { maxFileBytes } = {}) {
   const workingDirectory = mkdtempSync(path.join(tmpdir(), 'scanline-scout-process-'));
   const entryPath = fileURLToPath(new URL(`../../server/${fileName}`, import.meta.url));
-  const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-  const child = spawn(process.execPath, [entryPath, ...commandArguments], {
+  const command = [process.execPath, entryPath, ...commandArguments];
+  const [executable, ...spawnArguments] = maxFileBytes
+    ? limitFileSize(command, maxFileBytes)
+    : command;
+  const inheritedVariables = Object.entries(process.env).filter(([name]) =>
+    INHERITED_VARIABLE_PATTERN.test(name),
+  );
+  const child = spawn(executable, spawnArguments, {
     cwd: workingDirectory,
-    env: { HOME: process.env.HOME, ...Object.fromEntries(postgresVariables), ...environment },
+    env: { ...Object.fromEntries(inheritedVariables), ...environment },
   });
   const output = { stdout: '', stderr: '' };
   child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
@@ -32,8 +54,13 @@ export function runAdminCommand(commandArguments, environment) {
 }
 
 /** Starts `npm start`'s entry on a free port. `stop(signal)` resolves as `runAdminCommand` does. */
-export async function startServerProcess(environment) {
-  const { child, output, result } = spawnEntry('main.js', [], { PORT: '0', ...environment });
+export async function startServerProcess(environment, options) {
+  const { child, output, result } = spawnEntry(
+    'main.js',
+    [],
+    { PORT: '0', ...environment },
+    options,
+  );
   const url = await waitUntil(
     () => {
       if (child.exitCode !== null) {
@@ -47,6 +74,10 @@ export async function startServerProcess(environment) {
     url,
     output,
     guest: createHttpClient(url),
+    listLogEntries() {
+      const completeLines = output.stdout.split('\n').slice(0, -1);
+      return completeLines.map((line) => JSON.parse(line));
+    },
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return result;

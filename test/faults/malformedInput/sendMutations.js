@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { SEED } from './malformedValues.js';
+import { formatMutation, listMutations, serializeRequest } from './mutations.js';
+
+export const ROLES = ['guest', 'collector', 'moderator'];
+
+const ALLOWED_ROLES_BY_ACCESS = {
+  public: ROLES,
+  user: ['collector', 'moderator'],
+  moderator: ['moderator'],
+};
+const REFUSED_ROLE_MUTATION_COUNT = 10;
+const CONCURRENT_COPY_COUNT = 4;
+const REPLY_TIMEOUT_MS = 60_000;
+const EARLY_REFUSAL_PATTERN =
+  /^{"error":"(invalid_input|bad_request|not_found|unauthorized|forbidden)"/;
+const INTERNAL_DETAIL_PATTERN = /\.js:\d+|node_modules|FST_ERR|call stack|is not a function/;
+
+async function sendRequest({ server, user, role }, route, request, mutation) {
+  const sessionHeaders =
+    role === 'guest' ? {} : { authorization: `Bearer ${request.token ?? user.token}` };
+  const { path, headers, body } = serializeRequest(
+    route.url,
+    { ...request, headers: sessionHeaders },
+    mutation,
+  );
+  const response = await fetch(server.url + path, {
+    method: route.method,
+    headers,
+    body,
+    signal: AbortSignal.timeout(REPLY_TIMEOUT_MS),
+  });
+  return { status: response.status, ok: response.ok, text: await response.text() };
+}
+
+/** A 429 is not acceptable, because the input would not have reached the route. */
+function isAcceptableReply({ ok, status, text }) {
+  if (ok) {
+    return true;
+  }
+  const hasErrorShape = /^{"error":"[a-z_]+","message":"/.test(text);
+  return status < 500 && status !== 429 && hasErrorShape && !INTERNAL_DETAIL_PATTERN.test(text);
+}
+
+/** Each mutation goes to one of the allowed roles. A role that the route refuses gets a few. */
+function selectMutations(request, allowedRoles, role) {
+  const mutations = listMutations(request);
+  const permutation = fc.shuffledSubarray(mutations, { minLength: mutations.length });
+  const [shuffled] = fc.sample(permutation, { seed: SEED, numRuns: 1 });
+  return allowedRoles.includes(role)
+    ? shuffled.filter((_mutation, index) => allowedRoles[index % allowedRoles.length] === role)
+    : shuffled.slice(0, REFUSED_ROLE_MUTATION_COUNT);
+}
+
+/** Sends one valid request several times at once, and returns the unacceptable replies. */
+export async function sendConcurrentCopies(scenario, route, buildRequest) {
+  const request = await buildRequest(scenario);
+  const replies = await Promise.all(
+    Array.from({ length: CONCURRENT_COPY_COUNT }, () => sendRequest(scenario, route, request)),
+  );
+  return replies.filter((reply) => !isAcceptableReply(reply));
+}
+
+/** Sends mutations of a valid request as `scenario.role`, and describes each unacceptable reply. */
+export async function sendMutations(scenario, route, buildRequest) {
+  const { role } = scenario;
+  const allowedRoles = ALLOWED_ROLES_BY_ACCESS[route.access];
+  if (allowedRoles.includes(role)) {
+    const validRequest = await buildRequest(scenario);
+    const { ok, status, text } = await sendRequest(scenario, route, validRequest);
+    assert.ok(ok || status === validRequest.expectedStatus, `Valid request as ${role}: ${text}`);
+  }
+
+  const failures = [];
+  let request = await buildRequest(scenario);
+  for (const mutation of selectMutations(request, allowedRoles, role)) {
+    const reply = await sendRequest(scenario, route, request, mutation).catch((error) => ({
+      text: String(error.cause ?? error),
+    }));
+    if (!isAcceptableReply(reply)) {
+      failures.push(
+        `${role} ${formatMutation(mutation)}: ${reply.status} ${reply.text.slice(0, 100)}`,
+      );
+    }
+    // A write can use up the request's rows, such as a photo, a challenge or the row that it deletes.
+    if (route.method !== 'GET' && !EARLY_REFUSAL_PATTERN.test(reply.text)) {
+      request = await buildRequest(scenario);
+    }
+  }
+  return failures;
+}
