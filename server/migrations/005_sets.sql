@@ -59,7 +59,11 @@ CREATE TABLE sets (
   unit_z double precision GENERATED ALWAYS AS (sind(lat)) STORED,
   -- Mercator coordinates, 2^24 units around the equator: a map cell is then a bit shift.
   map_x integer GENERATED ALWAYS AS (floor((lng + 180) / 360 * 16777216)) STORED,
-  map_y integer GENERATED ALWAYS AS (floor(asinh(tan(radians(lat))) / pi() * 8388608)) STORED
+  map_y integer GENERATED ALWAYS AS (floor(asinh(tan(radians(lat))) / pi() * 8388608)) STORED,
+  -- The key of the map cell with shift 17. A generated column cannot refer to the two above.
+  coarse_cell_key bigint GENERATED ALWAYS AS (
+    floor(asinh(tan(radians(lat))) / pi() * 64) * 33554432 + floor((lng + 180) / 360 * 128)
+  ) STORED
 )
 -- Index-only scans need a current visibility map.
 WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
@@ -72,6 +76,8 @@ CREATE INDEX sets_in_feed_by_position ON sets (lat, lng)
   INCLUDE (listed_at, id, ends_at, map_x, map_y, unit_x, unit_y, unit_z, type, price_cents,
     currency, brand_key, source, marketplaces, ships_to)
   WHERE in_feed;
+-- Narrow and in cell order, so that a wide map is counted without sorting or hashing.
+CREATE INDEX sets_in_feed_by_coarse_cell ON sets (coarse_cell_key, lat, lng, ends_at) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_brand ON sets (brand_key, listed_at, id) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_token ON sets USING gin (search_tokens) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_ending ON sets (ended_at) WHERE in_feed AND ended_at IS NOT NULL;
@@ -88,7 +94,8 @@ CREATE TABLE set_events (
   ),
   data jsonb NOT NULL DEFAULT '{}',
   user_id bigint REFERENCES users ON DELETE SET NULL,
-  at timestamptz(3) NOT NULL
+  at timestamptz(3) NOT NULL,
+  hidden_at timestamptz(3)
 );
 CREATE INDEX set_events_by_set ON set_events (set_id, at, id);
 CREATE INDEX set_events_by_user ON set_events (user_id) WHERE user_id IS NOT NULL;

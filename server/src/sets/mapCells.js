@@ -6,9 +6,12 @@ import { buildBoxCondition } from './filterConditions.js';
 // The projection below is that of the `map_x` and `map_y` columns.
 const WORLD_SIZE = 2 ** 24;
 const MAX_MERCATOR_LATITUDE = 85;
-// These bound the size of a reply. The app merges the pins that would still overlap.
-const MAX_CELLS_PER_VIEWPORT = 80;
-const MAX_CELLS_PER_SIDE = 16;
+// A cell is then about the size of a pin. The app merges the pins that still overlap.
+const MAX_CELLS_PER_VIEWPORT = 200;
+const MAX_CELLS_PER_SIDE = 24;
+// A cell's key is `y * CELL_KEY_STRIDE + x`. The `coarse_cell_key` column stores it for one shift.
+const CELL_KEY_STRIDE = 2 ** 25;
+const COARSE_CELL_SHIFT = 17;
 const CELL_ID_PATTERN = /^(1?\d|2[0-4])_(\d{1,8})_(-?\d{1,9})$/;
 
 function projectLatitude(lat) {
@@ -24,7 +27,7 @@ function unprojectLongitude(mapX) {
   return (mapX / WORLD_SIZE) * 360 - 180;
 }
 
-/** Returns the shift of the smallest cells that cover `viewport` in a bounded number. */
+/** Returns the shift of the cells that the sets in `viewport` are counted by. */
 export function chooseCellShift({ west, south, east, north }) {
   const widthDegrees = west <= east ? east - west : east - west + 360;
   const width = (widthDegrees / 360) * WORLD_SIZE;
@@ -34,7 +37,22 @@ export function chooseCellShift({ west, south, east, north }) {
     Math.sqrt((width * height) / MAX_CELLS_PER_VIEWPORT),
     Math.max(width, height) / MAX_CELLS_PER_SIDE,
   );
-  return Math.ceil(Math.log2(cellSize));
+  return Math.min(Math.ceil(Math.log2(cellSize)), COARSE_CELL_SHIFT);
+}
+
+export function buildCellKeyExpression(shift) {
+  return shift === COARSE_CELL_SHIFT
+    ? sql`sets.coarse_cell_key`
+    : sql`(sets.map_y >> ${shift}) * ${CELL_KEY_STRIDE}::bigint + (sets.map_x >> ${shift})`;
+}
+
+export function convertKeyToCell(cellKey, shift) {
+  const y = Math.floor(cellKey / CELL_KEY_STRIDE);
+  return { shift, x: cellKey - y * CELL_KEY_STRIDE, y };
+}
+
+export function getParentCell({ shift, x, y }) {
+  return { shift: shift + 1, x: x >> 1, y: y >> 1 };
 }
 
 export function formatCellId({ shift, x, y }) {

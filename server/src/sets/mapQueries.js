@@ -5,41 +5,73 @@ import {
   buildFilterCondition,
   buildInFeedCondition,
 } from './filterConditions.js';
-import { chooseCellShift, formatCellId } from './mapCells.js';
+import {
+  buildCellKeyExpression,
+  chooseCellShift,
+  convertKeyToCell,
+  formatCellId,
+} from './mapCells.js';
+import { limitClusterCount } from './mapClusters.js';
 
-function convertRowToCluster({ x, y, count, lat, lng, setId, photo, ...bounds }, shift) {
+// About one meter.
+const PIN_DECIMAL_PLACES = 5;
+
+async function countSetsByCell(database, condition, viewport) {
+  const shift = chooseCellShift(viewport);
+  const rows = await queryRows(
+    database,
+    sql`
+      SELECT ${buildCellKeyExpression(shift)} AS "cellKey", count(*)::integer,
+        min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north,
+        (min(lat) + max(lat)) / 2 AS lat, (min(lng) + max(lng)) / 2 AS lng
+      FROM sets WHERE ${condition} AND ${buildBoxCondition(viewport)}
+      GROUP BY 1`,
+  );
+  return rows.map(({ cellKey, ...row }) => ({
+    ...row,
+    cell: convertKeyToCell(Number(cellKey), shift),
+  }));
+}
+
+/** Returns `{setId, photo}` of each cluster's northernmost set, which one index lookup finds. */
+function findCoverSets(database, condition, clusters) {
+  return queryRows(
+    database,
+    sql`
+      SELECT cover.*
+      FROM ROWS FROM (
+        json_to_recordset(${JSON.stringify(clusters)}) AS (west float8, east float8, north float8)
+      ) WITH ORDINALITY AS clusters
+      LEFT JOIN LATERAL (
+        SELECT sets.id AS "setId",
+          coalesce(listings.thumbnail_url, listings.photos[1], sets.photos[1]) AS photo
+        FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
+        WHERE sets.lat = north AND sets.lng BETWEEN west AND east AND ${condition}
+        ORDER BY photo NULLS LAST LIMIT 1
+      ) AS cover ON true
+      ORDER BY ordinality`,
+  );
+}
+
+function formatCluster({ cell, count, lat, lng, ...bounds }, coverSet) {
   return {
-    id: formatCellId({ shift, x, y }),
+    id: formatCellId(cell),
     count,
-    lat,
-    lng,
-    setId,
-    photo,
+    lat: Number(lat.toFixed(PIN_DECIMAL_PLACES)),
+    lng: Number(lng.toFixed(PIN_DECIMAL_PLACES)),
+    ...coverSet,
     isSinglePoint: bounds.south === bounds.north && bounds.west === bounds.east,
     bounds,
   };
 }
 
-/** Groups the matching sets in `viewport` by map cell. A cluster shows its latest set's photo. */
+/** Groups the sets in `viewport` that pass `filters` by map cell. */
 export async function readMapClusters(database, { filters, origin, viewport, now }) {
-  const shift = chooseCellShift(viewport);
-  const rows = await queryRows(
-    database,
-    sql`
-      SELECT cells.*, (
-        SELECT coalesce(listings.thumbnail_url, listings.photos[1], sets.photos[1])
-        FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
-        WHERE sets.id = cells."setId"
-      ) AS photo
-      FROM (
-        SELECT map_x >> ${shift} AS x, map_y >> ${shift} AS y, count(*)::integer, max(id) AS "setId",
-          avg(lat)::real AS lat, avg(lng)::real AS lng,
-          min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north
-        FROM sets
-        WHERE ${buildInFeedCondition(now)} AND ${buildBoxCondition(viewport)}
-          AND ${buildFilterCondition(filters, origin)}
-        GROUP BY 1, 2
-      ) AS cells`,
-  );
-  return rows.map((row) => convertRowToCluster(row, shift));
+  const condition = sql`${buildInFeedCondition(now)} AND ${buildFilterCondition(filters, origin)}`;
+  const clusters = limitClusterCount(await countSetsByCell(database, condition, viewport));
+  const coverSets = await findCoverSets(database, condition, clusters);
+  // A cover set is missing when it left the Feed between the two statements.
+  return clusters
+    .map((cluster, index) => formatCluster(cluster, coverSets[index]))
+    .filter((cluster) => cluster.setId !== null || cluster.count > 1);
 }
