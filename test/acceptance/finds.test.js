@@ -232,7 +232,7 @@ test('a set is added to the collection, and later sold from there', async () => 
   await waitForText(page, 'Paid €1,250');
   await getButton(page, 'Back').click();
   await openCollection(page);
-  await getButton(page, `Actions for ${set.title}`).click();
+  await getButton(page, `Options for ${set.title}`).click();
   await getButton(page, 'I sold it').click();
   await getButton(page, 'Mark as sold').click();
 

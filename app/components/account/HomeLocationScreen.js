@@ -53,7 +53,7 @@ const HomeLocationScreen = ({ navigation }) => {
         name="homePostalCode"
         component={PostalCodeField}
         icon="location-outline"
-        hint="Optional."
+        hint="Optional. The Feed and the Map start from here."
         country={countryField.value}
         enterKeyHint="done"
         onSubmitEditing={handleSubmit}

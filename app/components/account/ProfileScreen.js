@@ -14,7 +14,7 @@ import ProfileSummary from './ProfileSummary.js';
 import { PROFILE_QUERY_KEY } from './useProfileRefresh.js';
 
 const COLLECTING_LINKS = [
-  { screen: 'Collection', label: 'My Collection', icon: 'albums-outline', tone: 'success' },
+  { screen: 'Collection', label: 'My Collection', icon: 'albums-outline', tone: 'purple' },
   { screen: 'Favorites', label: 'Favorites', icon: 'heart-outline', tone: 'pink' },
   { screen: 'SavedSearches', label: 'Saved Searches', icon: 'bookmark-outline', tone: 'warning' },
   { screen: 'Catalog', label: 'Catalog', icon: 'book-outline', tone: 'accent', isPublic: true },
@@ -23,7 +23,7 @@ const DRAFTS_LINK = {
   screen: 'Drafts',
   label: 'Drafts',
   icon: 'cloud-upload-outline',
-  tone: 'purple',
+  tone: 'success',
 };
 const MODERATOR_LINKS = [
   { screen: 'ModerationQueue', label: 'Moderation Queue', icon: 'shield-outline', tone: 'purple' },

@@ -28,7 +28,15 @@ const CatalogScreen = ({ navigation }) => {
     <Screen
       isGrouped
       title="Catalog"
-      actions={<IconButton icon="add" label="Add a model" color="accent" onPress={openForm} />}
+      actions={
+        <IconButton
+          icon="add"
+          label="Add a model"
+          color="accent"
+          iconSize={26}
+          onPress={openForm}
+        />
+      }
     >
       <View style={tw`border-b border-border bg-card`}>
         <View style={tw`column px-4 py-2`}>

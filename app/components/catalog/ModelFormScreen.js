@@ -22,13 +22,13 @@ const ModelFormScreen = ({ navigation, route }) => {
   const handleSaved = (model) => {
     allowLeaving();
     if (modelId) {
-      showToast(model ? 'Edit saved' : 'Nothing was changed');
+      showToast(model ? 'Edit saved.' : 'Nothing was changed.');
       navigation.goBack();
     } else if (setId) {
       linkModel.mutate(model);
       navigation.goBack();
     } else {
-      showToast('Model added');
+      showToast('Model added.');
       navigation.replace('ModelDetail', { modelId: model.id });
     }
   };

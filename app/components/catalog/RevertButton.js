@@ -12,13 +12,13 @@ const TEXT_BY_KIND = {
     message:
       'The earlier values come back, unless a later edit replaced them. The edit earns no points.',
     confirmLabel: 'Revert edit',
-    successMessage: 'Edit reverted',
+    successMessage: 'Edit reverted.',
   },
   create: {
     title: 'Remove this model?',
     message: "It leaves the catalog, and its sets lose their link. This can't be undone.",
     confirmLabel: 'Remove model',
-    successMessage: 'Model removed',
+    successMessage: 'Model removed.',
   },
 };
 

@@ -14,7 +14,7 @@ export function useLinkModel(setId) {
     mutationFn: (model) => linkSetToModel(setId, model?.id ?? null),
     onSuccess: async (_data, model) => {
       await invalidateCatalog(queryClient);
-      showToast(model ? `Linked to ${formatModelName(model)}` : 'Link removed');
+      showToast(model ? `Linked to ${formatModelName(model)}.` : 'Link removed.');
     },
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
   });

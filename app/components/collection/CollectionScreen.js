@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { fetchCollection } from '../../service/collection.js';
@@ -20,28 +20,23 @@ const CollectionScreen = ({ navigation }) => {
     fetchPage: fetchCollection,
     meta: { persist: true },
   });
-  const [menuSet, setMenuSet] = useState(null);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menu = useItemMenu();
   const { count, totals } = query.data?.pages[0] ?? {};
 
   const logBoughtSet = () => runSignedIn(() => navigation.navigate('LogFind', { kind: 'bought' }));
-
-  const openMenu = (set) => {
-    setMenuSet(set);
-    setIsMenuOpen(true);
-  };
 
   const renderSet = ({ item: set }) => (
     <SetRow
       set={set}
       subtitle={formatPurchase(set)}
+      isOwned
       trailing={
         <IconButton
-          icon="ellipsis-vertical"
-          label={`Actions for ${set.title}`}
+          icon="ellipsis-horizontal"
+          label={`Options for ${set.title}`}
           color="secondary"
           isDisabled={isPending}
-          onPress={() => openMenu(set)}
+          onPress={() => menu.openMenu(set)}
         />
       }
     />
@@ -76,10 +71,12 @@ const CollectionScreen = ({ navigation }) => {
         }
       />
       <ActionSheet
-        isVisible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={menuSet?.title}
-        actions={[SELL_ACTION, REMOVE_ACTION].map((action) => createMenuItem(action, menuSet?.id))}
+        isVisible={menu.isOpen}
+        onClose={menu.closeMenu}
+        title={menu.item?.title}
+        actions={[SELL_ACTION, REMOVE_ACTION].map((action) =>
+          createMenuItem(action, menu.item?.id),
+        )}
       />
     </Screen>
   );

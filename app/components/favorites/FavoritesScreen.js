@@ -16,7 +16,7 @@ const FavoritesScreen = ({ navigation }) => {
             icon="heart-outline"
             title="No favorites yet"
             hint="Tap the heart on a set to keep it here, even after its listing ends."
-            actionLabel="Browse the feed"
+            actionLabel="Browse sets"
             onAction={() => navigation.popTo('Tabs', { screen: 'Feed' })}
           />
         }

@@ -32,7 +32,7 @@ const BlockedUsersScreen = () => {
   );
 
   return (
-    <Screen title="Blocked Users" isGrouped>
+    <Screen title="Blocked users" isGrouped>
       <PagedList
         query={query}
         renderItem={renderUser}

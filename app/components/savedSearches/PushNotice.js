@@ -22,7 +22,7 @@ const PushNotice = () => {
         tone="warning"
         icon="notifications-off"
         message="Notifications are off, so new matches only show here."
-        actionLabel={hasRequestedPermission ? 'Open settings' : 'Turn on'}
+        actionLabel={hasRequestedPermission ? 'Open Settings' : 'Turn on'}
         onAction={hasRequestedPermission ? system.openAppSettings : handleTurnOn}
       />
     );

@@ -32,9 +32,9 @@ const SavedSearchMenu = ({ search }) => {
 
   const handleDelete = async () => {
     const isConfirmed = await confirm({
-      icon: 'trash',
+      icon: 'trash-outline',
       title: 'Delete this search?',
-      message: `You won't get any more alerts for "${search.name}".`,
+      message: `You won't get any more alerts for “${search.name}”.`,
       confirmLabel: 'Delete',
     });
     if (isConfirmed) {
@@ -45,8 +45,9 @@ const SavedSearchMenu = ({ search }) => {
   return (
     <>
       <IconButton
-        icon="ellipsis-vertical"
+        icon="ellipsis-horizontal"
         label={`Options for ${search.name}`}
+        color="secondary"
         onPress={() => setIsMenuOpen(true)}
       />
       <ActionSheet

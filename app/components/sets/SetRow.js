@@ -9,16 +9,29 @@ import SetPrice from './SetPrice.js';
 import SetThumbnail from './SetThumbnail.js';
 import ShippingTag from './ShippingTag.js';
 import SourceTag from './SourceTag.js';
+import TypeTag from './TypeTag.js';
 import { useEndedLabel } from './useEndedLabel.js';
 import { useOpenSet } from './useOpenSet.js';
 
-/** A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it. */
-const SetRow = ({ set, onPress, subtitle, trailing, style }) => {
+/**
+ * A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it.
+ * With `isOwned`, the set's type replaces its price and listing status.
+ */
+const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false, style }) => {
   const { tw } = useTheme();
   const openSet = useOpenSet(set);
   const endedLabel = useEndedLabel(set);
   const isEnded = endedLabel !== null;
   const location = [formatLocality(set), formatDistance(set)].filter(Boolean).join(' · ');
+
+  const statusTags = (
+    <>
+      <SourceTag set={set} />
+      {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
+      {!isEnded && set.auctionEndsAt && <CountdownTag set={set} />}
+      {!isEnded && <ShippingTag set={set} />}
+    </>
+  );
 
   return (
     <View
@@ -26,9 +39,9 @@ const SetRow = ({ set, onPress, subtitle, trailing, style }) => {
       style={[tw`flex-row items-center rounded-xl border border-border bg-card`, style]}
     >
       <Touchable onPress={onPress ?? openSet} style={tw`flex-1 flex-row items-center gap-3 p-2`}>
-        <SetThumbnail set={set} isEnded={isEnded} style={tw`h-24 w-24 rounded-lg`} />
+        <SetThumbnail set={set} isEnded={isEnded && !isOwned} style={tw`h-24 w-24 rounded-lg`} />
         <View style={tw`flex-1 gap-0.5`}>
-          {(set.source === 'marketplace' || set.lastSighting) && (
+          {!isOwned && (set.source === 'marketplace' || set.lastSighting) && (
             <SetPrice set={set} isEnded={isEnded} />
           )}
           <Text variant="small" weight="semibold" numberOfLines={2}>
@@ -38,10 +51,7 @@ const SetRow = ({ set, onPress, subtitle, trailing, style }) => {
             {subtitle ?? location}
           </Text>
           <View style={tw`mt-0.5 flex-row flex-wrap gap-1`}>
-            <SourceTag set={set} />
-            {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
-            {!isEnded && set.auctionEndsAt && <CountdownTag set={set} />}
-            {!isEnded && <ShippingTag set={set} />}
+            {isOwned ? <TypeTag set={set} /> : statusTags}
           </View>
         </View>
       </Touchable>

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { formatDistance, formatLocality } from '../../utils/setLocation.js';
 import { describeOutcome } from '../../utils/setStatus.js';
@@ -11,6 +10,7 @@ import ListingFacts from './ListingFacts.js';
 import SetFact from './SetFact.js';
 import SetPrice from './SetPrice.js';
 import SourceTag from './SourceTag.js';
+import TypeTag from './TypeTag.js';
 
 function formatLocationDetail(set) {
   const distance = formatDistance(set);
@@ -23,7 +23,6 @@ function formatLocationDetail(set) {
 const SetSummary = ({ set, endedLabel }) => {
   const { tw } = useTheme();
   const isEnded = endedLabel !== null;
-  const typeLabel = set.type === 'other' ? null : SET_TYPE_DETAILS[set.type]?.label;
 
   return (
     <Card testID="set-summary">
@@ -36,7 +35,7 @@ const SetSummary = ({ set, endedLabel }) => {
           <SourceTag set={set} isSolid />
           {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
           {set.brand && <Tag label={set.brand} />}
-          {typeLabel && <Tag label={typeLabel} />}
+          <TypeTag set={set} />
         </View>
       </View>
       {isEnded && <SetFact isHighlighted icon="flag-outline" {...describeOutcome(set)} />}

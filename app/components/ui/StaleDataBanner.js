@@ -14,7 +14,7 @@ const StaleDataBanner = ({ query }) => {
         tone="warning"
         icon="cloud-offline-outline"
         message="Couldn't refresh. Showing what was last loaded."
-        actionLabel="Retry"
+        actionLabel="Try again"
         onAction={() => query.refetch()}
         style={tw`rounded-none px-4`}
       />
