@@ -21,7 +21,7 @@ const AppearanceRow = () => {
         icon="moon-outline"
         tone="purple"
         label="Appearance"
-        value={THEME_OPTIONS.find(({ value }) => value === theme)?.label}
+        description={THEME_OPTIONS.find(({ value }) => value === theme)?.label}
         onPress={() => setIsOpen(true)}
       />
       <SelectionSheet

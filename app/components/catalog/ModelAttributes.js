@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/layout.js';
 import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from '../ui/Icon.js';
 import Text from '../ui/Text.js';
 import { formatFieldValue, formatYears } from './modelText.js';
+
+const MIN_TILE_WIDTH = 108;
 
 function listAttributes(model) {
   const formatField = (field) => formatFieldValue(field, model[field]);
@@ -16,14 +19,19 @@ function listAttributes(model) {
   ];
 }
 
-/** A model's specs as tiles in two columns. */
+/** A model's specs as tiles in two columns, or in one when large text needs the width. */
 const ModelAttributes = ({ model }) => {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = [
+    tw`grow basis-2/5 gap-1 rounded-xl bg-inset p-3`,
+    { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+  ];
 
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       {listAttributes(model).map(({ label, icon, value }) => (
-        <View key={label} accessible style={tw`grow basis-2/5 gap-1 rounded-xl bg-inset p-3`}>
+        <View key={label} accessible style={tileStyle}>
           <View style={tw`flex-row items-center gap-1.5`}>
             <Icon name={icon} size={14} color="accent" />
             <Text variant="caption" color="secondary" style={tw`shrink`}>

@@ -15,7 +15,7 @@ const ModelPicker = ({ isVisible, onSelect, onClose, initialText, footer }) => {
   return (
     <Sheet isTall title="Choose a model" isVisible={isVisible} onClose={onClose}>
       <ModelPickerList initialText={initialText} onSelect={handleSelect} />
-      {footer && <View style={tw`flex-row gap-2 px-4 pt-2`}>{footer}</View>}
+      {footer && <View style={tw`flex-row flex-wrap gap-2 px-4 pt-2`}>{footer}</View>}
     </Sheet>
   );
 };

@@ -66,7 +66,7 @@ const SetModelSection = ({ set }) => {
                 variant="dangerSoft"
                 isCompact
                 onPress={removeLink}
-                style={tw`flex-1`}
+                style={tw`grow`}
               />
             )}
             <Button
@@ -75,7 +75,7 @@ const SetModelSection = ({ set }) => {
               variant="soft"
               isCompact
               onPress={openForm}
-              style={tw`flex-1`}
+              style={tw`grow`}
             />
           </>
         }

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Chip from '../ui/Chip.js';
 import FieldFrame from '../ui/FieldFrame.js';
-import Switch from '../ui/Switch.js';
-import Text from '../ui/Text.js';
+import SwitchRow from '../ui/SwitchRow.js';
 import StepSlider from './StepSlider.js';
 
 const RADIUS_STEPS_MI = [
@@ -76,23 +75,13 @@ const DistanceFields = () => {
           {RADIUS_CHOICES.map(renderChoice)}
         </View>
       </View>
-      <View
-        aria-disabled={!hasRadius}
-        style={tw.style('min-h-11 flex-row items-center gap-3', !hasRadius && 'opacity-50')}
-      >
-        <View style={tw`flex-1`}>
-          <Text weight="medium">Ships to me</Text>
-          <Text variant="small" color="secondary">
-            Add farther sets that ship to your country.
-          </Text>
-        </View>
-        <Switch
-          label="Ships to me"
-          isOn={shippingField.value}
-          onToggle={shippingField.onChange}
-          isDisabled={!hasRadius}
-        />
-      </View>
+      <SwitchRow
+        label="Ships to me"
+        description="Add farther sets that ship to your country."
+        isOn={shippingField.value}
+        onToggle={shippingField.onChange}
+        isDisabled={!hasRadius}
+      />
     </FieldFrame>
   );
 };

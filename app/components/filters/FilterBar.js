@@ -1,4 +1,5 @@
 import { Keyboard, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from '../ui/Icon.js';
 import SearchField from '../ui/SearchField.js';
@@ -30,6 +31,7 @@ const FilterBar = () => {
         value={text}
         onChangeText={changeText}
         onSubmitEditing={flushQuery}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={tw`flex-1`}
       />
       <Touchable
@@ -41,7 +43,12 @@ const FilterBar = () => {
         )}
       >
         <Icon name="options-outline" size={18} color={color} />
-        <Text variant="small" weight="semibold" color={color}>
+        <Text
+          variant="small"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {isActive ? `Filters · ${activeCount}` : 'Filters'}
         </Text>
       </Touchable>

@@ -70,14 +70,14 @@ const FiltersSheet = ({
       <View style={[tw`gap-2 border-t border-border px-4 pt-3`, { paddingBottom: bottom + 12 }]}>
         <Notice message={errors.root?.message} />
         <View style={tw`flex-row flex-wrap gap-2`}>
-          <Button label="Clear" variant="secondary" onPress={handleClear} style={tw`px-3.5`} />
+          <Button label="Clear" variant="secondary" onPress={handleClear} style={tw`grow px-3.5`} />
           {onSaveSearch && (
             <Button
               label="Save search"
               variant="soft"
               isDisabled={isSubmitting}
               onPress={createSubmitHandler(onSaveSearch)}
-              style={tw`px-3.5`}
+              style={tw`grow px-3.5`}
             />
           )}
           <Button
@@ -85,7 +85,7 @@ const FiltersSheet = ({
             variant="submit"
             isLoading={isSubmitting}
             onPress={handleSubmit}
-            style={tw`grow px-2`}
+            style={tw`grow-6 px-2`}
           />
         </View>
       </View>

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { selectFilterParams } from '../../store/filtersSlice.js';
 import Icon from '../ui/Icon.js';
@@ -20,7 +21,14 @@ const PlaceButton = () => {
       style={tw`min-h-11 shrink flex-row items-center gap-1`}
     >
       <Icon name="location" size={16} color="white" />
-      <Text variant="small" weight="semibold" color="white" numberOfLines={1} style={tw`shrink`}>
+      <Text
+        variant="small"
+        weight="semibold"
+        color="white"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={tw`shrink`}
+      >
         {placeName ?? 'Set location'}
       </Text>
       <Icon name="chevron-down" size={14} color="white" />

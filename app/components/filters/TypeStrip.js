@@ -27,7 +27,7 @@ const TypeStrip = () => {
         aria-label={shortLabel}
         aria-checked={isSelected}
         onPress={() => dispatch(updateFilters({ types: type && [type] }))}
-        style={tw`min-w-15.5 grow items-center gap-1 px-0.5`}
+        style={tw`min-w-15.5 grow items-center gap-1 px-1`}
       >
         <View
           style={tw.style(

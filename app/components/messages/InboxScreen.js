@@ -9,7 +9,7 @@ const InboxScreen = () => {
   const runSignedIn = useSignInGate();
 
   return (
-    <Screen title="Inbox" isTab isGrouped>
+    <Screen title="Inbox" isTab isGrouped isScrollable={!currentUser}>
       {currentUser ? (
         <ConversationList />
       ) : (

@@ -42,14 +42,16 @@ const ReportCard = ({ report }) => {
       <View style={tw`flex-row items-start gap-3`}>
         <IconTile icon={TARGET_TYPE_DETAILS[report.targetType].icon} tone="warning" />
         <View style={tw`flex-1`}>
-          <Text role="heading" variant="label">
-            {report.reason}
-          </Text>
+          <View style={tw`flex-row items-baseline gap-2`}>
+            <Text role="heading" variant="label" style={tw`flex-1`}>
+              {report.reason}
+            </Text>
+            <Age time={report.createdAt} />
+          </View>
           <Text variant="caption" color="secondary">
             {describeOrigin(report)}
           </Text>
         </View>
-        <Age time={report.createdAt} />
       </View>
       {report.note !== '' && <Text variant="small">“{report.note}”</Text>}
       <ReportTarget report={report} />

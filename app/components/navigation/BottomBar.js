@@ -4,6 +4,7 @@ import {
   BOTTOM_BAR_HEIGHT,
   BOTTOM_BAR_MARGIN,
   BOTTOM_BAR_OVERHANG,
+  MAX_BAR_FONT_SCALE,
 } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
@@ -76,7 +77,12 @@ const BottomBar = ({ state, navigation }) => {
         >
           <Icon name="add" size={30} color="white" />
         </View>
-        <Text variant="micro" weight="medium" color="secondary" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="micro"
+          weight="medium"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           Log Find
         </Text>
       </Touchable>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import Badge from '../ui/Badge.js';
 import Icon from '../ui/Icon.js';
@@ -36,7 +37,7 @@ const BottomBarTab = ({ name, isSelected, unreadCount = 0, onPress }) => {
         variant="micro"
         color={isSelected ? 'primary' : 'secondary'}
         weight={isSelected ? 'bold' : 'medium'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {name}
       </Text>

@@ -4,7 +4,7 @@ import { useToast } from '../../context/ToastContext.js';
 import { getErrorMessage } from '../../service/apiClient.js';
 import { updateSavedSearch } from '../../service/savedSearches.js';
 import IconTile from '../ui/IconTile.js';
-import Switch from '../ui/Switch.js';
+import SwitchRow from '../ui/SwitchRow.js';
 import Tag from '../ui/Tag.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
@@ -57,16 +57,13 @@ const SavedSearchCard = ({ search }) => {
         </Touchable>
         <SavedSearchMenu search={search} />
       </View>
-      <View style={tw`min-h-12 flex-row items-center gap-3 border-t border-border px-3`}>
-        <Text variant="small" weight="medium" style={tw`flex-1`}>
-          Alert me about new matches
-        </Text>
-        <Switch
-          label={`Alerts for ${search.name}`}
-          isOn={alertMutation.isPending ? alertMutation.variables : search.alertsOn}
-          onToggle={handleToggle}
-        />
-      </View>
+      <SwitchRow
+        label="Alert me about new matches"
+        accessibilityLabel={`Alerts for ${search.name}`}
+        isOn={alertMutation.isPending ? alertMutation.variables : search.alertsOn}
+        onToggle={handleToggle}
+        style={tw`border-t border-border px-3`}
+      />
     </View>
   );
 };

@@ -3,18 +3,16 @@ import {
   savedSearchChangesSchema,
 } from '@scanline-scout/common/schemas/savedSearches.js';
 import { useController } from 'react-hook-form';
-import { useTheme } from '../../context/ThemeContext.js';
 import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
 import Dialog from '../ui/Dialog.js';
 import FormField from '../ui/FormField.js';
-import MenuRow from '../ui/MenuRow.js';
 import Notice from '../ui/Notice.js';
+import SwitchRow from '../ui/SwitchRow.js';
 import { useEnablePush } from './usePushStatus.js';
 import { useSavedSearchMutation } from './useSavedSearches.js';
 
 /** Asks for a search's name and alert setting, and passes `{name, alertsOn}` to `onSave`. */
 const SearchNameDialog = ({ title, message, defaultValues, onSave, isVisible, onClose }) => {
-  const { tw } = useTheme();
   const form = useJoiForm(savedSearchChangesSchema, { defaultValues });
   const { field: alertsField } = useController({ control: form.control, name: 'alertsOn' });
   const saveMutation = useSavedSearchMutation(onSave);
@@ -37,7 +35,7 @@ const SearchNameDialog = ({ title, message, defaultValues, onSave, isVisible, on
     <Dialog
       isVisible={isVisible}
       onClose={onClose}
-      icon="bookmark"
+      icon="bookmark-outline"
       title={title}
       message={message}
       actions={[
@@ -49,16 +47,15 @@ const SearchNameDialog = ({ title, message, defaultValues, onSave, isVisible, on
         control={form.control}
         name="name"
         label="Name"
-        placeholder="PVMs near me"
+        placeholder="e.g. PVMs near me"
         maxLength={MAX_SEARCH_NAME_LENGTH}
         returnKeyType="done"
       />
-      <MenuRow
+      <SwitchRow
         label="Alert me"
         description="At most one alert every 6 hours"
         isOn={alertsField.value}
         onToggle={alertsField.onChange}
-        style={tw`bg-inset`}
       />
       <Notice message={form.formState.errors.root?.message} />
     </Dialog>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Animated, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import FavoriteButton from '../favorites/FavoriteButton.js';
 import IconButton from '../ui/IconButton.js';
@@ -34,7 +35,7 @@ const SetDetailHeader = ({ set, scrollOffset, galleryHeight }) => {
           { opacity },
         ]}
       >
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {set.title}
         </Text>
       </Animated.View>

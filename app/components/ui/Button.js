@@ -44,7 +44,7 @@ const Button = ({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
-      <Text variant="label" color={foreground} style={tw`shrink text-center`}>
+      <Text variant="label" color={foreground} style={tw`min-w-0 shrink text-center`}>
         {label}
       </Text>
     </Touchable>

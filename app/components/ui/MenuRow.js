@@ -2,23 +2,11 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
-import Switch from './Switch.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
-/** A settings row: a link when `onPress` is given, a switch when `onToggle` is given. */
-const MenuRow = ({
-  icon,
-  tone,
-  label,
-  description,
-  value,
-  onPress,
-  isOn,
-  onToggle,
-  trailing,
-  style,
-}) => {
+/** A settings row, which is a link when `onPress` is given. */
+const MenuRow = ({ icon, tone, label, description, value, onPress, trailing, style }) => {
   const { tw } = useTheme();
   const rowStyle = [
     tw`min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-3 py-2.5 shadow-card`,
@@ -53,12 +41,7 @@ const MenuRow = ({
       </Touchable>
     );
   }
-  return (
-    <View style={rowStyle}>
-      {content}
-      {onToggle && <Switch label={label} isOn={isOn} onToggle={onToggle} />}
-    </View>
-  );
+  return <View style={rowStyle}>{content}</View>;
 };
 
 export default MenuRow;

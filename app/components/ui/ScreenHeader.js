@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import IconButton from './IconButton.js';
 import Text from './Text.js';
@@ -25,12 +26,22 @@ const ScreenHeader = ({ title, subtitle, actions, isTab = false }) => {
         )}
         <View style={tw`flex-1`}>
           {Boolean(title) && (
-            <Text role="heading" variant={isTab ? 'title' : 'subheading'} numberOfLines={1}>
+            <Text
+              role="heading"
+              variant={isTab ? 'title' : 'subheading'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </Text>
           )}
           {Boolean(subtitle) && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

@@ -1,7 +1,6 @@
 import { Text as NativeText } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
-
-const MAX_FONT_SCALE = 2;
 
 const VARIANT_CLASSES = {
   title: 'font-bold text-[24px] leading-[30px]',

@@ -27,6 +27,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-web ignores a switch's thumbColor while it is on. */
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
