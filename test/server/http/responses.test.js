@@ -58,3 +58,22 @@ test('the share page escapes the title', async () => {
   const { body } = await server.guest.get(`/s/${setId}`);
   assert.match(body.toString(), /<h1>Sony 20&quot; CRT TV &lt;b&gt;works&lt;\/b&gt;<\/h1>/);
 });
+
+for (const contentType of ['application/json', 'application/x-www-form-urlencoded']) {
+  test(`a request with no body may declare ${contentType}`, async () => {
+    const { token } = await server.signUp();
+
+    const response = await fetch(`${server.url}/auth/logout`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': contentType },
+    });
+
+    assert.equal(response.status, 204);
+  });
+}
+
+test('a response to a signed-in user is not cacheable', async () => {
+  const user = await server.signUp();
+  const { headers } = await user.get('/me');
+  assert.equal(headers.get('cache-control'), 'no-store');
+});
