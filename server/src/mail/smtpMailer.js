@@ -15,8 +15,14 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
   });
   return {
     async sendMail({ to, subject, text }) {
-      // As an object, `to` is one address. As a string, it would be parsed as a list.
-      await transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
+      try {
+        // As an object, `to` is one address. As a string, it would be parsed as a list.
+        await transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
+      } catch (error) {
+        // An SMTP rejection usually quotes the recipient, whose address must stay out of the log.
+        const reason = error.message.replaceAll(to, '[recipient]');
+        throw new Error(`SMTP delivery failed (code=${error.code}): ${reason}`);
+      }
     },
   };
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { X509Certificate } from 'node:crypto';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { generate as generateCertificate } from 'selfsigned';
 import sql from 'sql-template-tag';
 import { CHALLENGE_LIFETIME_MS } from '../../../server/src/accounts/passkeys/challengeQueries.js';
 import { MAX_PASSKEY_COUNT } from '../../../server/src/accounts/passkeys/registration.js';
@@ -118,6 +120,21 @@ test('a registration challenge works only for the user who requested it', async 
   const credential = createSoftwareAuthenticator(ORIGIN).createCredential(options);
 
   assert.equal((await postCredential(await server.signUp(), credential)).status, 400);
+});
+
+test('a registration with a valid attestation certificate is refused', async () => {
+  const user = await server.signUp();
+  const subject = { CN: 'Test key', OU: 'Authenticator Attestation', O: 'Test vendor', C: 'US' };
+  const { cert, private: signingKey } = await generateCertificate(
+    Object.entries(subject).map(([shortName, value]) => ({ shortName, value })),
+    { keyType: 'ec', algorithm: 'sha256' },
+  );
+  const credential = createSoftwareAuthenticator(ORIGIN).createCredential(
+    await fetchOptions(user),
+    { attestationCertificate: { der: new X509Certificate(cert).raw, signingKey } },
+  );
+
+  assert.equal((await postCredential(user, credential)).body.error, 'invalid_passkey');
 });
 
 test('a passkey cannot be registered to a second account', async () => {

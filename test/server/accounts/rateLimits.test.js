@@ -79,3 +79,22 @@ for (const [url, rule] of LIMITED_ROUTES) {
     assert.notEqual(await postFromAddress('192.0.2.2', url, VALID_BODY), 429);
   });
 }
+
+async function exhaustAddressLimit(remoteAddress) {
+  await repeatCall(ADDRESS_LIMITS.passkey.limit, () =>
+    postFromAddress(remoteAddress, '/auth/passkey/options'),
+  );
+}
+
+test('the addresses of one IPv6 /64 network share a limit', async () => {
+  await exhaustAddressLimit('2001:db8:0:1::1');
+
+  assert.equal(await postFromAddress('2001:db8:0:1:a:b:c:d', '/auth/passkey/options'), 429);
+  assert.equal(await postFromAddress('2001:db8:0:2::1', '/auth/passkey/options'), 200);
+});
+
+test('IPv4-mapped addresses have separate limits', async () => {
+  await exhaustAddressLimit('::ffff:198.51.100.1');
+
+  assert.equal(await postFromAddress('::ffff:198.51.100.2', '/auth/passkey/options'), 200);
+});

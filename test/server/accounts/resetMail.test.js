@@ -21,7 +21,7 @@ const smtpServer = new SMTPServer({
   onRcptTo({ address }, _session, callback) {
     const isRefused = address === REFUSED_RECIPIENT;
     refusalCount += Number(isRefused);
-    callback(isRefused ? new Error('Mailbox unavailable') : null);
+    callback(isRefused ? new Error(`<${address}>: Mailbox unavailable`) : null);
   },
   async onData(stream, { envelope, user }, callback) {
     messages.push({
@@ -79,6 +79,15 @@ test('an SMTP failure does not reveal that the account exists', async () => {
 
   await waitUntil(() => refusalCount === 1);
   assert.equal(status, 200);
+});
+
+test('the error of a rejected mail gives the reason without the address', async () => {
+  const mail = { to: REFUSED_RECIPIENT, subject: 'Subject', text: 'Text' };
+
+  await assert.rejects(
+    server.services.mailer.sendMail(mail),
+    /<\[recipient]>: Mailbox unavailable/,
+  );
 });
 
 test('without SMTP_URL, a reset request is refused with the reason', async (context) => {

@@ -44,6 +44,24 @@ export function createSoftwareAuthenticator(defaultOrigin) {
     return { id, rawId: id, type: 'public-key', response: Object.fromEntries(entries) };
   }
 
+  function signData(authenticatorData, clientDataJSON, signingKey = privateKey) {
+    return sign(
+      'sha256',
+      Buffer.concat([authenticatorData, hashBytes(clientDataJSON)]),
+      signingKey,
+    );
+  }
+
+  /** `attestationCertificate` is a P-256 certificate and its private key, as `{der, signingKey}`. */
+  function buildAttestation(authData, clientDataJSON, { attestationCertificate }) {
+    if (!attestationCertificate) {
+      return { fmt: 'none', attStmt: new Map(), authData };
+    }
+    const { der, signingKey } = attestationCertificate;
+    const statement = { alg: -7, sig: signData(authData, clientDataJSON, signingKey), x5c: [der] };
+    return { fmt: 'packed', attStmt: new Map(Object.entries(statement)), authData };
+  }
+
   return {
     createCredential(options, overrides = {}) {
       const authenticatorData = Buffer.concat([
@@ -53,17 +71,17 @@ export function createSoftwareAuthenticator(defaultOrigin) {
         credentialId,
         encodeCoseKey(publicKey),
       ]);
-      const attestation = { fmt: 'none', attStmt: new Map(), authData: authenticatorData };
+      const clientDataJSON = buildClientData('webauthn.create', options.challenge, overrides);
+      const attestation = buildAttestation(authenticatorData, clientDataJSON, overrides);
       return buildCredential({
-        clientDataJSON: buildClientData('webauthn.create', options.challenge, overrides),
+        clientDataJSON,
         attestationObject: isoCBOR.encode(new Map(Object.entries(attestation))),
       });
     },
     getCredential(options, overrides = {}) {
       const clientDataJSON = buildClientData('webauthn.get', options.challenge, overrides);
       const authenticatorData = buildAuthenticatorData(options.rpId, 0, overrides);
-      const signedData = Buffer.concat([authenticatorData, hashBytes(clientDataJSON)]);
-      const signature = sign('sha256', signedData, privateKey);
+      const signature = signData(authenticatorData, clientDataJSON);
       return buildCredential({ clientDataJSON, authenticatorData, signature });
     },
   };
