@@ -1,6 +1,6 @@
 export const SET_TYPES = ['tv', 'broadcast', 'computer', 'arcade', 'other'];
 export const SET_SOURCES = ['marketplace', 'community'];
-export const REPORT_TARGET_TYPES = ['comment', 'message', 'set', 'revision', 'user'];
+export const REPORT_TARGET_TYPES = ['comment', 'message', 'set', 'entry', 'revision', 'user'];
 
 /** The `shipsTo` entry that stands for every country. */
 export const SHIPS_WORLDWIDE = '*';

@@ -138,14 +138,17 @@ function formatEventTime({ kind, at, data }, set) {
 }
 
 /**
- * Converts the `events` of `set` to rows of `{id, icon, tone, title, detail, caption, photos}`.
- * Kinds that a newer server may add are skipped.
+ * Converts the `events` of `set` to rows of `{id, icon, tone, title, detail, caption, photos,
+ * userId, isEntry}`. Kinds that a newer server may add are skipped.
  */
 export function buildTimelineRows(events, set, marketplaces = []) {
   return foldBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS)).map((event) => {
     const marketplace = marketplaces.find(({ name }) => name === event.data.marketplace);
     return {
       id: event.id,
+      userId: event.userId,
+      // Only a collector's find, sighting, purchase or sale has a calendar date.
+      isEntry: Boolean(event.data.date),
       caption: [formatEventTime(event, set), event.data.locality].filter(Boolean).join(' · '),
       photos: event.data.photos ?? [],
       ...EVENT_DESCRIBERS[event.kind](event, marketplace ? ` on ${marketplace.label}` : ''),

@@ -1,7 +1,7 @@
 CREATE TABLE reports (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   target_type text NOT NULL CHECK (
-    target_type IN ('comment', 'message', 'set', 'revision', 'user')
+    target_type IN ('comment', 'message', 'set', 'entry', 'revision', 'user')
   ),
   -- A merge does not rewrite set ids here: readers follow sets.merged_into.
   target_id bigint NOT NULL,

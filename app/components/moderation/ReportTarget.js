@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { buildTimelineRows } from '../../utils/timeline.js';
 import RevisionDiff from '../catalog/RevisionDiff.js';
 import SetRow from '../sets/SetRow.js';
+import TimelineRow from '../sets/TimelineRow.js';
 import Avatar from '../ui/Avatar.js';
 import Button from '../ui/Button.js';
 import Notice from '../ui/Notice.js';
@@ -80,6 +82,14 @@ const ReportTarget = ({ report }) => {
     );
   }
   const openSet = () => navigation.push('SetDetail', { setId: target.setId });
+  if (targetType === 'entry') {
+    const [row] = buildTimelineRows([target]);
+    return (
+      <AuthoredContent author={author} linkLabel="View set" onOpenLink={openSet}>
+        <TimelineRow row={row} isLast />
+      </AuthoredContent>
+    );
+  }
   return (
     <AuthoredContent
       author={author}

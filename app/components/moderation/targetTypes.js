@@ -17,6 +17,11 @@ export const TARGET_TYPE_DETAILS = {
     icon: 'television-classic',
     reasons: [DUPLICATE_REASON, 'Not a CRT', 'Scam', 'Offensive', 'Other'],
   },
+  entry: {
+    noun: 'entry',
+    icon: 'eye-outline',
+    reasons: ['False info', 'Spam', 'Offensive', 'Other'],
+  },
   revision: {
     noun: 'edit',
     icon: 'create-outline',

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useConfig } from '../../hooks/useConfig.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { fetchSetEvents } from '../../service/sets.js';
 import { buildTimelineRows } from '../../utils/timeline.js';
+import ReportMenu from '../moderation/ReportMenu.js';
 import Button from '../ui/Button.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
 import TimelineRow from './TimelineRow.js';
@@ -13,6 +16,8 @@ const COLLAPSED_ROW_COUNT = 6;
 /** The history of `set`: the events of its detail reply, then earlier pages on request. */
 const SetTimeline = ({ set }) => {
   const config = useConfig();
+  const currentUser = useCurrentUser();
+  const menu = useItemMenu();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasEarlierPages = Boolean(set.eventsNextPage);
   const earlierEvents = usePagedQuery({
@@ -37,9 +42,24 @@ const SetTimeline = ({ set }) => {
     <>
       <View>
         {visibleRows.map((row, index) => (
-          <TimelineRow key={row.id} row={row} isLast={index === visibleRows.length - 1} />
+          <TimelineRow
+            key={row.id}
+            row={row}
+            isLast={index === visibleRows.length - 1}
+            onOpenMenu={row.isEntry && row.userId !== currentUser?.id ? menu.openMenu : null}
+          />
         ))}
       </View>
+      {menu.item && (
+        <ReportMenu
+          key={menu.item.id}
+          title={menu.item.title}
+          targetType="entry"
+          targetId={menu.item.id}
+          isVisible={menu.isOpen}
+          onClose={menu.closeMenu}
+        />
+      )}
       {isPageUnavailable && (
         <InlineQueryFallback
           query={earlierEvents}

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import IconButton from '../ui/IconButton.js';
 import IconTile from '../ui/IconTile.js';
 import Photo from '../ui/Photo.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
 import { usePhotoViewer } from './usePhotoViewer.js';
 
-const TimelineRow = ({ row, isLast }) => {
+const TimelineRow = ({ row, isLast, onOpenMenu }) => {
   const { tw } = useTheme();
   const { openPhoto, photoViewer } = usePhotoViewer(row.photos);
   const { icon, tone, title, detail, caption, photos } = row;
@@ -42,6 +43,16 @@ const TimelineRow = ({ row, isLast }) => {
           </View>
         )}
       </View>
+      {onOpenMenu && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for the entry: ${title}`}
+          color="secondary"
+          iconSize={18}
+          onPress={() => onOpenMenu(row)}
+          style={tw`-mx-2.5 -mt-2.5`}
+        />
+      )}
       {photoViewer}
     </View>
   );

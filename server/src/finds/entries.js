@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
+import { buildUserSummary } from '../accounts/userSummary.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { attachPhotos, releasePhotos } from '../media/attachments.js';
 import { insertSetEvent } from '../sets/eventQueries.js';
 
-// An entry is an event that a collector wrote. It owns the photos in its `data.photos`.
+// An entry is a `logged`, `acquired` or `sold` event that a collector wrote. No other event has
+// `data.date`. An entry owns the photos in its `data.photos`.
 
 function omitEmptyValues(data) {
   return Object.fromEntries(Object.entries(data).filter(([, value]) => value?.length > 0));
@@ -73,4 +75,26 @@ export async function deleteEntries(transaction, condition) {
 
 export function deleteEntry(transaction, eventId) {
   return deleteEntries(transaction, sql`id = ${eventId}`);
+}
+
+/** Reads the publicly visible entries among `eventIds`, in no particular order. */
+export function readEntries(database, eventIds) {
+  return queryRows(
+    database,
+    sql`
+      SELECT events.id, set_id AS "setId", kind, data, at, user_id AS "userId",
+        ${buildUserSummary(sql`events.user_id`)} AS "user"
+      FROM set_events AS events JOIN sets ON sets.id = events.set_id
+      WHERE events.id = ANY(${eventIds}::bigint[]) AND data ->> 'date' IS NOT NULL
+        AND events.hidden_at IS NULL AND sets.hidden_at IS NULL`,
+  );
+}
+
+/** Hides an entry and releases its photos. The row stays, because private rows cascade from it. */
+export async function hideEntry(transaction, { eventId, now }) {
+  const [entry] = await readEntries(transaction, [eventId]);
+  await releasePhotos(transaction, entry?.data.photos ?? []);
+  await transaction.query(
+    sql`UPDATE set_events SET hidden_at = ${now}, data = data - 'photos' WHERE id = ${eventId}`,
+  );
 }

@@ -14,21 +14,28 @@ function deriveStatus({ isInCollection, lastTransfer, lastSighting }) {
 }
 
 /**
- * Derives a community set's status from its history, so that entries may arrive late or be
- * withdrawn. A marketplace set is left alone: only its listings decide its status.
+ * Derives a community set's status from its history, so that entries may arrive late, or be
+ * withdrawn or hidden. A marketplace set is left alone: only its listings decide its status.
  */
 export async function refreshSetStatus({ transaction, now }, setId) {
   const facts = await queryFirstRow(
     transaction,
     sql`
-      SELECT EXISTS (SELECT FROM collection_items WHERE set_id = ${setId}) AS "isInCollection",
+      WITH events AS (SELECT * FROM set_events WHERE set_id = ${setId} AND hidden_at IS NULL)
+      SELECT
+        EXISTS (
+          SELECT FROM collection_items JOIN events ON events.id = acquired_event_id
+        ) AS "isInCollection",
         (
-          SELECT kind FROM set_events WHERE set_id = ${setId} AND kind IN ('acquired', 'sold')
-          ORDER BY id DESC LIMIT 1
+          SELECT kind FROM events WHERE kind IN ('acquired', 'sold') ORDER BY id DESC LIMIT 1
         ) AS "lastTransfer",
         (
-          SELECT data ->> 'sighting' FROM set_events
-          WHERE set_id = ${setId} AND data ->> 'sighting' IS NOT NULL
+          SELECT data ->> 'sighting' FROM events
+          -- After a merge, the newer find supersedes the sightings that came before it.
+          WHERE data ->> 'sighting' IS NOT NULL AND at >= ALL (
+            SELECT first_seen_at FROM sets
+            WHERE (id = ${setId} OR merged_into = ${setId}) AND lat IS NOT NULL
+          )
           ORDER BY data ->> 'date' DESC, at DESC, id DESC LIMIT 1
         ) AS "lastSighting"`,
   );

@@ -2,6 +2,8 @@ import sql from 'sql-template-tag';
 import { deleteUserSessions } from '../accounts/sessions.js';
 import { hideComment } from '../comments/commentQueries.js';
 import { hideMessage } from '../conversations/messageQueries.js';
+import { hideEntry } from '../finds/entries.js';
+import { refreshSetStatus } from '../finds/setStatus.js';
 import { hideSetPhotos } from '../media/attachments.js';
 import { revertRevision } from '../models/revertRevision.js';
 import { awardPoints } from '../points/ledger.js';
@@ -11,6 +13,7 @@ import {
   closeSetReports,
   closeTargetReports,
 } from '../reports/reportQueries.js';
+import { lockSet } from '../sets/setQueries.js';
 import { mergeSets } from './mergeSets.js';
 
 // An action takes a `context`, `{transaction, moderator, now}`, and a queue item. It also closes
@@ -36,6 +39,14 @@ async function hideReportedSet(context, set) {
   await closeSetReports(context, set.id);
 }
 
+async function hideReportedEntry(context, entry) {
+  const { transaction, now } = context;
+  const setId = await lockSet(transaction, entry.setId);
+  await hideEntry(transaction, { eventId: entry.id, now });
+  await refreshSetStatus(context, setId);
+  await closeTargetReports(context, 'entry', entry.id);
+}
+
 async function revertReportedRevision(context, revision, { shouldHide }) {
   const { transaction, moderator, now } = context;
   await revertRevision(transaction, { revisionId: revision.id, user: moderator, now, shouldHide });
@@ -46,6 +57,7 @@ const HIDE_HANDLERS = {
   comment: hideReportedComment,
   message: hideReportedMessage,
   set: hideReportedSet,
+  entry: hideReportedEntry,
   revision: (context, revision) => revertReportedRevision(context, revision, { shouldHide: true }),
 };
 

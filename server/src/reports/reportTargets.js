@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { readComments } from '../comments/commentQueries.js';
 import { queryRows } from '../database/query.js';
+import { readEntries } from '../finds/entries.js';
 import { readSets } from '../sets/setQueries.js';
 
 function indexById(rows) {
@@ -36,6 +37,10 @@ async function readSetTargets(database, setIds, now) {
   return new Map(rows.map((row) => [row.id, setsById.get(row.currentId)]));
 }
 
+async function readEntryTargets(database, eventIds) {
+  return indexById(await readEntries(database, eventIds));
+}
+
 async function readRevisionTargets(database, revisionIds) {
   const revisions = await queryRows(
     database,
@@ -61,6 +66,7 @@ const TARGET_TYPES = {
   comment: { readTargets: readCommentTargets, authorKey: 'userId' },
   message: { readTargets: readMessageTargets, authorKey: 'senderId' },
   set: { readTargets: readSetTargets, authorKey: 'loggedBy' },
+  entry: { readTargets: readEntryTargets, authorKey: 'userId' },
   revision: { readTargets: readRevisionTargets, authorKey: 'userId' },
   user: { readTargets: readUserTargets, authorKey: 'id' },
 };

@@ -15,7 +15,7 @@ export async function insertSetEvent(database, { setId, kind, data = {}, userId 
   return id;
 }
 
-/** Returns one page of a set's history, newest first, without hidden comments. */
+/** Returns one page of a set's history, newest first, without hidden entries and comments. */
 export async function readEventPage(database, { setId, cursor }) {
   const events = await queryRows(
     database,
@@ -25,7 +25,8 @@ export async function readEventPage(database, { setId, cursor }) {
         data || jsonb_strip_nulls(jsonb_build_object('body', comments.body)) AS data
       FROM set_events AS events
       LEFT JOIN comments ON comments.id = (data ->> 'commentId')::bigint AND comments.hidden_at IS NULL
-      WHERE events.set_id = ${setId} AND (kind <> 'comment' OR comments.id IS NOT NULL)
+      WHERE events.set_id = ${setId} AND events.hidden_at IS NULL
+        AND (kind <> 'comment' OR comments.id IS NOT NULL)
         ${buildCursorClause(cursor, sql`at`, sql`events.id`)}
       ORDER BY at DESC, events.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
