@@ -58,7 +58,10 @@ export async function removeFromCollection(context, { setId: requestedId }) {
   const { transaction, user } = context;
   const setId = await lockSet(transaction, requestedId);
   const item = await deleteCollectionItem(transaction, { setId, userId: user.id });
-  if (item && !item.isFromFind) {
+  if (!item) {
+    return;
+  }
+  if (!item.isFromFind) {
     await deleteEntry(transaction, item.eventId);
   }
   await refreshOrDeleteSet(context, setId);

@@ -20,6 +20,8 @@ export async function awardFindPoint({ transaction, user, now }, findId) {
   }
 }
 
-export function revokeFindPoint(transaction, findId) {
-  return revokePoints(transaction, { reason: REASON, refId: findId });
+/** Includes the logger's own link points, or logging, linking and deleting would pay every time. */
+export async function revokeFindPoints({ transaction, user }, findId) {
+  await revokePoints(transaction, { reason: REASON, refId: findId });
+  await revokePoints(transaction, { reason: 'set_link', refId: findId, userId: user.id });
 }

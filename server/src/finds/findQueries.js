@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { queryFirstRow } from '../database/query.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
 import { buildSearchTokens } from '../sets/searchText.js';
 
 /** Inserts a community set with the status "spotted", and returns its id. */
@@ -54,6 +54,10 @@ export async function updateFindLocation(transaction, findId, location) {
 }
 
 export async function updateFindAcquiredEvent(transaction, findId, eventId) {
+  // After a merge, the event can belong to the user's other find on the same set.
+  await transaction.query(
+    sql`UPDATE finds SET acquired_event_id = NULL WHERE acquired_event_id = ${eventId}`,
+  );
   await transaction.query(
     sql`UPDATE finds SET acquired_event_id = ${eventId} WHERE id = ${findId}`,
   );
@@ -73,7 +77,8 @@ export function readFind(database, { setId, userId, loggedEventId }) {
         data ->> 'date' AS date, data ->> 'notes' AS notes, data ->> 'locality' AS locality,
         CASE WHEN finds.id = finds.set_id THEN to_jsonb(sets.photos)
           ELSE coalesce(data -> 'photos', '[]') END AS photos,
-        sets.title, CASE WHEN is_linked_by_user THEN model_id END AS "userLinkedModelId"
+        sets.title, model_id AS "modelId",
+        CASE WHEN is_linked_by_user THEN model_id END AS "userLinkedModelId"
       FROM finds
       JOIN sets ON sets.id = finds.set_id
       JOIN set_events ON set_events.id = logged_event_id
@@ -81,4 +86,12 @@ export function readFind(database, { setId, userId, loggedEventId }) {
         ${loggedEventId ? sql`AND logged_event_id = ${loggedEventId}` : empty}
       ORDER BY "isMerged", finds.id LIMIT 1`,
   );
+}
+
+export async function listLoggedEventIds(database, { setId, userId }) {
+  const rows = await queryRows(
+    database,
+    sql`SELECT logged_event_id AS id FROM finds WHERE set_id = ${setId} AND user_id = ${userId}`,
+  );
+  return rows.map((row) => row.id);
 }

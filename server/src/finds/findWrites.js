@@ -55,9 +55,14 @@ async function createFind(context, input) {
   return { setId, eventId };
 }
 
+/** The form sends every field, and reading an unchanged title again would undo an unlink. */
+function hasIdentityChanged(find, { title = find.title, modelId = find.modelId }) {
+  return title !== find.title || modelId !== find.modelId;
+}
+
 async function updateIdentity(context, find, changes) {
   // A merged find is only an entry in the history of a set that another record names.
-  if (find.isMerged || (changes.title === undefined && changes.modelId === undefined)) {
+  if (find.isMerged || !hasIdentityChanged(find, changes)) {
     return;
   }
   const { title = find.title, modelId = find.userLinkedModelId } = changes;
@@ -69,9 +74,7 @@ async function updateLocation(context, find, location) {
   const { transaction } = context;
   const place = await resolvePublicPlace(transaction, location);
   await queries.updateFindLocation(transaction, find.id, location);
-  if (!find.isMerged) {
-    await queries.updateSetPlace(transaction, find.setId, place);
-  }
+  await queries.updateSetPlace(transaction, find.id, place);
   await updateEntry(context, find.loggedEventId, { locality: place.locality });
 }
 
@@ -118,6 +121,15 @@ export async function updateFind(context, find, changes) {
     await changeKind(context, find, changes);
   } else if (find.kind === 'bought') {
     await updatePurchase(context, find, changes);
+  }
+}
+
+/** Deletes the user's find on a set, and any duplicates of theirs that were merged with it. */
+export async function deleteOwnFinds(context, requestedSetId) {
+  const { transaction, user } = context;
+  const { setId } = await lockOwnFind(context, { setId: requestedSetId });
+  for (const eventId of await queries.listLoggedEventIds(transaction, { setId, userId: user.id })) {
+    await deleteFind(context, await lockOwnFind(context, { setId, eventId }));
   }
 }
 

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
 import { ApiError } from '../http/apiError.js';
-import { refreshSetStatus } from './setStatus.js';
 
 async function assertNoOwnerConflict(transaction, { fromSetId, toSetId }) {
   const { hasConflict } = await queryFirstRow(
@@ -35,24 +34,46 @@ async function moveCollectionItems(transaction, { fromSetId, toSetId }) {
   );
 }
 
-/** The event is not looked up through `finds`, whose row is deleted with the logger's account. */
+/**
+ * Returns the SQL for the id of the `logged` event of the find that created `setId`. It does not use
+ * `finds`, whose row is deleted with the logger's account.
+ */
+function buildLoggedEventId(setId) {
+  return sql`(
+    SELECT min(events.id)
+    FROM sets JOIN set_events AS events ON events.set_id = coalesce(sets.merged_into, sets.id)
+    WHERE sets.id = ${setId} AND events.kind = 'logged' AND events.at = sets.first_seen_at
+      AND events.user_id IS NOT DISTINCT FROM sets.logged_by
+  )`;
+}
+
 async function movePhotosToLoggedEvent(transaction, setId) {
   await transaction.query(sql`
     UPDATE set_events SET data = data || jsonb_build_object('photos', sets.photos)
     FROM sets
-    WHERE sets.id = ${setId} AND sets.photos <> '{}' AND set_events.id = (
-      SELECT min(id) FROM set_events
-      WHERE set_id = ${setId} AND kind = 'logged' AND at = sets.first_seen_at
-        AND user_id IS NOT DISTINCT FROM sets.logged_by AND data -> 'photos' IS NULL
-    )`);
+    WHERE sets.id = ${setId} AND sets.photos <> '{}'
+      AND set_events.id = ${buildLoggedEventId(setId)}`);
   await transaction.query(sql`UPDATE sets SET photos = '{}' WHERE id = ${setId}`);
+}
+
+/** Makes the merged set `setId` visible again, with the photos that the merge moved to its event. */
+export async function restoreMergedSet(transaction, setId) {
+  const event = await queryFirstRow(
+    transaction,
+    sql`SELECT id, data FROM set_events WHERE id = ${buildLoggedEventId(setId)}`,
+  );
+  const { photos = [], ...data } = event.data;
+  await transaction.query(sql`UPDATE set_events SET data = ${data} WHERE id = ${event.id}`);
+  await transaction.query(
+    sql`UPDATE sets SET merged_into = NULL, photos = ${photos} WHERE id = ${setId}`,
+  );
 }
 
 /**
  * Moves the history, finds, photos and collection items of one locked set to another. Throws a 409
  * when the two sets are in different collections.
  */
-export async function moveFindRecords(transaction, { fromSetId, toSetId, now }) {
+export async function moveFindRecords(transaction, { fromSetId, toSetId }) {
   await assertNoOwnerConflict(transaction, { fromSetId, toSetId });
   await movePhotosToLoggedEvent(transaction, fromSetId);
   await transaction.query(
@@ -60,5 +81,4 @@ export async function moveFindRecords(transaction, { fromSetId, toSetId, now }) 
   );
   await transaction.query(sql`UPDATE finds SET set_id = ${toSetId} WHERE set_id = ${fromSetId}`);
   await moveCollectionItems(transaction, { fromSetId, toSetId });
-  await refreshSetStatus({ transaction, now }, toSetId);
 }

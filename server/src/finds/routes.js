@@ -8,8 +8,7 @@ import {
 import { acquisitionHandler } from '../collection/collectionWrites.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
-import { findHandler, lockOwnFind, updateFind } from './findWrites.js';
-import { deleteFind } from './removal.js';
+import { deleteOwnFinds, findHandler, lockOwnFind, updateFind } from './findWrites.js';
 import { sightingHandler } from './sightings.js';
 import { applySubmission, withdrawSubmission } from './submissions.js';
 import { runUserWrite, writeAndReadSet } from './userWrite.js';
@@ -37,9 +36,9 @@ export function registerFindRoutes(app, services) {
   });
 
   app.delete('/sets/:id', { schema: { params } }, async (request, reply) => {
-    await runUserWrite(services, request.user, async (context) => {
-      await deleteFind(context, await lockOwnFind(context, { setId: request.params.id }));
-    });
+    await runUserWrite(services, request.user, (context) =>
+      deleteOwnFinds(context, request.params.id),
+    );
     return reply.code(204).send();
   });
 

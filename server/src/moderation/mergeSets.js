@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { moveComments } from '../comments/commentQueries.js';
 import { moveFindRecords } from '../finds/mergeFinds.js';
+import { refreshSetStatus } from '../finds/setStatus.js';
 import { lockSets, refillSets } from '../listings/refillSets.js';
 import { moveMatches } from '../savedSearches/moveMatches.js';
 import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
@@ -35,9 +36,24 @@ async function redirectSet(transaction, { fromSetId, toSetId }) {
     UPDATE sets SET merged_into = ${toSetId} WHERE id = ${fromSetId} OR merged_into = ${fromSetId}`);
 }
 
-/** Only a marketplace set can hold listings, so it survives a merge with a community set. */
+/** Moves everything from one locked set to another, and redirects `fromSetId` to `toSetId`. */
+export async function moveSetRecords(transaction, direction, now) {
+  await moveFindRecords(transaction, direction);
+  await moveComments(transaction, direction);
+  await moveFavorites(transaction, direction);
+  await moveListings(transaction, direction);
+  await moveMatches(transaction, direction);
+  await copyModelLink(transaction, direction);
+  await redirectSet(transaction, direction);
+  await refreshSetStatus({ transaction, now }, direction.toSetId);
+}
+
+/** A community set cannot hold listings, and has no position once its find is deleted. */
 function chooseMergeDirection({ duplicate, original }) {
-  return duplicate.source === 'marketplace' && original.source === 'community'
+  const shouldKeepDuplicate =
+    original.source === 'community' &&
+    (duplicate.source === 'marketplace' || original.lat === null);
+  return shouldKeepDuplicate
     ? { fromSetId: original.id, toSetId: duplicate.id }
     : { fromSetId: duplicate.id, toSetId: original.id };
 }
@@ -50,12 +66,6 @@ export async function mergeSets(transaction, { duplicate, original, now }) {
   }
   const direction = chooseMergeDirection({ duplicate, original });
   await lockSets(transaction, [duplicate.id, original.id]);
-  await moveFindRecords(transaction, { ...direction, now });
-  await moveComments(transaction, direction);
-  await moveFavorites(transaction, direction);
-  await moveListings(transaction, direction);
-  await moveMatches(transaction, direction);
-  await copyModelLink(transaction, direction);
-  await redirectSet(transaction, direction);
+  await moveSetRecords(transaction, direction, now);
   return direction.toSetId;
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 const AMOUNT_BY_REASON = {
   model_edit: 5,
@@ -22,10 +22,12 @@ export async function awardPoints(database, { reason, awards, now }) {
     WHERE users.id = totals.user_id`);
 }
 
-export async function revokePoints(database, { reason, refId }) {
+/** Removes the entry for `reason` and `refId`. With `userId`, only if that user earned it. */
+export async function revokePoints(database, { reason, refId, userId }) {
   await database.query(sql`
     WITH entry AS (
       DELETE FROM point_entries WHERE reason = ${reason} AND ref_id = ${refId}
+        ${userId ? sql`AND user_id = ${userId}` : empty}
       RETURNING user_id, amount
     )
     UPDATE users SET points = points - entry.amount FROM entry WHERE users.id = entry.user_id`);

@@ -1,7 +1,7 @@
 import { calculateDistanceMi } from '@scanline-scout/common/distance.js';
 import { getCurrentStatus, getEndedAt } from '@scanline-scout/common/lifecycle.js';
 import { MAX_PHOTO_COUNT } from '@scanline-scout/common/limits.js';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { buildPage } from '../http/pagination.js';
@@ -67,28 +67,30 @@ export async function readSetPage(database, rows, { timeKey, now, origin }) {
   };
 }
 
-async function findVisibleSetId(database, setId, lockClause) {
-  const row = await queryFirstRow(
+/** Returns the id that `setId` has after any merges. Throws a 404 for a missing or hidden set. */
+export async function resolveSetId(database, setId) {
+  const set = await queryFirstRow(
     database,
     sql`
-      SELECT merged_into AS "mergedInto", hidden_at AS "hiddenAt" FROM sets
-      WHERE id = ${setId} ${lockClause}`,
+      SELECT id FROM sets
+      WHERE id = (SELECT coalesce(merged_into, id) FROM sets WHERE id = ${setId})
+        AND ${IS_SET_VISIBLE}`,
   );
-  if (row?.mergedInto) {
-    return findVisibleSetId(database, row.mergedInto, lockClause);
-  }
-  if (!row || row.hiddenAt) {
+  if (!set) {
     throw createNotFoundError('set');
   }
-  return setId;
+  return set.id;
 }
 
-/** Returns the id that `setId` has after any merges. Throws a 404 for a missing or hidden set. */
-export function resolveSetId(database, setId) {
-  return findVisibleSetId(database, setId, empty);
-}
-
-/** `resolveSetId` for a write: the set cannot be merged or deleted until `transaction` ends. */
-export function lockSet(transaction, setId) {
-  return findVisibleSetId(transaction, setId, sql`FOR NO KEY UPDATE`);
+/**
+ * `resolveSetId` for a write: the set cannot be merged or deleted until `transaction` ends. It locks
+ * only the surviving set, because locking the merged one first would deadlock with a merge.
+ */
+export async function lockSet(transaction, requestedId) {
+  const setId = await resolveSetId(transaction, requestedId);
+  const { rowCount } = await transaction.query(
+    sql`SELECT FROM sets WHERE id = ${setId} AND ${IS_SET_VISIBLE} FOR NO KEY UPDATE`,
+  );
+  // No row matches when the set was merged, hidden or deleted since it was resolved.
+  return rowCount === 1 ? setId : lockSet(transaction, setId);
 }

@@ -24,6 +24,11 @@ async function hasPhotoFiles(key) {
   return paths.some((path) => path.includes(key));
 }
 
+async function linkAnyModel(linkingUser, setId) {
+  const [model] = (await server.guest.get('/models')).body.items;
+  await linkingUser.put(`/sets/${setId}/model`, { modelId: model.id });
+}
+
 describe('editing', () => {
   test('omitted fields keep their values', async () => {
     const original = await logFind(user, {
@@ -43,6 +48,15 @@ describe('editing', () => {
     const set = await editFind(id, { title: 'Predicta' });
 
     assert.equal((await readVisibility(server.guest, set)).isInFeed, true);
+  });
+
+  test('an unchanged title does not restore a model that was unlinked', async () => {
+    const { id, title } = await logFind(user, { title: 'Sony PVM-20M2U lookalike' });
+    await user.put(`/sets/${id}/model`, { modelId: null });
+
+    const set = await editFind(id, { title, modelId: null, notes: 'No badge' });
+
+    assert.equal(set.modelId, null);
   });
 
   test('a new place replaces the old one in the history too', async () => {
@@ -152,6 +166,25 @@ describe('deleting', () => {
     assert.equal(await readPoints(user), 10);
   });
 
+  test("it takes back the logger's points for linking the find", async () => {
+    const { id } = await logFind(user);
+    await linkAnyModel(user, id);
+    assert.equal(await readPoints(user), 3);
+
+    await user.delete(`/sets/${id}`);
+
+    assert.equal(await readPoints(user), 0);
+  });
+
+  test('another collector keeps the points for linking the find', async () => {
+    const { id } = await logFind(user);
+    await linkAnyModel(otherUser, id);
+
+    await user.delete(`/sets/${id}`);
+
+    assert.equal(await readPoints(otherUser), 2);
+  });
+
   test('only the logger may delete', async () => {
     const { id } = await logFind(otherUser);
 
@@ -179,6 +212,15 @@ describe("deleting a find that is in another collector's collection", () => {
 
     assert.deepEqual([set.logger, set.lat, set.locality, set.photos], [null, null, null, []]);
     assert.deepEqual(listEventKinds(set), ['acquired']);
+  });
+
+  test('a removal by a user who does not have the set deletes nothing', async () => {
+    const setId = await deleteCollectedFind();
+    await otherUser.post(`/collection/${setId}/sale`);
+
+    await user.delete(`/collection/${setId}`);
+
+    assert.equal((await server.guest.get(`/sets/${setId}`)).status, 200);
   });
 
   test('the set goes when they remove it too', async () => {
