@@ -12,12 +12,15 @@ import DraftsBanner from '../finds/DraftsBanner.js';
 import SetGrid from '../sets/SetGrid.js';
 import FeedFooter from './FeedFooter.js';
 import FeedHeader from './FeedHeader.js';
+import NewSetsButton from './NewSetsButton.js';
 import { useFeed } from './useFeed.js';
+import { useFeedUpdates } from './useFeedUpdates.js';
 
 const FeedScreen = () => {
   const { tw } = useTheme();
   const filterParams = useSelector(selectFilterParams, shallowEqual);
   const query = useFeed(filterParams);
+  const newSetCount = useFeedUpdates(filterParams, query);
   const listRef = useRef(null);
 
   useScrollToTop(listRef);
@@ -26,23 +29,31 @@ const FeedScreen = () => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterParams]);
 
+  const showNewSets = () => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    query.refresh();
+  };
+
   return (
     <View style={tw`flex-1 bg-page`}>
       <FeedHeader />
       <FilterBar />
-      <SetGrid
-        ref={listRef}
-        query={query}
-        header={
-          <>
-            <TypeStrip />
-            <ActiveFilters />
-            <DraftsBanner />
-          </>
-        }
-        empty={<NoMatches />}
-        footer={<FeedFooter />}
-      />
+      <View style={tw`flex-1`}>
+        <SetGrid
+          ref={listRef}
+          query={query}
+          header={
+            <>
+              <TypeStrip />
+              <ActiveFilters />
+              <DraftsBanner />
+            </>
+          }
+          empty={<NoMatches />}
+          footer={<FeedFooter />}
+        />
+        <NewSetsButton count={newSetCount} onPress={showNewSets} />
+      </View>
     </View>
   );
 };

@@ -11,10 +11,14 @@ function canRefetchAutomatically(query) {
   return (query.state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
 }
 
+export function getFeedKey(filterParams) {
+  return ['sets', filterParams];
+}
+
 /** The paged query for `filterParams`. Its `items` drop ended sets on time, also while offline. */
 export function useFeed(filterParams) {
   const query = usePagedQuery({
-    queryKey: ['sets', filterParams],
+    queryKey: getFeedKey(filterParams),
     fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
     meta: { persist: true },
     refetchOnWindowFocus: canRefetchAutomatically,
