@@ -3,6 +3,7 @@ import { keepFirstPages } from '../utils/pages.js';
 
 export const QUERY_CACHE_KEY = 'queryCache';
 export const MAX_CACHE_BYTES = 900_000;
+export const MAX_QUERIES_PER_RESOURCE = 100;
 // Increment when a persisted response changes shape, so that older caches are discarded.
 const CACHE_VERSION = '1';
 
@@ -28,10 +29,10 @@ function createSnapshot(query) {
 }
 
 /**
- * Orders `queries` so that the newest of each resource comes first, then the second newest of each.
+ * Returns the `queries` to save: the newest of each resource first, then the second newest of each.
  * Many Feed searches therefore cannot evict the favorites.
  */
-function sortByPriority(queries) {
+function selectByPriority(queries) {
   const countsByResource = new Map();
   return [...queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
@@ -42,6 +43,7 @@ function sortByPriority(queries) {
       countsByResource.set(resource, rank + 1);
       return { query, rank };
     })
+    .filter(({ rank }) => rank < MAX_QUERIES_PER_RESOURCE)
     .sort((first, second) => first.rank - second.rank)
     .map(({ query }) => query);
 }
@@ -50,7 +52,7 @@ function serializeCache(persistedClient) {
   const queries = [];
   const cache = { ...persistedClient, clientState: { mutations: [], queries } };
   let remainingBytes = MAX_CACHE_BYTES - countJsonBytes(cache);
-  for (const query of sortByPriority(persistedClient.clientState.queries)) {
+  for (const query of selectByPriority(persistedClient.clientState.queries)) {
     const snapshot = createSnapshot(query);
     const byteCount = countJsonBytes(snapshot) + ','.length;
     if (byteCount <= remainingBytes) {
@@ -73,7 +75,9 @@ export function createPersistOptions(storage) {
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
-        query.meta?.persist === true && query.state.data !== undefined,
+        query.meta?.persist === true &&
+        query.state.data !== undefined &&
+        query.state.error?.status !== 404,
     },
   };
 }

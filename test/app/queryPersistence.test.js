@@ -5,7 +5,12 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { PERSISTED_QUERY_OPTIONS, createQueryClient } from '../../app/service/queryClient.js';
-import { QUERY_CACHE_KEY, createPersistOptions } from '../../app/service/queryPersistence.js';
+import {
+  MAX_QUERIES_PER_RESOURCE,
+  QUERY_CACHE_KEY,
+  createPersistOptions,
+} from '../../app/service/queryPersistence.js';
+import { removePrivateQueries } from '../../app/service/session/privateQueries.js';
 import { createMemoryStorage } from './support/memoryStorage.js';
 import { createSet } from './support/sets.js';
 
@@ -25,6 +30,15 @@ function cachePages(queryClient, queryKey, pageCount = 1) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextPage,
     pages: pageCount,
+  });
+}
+
+function cacheSetDetail(queryClient, setId, queryFn) {
+  return queryClient.prefetchQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['set', setId],
+    queryFn,
+    staleTime: 0,
   });
 }
 
@@ -103,6 +117,39 @@ test('a list that is not opened survives a second restart', async () => {
 
   assert.deepEqual(restoredClient.getQueryData(FAVORITES_KEY).pages, [LARGE_PAGE]);
 });
+
+test('the number of saved set details is limited', async () => {
+  const queryClient = createQueryClient();
+  for (let index = 0; index <= MAX_QUERIES_PER_RESOURCE; index += 1) {
+    await cacheSetDetail(queryClient, String(index), () => createSet());
+  }
+
+  const restoredClient = await saveAndRestoreCache(queryClient);
+
+  assert.equal(restoredClient.getQueryCache().getAll().length, MAX_QUERIES_PER_RESOURCE);
+});
+
+test('a set that the server has removed is not saved', async () => {
+  const queryClient = createQueryClient();
+  await cacheSetDetail(queryClient, '1', () => createSet());
+  await cacheSetDetail(queryClient, '1', () => Promise.reject({ status: 404 }));
+
+  const restoredClient = await saveAndRestoreCache(queryClient);
+
+  assert.equal(restoredClient.getQueryData(['set', '1']), undefined);
+});
+
+for (const privateField of ['ownFind', 'collectionItem']) {
+  test(`a guest's launch drops a saved set that has ${privateField}`, async () => {
+    const queryClient = createQueryClient();
+    await cacheSetDetail(queryClient, '1', () => createSet({ [privateField]: {} }));
+    const restoredClient = await saveAndRestoreCache(queryClient);
+
+    removePrivateQueries(restoredClient);
+
+    assert.equal(restoredClient.getQueryData(['set', '1']), undefined);
+  });
+}
 
 test('a query without meta.persist is not saved', async () => {
   const queryClient = createQueryClient();

@@ -1,5 +1,5 @@
 import { fetchModel } from '../../service/models.js';
-import { invalidateSets } from '../../service/queryClient.js';
+import { PERSISTED_QUERY_OPTIONS, invalidateSets } from '../../service/queryClient.js';
 
 // 'me' covers the profile's points, and the sets in Favorites and My Collection.
 const CATALOG_QUERY_ROOTS = ['models', 'model', 'me'];
@@ -8,6 +8,7 @@ export function getModelQueryOptions(modelId) {
   return {
     queryKey: ['model', modelId],
     queryFn: ({ signal }) => fetchModel(modelId, { signal }),
+    ...PERSISTED_QUERY_OPTIONS,
   };
 }
 

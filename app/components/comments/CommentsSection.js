@@ -15,6 +15,7 @@ const CommentsSection = ({ set }) => {
   const query = usePagedQuery({
     queryKey: getCommentsKey(set.id),
     fetchPage: (request) => fetchComments(set.id, request),
+    meta: { persist: true },
   });
 
   const renderFooter = () => {

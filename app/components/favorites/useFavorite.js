@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../service/apiClient.js';
 import { addFavorite, fetchFavoriteIds, removeFavorite } from '../../service/favorites.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { selectCurrentUser, selectIsSignedIn } from '../../store/sessionSlice.js';
+import { getSetQueryOptions } from '../sets/setDetailQuery.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import {
   FAVORITE_IDS_KEY,
@@ -69,6 +70,12 @@ export function useFavorite(setId) {
     mutationFn: saveChange,
     // Mutations of one scope run in sequence, so the last of several quick taps wins.
     scope: { id: mutationKey.join(':') },
+    onSuccess: (_data, { isFavorite }) => {
+      if (isFavorite) {
+        // Saves the details for offline use.
+        queryClient.prefetchQuery(getSetQueryOptions(setId, origin));
+      }
+    },
     onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
   });
   const pendingValues = useMutationState({

@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchSet } from '../../service/sets.js';
+import { useState } from 'react';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
 import SetDetail from './SetDetail.js';
+import { getSetQueryOptions, mergeCachedDetail } from './setDetailQuery.js';
 import { useViewerOrigin } from './useViewerOrigin.js';
 
 const SetDetailScreen = ({ route }) => {
   const { setId, set: cardSet } = route.params;
   const origin = useViewerOrigin();
-  const query = useQuery({
-    queryKey: ['set', setId, origin],
-    queryFn: ({ signal }) => fetchSet(setId, origin, { signal }),
-  });
-  const set = query.data ?? cardSet;
+  const query = useQuery(getSetQueryOptions(setId, origin));
+  const [initialUpdatedAt] = useState(query.dataUpdatedAt);
+  const hasFreshDetail = Boolean(query.data) && query.dataUpdatedAt !== initialUpdatedAt;
+  const set = hasFreshDetail ? query.data : mergeCachedDetail(cardSet, query.data);
   const isRemoved = query.error?.status === 404;
 
   if (!set || isRemoved) {

@@ -6,10 +6,14 @@ function hasData(query) {
   return query.state.data !== undefined;
 }
 
+function hasViewerFields({ state: { data } }) {
+  return Boolean(data?.ownFind || data?.collectionItem);
+}
+
 /** Removes private data that was saved for offline use. Call it before any screen has mounted. */
 export function removePrivateQueries(queryClient) {
   queryClient.removeQueries(OWN_QUERIES);
-  queryClient.removeQueries(SET_DETAIL_QUERIES);
+  queryClient.removeQueries({ ...SET_DETAIL_QUERIES, predicate: hasViewerFields });
 }
 
 /** Updates the cache after a session change. Each user id is undefined for a guest. */
