@@ -19,6 +19,7 @@ function mergeRow(storedModel, row) {
 }
 
 function planImport(storedModels, rows) {
+  const rowKeys = new Set(rows.map(getModelKey));
   // A current name comes last, so that it wins over another model's former name.
   const modelsByKey = new Map([
     ...storedModels.map((model) => [model.importedNameKey, model]),
@@ -37,6 +38,10 @@ function planImport(storedModels, rows) {
     if (!storedModel) {
       const brand = brandsByKey.get(getBrandKey(row.brand));
       plan.newModels.push({ ...EMPTY_MODEL, ...row, brand });
+      continue;
+    }
+    // A file may hold both names of a renamed model. The row with the current name applies.
+    if (storedModel.nameKey !== getModelKey(row) && rowKeys.has(storedModel.nameKey)) {
       continue;
     }
     const mergedModel = mergeRow(storedModel, row);

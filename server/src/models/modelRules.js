@@ -87,10 +87,8 @@ export function redactLaterRevisions(history, revisionId) {
     const isHiddenValue = field in hiddenDiff && isSameFieldValue(from, hiddenDiff[field].to);
     return [field, { from: isHiddenValue ? hiddenDiff[field].from : from, to }];
   };
-  return history
-    .slice(0, index)
-    .map(({ id, diff }) => ({
-      id,
-      diff: Object.fromEntries(Object.entries(diff).map(redactChange)),
-    }));
+  return history.slice(0, index).map(({ id, diff }) => ({
+    id,
+    diff: Object.fromEntries(Object.entries(diff).map(redactChange)),
+  }));
 }

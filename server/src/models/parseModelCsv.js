@@ -10,12 +10,15 @@ const REQUIRED_FIELDS = ['brand', 'modelNumber', 'type'];
 // A sheet may have a title and notes above its header.
 const MAX_HEADER_LINE = 30;
 const REPLACEMENT_CHARACTER = '\ufffd';
+// A UTF-16 byte order mark, decoded as UTF-8.
+const UTF16_PREFIX = REPLACEMENT_CHARACTER.repeat(2);
+// The parser ends an unclosed cell at the next quote, which absorbs the rows in between.
+const UNCLOSED_QUOTE_PATTERN = /^"[^"]*\n/;
 
 const CSV_OPTIONS = {
   bom: true,
   info: true,
   ltrim: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
 };
@@ -68,6 +71,9 @@ function formatValidationError({ message, context }) {
 
 /** Returns `{model}` with the row's non-empty fields, or `{error}`. */
 function parseRow(cells, columnFields) {
+  if (cells.some((cell) => UNCLOSED_QUOTE_PATTERN.test(cell))) {
+    return { error: 'A quote on an earlier line is not closed. The rows since then were skipped.' };
+  }
   if (cells.slice(columnFields.length).some((cell) => cell.trim() !== '')) {
     return { error: 'It has more cells than the header. Quote values that hold the separator.' };
   }
@@ -97,7 +103,11 @@ function parseRow(cells, columnFields) {
  * whose cells were filled. Throws an OperatorError when the file as a whole is unusable.
  */
 export function parseModelCsv(text) {
-  const rows = readRows(text);
+  if (text.startsWith(UTF16_PREFIX)) {
+    throw new OperatorError('The file is UTF-16. Save it as "CSV UTF-8".');
+  }
+  // The parser counts a CRLF inside a quoted cell as two lines.
+  const rows = readRows(text.replace(/\r\n?/g, '\n'));
   const headerIndex = rows.findIndex(({ cells }) => isHeader(cells));
   const headerCells = rows[headerIndex].cells;
   const columnFields = readColumnFields(headerCells);

@@ -17,10 +17,15 @@ before(async () => {
 });
 after(() => server.close());
 
-function importRow(fields) {
+function importRows(partialRows) {
+  const rows = partialRows.map((fields) => ({ brand: 'Zenith', type: 'tv', ...fields }));
   return runInTransaction(server.database, (transaction) =>
-    importModels(transaction, [{ brand: 'Zenith', type: 'tv', ...fields }], server.clock.now()),
+    importModels(transaction, rows, server.clock.now()),
   );
+}
+
+function importRow(fields) {
+  return importRows([fields]);
 }
 
 async function importNewModel(fields) {
@@ -71,6 +76,18 @@ test('an import does not bring back a name that a collector corrected', async ()
   const model = await importNewModel({ modelNumber: 'IPM-23' });
   await editModel(collector, model, { modelNumber: 'IMP-23' });
   assert.equal((await importRow({ modelNumber: 'IPM-23' })).addedCount, 0);
+});
+
+test('of two rows for a renamed model, the one with its current name applies', async () => {
+  const model = await importNewModel({ modelNumber: 'IMP-OLD' });
+  await editModel(collector, model, { modelNumber: 'IMP-NEW' });
+
+  await importRows([
+    { modelNumber: 'IMP-OLD', screenSizeIn: 13 },
+    { modelNumber: 'IMP-NEW', screenSizeIn: 14 },
+  ]);
+
+  assert.equal((await getModel(server, model)).screenSizeIn, 14);
 });
 
 test('a partial list of inputs does not shorten the stored one', async () => {

@@ -65,6 +65,21 @@ test('an unclosed quote is refused with its line', () => {
   assert.throws(() => parseModelCsv(`${HEADER}\n"${ROW}`), /Invalid CSV.*line 2/);
 });
 
+test('an unclosed quote before a later quote is reported', () => {
+  const { errors } = parseModelCsv(`${HEADER}\nSony,KV-1,tv,13,"RF\nSony,KV-2,tv,13,"RF"\n`);
+  assert.match(errors[0], /^Line 3: A quote on an earlier line is not closed/);
+});
+
+test('line numbers stay correct after a cell with CRLF line breaks', () => {
+  const { errors } = parseModelCsv(`${HEADER}\r\nSony,KV-1,tv,13,"RF\r\nRGB"\r\nSony,,tv\r\n`);
+  assert.deepEqual(errors, ['Line 4: Model number is required.']);
+});
+
+test('a UTF-16 file is refused by name', () => {
+  const text = Buffer.from(`\ufeff${HEADER}\n${ROW}`, 'utf16le').toString('utf8');
+  assert.throws(() => parseModelCsv(text), /UTF-16/);
+});
+
 test('any text is parsed or refused with an OperatorError', () => {
   const fragment = fc.constantFrom(HEADER, ROW, '\n', '\r', '"', ',', ';', '\t', ' ', 'x', '\0');
   const property = fc.property(fc.array(fragment), (fragments) => {
