@@ -2,7 +2,7 @@ import { getClauseNeighbor, hasRole, isConnector, isSetMention } from './terms.j
 
 const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube']);
 const LISTABLE_ROLES = new Set(['partNumber', 'accessory', 'tube']);
-const INCLUSION_ROLES = new Set(['with', 'without', 'for', 'defect']);
+const INCLUSION_ROLES = new Set(['with', 'without', 'for', 'purpose', 'defect']);
 const MODIFIER_ROLES = new Set([
   'tube',
   'material',
@@ -16,25 +16,54 @@ const MODIFIER_ROLES = new Set([
   'gaming',
   'article',
   'condition',
+  'purpose',
 ]);
+const KEYWORD_ROLES = new Set(['descriptor', 'gaming', 'era', 'qualifier', 'size']);
 // "With original Sony RM-Y168 remote" has four terms between the connector and the item.
 const MAX_CONNECTOR_DISTANCE = 5;
+const MIN_DETACHED_DISTANCE = 2;
 
 /** Returns the first term after `index` that is not a modifier such as a size or a brand. */
 function findHeadTerm(terms, index) {
   return terms.find((term, termIndex) => termIndex > index && !MODIFIER_ROLES.has(term.role));
 }
 
-/** "Tube color TV", "wood cabinet television". */
+function hasModelAndSize(terms) {
+  return hasRole(terms, 'size') && hasRole(terms, 'modelNumber');
+}
+
+/** "Fernseher Philips Röhre" and `Sony 27" tube`, but not "Trinitron tube only". */
+function isTubeSetName(terms, index) {
+  // Bare tubes are mostly sold for broadcast monitors, so "PVM tube" is a part.
+  const isSetName = ({ role, type }) =>
+    role === 'display' || (role === 'productLine' && type !== 'broadcast');
+  const namesSet =
+    terms.slice(0, index).some(isSetName) || (hasRole(terms, 'brand') && hasRole(terms, 'size'));
+  const isSpareTube = terms[index + 1]?.role === 'for' || hasRole(terms, 'spareMarker');
+  return terms[index].role === 'tube' && namesSet && !isSpareTube;
+}
+
+/** "Tube color TV", "wood cabinet television", `PVM-411 4" rack monitor`. */
 function isDisplayModifier(terms, index) {
-  if (terms[index].role === 'tube') {
-    return [findHeadTerm(terms, index), terms[index + 2]].some((term) => term?.role === 'display');
+  if (terms[index].isCrt) {
+    const nounTerms = [findHeadTerm(terms, index), terms[index + 2]];
+    return nounTerms.some((term) => term?.role === 'display') || isTubeSetName(terms, index);
   }
+  const isCabinet =
+    terms[index].role === 'accessory' && getClauseNeighbor(terms, index, -1)?.role === 'material';
   return (
-    terms[index].role === 'accessory' &&
-    getClauseNeighbor(terms, index, -1)?.role === 'material' &&
-    getClauseNeighbor(terms, index, 1)?.role === 'display'
+    getClauseNeighbor(terms, index, 1)?.role === 'display' &&
+    (isCabinet || hasModelAndSize(terms.slice(0, index)))
   );
+}
+
+/** In "BKM-129X card", the noun stands for the item and the part number only modifies it. */
+function isItem(terms, index) {
+  const { role } = terms[index];
+  if (role === 'partNumber') {
+    return !['part', 'accessory'].includes(terms[index + 1]?.role);
+  }
+  return ITEM_ROLES.has(role) && !isDisplayModifier(terms, index);
 }
 
 function isPlural(term) {
@@ -107,29 +136,41 @@ function isIncludedAfterSet(terms, index, mentionIndex) {
 /** True when the terms before `index` read as a whole set, and not as the name of a part. */
 function isSetDescribed(terms, index) {
   const precedingTerms = terms.slice(0, index);
-  return (
+  const followsDescription =
     !getClauseNeighbor(terms, index, -1) ||
-    ['display', 'size', 'condition'].some((role) => hasRole(precedingTerms, role))
-  );
+    ['display', 'size', 'condition'].some((role) => hasRole(precedingTerms, role));
+  return followsDescription && !hasRole(terms, 'spareMarker');
+}
+
+/** A spare's noun follows the set's name closely: "TV remote", "TV RM-Y168 original remote". */
+function isDetachedFromSet(terms, index) {
+  const previousTerm = getClauseNeighbor(terms, index, -1);
+  if (!previousTerm || KEYWORD_ROLES.has(previousTerm.role)) {
+    return true;
+  }
+  const termsBetween = terms.slice(terms.slice(0, index).findLastIndex(isSetMention) + 1, index);
+  const hasNumber = hasRole(termsBetween, 'partNumber') || hasRole(termsBetween, 'code');
+  return termsBetween.length >= MIN_DETACHED_DISTANCE && !hasNumber;
 }
 
 /** `13" CRT TV Retro Gaming Remote Tested` is a set, but `13" CRT TV Remote` is a remote. */
 function isListedAsKeyword(terms, index) {
   const precedingTerms = terms.slice(0, index);
-  if (!LISTABLE_ROLES.has(terms[index].role) || hasRole(terms, 'spareMarker')) {
+  if (hasRole(terms, 'spareMarker')) {
     return false;
   }
-  const previousTerm = getClauseNeighbor(terms, index, -1);
   const clauseStartTerm = terms.find((term) => term.clauseIndex === terms[index].clauseIndex);
   const evidence = [
     hasRole(precedingTerms, 'size'),
     hasRole(terms, 'gaming'),
-    !previousTerm || ['descriptor', 'gaming', 'era', 'qualifier'].includes(previousTerm.role),
-    /[,(]/.test(clauseStartTerm.separator),
+    isDetachedFromSet(terms, index),
+    /[,.(]/.test(clauseStartTerm.separator),
   ];
-  const followsDescription =
-    hasRole(precedingTerms, 'display') || hasRole(precedingTerms, 'gaming');
-  return followsDescription && evidence.filter(Boolean).length >= 2;
+  const followsDescription = ['display', 'crt', 'gaming'].some((role) =>
+    hasRole(precedingTerms, role),
+  );
+  const requiredEvidenceCount = LISTABLE_ROLES.has(terms[index].role) ? 2 : 3;
+  return followsDescription && evidence.filter(Boolean).length >= requiredEvidenceCount;
 }
 
 /**
@@ -139,7 +180,7 @@ function isListedAsKeyword(terms, index) {
 export function findOfferedItem(terms) {
   const mentionIndex = terms.findIndex(isSetMention);
   for (let index = 0; index < terms.length; index += 1) {
-    if (!ITEM_ROLES.has(terms[index].role) || isDisplayModifier(terms, index)) {
+    if (!isItem(terms, index)) {
       continue;
     }
     const followsSet = mentionIndex !== -1 && index > mentionIndex;
@@ -156,6 +197,15 @@ export function findOfferedItem(terms) {
   return null;
 }
 
+/** True for "Trinitron T-shirt", but not for "CRT TV with stickers". */
+export function isMerchandise(terms) {
+  return terms.some(
+    (term, index) =>
+      term.role === 'merchandise' &&
+      !(terms[index - 1]?.role === 'with' && terms.slice(0, index).some(isSetMention)),
+  );
+}
+
 /** True for "… for Sony KV-27FS120", whatever the item is called. */
 export function isOfferedForSet(terms) {
   const forIndex = terms.findIndex((term) => term.role === 'for');
@@ -165,7 +215,9 @@ export function isOfferedForSet(terms) {
   const precedingTerms = terms.slice(0, forIndex);
   const followsSet =
     precedingTerms.some(isSetMention) &&
-    (precedingTerms.at(-1).role !== 'unknown' || precedingTerms.some(isConnector));
+    (precedingTerms.at(-1).role !== 'unknown' ||
+      precedingTerms.some(isConnector) ||
+      hasModelAndSize(precedingTerms));
   const targetTerms = terms
     .slice(forIndex + 1)
     .filter((term) => term.clauseIndex === terms[forIndex].clauseIndex);

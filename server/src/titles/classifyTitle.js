@@ -1,13 +1,16 @@
-import { findOfferedItem, isOfferedForSet } from './accessoryRules.js';
-import { getClauseNeighbor, hasRole, isSetMention } from './terms.js';
+import { findOfferedItem, isMerchandise, isOfferedForSet } from './accessoryRules.js';
+import { getClauseNeighbor, hasRole, isConnector } from './terms.js';
 
 const MAX_CRT_SIZE_IN = 40;
 // Flat-panel TVs were rarely made in these sizes.
 const CRT_TV_SIZES_IN = new Set([5, 9, 13, 14, 20, 21, 25, 27, 35, 36]);
 const MAX_UNKNOWN_WORD_COUNT = 1;
+const MAX_UNKNOWN_WORD_COUNT_WITH_DISPLAY = 2;
 
 function isWantedPost(terms) {
-  return terms[0]?.role === 'wantedPrefix' || hasRole(terms, 'wanted');
+  const firstRole = terms[0]?.role;
+  const isOffer = firstRole === 'offerPrefix' || firstRole === 'salePrefix';
+  return firstRole === 'wantedPrefix' || (!isOffer && hasRole(terms, 'wanted'));
 }
 
 /** "CRT and LCD monitors" offers at least one CRT. */
@@ -20,31 +23,39 @@ function isMixedLot(terms) {
   return crtIndex !== -1 && hasRole(terms.slice(firstIndex, lastIndex), 'and');
 }
 
-function hasFewUnknownWords(terms, { clauseIndex }) {
-  const unknownTerms = terms.filter(
-    (term) => term.role === 'unknown' && term.clauseIndex === clauseIndex,
-  );
-  return unknownTerms.length <= MAX_UNKNOWN_WORD_COUNT;
+/** Counts in the noun phrase around `index`, which ends at punctuation, "with" or "and". */
+function countUnknownWords(terms, index) {
+  const isBoundary = (term) => isConnector(term) || term.clauseIndex !== terms[index].clauseIndex;
+  const startIndex = terms.slice(0, index).findLastIndex(isBoundary) + 1;
+  const endOffset = terms.slice(index).findIndex(isBoundary);
+  const phraseTerms = terms.slice(startIndex, endOffset === -1 ? undefined : index + endOffset);
+  return phraseTerms.filter((term) => term.role === 'unknown').length;
 }
 
 function hasCrtEvidence(terms) {
-  const crtTerms = terms.filter((term) => term.isCrt);
-  if (crtTerms.length === 0) {
+  const crtIndex = terms.findIndex((term) => term.isCrt);
+  if (crtIndex === -1) {
     return false;
   }
-  if (hasRole(terms, 'display') || terms.some((term) => term.brand)) {
+  if (terms.some((term) => term.brand) || hasRole(terms, 'gaming')) {
     return true;
   }
+  const unknownWordCount = countUnknownWords(terms, crtIndex);
+  if (hasRole(terms, 'display')) {
+    // Without a brand, size or number, many unknown words name something else.
+    const hasNumber = hasRole(terms, 'size') || hasRole(terms, 'code');
+    return hasNumber || unknownWordCount <= MAX_UNKNOWN_WORD_COUNT_WITH_DISPLAY;
+  }
   // "CRT" also abbreviates carton, court and certificate.
-  return (
-    hasRole(terms, 'gaming') ||
-    hasRole(terms, 'qualifier') ||
-    hasFewUnknownWords(terms, crtTerms[0])
-  );
+  return unknownWordCount <= MAX_UNKNOWN_WORD_COUNT || hasRole(terms, 'qualifier');
 }
 
 function isEraTerm(term) {
-  return term.role === 'era' || term.role === 'year' || term.isEra;
+  return term.isEra || term.role === 'year';
+}
+
+function isTvEraTerm(term) {
+  return term.role === 'era' || CRT_TV_SIZES_IN.has(term.sizeIn);
 }
 
 /** True for a display that the title dates to the CRT era: "1978 Zenith portable TV". */
@@ -53,20 +64,20 @@ function hasEraEvidence(terms) {
   if (displayIndex === -1) {
     return false;
   }
-  if (hasRole(terms, 'flatPanelHint')) {
+  if (hasRole(terms, 'nonCrtHint')) {
     return terms.some((term) => term.role === 'productLine' && term.isEra);
   }
   const hasBrand = terms.some((term) => term.brand);
   const isTv = terms.some((term) => term.role === 'display' && term.type === 'tv');
-  const isDated =
-    terms.some(isEraTerm) || (isTv && terms.some((term) => CRT_TV_SIZES_IN.has(term.sizeIn)));
+  const isDated = terms.some(isEraTerm) || (isTv && terms.some(isTvEraTerm));
   // Without a brand or a use, a "vintage monitor" is as likely to be a loudspeaker.
-  const isVideoDisplay = isTv || hasBrand || terms.some((term) => term.type);
+  const isVideoDisplay = hasBrand || terms[displayIndex].isEra || terms.some((term) => term.type);
   // In "vintage TV snack plates", the display noun only modifies an unknown one.
   const isHeadNoun = getClauseNeighbor(terms, displayIndex, 1)?.role !== 'unknown';
   const isSubject = hasBrand
-    ? isHeadNoun || hasRole(terms, 'size') || hasRole(terms, 'code')
-    : isHeadNoun && (hasRole(terms, 'size') || hasFewUnknownWords(terms, terms[displayIndex]));
+    ? isHeadNoun || ['size', 'code', 'modelNumber'].some((role) => hasRole(terms, role))
+    : isHeadNoun &&
+      (hasRole(terms, 'size') || countUnknownWords(terms, displayIndex) <= MAX_UNKNOWN_WORD_COUNT);
   return isDated && isVideoDisplay && isSubject;
 }
 
@@ -80,7 +91,7 @@ export function findRejectionReason(terms) {
   if (isWantedPost(terms)) {
     return 'wanted';
   }
-  if (hasRole(terms, 'merchandise')) {
+  if (isMerchandise(terms)) {
     return 'other_product';
   }
   const offeredItem = findOfferedItem(terms);
@@ -96,6 +107,6 @@ export function findRejectionReason(terms) {
   if (hasRole(terms, 'flatPanel') && !isMixedLot(terms)) {
     return 'flat_panel';
   }
-  const isCrt = terms.some(isSetMention) && (hasCrtEvidence(terms) || hasEraEvidence(terms));
+  const isCrt = hasCrtEvidence(terms) || hasEraEvidence(terms);
   return isCrt && !isOversized(terms) ? null : 'no_crt_evidence';
 }

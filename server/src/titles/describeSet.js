@@ -1,5 +1,5 @@
 import { KNOWN_BRANDS } from './brands.js';
-import { isConnector, isSetMention } from './terms.js';
+import { hasRole, isConnector, isSetMention } from './terms.js';
 
 const BRANDS_BY_NAME = new Map(KNOWN_BRANDS.map((brand) => [brand.name, brand]));
 // The second number of "PVM-20M2U/20M4U" or "PVM-14L2 or 20L2".
@@ -27,10 +27,11 @@ export function chooseBrand(terms) {
 
 function isModelNumber(terms, index, isMatched) {
   const term = terms[index];
-  if (term.role === 'modelNumber') {
+  if (term.role === 'modelNumber' && term.isCrt) {
     return true;
   }
-  if (term.role !== 'code' || !ALTERNATIVE_NUMBER_PATTERN.test(term.text)) {
+  const isAlternativeNumber = term.role === 'code' && ALTERNATIVE_NUMBER_PATTERN.test(term.text);
+  if (term.role !== 'modelNumber' && !isAlternativeNumber) {
     return false;
   }
   const followsConjunction = ['and', 'article'].includes(terms[index - 1]?.role);
@@ -62,28 +63,35 @@ function findType(terms, predicate) {
 function findDisplayType(terms) {
   const displayIndex = terms.findIndex((term) => term.role === 'display');
   const previousTerm = displayIndex > 0 ? terms[displayIndex - 1] : undefined;
-  if (previousTerm?.role === 'qualifier' && !terms[displayIndex].type) {
+  if (previousTerm?.role === 'qualifier' && previousTerm.type && !terms[displayIndex].type) {
     return previousTerm.type;
   }
   return findType(terms, (term) => term.role === 'display');
 }
 
-function getDefaultType(terms, brand) {
-  const knownBrand = BRANDS_BY_NAME.get(brand);
-  if (terms.some((term) => term.role === 'display')) {
-    return knownBrand?.monitorType ?? 'computer';
+function getDefaultMonitorType(terms, { monitorType = 'computer', computerSizesIn = [] } = {}) {
+  const wordType = terms.find((term) => term.defaultType)?.defaultType;
+  const hasComputerSize = terms.some((term) => computerSizesIn.includes(term.sizeIn));
+  return wordType ?? (hasComputerSize ? 'computer' : monitorType);
+}
+
+function getDefaultType(terms, knownBrand) {
+  if (hasRole(terms, 'display')) {
+    return getDefaultMonitorType(terms, knownBrand);
   }
-  return knownBrand?.type ?? (terms.some(isSetMention) ? 'tv' : 'other');
+  return knownBrand || terms.some(isSetMention) ? 'tv' : 'other';
 }
 
 /** Takes the most specific evidence first. Sellers add other brands' product lines as keywords. */
 export function chooseType(terms, brand) {
+  const knownBrand = BRANDS_BY_NAME.get(brand);
   return (
     findType(terms, (term) => term.role === 'modelNumber') ??
     findType(terms, (term) => term.role === 'productLine' && term.brand === brand) ??
     findDisplayType(terms) ??
+    knownBrand?.type ??
     findType(terms, (term) => term.role === 'qualifier') ??
     findType(terms, () => true) ??
-    getDefaultType(terms, brand)
+    getDefaultType(terms, knownBrand)
   );
 }

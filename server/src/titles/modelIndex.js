@@ -9,6 +9,9 @@ const PRODUCT_LINE_PATTERN = /^(?:[A-Z][a-z]{2,}[A-Za-z]* )+(?=\S*\d)(?=\S*[A-Za
 const AMBIGUOUS_KEY_PATTERN = /^(.{1,2}|\d{3}|19[3-9]\d|20[0-3]\d)$/;
 // A model named only with vocabulary words ("Trinitron", "TV") would match unrelated titles.
 const NAME_ROLES = new Set(['modelNumber', 'partNumber', 'code', 'year', 'size', 'unknown']);
+const HYPHENATED_SUFFIX_PATTERN = /^[a-z].{0,2}$/;
+// "x2" is a quantity.
+const SPACED_SUFFIX_PATTERN = /^([a-wyz]\d?|ii|mk(2|ii)?)$/;
 
 /** Lists the names under which titles mention `modelNumber`. */
 export function listModelNames(modelNumber) {
@@ -44,13 +47,17 @@ export function createModelIndex(models) {
   );
 }
 
-/** True when the number goes on after `endIndex`, as "1084" does in "1084 S" and "1084-S". */
+/** True when the number goes on after `endIndex`, as in "1084 S", "1084S-D2" and "G90f+". */
 function hasSuffix(terms, endIndex) {
   const nextTerm = getClauseNeighbor(terms, endIndex, 1);
-  if (nextTerm?.role !== 'unknown' || !/\d$/.test(terms[endIndex].text)) {
+  if (nextTerm?.text === '+') {
+    return nextTerm.separator === '' && terms[endIndex + 2]?.separator !== '';
+  }
+  if (nextTerm?.role !== 'unknown' && nextTerm?.role !== 'code') {
     return false;
   }
-  return nextTerm.text.length <= (nextTerm.separator === '-' ? 3 : 1);
+  const pattern = nextTerm.separator === '-' ? HYPHENATED_SUFFIX_PATTERN : SPACED_SUFFIX_PATTERN;
+  return pattern.test(nextTerm.text);
 }
 
 function isWholeModelNumber(terms, { key, startIndex, endIndex }) {

@@ -38,19 +38,13 @@ function getNumberMeaning({ text, separator }) {
 }
 
 function matchUnlistedToken(tokens, index) {
-  const token = tokens[index];
-  if (!/\d/.test(token.text)) {
-    return { meaning: findCompoundMeaning(token.text) ?? UNKNOWN, tokenCount: 1 };
+  const { text } = tokens[index];
+  if (!/\d/.test(text)) {
+    return { meaning: findCompoundMeaning(text) ?? UNKNOWN, tokenCount: 1, text };
   }
-  return findSize(tokens, index) ?? { meaning: getNumberMeaning(token), tokenCount: 1 };
-}
-
-function joinTokens(tokens, startIndex, tokenCount) {
-  let { text } = tokens[startIndex];
-  for (let offset = 1; offset < tokenCount; offset += 1) {
-    text += tokens[startIndex + offset].text;
-  }
-  return text;
+  return (
+    findSize(tokens, index) ?? { meaning: getNumberMeaning(tokens[index]), tokenCount: 1, text }
+  );
 }
 
 /**
@@ -64,14 +58,24 @@ export function parseTerms(title, phraseIndex) {
   let index = 0;
   while (index < tokens.length) {
     const match = findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index);
-    const { role, brand, type, isCrt, isEra } = match.meaning;
-    const { sizeIn = 0 } = match;
+    const { role, brand, type, defaultType, isCrt, isEra } = match.meaning;
+    const { text, sizeIn = 0 } = match;
     const { separator, isClauseStart } = tokens[index];
-    const text = match.text ?? joinTokens(tokens, index, match.tokenCount);
     if (isClauseStart) {
       clauseIndex += 1;
     }
-    terms.push({ text, separator, clauseIndex, role, brand, type, isCrt, isEra, sizeIn });
+    terms.push({
+      text,
+      separator,
+      clauseIndex,
+      role,
+      brand,
+      type,
+      defaultType,
+      isCrt,
+      isEra,
+      sizeIn,
+    });
     index += match.tokenCount;
   }
   return terms;

@@ -53,18 +53,23 @@ const MEANINGS_BY_COMPOUND_HEAD = new Map(
 const COMPOUND_HEAD_PATTERN = new RegExp(`(${[...MEANINGS_BY_COMPOUND_HEAD.keys()].join('|')})$`);
 
 function createNode() {
-  return { meaning: null, children: new Map() };
+  return { match: null, children: new Map() };
 }
 
 function insertPhrase(root, phrase, meaning) {
+  const words = tokenizeTitle(phrase).map((token) => token.text);
   let node = root;
-  for (const { text } of tokenizeTitle(phrase)) {
-    if (!node.children.has(text)) {
-      node.children.set(text, createNode());
+  for (const word of words) {
+    if (!node.children.has(word)) {
+      node.children.set(word, createNode());
     }
-    node = node.children.get(text);
+    node = node.children.get(word);
   }
-  node.meaning ??= createMeaning(meaning);
+  node.match ??= {
+    meaning: createMeaning(meaning),
+    tokenCount: words.length,
+    text: words.join(''),
+  };
 }
 
 /** Builds a word trie of the vocabulary. `catalogBrands` add to it and never redefine a phrase. */
@@ -79,14 +84,12 @@ export function createPhraseIndex(catalogBrands) {
   return root;
 }
 
-/** Returns `{meaning, tokenCount}` for the longest phrase at `startIndex`, or null. */
+/** Returns `{meaning, tokenCount, text}` for the longest phrase at `startIndex`, or null. */
 export function findPhrase(phraseIndex, tokens, startIndex) {
   let match = null;
   let node = phraseIndex.children.get(tokens[startIndex].text);
   for (let tokenCount = 1; node !== undefined; tokenCount += 1) {
-    if (node.meaning) {
-      match = { meaning: node.meaning, tokenCount };
-    }
+    match = node.match ?? match;
     const nextIndex = startIndex + tokenCount;
     // A phrase does not span punctuation: "TV, show quality" is no TV show.
     if (

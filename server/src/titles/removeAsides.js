@@ -1,8 +1,12 @@
 import { getClauseNeighbor, hasRole, isSetMention } from './terms.js';
 
 const NAME_ROLES = new Set(['brand', 'productLine', 'modelNumber', 'code', 'article']);
-const TECHNOLOGY_ROLES = new Set(['crt', 'tube', 'flatPanel', 'flatPanelHint', 'projection']);
+const TECHNOLOGY_ROLES = new Set(['crt', 'tube', 'flatPanel', 'nonCrtHint', 'projection']);
 const MAX_MODEL_PREFIX_LENGTH = 3;
+
+function isTechnology(term) {
+  return TECHNOLOGY_ROLES.has(term.role) || (term.role === 'display' && term.isCrt);
+}
 
 function isNameTerm(term) {
   return (
@@ -17,9 +21,10 @@ function listComparedTerms(terms, index) {
     .slice(index + 1)
     .filter((term) => term.clauseIndex === terms[index].clauseIndex && term.role !== 'article');
   const [firstTerm] = followingTerms;
-  const isSameKind = TECHNOLOGY_ROLES.has(firstTerm?.role)
-    ? (term) => TECHNOLOGY_ROLES.has(term.role) && term.isCrt === firstTerm.isCrt
-    : isNameTerm;
+  const isSameKind =
+    firstTerm && isTechnology(firstTerm)
+      ? (term) => isTechnology(term) && term.isCrt === firstTerm.isCrt
+      : isNameTerm;
   const endIndex = followingTerms.findIndex((term) => !isSameKind(term));
   return endIndex === -1 ? followingTerms : followingTerms.slice(0, endIndex);
 }
@@ -27,23 +32,27 @@ function listComparedTerms(terms, index) {
 /** False for the "like" of "PVM-like" and the "VS" of the model number "VS-190". */
 function isStandaloneWord(terms, index) {
   const nextTerm = terms[index + 1];
-  const startsModelNumber = nextTerm?.separator === '-' && /\d/.test(nextTerm.text);
+  const isNamePosition = nextTerm?.separator === '-' || terms[index - 1]?.role === 'brand';
+  const startsModelNumber = isNamePosition && /^\d/.test(nextTerm?.text ?? '');
   return terms[index].separator !== '-' && !startsModelNumber;
 }
 
-function listComparisonTerms(terms) {
-  const comparisonTerms = [];
+/** Lists what is not on offer: "like a PVM", "CRT style", "without monitor". */
+function listExcludedTerms(terms) {
+  const excludedTerms = [];
   terms.forEach((term, index) => {
     if (term.role === 'comparisonPrefix' && isStandaloneWord(terms, index)) {
-      comparisonTerms.push(...listComparedTerms(terms, index));
+      excludedTerms.push(...listComparedTerms(terms, index));
     } else if (term.role === 'comparisonSuffix') {
       const previousTerm = getClauseNeighbor(terms, index, -1);
       if (previousTerm && (isSetMention(previousTerm) || previousTerm.role === 'era')) {
-        comparisonTerms.push(previousTerm);
+        excludedTerms.push(previousTerm);
       }
+    } else if (term.role === 'without' && getClauseNeighbor(terms, index, 1)?.role === 'display') {
+      excludedTerms.push(terms[index + 1]);
     }
   });
-  return comparisonTerms;
+  return excludedTerms;
 }
 
 /** Lists the neighborhood of a post such as "OFFER: Tube TV (Apple Valley)". */
@@ -55,13 +64,13 @@ function listLocationTerms(terms) {
     .filter((term) => term.separator.includes('('))
     .map(({ clauseIndex }) => terms.filter((term) => term.clauseIndex === clauseIndex))
     .filter((clause) => hasRole(clause, 'unknown'))
-    .filter((clause) => !clause.some((term) => term.isCrt || TECHNOLOGY_ROLES.has(term.role)))
+    .filter((clause) => !clause.some((term) => term.isCrt || isTechnology(term)))
     .slice(-1)
     .flat();
 }
 
-/** Removes the terms that do not describe the item for sale: comparisons and a post's location. */
+/** Removes what does not describe the item for sale: comparisons, exclusions and a location. */
 export function removeAsides(terms) {
-  const asideTerms = [...listComparisonTerms(terms), ...listLocationTerms(terms)];
+  const asideTerms = [...listExcludedTerms(terms), ...listLocationTerms(terms)];
   return asideTerms.length === 0 ? terms : terms.filter((term) => !asideTerms.includes(term));
 }

@@ -1,6 +1,13 @@
 /** Gives every meaning the same properties, which keeps property access on terms fast. */
-export function createMeaning({ role, brand = null, type = null, isCrt = false, isEra = false }) {
-  return { role, brand, type, isCrt, isEra };
+export function createMeaning({
+  role,
+  brand = null,
+  type = null,
+  defaultType = null,
+  isCrt = false,
+  isEra = false,
+}) {
+  return { role, brand, type, defaultType, isCrt, isEra };
 }
 
 export function hasRole(terms, role) {
@@ -19,7 +26,9 @@ export function listBrands(terms) {
 
 /** True for a term that can stand for a set: "TV", "CRT", "Trinitron" or a CRT's model number. */
 export function isSetMention(term) {
-  return term.role === 'display' || (term.isCrt && term.role !== 'tube');
+  return (
+    term.role === 'display' || (term.isCrt && term.role !== 'tube' && term.role !== 'accessory')
+  );
 }
 
 export function isConnector(term) {

@@ -113,8 +113,8 @@ test('a link that a person removed is not restored', async () => {
 });
 
 test('a longer model number takes over an automatic link', async () => {
-  const setId = await addSet('Commodore 1084S-D2');
-  const { id } = await addModel(collector, { brand: 'Commodore', modelNumber: '1084S-D2' });
+  const setId = await addSet('Electrohome G07 CBO');
+  const { id } = await addModel(collector, { brand: 'Electrohome', modelNumber: 'G07-CBO' });
   assert.equal(await getModelId(setId), id);
 });
 

@@ -99,12 +99,18 @@ test('the longest model number wins', () => {
   assert.equal(readModelNumber('Commodore 1084 S D2', catalog), '1084S-D2');
 });
 
-test('a number with a suffix is not the shorter model', () => {
-  assert.equal(
-    readModelNumber('Commodore 1084-S', { brand: 'Commodore', modelNumbers: ['1084'] }),
-    null,
-  );
-});
+for (const [titleNumber, modelNumber] of [
+  ['1084-S', '1084'],
+  ['1084S-D2', '1084S'],
+  ['1084S P', '1084S'],
+  ['1084 II', '1084'],
+  ['1084S+', '1084S'],
+]) {
+  test(`${titleNumber} is not the shorter model ${modelNumber}`, () => {
+    const catalog = { brand: 'Commodore', modelNumbers: [modelNumber] };
+    assert.equal(readModelNumber(`Commodore ${titleNumber} monitor`, catalog), null);
+  });
+}
 
 test('a plus sign belongs to the model number only when attached', () => {
   const catalog = { brand: 'NEC', modelNumbers: ['FE950', 'FE950+'] };
