@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { logFind, readPoints, readSet } from '../support/finds.js';
+import { logFind, logSighting, readPoints, readSet } from '../support/finds.js';
 import { sendMessage } from '../support/messaging.js';
 import {
   editModel,
@@ -63,6 +63,23 @@ test('a user reports a comment and a moderator hides it', async () => {
   await resolveInQueue(queuePage, 'Hide');
 
   assert.deepEqual(await listComments(app.server.guest, setId), []);
+});
+
+test('a user reports a sighting and a moderator hides it', async () => {
+  const find = await logFind(reporter);
+  await logSighting(author, find.id, { sighting: 'gone', notes: 'Cheap watches' });
+  const page = await app.openPhone({ path: `/sets/${find.id}` });
+  await getButton(page, `Options for the entry: Reported gone by ${author.username}`).click();
+  await getButton(page, 'Report entry').click();
+  await submitSignIn(page, reporter);
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await sendReport(page);
+
+  const queuePage = await openQueue();
+  assert.match(await getReportCard(queuePage).innerText(), /Cheap watches/);
+  await resolveInQueue(queuePage, 'Hide');
+
+  assert.deepEqual((await readSet(app.server.guest, find.id)).events, find.events);
 });
 
 test('a user flags a duplicate set and a moderator merges the two', async () => {
