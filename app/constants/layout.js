@@ -1,3 +1,4 @@
+export const MIN_FIELD_WIDTH = 160;
 export const MAX_COLUMN_WIDTH = 560;
 export const BOTTOM_BAR_HEIGHT = 58;
 /** How far the center button rises above the bottom bar. */

@@ -23,7 +23,7 @@ const CommentRow = ({ comment, onOpenMenu }) => {
           >
             {authorName}
           </Text>
-          <Age time={comment.createdAt} />
+          <Age time={comment.createdAt} style={tw`shrink-0`} />
         </View>
         <Text selectable>{comment.body}</Text>
       </View>

@@ -38,22 +38,20 @@ const FeedScreen = () => {
     <View style={tw`flex-1 bg-page`}>
       <FeedHeader />
       <FilterBar />
-      <View style={tw`flex-1`}>
-        <SetGrid
-          ref={listRef}
-          query={query}
-          header={
-            <>
-              <TypeStrip />
-              <ActiveFilters />
-              <DraftsBanner />
-            </>
-          }
-          empty={<NoMatches />}
-          footer={<FeedFooter />}
-        />
-        <NewSetsButton count={newSetCount} onPress={showNewSets} />
-      </View>
+      <SetGrid
+        ref={listRef}
+        query={query}
+        header={
+          <>
+            <TypeStrip />
+            <ActiveFilters />
+            <DraftsBanner />
+          </>
+        }
+        empty={<NoMatches />}
+        footer={<FeedFooter />}
+      />
+      <NewSetsButton count={newSetCount} onPress={showNewSets} />
     </View>
   );
 };

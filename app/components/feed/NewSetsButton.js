@@ -1,11 +1,13 @@
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatCount } from '../../utils/plural.js';
 import Button from '../ui/Button.js';
 
 const NewSetsButton = ({ count, onPress }) => {
   const { tw } = useTheme();
+  const bottom = useBottomInset();
   const isOnline = useIsOnline();
 
   if (count === 0 || !isOnline) {
@@ -17,7 +19,7 @@ const NewSetsButton = ({ count, onPress }) => {
       icon="arrow-up"
       isCompact
       onPress={onPress}
-      style={tw`absolute top-2 self-center rounded-full px-4 shadow-floating`}
+      style={[tw`absolute mb-2 self-center rounded-full px-4 shadow-floating`, { bottom }]}
     />
   );
 };

@@ -1,8 +1,10 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { MIN_FIELD_WIDTH } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
+import { useWrappingColumnStyle } from '../../hooks/useWrappingColumnStyle.js';
 import { fetchNearestPlace } from '../../service/places.js';
 import CountryField from '../ui/CountryField.js';
 import FormField from '../ui/FormField.js';
@@ -13,6 +15,7 @@ import PostalCodeField from '../ui/PostalCodeField.js';
 const OriginFields = () => {
   const { tw } = useTheme();
   const { control, getValues, setValue, setError, clearErrors } = useFormContext();
+  const columnStyle = useWrappingColumnStyle(MIN_FIELD_WIDTH);
   const country = useWatch({ name: 'country' });
 
   const handleCountryChange = (nextCountry) => {
@@ -54,13 +57,13 @@ const OriginFields = () => {
           country={country}
           enterKeyHint="done"
           trailing={locateButton}
-          style={tw`min-w-38 flex-1`}
+          style={columnStyle}
         />
         <CountryField
           icon="earth-outline"
           value={country}
           onChange={handleCountryChange}
-          style={tw`min-w-38 flex-1`}
+          style={columnStyle}
         />
       </View>
       <Notice {...notice} />

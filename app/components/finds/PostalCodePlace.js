@@ -1,14 +1,12 @@
 import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
 import { useQuery } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
-import { useTheme } from '../../context/ThemeContext.js';
 import { fetchPostalCodePlace } from '../../service/places.js';
 import PostalCodeField from '../ui/PostalCodeField.js';
 import PlaceStatus from './PlaceStatus.js';
 import TypedPlaceRow from './TypedPlaceRow.js';
 
 const PostalCodePlace = () => {
-  const { tw } = useTheme();
   const { field, fieldState } = useController({ name: 'postalCode' });
   const country = useWatch({ name: 'country' });
   const postalCode = getPostalKey(field.value, country);
@@ -29,7 +27,6 @@ const PostalCodePlace = () => {
           value={field.value}
           onChangeText={field.onChange}
           error={fieldState.error?.message ?? refusalMessage}
-          style={tw`flex-1`}
         />
       </TypedPlaceRow>
       {place && <PlaceStatus title={place.locality} />}

@@ -1,7 +1,6 @@
 import { MAX_QUERY_LENGTH } from '@scanline-scout/common/limits.js';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useTheme } from '../../context/ThemeContext.js';
 import { searchTowns } from '../../service/places.js';
 import Field from '../ui/Field.js';
 import PlaceStatus from './PlaceStatus.js';
@@ -10,7 +9,6 @@ import TypedPlaceRow from './TypedPlaceRow.js';
 import { useSuggestions } from './useSuggestions.js';
 
 const TownPlace = () => {
-  const { tw } = useTheme();
   const form = useFormContext();
   const { field, fieldState } = useController({ name: 'town' });
   const [country, townCenter] = useWatch({ name: ['country', 'townCenter'] });
@@ -44,7 +42,6 @@ const TownPlace = () => {
           value={field.value}
           onChangeText={handleChangeText}
           error={fieldState.error?.message}
-          style={tw`flex-1`}
         />
       </TypedPlaceRow>
       <SuggestionStrip

@@ -1,11 +1,14 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { MIN_FIELD_WIDTH } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useWrappingColumnStyle } from '../../hooks/useWrappingColumnStyle.js';
 import CountryField from '../ui/CountryField.js';
 
 /** Puts the country beside `children`, the field for a postal code or a town. */
 const TypedPlaceRow = ({ children }) => {
   const { tw } = useTheme();
+  const columnStyle = useWrappingColumnStyle(MIN_FIELD_WIDTH);
   const form = useFormContext();
   const { field } = useController({ name: 'country' });
 
@@ -16,11 +19,9 @@ const TypedPlaceRow = ({ children }) => {
   };
 
   return (
-    <View style={tw`mt-1 flex-row gap-2`}>
-      {children}
-      <View style={tw`w-[45%]`}>
-        <CountryField value={field.value} onChange={handleCountryChange} />
-      </View>
+    <View style={tw`mt-1 flex-row flex-wrap gap-2`}>
+      <View style={columnStyle}>{children}</View>
+      <CountryField value={field.value} onChange={handleCountryChange} style={columnStyle} />
     </View>
   );
 };

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
 import { formatCount } from '../../utils/plural.js';
 import Notice from '../ui/Notice.js';
 import Text from '../ui/Text.js';
@@ -23,7 +22,7 @@ const MapStatus = ({ query, pins }) => {
   if (query.isError) {
     return (
       <Notice
-        message={getErrorMessage(query.error)}
+        message="We couldn't load the sets in this area."
         actionLabel="Try again"
         onAction={() => query.refetch()}
         style={tw`absolute inset-x-3 top-3 shadow-floating`}

@@ -34,7 +34,7 @@ const SetGallery = ({ set, height }) => {
     return <Photo photo={thumbnailUrl} placeholderSize={72} style={{ height }} />;
   }
   return (
-    <View style={[tw`bg-neutral-soft`, { height }]}>
+    <View style={{ height }}>
       <PhotoPager
         photos={photos}
         height={height}

@@ -70,6 +70,7 @@ const SelectionSheet = ({
           )}
         </View>
         {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+        {isMultiple && !isSelected && <Icon name="ellipse-outline" size={22} color="secondary" />}
       </Touchable>
     );
   };
