@@ -31,6 +31,8 @@ CREATE TABLE saved_search_matches (
   id bigint GENERATED ALWAYS AS IDENTITY,
   search_id bigint NOT NULL REFERENCES saved_searches ON DELETE CASCADE,
   set_id bigint NOT NULL,
+  -- The search's maximum price, if it has one.
+  max_price_cents bigint,
   -- False for a set that already matched when the search was saved.
   is_new boolean NOT NULL,
   matched_at timestamptz(3) NOT NULL,

@@ -1,8 +1,9 @@
-import { deleteOldMatches, matchQueuedSets } from './matching.js';
+import { deleteOldMatches, deleteOutOfRangeMatches, matchQueuedSets } from './matching.js';
 import { sendDueAlerts } from './sendAlerts.js';
 
 async function matchAndSendAlerts(services, options) {
   await matchQueuedSets(services, options);
+  await deleteOutOfRangeMatches(services);
   await sendDueAlerts(services, options);
   await deleteOldMatches(services);
 }

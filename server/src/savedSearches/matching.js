@@ -17,7 +17,7 @@ const CANDIDATE_SETS = sql`
 function buildMatchSelect({ id, filters, origin }, candidateSets) {
   const { maxCents } = getPriceRange(filters);
   return sql`
-    SELECT ${id}::bigint, sets.id FROM ${candidateSets} AS sets
+    SELECT ${id}::bigint, sets.id, ${maxCents}::bigint FROM ${candidateSets} AS sets
     WHERE ${buildFilterCondition(filters, origin)}
       AND (previous_price_cents IS NULL OR previous_price_cents > ${maxCents})`;
 }
@@ -25,7 +25,7 @@ function buildMatchSelect({ id, filters, origin }, candidateSets) {
 async function insertMatches(transaction, searches, { candidateSets, isNew, now }) {
   const selects = searches.map((search) => buildMatchSelect(search, candidateSets));
   await transaction.query(sql`
-    INSERT INTO saved_search_matches (search_id, set_id, is_new, matched_at)
+    INSERT INTO saved_search_matches (search_id, set_id, max_price_cents, is_new, matched_at)
     SELECT matches.*, ${isNew}, ${now} FROM (${join(selects, ' UNION ALL ')}) AS matches
     ON CONFLICT DO NOTHING`);
 }
@@ -87,6 +87,14 @@ export async function matchQueuedSets({ database, clock }, { signal }) {
       matchCandidateBatch(transaction, clock.now()),
     );
   }
+}
+
+/** Deletes unsent matches whose price or bid has left the range. A drop back into it matches anew. */
+export async function deleteOutOfRangeMatches({ database }) {
+  await database.query(sql`
+    DELETE FROM saved_search_matches AS matches USING saved_searches AS searches, sets
+    WHERE matches.search_id = searches.id AND matches.id > searches.notified_match_id
+      AND sets.id = matches.set_id AND sets.price_cents > matches.max_price_cents`);
 }
 
 export async function deleteOldMatches({ database, clock }) {

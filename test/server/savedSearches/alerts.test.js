@@ -105,6 +105,25 @@ test('a match that ends while it waits is never pushed', async () => {
   assert.equal(getPushBodies().length, 1);
 });
 
+async function raiseWaitingMatchAboveRange() {
+  await saveSearch({ priceMax: 200 });
+  await server.addListings([{}], 'reverb');
+  await server.addListings([{ priceCents: 15000 }]);
+  await changeFirstListing({ priceCents: 90000 });
+  await server.advanceClock(6 * HOUR_MS);
+}
+
+test('a match whose price rises above the range while it waits is not pushed', async () => {
+  await raiseWaitingMatchAboveRange();
+  assert.deepEqual(getPushBodies(), ['$120 · Sony Trinitron CRT TV']);
+});
+
+test('a match that rose above the range is pushed once it drops back', async () => {
+  await raiseWaitingMatchAboveRange();
+  await changeFirstListing({ priceCents: 18000 });
+  assert.deepEqual(getPushBodies().slice(1), ['$180 · Sony Trinitron CRT TV']);
+});
+
 test('a price drop into the range is a new match', async () => {
   await server.addListings([{ priceCents: 30000 }]);
   await saveSearch({ priceMax: 200 });
