@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
+import RowLabel from './RowLabel.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
@@ -16,14 +17,7 @@ const MenuRow = ({ icon, tone, label, description, value, onPress, trailing, sty
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={tw`flex-1`}>
-        <Text weight="medium">{label}</Text>
-        {Boolean(description) && (
-          <Text variant="small" color="secondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       {value != null && (
         <Text color="secondary" numberOfLines={1} style={tw`max-w-2/5`}>
           {value}

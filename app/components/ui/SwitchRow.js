@@ -1,6 +1,6 @@
 import { Pressable, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import Text from './Text.js';
+import RowLabel from './RowLabel.js';
 
 /** A labeled switch whose whole row is the touch target. */
 const SwitchRow = ({
@@ -22,14 +22,7 @@ const SwitchRow = ({
         style,
       ]}
     >
-      <View style={tw`flex-1`}>
-        <Text weight="medium">{label}</Text>
-        {Boolean(description) && (
-          <Text variant="small" color="secondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       <Pressable
         aria-hidden
         tabIndex={-1}
