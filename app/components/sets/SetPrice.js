@@ -20,7 +20,7 @@ const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
         variant={isLarge ? 'label' : 'small'}
         weight="semibold"
         color={isConfirmed ? 'success' : 'secondary'}
-        style={tw`leading-[23px]`}
+        style={tw`py-[2.5px]`}
       >
         {getFindHeadline(set)}
       </Text>
