@@ -25,9 +25,12 @@ async function startServerWithUser(context, processOptions) {
   return { ...deployment, server, user: await signUpUser(server.url) };
 }
 
-test('an acknowledged find keeps its photo when the server is killed', async (context) => {
-  const { server, user, startServer } = await startServerWithUser(context);
+test('an acknowledged find keeps its photo when the server is killed mid-upload', async (context) => {
+  const { server, user, mediaDirectory, startServer } = await startServerWithUser(context);
   const { id } = await logFind(user, { photos: [await uploadPhoto(user, photoBytes)] });
+  await waitForIncomingFiles(mediaDirectory, 0);
+  startPartialUpload(server.url, user);
+  await waitForIncomingFiles(mediaDirectory, 1);
 
   await server.stop('SIGKILL');
   const { guest } = await startServer();

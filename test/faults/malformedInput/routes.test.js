@@ -60,10 +60,13 @@ async function disableRateLimits(database) {
 }
 
 async function createSharedRows(server) {
-  const owner = await signUpUser(server.url);
-  const modelId = await createModelId(owner);
-  const photoKey = await uploadPhoto(owner);
-  return { modelId, photoKey, setId: await createSetId(owner, { modelId, photos: [photoKey] }) };
+  const otherUser = await signUpUser(server.url);
+  const modelId = await createModelId(otherUser);
+  const photoKey = await uploadPhoto(otherUser);
+  const setId = await createSetId(otherUser, { modelId, photos: [photoKey] });
+  // A password reset ends its user's sessions.
+  const resetUser = await signUpUser(server.url);
+  return { otherUser, resetUser, modelId, photoKey, setId };
 }
 
 const routes = await listRoutes();
@@ -83,8 +86,7 @@ test('on a production server', { concurrency: 3 }, async (context) => {
   async function collectFailures(route, role, sendRequests) {
     const user =
       role === 'moderator' ? await signUpModerator(server) : await signUpUser(server.url);
-    const otherUser = await signUpUser(server.url);
-    const scenario = { ...sharedRows, database, server, role, user, otherUser };
+    const scenario = { ...sharedRows, database, server, role, user };
     const failures = [];
     for (const buildRequest of [VALID_REQUESTS[formatRoute(route)]].flat()) {
       failures.push(...(await sendRequests(scenario, route, buildRequest)));

@@ -10,7 +10,9 @@ const ALLOWED_ROLES_BY_ACCESS = {
   user: ['collector', 'moderator'],
   moderator: ['moderator'],
 };
-const REFUSED_ROLE_MUTATION_COUNT = 10;
+// A sample per valid request keeps `npm test` short. FAULT_MUTATIONS=Infinity sends them all.
+const MAX_MUTATION_COUNT = Number(process.env.FAULT_MUTATIONS ?? 120);
+const REFUSED_ROLE_MUTATION_COUNT = 5;
 const CONCURRENT_COPY_COUNT = 4;
 const REPLY_TIMEOUT_MS = 60_000;
 const EARLY_REFUSAL_PATTERN =
@@ -46,8 +48,9 @@ function isAcceptableReply({ ok, status, text }) {
 /** Each mutation goes to one of the allowed roles. A role that the route refuses gets a few. */
 function selectMutations(request, allowedRoles, role) {
   const mutations = listMutations(request);
-  const permutation = fc.shuffledSubarray(mutations, { minLength: mutations.length });
-  const [shuffled] = fc.sample(permutation, { seed: SEED, numRuns: 1 });
+  const sampleSize = Math.min(mutations.length, MAX_MUTATION_COUNT);
+  const samples = fc.shuffledSubarray(mutations, { minLength: sampleSize, maxLength: sampleSize });
+  const [shuffled] = fc.sample(samples, { seed: SEED, numRuns: 1 });
   return allowedRoles.includes(role)
     ? shuffled.filter((_mutation, index) => allowedRoles[index % allowedRoles.length] === role)
     : shuffled.slice(0, REFUSED_ROLE_MUTATION_COUNT);

@@ -45,14 +45,14 @@ export const ACCOUNT_REQUESTS = {
   'POST /auth/login': ({ user }) => ({ body: { login: user.username, password: user.password } }),
   'POST /auth/reset': [
     ({ user }) => ({ body: { email: user.email } }),
-    async ({ database, otherUser }) => {
+    async ({ database, resetUser }) => {
       const expiresAt = new Date(Date.now() + DAY_MS);
       await replaceResetCode(database, {
-        userId: otherUser.id,
+        userId: resetUser.id,
         codeHash: resetCodeHash,
         expiresAt,
       });
-      return { body: { email: otherUser.email, code: RESET_CODE, password: createUniqueName() } };
+      return { body: { email: resetUser.email, code: RESET_CODE, password: createUniqueName() } };
     },
   ],
   'POST /auth/logout': async ({ database, user }) => ({

@@ -1,3 +1,4 @@
+import { logSighting } from '../../../support/finds.js';
 import { sendMessage } from '../../../support/messaging.js';
 import { fileReport, postComment } from '../../../support/moderation.js';
 import { PAGE_QUERY, createSetId } from './fixtures.js';
@@ -34,6 +35,11 @@ export const COMMUNITY_REQUESTS = {
   'PUT /blocks/:userId': ({ otherUser }) => ({ params: { userId: otherUser.id } }),
   'DELETE /blocks/:userId': ({ otherUser }) => ({ params: { userId: otherUser.id } }),
   'POST /reports': [
+    async ({ otherUser }) => {
+      const sighting = { sighting: 'still_there', notes: 'On the curb' };
+      const { events } = await logSighting(otherUser, await createSetId(otherUser), sighting);
+      return { body: { targetType: 'entry', targetId: events[0].id, reason: 'Spam' } };
+    },
     async ({ otherUser, setId }) => ({
       body: {
         targetType: 'set',
