@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { keepFirstPages } from '../utils/pages.js';
 
 export const QUERY_CACHE_KEY = 'queryCache';
-export const MAX_CACHE_BYTES = 900_000;
+const MAX_CACHE_BYTES = 900_000;
 export const MAX_QUERIES_PER_RESOURCE = 100;
 // Increment when a persisted response changes shape, so that older caches are discarded.
 const CACHE_VERSION = '1';

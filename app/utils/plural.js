@@ -1,4 +1,4 @@
-/** Formats `count` with its noun: "1 bid", "1,200 bids". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+/** Formats `count` with its regular `noun`: "1 bid", "1,200 bids". */
+export function formatCount(count, noun) {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }

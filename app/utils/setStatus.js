@@ -6,7 +6,7 @@ const OWNED_BADGE = { label: 'In a collection', tone: 'purple', icon: 'albums' }
 const COMMUNITY_BADGE = { label: 'Community', tone: 'purple', icon: 'people' };
 const FIND_BADGES = { spotted: SPOTTED_BADGE, ended: SPOTTED_BADGE, owned: OWNED_BADGE };
 
-export const SIGHTING_LABELS = { still_there: 'Still there', gone: 'Reported gone' };
+const SIGHTING_LABELS = { still_there: 'Still there', gone: 'Reported gone' };
 
 export function getFindBadge(set) {
   return FIND_BADGES[set.status] ?? COMMUNITY_BADGE;

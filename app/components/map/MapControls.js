@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import IconButton from '../ui/IconButton.js';
 
 const ZOOM_FACTOR = 2;
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 /** The buttons over the map, with `children` below them. */
 const MapControls = ({ locator, onScale, children }) => {
@@ -12,7 +11,10 @@ const MapControls = ({ locator, onScale, children }) => {
   const bottom = useBottomInset();
 
   return (
-    <View style={[tw`absolute inset-x-2 items-end gap-1 pb-2`, styles.passThrough, { bottom }]}>
+    <View
+      pointerEvents="box-none"
+      style={[tw`absolute inset-x-2 items-end gap-1 pb-2`, { bottom }]}
+    >
       <IconButton
         icon="add"
         label="Zoom in"

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
@@ -37,24 +36,17 @@ const AppNavigator = () => {
       <SessionProvider>
         <SocketProvider>
           <DraftsProvider>
-            <BottomSheetModalProvider>
-              <FiltersProvider>
-                <PushRegistration />
-                <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
-                  <Stack.Screen name="Tabs" component={TabNavigator} />
-                  <Stack.Group navigationKey={navigationKey}>
-                    {STACK_SCREENS.map(({ name, component, options }) => (
-                      <Stack.Screen
-                        key={name}
-                        name={name}
-                        component={component}
-                        options={options}
-                      />
-                    ))}
-                  </Stack.Group>
-                </Stack.Navigator>
-              </FiltersProvider>
-            </BottomSheetModalProvider>
+            <FiltersProvider>
+              <PushRegistration />
+              <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Group navigationKey={navigationKey}>
+                  {STACK_SCREENS.map(({ name, component, options }) => (
+                    <Stack.Screen key={name} name={name} component={component} options={options} />
+                  ))}
+                </Stack.Group>
+              </Stack.Navigator>
+            </FiltersProvider>
           </DraftsProvider>
         </SocketProvider>
       </SessionProvider>

@@ -17,7 +17,7 @@ import { useOpenSet } from './useOpenSet.js';
  * A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it.
  * With `isOwned`, the set's type replaces its price and listing status.
  */
-const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false, style }) => {
+const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false }) => {
   const { tw } = useTheme();
   const openSet = useOpenSet(set);
   const endedLabel = useEndedLabel(set);
@@ -36,7 +36,7 @@ const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false, style }) =>
   return (
     <View
       testID="set-row"
-      style={[tw`flex-row items-center rounded-xl border border-border bg-card`, style]}
+      style={tw`flex-row items-center rounded-xl border border-border bg-card`}
     >
       <Touchable onPress={onPress ?? openSet} style={tw`flex-1 flex-row items-center gap-3 p-2`}>
         <SetThumbnail set={set} isEnded={isEnded && !isOwned} style={tw`h-24 w-24 rounded-lg`} />

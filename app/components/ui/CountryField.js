@@ -6,7 +6,7 @@ import SearchField from './SearchField.js';
 import SelectField from './SelectField.js';
 import Sheet from './Sheet.js';
 
-const CountryField = ({ value, onChange, label = 'Country', ...fieldProps }) => {
+const CountryField = ({ value, onChange, ...fieldProps }) => {
   const { tw, colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -27,7 +27,7 @@ const CountryField = ({ value, onChange, label = 'Country', ...fieldProps }) => 
   return (
     <>
       <SelectField
-        label={label}
+        label="Country"
         value={getCountryName(value)}
         onPress={() => setIsOpen(true)}
         {...fieldProps}

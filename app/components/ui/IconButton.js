@@ -5,7 +5,6 @@ import Touchable from './Touchable.js';
 
 const VARIANTS = {
   plain: { classes: 'h-11 w-11', iconColor: 'primary' },
-  filled: { classes: 'h-10 w-10 bg-field', iconColor: 'primary' },
   primary: { classes: 'h-10 w-10 bg-accent-fill', iconColor: 'white' },
   overlay: { classes: 'h-10 w-10 bg-overlay', iconColor: 'white' },
   floating: { classes: 'h-10 w-10 bg-card shadow-floating', iconColor: 'primary' },

@@ -7,12 +7,9 @@ import Text from './Text.js';
 import Touchable from './Touchable.js';
 
 /** A settings row, which is a link when `onPress` is given. */
-const MenuRow = ({ icon, tone, label, description, value, onPress, trailing, style }) => {
+const MenuRow = ({ icon, tone, label, description, value, onPress, trailing }) => {
   const { tw } = useTheme();
-  const rowStyle = [
-    tw`min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-3 py-2.5 shadow-card`,
-    style,
-  ];
+  const rowStyle = tw`min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-3 py-2.5 shadow-card`;
 
   const content = (
     <>

@@ -6,7 +6,7 @@ import Field from './Field.js';
 // yield a different valid code, so the format is left to validation, which explains the mistake.
 const POSTAL_CODE_MASK = [/[A-Z\d]/, ...Array(11).fill(/[A-Z\d -]/)];
 
-const PostalCodeField = ({ country, label = 'Postal code', onChangeText, ...fieldProps }) => {
+const PostalCodeField = ({ country, onChangeText, ...fieldProps }) => {
   const example = getPostalCodeExample(country);
   const isNumeric = example !== null && !/[A-Z]/.test(example);
 
@@ -16,7 +16,7 @@ const PostalCodeField = ({ country, label = 'Postal code', onChangeText, ...fiel
 
   return (
     <Field
-      label={label}
+      label="Postal code"
       placeholder={example ? `e.g. ${example}` : undefined}
       inputMode={isNumeric ? 'numeric' : 'text'}
       autoCapitalize="characters"

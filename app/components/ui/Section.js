@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Text from './Text.js';
 
-const Section = ({ title, style, children }) => {
+const Section = ({ title, children }) => {
   const { tw } = useTheme();
 
   return (
-    <View style={[tw`gap-2`, style]}>
+    <View style={tw`gap-2`}>
       <Text role="heading" variant="overline" color="secondary" style={tw`px-1`}>
         {title}
       </Text>

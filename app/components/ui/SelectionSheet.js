@@ -1,9 +1,10 @@
 import { foldText } from '@scanline-scout/common/text.js';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
+import RowLabel from './RowLabel.js';
 import SearchField from './SearchField.js';
 import Sheet from './Sheet.js';
 import Spinner from './Spinner.js';
@@ -19,28 +20,21 @@ function filterOptions(options, searchText) {
   );
 }
 
-/**
- * A list of `options` (`{value, label, description}`) to choose from. It filters them itself,
- * unless the caller controls the search through `searchText` and `onSearchChange`.
- */
+/** A list of `options` (`{value, label, description}`) to choose from. A long list is searchable. */
 const SelectionSheet = ({
   isVisible,
   onClose,
   title,
   options,
-  selectedValues = [],
+  selectedValues,
   onSelect,
   isMultiple = false,
-  searchText,
-  onSearchChange,
-  searchPlaceholder,
   isLoading = false,
   emptyText = 'Nothing matches that search.',
-  footer,
 }) => {
   const { tw } = useTheme();
-  const [localSearchText, setLocalSearchText] = useState('');
-  const isSearchable = Boolean(onSearchChange) || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const [searchText, setSearchText] = useState('');
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 
   const handleSelect = (option) => {
     onSelect(option);
@@ -61,14 +55,7 @@ const SelectionSheet = ({
           isSelected && 'bg-accent-soft',
         )}
       >
-        <View style={tw`flex-1`}>
-          <Text weight="medium">{option.label}</Text>
-          {Boolean(option.description) && (
-            <Text variant="small" color="secondary">
-              {option.description}
-            </Text>
-          )}
-        </View>
+        <RowLabel label={option.label} description={option.description} />
         {isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
         {isMultiple && !isSelected && <Icon name="ellipse-outline" size={22} color="secondary" />}
       </Touchable>
@@ -85,31 +72,21 @@ const SelectionSheet = ({
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={() => setLocalSearchText('')}
+      onClosed={() => setSearchText('')}
       title={title}
       isTall={isSearchable}
     >
       {isSearchable && (
-        <SearchField
-          value={searchText ?? localSearchText}
-          onChangeText={onSearchChange ?? setLocalSearchText}
-          placeholder={searchPlaceholder}
-          style={tw`mx-4 mb-2`}
-        />
+        <SearchField value={searchText} onChangeText={setSearchText} style={tw`mx-4 mb-2`} />
       )}
       <FlatList
-        data={filterOptions(options, localSearchText)}
+        data={filterOptions(options, searchText)}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={isLoading ? <Spinner /> : emptyMessage}
       />
-      {(footer || isMultiple) && (
-        <View style={tw`gap-2 px-4 pt-2`}>
-          {footer}
-          {isMultiple && <Button label="Done" onPress={onClose} />}
-        </View>
-      )}
+      {isMultiple && <Button label="Done" onPress={onClose} style={tw`mx-4 mt-2`} />}
     </Sheet>
   );
 };

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 
-const Spinner = ({ size = 'large', style }) => {
+const Spinner = ({ size = 'large' }) => {
   const { tw, colors } = useTheme();
 
   return (
@@ -10,7 +10,7 @@ const Spinner = ({ size = 'large', style }) => {
       accessibilityLabel="Loading"
       size={size}
       color={colors.accent}
-      style={[tw`grow p-4`, style]}
+      style={tw`grow p-4`}
     />
   );
 };

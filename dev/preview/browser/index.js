@@ -4,7 +4,7 @@ import App from '../../../app/App.js';
 import { installBackButton } from './backButton.js';
 import { device } from './device/index.js';
 
-// The bottom sheet calls this method, which react-native-web has only under its former name.
+// FormScrollView calls this method, which react-native-web has only under its former name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 
 // Detaches inactive tabs, which is the default on a phone but not in a browser.
