@@ -72,18 +72,34 @@ CREATE INDEX sets_in_feed_by_recency ON sets (listed_at, id)
   INCLUDE (ends_at, lat, lng, unit_x, unit_y, unit_z, type, price_cents, currency, brand_key,
     source, marketplaces, ships_to)
   WHERE in_feed;
-CREATE INDEX sets_in_feed_by_position ON sets (lat, lng)
-  INCLUDE (listed_at, id, ends_at, map_x, map_y, unit_x, unit_y, unit_z, type, price_cents,
+CREATE INDEX sets_in_feed_by_position ON sets (lat, lng, id)
+  INCLUDE (listed_at, ends_at, map_x, map_y, unit_x, unit_y, unit_z, type, price_cents,
     currency, brand_key, source, marketplaces, ships_to)
   WHERE in_feed;
 -- Narrow and in cell order, so that a wide map is counted without sorting or hashing.
 CREATE INDEX sets_in_feed_by_coarse_cell ON sets (coarse_cell_key, lat, lng, ends_at) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_brand ON sets (brand_key, listed_at, id) WHERE in_feed;
+CREATE INDEX sets_in_feed_by_type_and_price ON sets (type, price_cents) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_token ON sets USING gin (search_tokens) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_ending ON sets (ended_at) WHERE in_feed AND ended_at IS NOT NULL;
 CREATE INDEX sets_by_model ON sets (model_id, listed_at, id) WHERE model_id IS NOT NULL;
 CREATE INDEX sets_by_logger ON sets (logged_by) WHERE logged_by IS NOT NULL;
 CREATE INDEX sets_by_merge_target ON sets (merged_into) WHERE merged_into IS NOT NULL;
+-- Without this, the planner counts the two conditions of "in the Feed" as independent.
+CREATE STATISTICS sets_feed_membership (mcv) ON in_feed, ends_at FROM sets;
+
+-- The highest id of each INSERT into sets. Bounding a scan by the highest committed one skips the
+-- rows of a running ingestion inside the index. max(id) would visit the table for each of them.
+CREATE TABLE set_id_watermarks (
+  set_id bigint PRIMARY KEY
+);
+CREATE FUNCTION record_set_id_watermark() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO set_id_watermarks SELECT max(id) FROM inserted_sets HAVING count(*) > 0;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER record_set_id_watermark AFTER INSERT ON sets REFERENCING NEW TABLE AS inserted_sets
+  FOR EACH STATEMENT EXECUTE FUNCTION record_set_id_watermark();
 
 -- Events are public: data never holds a price paid, a postal code or an exact position.
 CREATE TABLE set_events (

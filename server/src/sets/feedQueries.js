@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import sql from 'sql-template-tag';
-import { queryRows } from '../database/query.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
 import { buildFilterCondition, buildInFeedCondition } from './filterConditions.js';
 import { buildCellCondition } from './mapCells.js';
@@ -13,6 +13,16 @@ const NEWEST_FIRST = sql`ORDER BY sets.listed_at DESC, sets.id DESC`;
 
 function buildAfterCursorClause(cursor) {
   return buildCursorClause(cursor, sql`sets.listed_at`, sql`sets.id`);
+}
+
+/** Every committed set is within the returned id, so a scan may skip what lies above it. */
+async function readSetIdWatermark(database) {
+  // As a subquery, the value would be unknown to the planner, which then misjudges the row count.
+  const row = await queryFirstRow(
+    database,
+    sql`SELECT max(set_id) AS "setId" FROM set_id_watermarks`,
+  );
+  return row.setId;
 }
 
 /**
@@ -54,10 +64,12 @@ export async function readFeedPage(database, { filters, origin, page = 1, cell, 
   const cursor = isPageNumber ? null : page;
   const offset = isPageNumber ? (page - 1) * PAGE_SIZE : 0;
   const filterCondition = buildFilterCondition(filters, origin);
+  const maxSetId = await readSetIdWatermark(database);
 
   const findRows = filters.query ? findRowsByText : findRowsByColumns;
   const rows = await findRows(database, {
-    feedCondition: sql`${buildInFeedCondition(now)} ${buildAfterCursorClause(cursor)}`,
+    feedCondition: sql`${buildInFeedCondition(now)} AND sets.id <= ${maxSetId}
+      ${buildAfterCursorClause(cursor)}`,
     filterCondition: cell
       ? sql`${filterCondition} AND ${buildCellCondition(cell)}`
       : filterCondition,

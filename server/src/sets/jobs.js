@@ -11,4 +11,12 @@ async function expireEndedSets({ database, clock }) {
     )`);
 }
 
-export const setJobs = [{ name: 'expire-ended-sets', run: expireEndedSets }];
+async function deleteOldWatermarks({ database }) {
+  await database.query(sql`
+    DELETE FROM set_id_watermarks WHERE set_id < (SELECT max(set_id) FROM set_id_watermarks)`);
+}
+
+export const setJobs = [
+  { name: 'expire-ended-sets', run: expireEndedSets },
+  { name: 'delete-old-watermarks', run: deleteOldWatermarks },
+];
