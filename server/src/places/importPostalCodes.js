@@ -1,16 +1,16 @@
 import sql from 'sql-template-tag';
 import { groupByKey } from '../groupByKey.js';
 import { getMedianPoint } from './medianPoint.js';
-import { getNameKey } from './placeNames.js';
 import { findNearestTowns, findTownsByKeys } from './placeQueries.js';
+import { getTownKey } from './townAliases.js';
 
-async function loadKnownTownTest(database, rows) {
+async function loadKnownTownPredicate(database, rows) {
   const towns = await findTownsByKeys(
     database,
-    rows.map(({ country, town }) => ({ country, key: getNameKey(town) })),
+    rows.map(({ country, town }) => ({ country, key: getTownKey(town, country) })),
   );
   const knownKeys = new Set(towns.map(({ country, key }) => `${country}:${key}`));
-  return ({ country, town }) => knownKeys.has(`${country}:${getNameKey(town)}`);
+  return ({ country, town }) => knownKeys.has(`${country}:${getTownKey(town, country)}`);
 }
 
 /** Stores one centroid per postal code of a parsed dump, and returns how many there are. */
@@ -18,7 +18,7 @@ export async function importPostalCodes(database, rows) {
   const groups = [...groupByKey(rows, (row) => `${row.country}:${row.postalKey}`).values()];
   const centroids = groups.map(getMedianPoint);
   const nearestTowns = await findNearestTowns(database, centroids);
-  const isKnownTown = await loadKnownTownTest(database, rows);
+  const isKnownTown = await loadKnownTownPredicate(database, rows);
 
   const postalCodes = groups.map((group, index) => {
     const [{ country, postalKey }] = group;
@@ -29,7 +29,7 @@ export async function importPostalCodes(database, rows) {
       country,
       postal_key: postalKey,
       town,
-      town_key: getNameKey(town),
+      town_key: getTownKey(town, country),
       region: nearestTown?.region,
       ...centroids[index],
     };

@@ -1,7 +1,7 @@
 import { getCountryName } from '@scanline-scout/common/countries.js';
 import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
 import { createFieldError } from '../http/apiError.js';
-import { convertRowToPlace, getNameKey } from './placeNames.js';
+import { convertRowToPlace, getPlaceKey } from './placeNames.js';
 import {
   findNearestPostalCodes,
   findNearestTowns,
@@ -11,6 +11,7 @@ import {
   hasPostalCodes,
 } from './placeQueries.js';
 import { isTownInRegion } from './regions.js';
+import { getTownKey } from './townAliases.js';
 import { filterTownsByRegion, selectUniqueTown } from './townMatching.js';
 
 // Lookups of what a user typed. Each returns `{locality, country, postalCode, lat, lng}`.
@@ -59,7 +60,8 @@ export async function findNearestPlace(database, point) {
 
 /** Finds the towns that "Portland", "Portland, ME" or "portland maine" can mean. */
 async function findNamedTowns(database, { text, country }) {
-  const findTowns = (name) => findTownsByKeys(database, [{ country, key: getNameKey(name) }]);
+  const findTowns = (name) =>
+    findTownsByKeys(database, [{ country, key: getTownKey(name, country) }]);
   const [name, region] = text.split(',').map((part) => part.trim());
   const towns = filterTownsByRegion(await findTowns(name), region);
 
@@ -92,12 +94,14 @@ export async function resolveTown(database, { place, country }) {
 
 function hasRegionPrefix(town, regionPrefix) {
   return [town.region, town.regionName].some((name) =>
-    getNameKey(name ?? '').startsWith(regionPrefix),
+    getPlaceKey(name ?? '').startsWith(regionPrefix),
   );
 }
 
 export async function suggestTowns(database, { query, country }) {
-  const [prefix, regionPrefix = ''] = query.split(',').map(getNameKey);
+  const [name, region = ''] = query.split(',');
+  const prefix = getTownKey(name, country);
+  const regionPrefix = getPlaceKey(region);
   if (prefix === '') {
     return [];
   }

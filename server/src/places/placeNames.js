@@ -3,7 +3,7 @@ import { foldText } from '@scanline-scout/common/text.js';
 const ABBREVIATIONS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
 
 /** Returns the key under which "St. Louis" and "saint louis" are equal. */
-export function getNameKey(name) {
+export function getPlaceKey(name) {
   return foldText(name)
     .replace(/\b(sainte?|fort|mount)\b/g, (word) => ABBREVIATIONS[word])
     .replace(/[^\p{L}\p{N}]/gu, '');

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { parentPort } from 'node:worker_threads';
 import { groupByKey } from '../groupByKey.js';
 import { getMedianPoint } from './medianPoint.js';
-import { getNameKey } from './placeNames.js';
+import { getPlaceKey } from './placeNames.js';
 import { getRegionAbbreviation } from './regions.js';
 
 const require = createRequire(import.meta.url);
@@ -48,7 +48,7 @@ function convertZipcode({ zip, city, state, country, latitude, longitude }) {
     country: isUnitedStates ? 'US' : 'CA',
     postal_key: zip,
     town,
-    town_key: getNameKey(town),
+    town_key: getPlaceKey(town),
     region: isUnitedStates ? state : PROVINCE_BY_FIRST_LETTER[zip[0]],
     lat: latitude,
     lng: longitude,
@@ -60,7 +60,7 @@ function convertCity({ name, country, admin1, lat, lng }) {
   return {
     country,
     town: name,
-    town_key: getNameKey(name),
+    town_key: getPlaceKey(name),
     region: getRegionAbbreviation(country, admin1) ?? regionName,
     region_name: regionName,
     lat: Number(lat),

@@ -1,4 +1,4 @@
-import { getNameKey } from './placeNames.js';
+import { getPlaceKey } from './placeNames.js';
 
 // GeoNames numbers these regions, but addresses abbreviate them. US regions come abbreviated.
 const ABBREVIATION_BY_GEONAMES_CODE = {
@@ -38,6 +38,6 @@ export function hasStandardRegions(country) {
 }
 
 export function isTownInRegion(town, region) {
-  const regionKey = getNameKey(region);
-  return [town.region, town.regionName].some((name) => name && getNameKey(name) === regionKey);
+  const regionKey = getPlaceKey(region);
+  return [town.region, town.regionName].some((name) => name && getPlaceKey(name) === regionKey);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { geocodeLocations } from '../../../server/src/places/geocodeLocations.js';
+import { TOWN_NAMES_BY_ALIAS } from '../../../server/src/places/townAliases.js';
 import { startTestServer } from '../../support/testServer.js';
 
 let server;
@@ -27,6 +28,10 @@ const KNOWN_LOCATIONS = [
   [{ city: 'Portland', region: 'ME', postalCode: '62703null' }, 'Portland, ME', true],
   [{ country: 'CA', city: 'London', region: 'ON' }, 'London, ON', true],
   [{ country: 'GB', city: 'Leicester', postalCode: 'LE8 ***' }, 'Leicester, England', true],
+  [{ city: 'Portland, OR' }, 'Portland, OR', true],
+  [{ city: 'Portland, OR', postalCode: '972**' }, 'Portland, OR', true],
+  [{ country: 'DE', city: 'München', postalCode: '80***' }, 'Munich, Bavaria', true],
+  [{ country: 'CA', city: 'Quebec City', region: 'QC' }, 'Québec, QC', true],
 ];
 
 for (const [location, expectedLocality, expectedIsApproximate] of KNOWN_LOCATIONS) {
@@ -39,6 +44,20 @@ for (const [location, expectedLocality, expectedIsApproximate] of KNOWN_LOCATION
     );
   });
 }
+
+test('every town alias has coordinates', async () => {
+  const locations = Object.entries(TOWN_NAMES_BY_ALIAS).flatMap(([country, namesByAlias]) =>
+    Object.keys(namesByAlias).map((city) => ({ country, city })),
+  );
+  const places = await geocodeLocations(server.database, locations);
+  const unplacedLocations = locations.filter((_location, index) => places[index].lat === null);
+  assert.deepEqual(unplacedLocations, []);
+});
+
+test('coordinates across a border have the country of their town', async () => {
+  const place = await geocodeLocation({ country: 'US', lat: 42.29, lng: -83 });
+  assert.deepEqual([place.locality, place.country], ['Windsor, ON', 'CA']);
+});
 
 const UNKNOWN_LOCATIONS = [
   {},
