@@ -115,13 +115,14 @@ export async function updateStoredListings(run, observations) {
   const { transaction, summary, now } = run;
   const changes = await buildChanges(run, observations);
 
-  await updateListings(
-    transaction,
-    changes.map((change) => change.after),
-  );
+  // The events are found by the stored end times, so this precedes the update.
   await deleteEndingEvents(
     transaction,
     changes.filter(isEndingAmended).map(({ after }) => after.id),
+  );
+  await updateListings(
+    transaction,
+    changes.map((change) => change.after),
   );
   await insertListingEvents(
     transaction,

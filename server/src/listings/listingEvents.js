@@ -42,10 +42,15 @@ export function isRevival({ before, after }) {
   return before.status !== 'active' && after.status === 'active';
 }
 
-/** True when the outcome or the final price of an earlier ending has become known. */
+/** True when the outcome, the final price or the final time of an earlier ending has become known. */
 export function isEndingAmended({ before, after }) {
   const staysEnded = before.status !== 'active' && after.status !== 'active';
-  return staysEnded && (before.status !== after.status || hasPriceChanged(before, after));
+  return (
+    staysEnded &&
+    (before.status !== after.status ||
+      after.endedAt > before.endedAt ||
+      hasPriceChanged(before, after))
+  );
 }
 
 /** Returns the events of a stored listing's `change`, which is `{before, after}`, oldest first. */
@@ -72,7 +77,7 @@ export async function insertListingEvents(transaction, events) {
   await transaction.query(buildEventsInsert(events));
 }
 
-/** Deletes the event of each listing's current ending, so that an amended one can replace it. */
+/** Deletes the event of each listing's stored ending, so that an amended one can replace it. */
 export async function deleteEndingEvents(transaction, listingIds) {
   await transaction.query(sql`
     DELETE FROM set_events WHERE id IN (

@@ -30,6 +30,16 @@ function resolvePresence(stored, { presence, detail }, { now, previousSuccessAt 
   };
 }
 
+/** An ending keeps its time, unless late bids moved the auction's end to a time that is also past. */
+function resolveEndedAt(stored, { auctionEndsAt, isAuctionOver, now }) {
+  if (stored.endedAt === null) {
+    return isAuctionOver ? auctionEndsAt : now;
+  }
+  const hasEndedByTime = stored.endedAt.getTime() === stored.auctionEndsAt?.getTime();
+  const isExtended = hasEndedByTime && isAuctionOver && auctionEndsAt > stored.endedAt;
+  return isExtended ? auctionEndsAt : stored.endedAt;
+}
+
 /** Returns the `{status, endedAt, missCount, lastSeenAt}` of `stored` after `observation`. */
 export function resolveStatus(stored, observation, { auctionEndsAt, now, previousSuccessAt }) {
   const { missCount, lastSeenAt } = resolvePresence(stored, observation, {
@@ -46,7 +56,7 @@ export function resolveStatus(stored, observation, { auctionEndsAt, now, previou
   }
   return {
     status: state === 'sold' || stored.status === 'sold' ? 'sold' : 'ended',
-    endedAt: stored.endedAt ?? (isAuctionOver ? auctionEndsAt : now),
+    endedAt: resolveEndedAt(stored, { auctionEndsAt, isAuctionOver, now }),
     missCount,
     lastSeenAt,
   };

@@ -93,6 +93,17 @@ test('an auction that late bids extend is the same set, active again', async () 
   );
 });
 
+test('an extension that is over before the next fetch moves the one ending to its time', async () => {
+  const { scenario, auction } = await ingestAuction();
+  await scenario.advanceTo(auction.auctionEndsAt);
+  const auctionEndsAt = scenario.getTime(5 * MINUTE_MS);
+  await scenario.runCycle([{ ...auction, auctionEndsAt }]);
+  const { endedAt, events } = await scenario.readSet(auction);
+  const endingTimes = events.filter(({ kind }) => kind === 'ended').map(({ at }) => at);
+  assert.equal(endedAt, auctionEndsAt);
+  assert.deepEqual(endingTimes, [auctionEndsAt]);
+});
+
 test('an auction first seen after its end time is stored as ended', async () => {
   const scenario = createScenario();
   const auction = buildListing({ auctionEndsAt: scenario.getTime(-HOUR_MS) });

@@ -25,6 +25,7 @@ const stepArbitrary = fc.record({
 
 /** The reference model. `result` is what a fetch returned for the listing, if anything. */
 function updateModel(model, { result, isMiss, nowMs }) {
+  const hasEndedByTime = model.endedAtMs === model.endsAtMs;
   if (result?.title) {
     model.isStored = true;
     model.endsAtMs = result.auctionEndsAt ? Date.parse(result.auctionEndsAt) : Infinity;
@@ -35,6 +36,8 @@ function updateModel(model, { result, isMiss, nowMs }) {
   } else if (model.isStored && model.endedAtMs === null) {
     model.endedAtMs = Math.min(model.endsAtMs, nowMs);
     model.endingCount += 1;
+  } else if (hasEndedByTime) {
+    model.endedAtMs = Math.max(model.endedAtMs, model.endsAtMs);
   }
 }
 
