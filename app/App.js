@@ -3,8 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import AppNavigator from './components/navigation/AppNavigator.js';
 import CrashScreen from './components/navigation/CrashScreen.js';
+import RootNavigator from './components/navigation/RootNavigator.js';
 import { ConfigProvider } from './context/ConfigContext.js';
 import { ConfirmProvider } from './context/ConfirmContext.js';
 import { DeviceContext } from './context/DeviceContext.js';
@@ -37,7 +37,7 @@ const App = ({ apiUrl, device }) => {
                   <ConfigProvider>
                     <ToastProvider>
                       <ConfirmProvider>
-                        <AppNavigator />
+                        <RootNavigator />
                       </ConfirmProvider>
                     </ToastProvider>
                   </ConfigProvider>

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import { fetchConfig } from '../service/config.js';
 import { PERSISTED_QUERY_OPTIONS } from '../service/queryClient.js';
 
 const RETRY_INTERVAL_MS = 5000;
 
-export const ConfigContext = createContext(undefined);
+const ConfigContext = createContext(undefined);
 
 /** Shares one query observer for GET /config, which every set card reads. */
 export const ConfigProvider = ({ children }) => {
@@ -18,3 +18,8 @@ export const ConfigProvider = ({ children }) => {
 
   return <ConfigContext value={config}>{children}</ConfigContext>;
 };
+
+/** Returns the server's public configuration, or undefined until it has loaded. */
+export function useConfig() {
+  return useContext(ConfigContext);
+}

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from '../components/ui/Toast.js';
+import { getErrorMessage } from '../service/apiClient.js';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -33,4 +34,10 @@ export const ToastProvider = ({ children }) => {
 /** Returns `showToast(message, {tone})`. */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** Returns `showErrorToast(error)`, which reports a failed action. */
+export function useErrorToast() {
+  const showToast = useToast();
+  return (error) => showToast(getErrorMessage(error), { tone: 'danger' });
 }

@@ -11,7 +11,7 @@ async function getItem(key) {
   if ((await AsyncStorage.getItem(getMarkerKey(key))) === null) {
     return null;
   }
-  // A value that Android can no longer decrypt is as good as absent.
+  // A value that Android can no longer decrypt is treated as absent.
   return (await EncryptedStorage.getItem(key).catch(() => null)) ?? null;
 }
 

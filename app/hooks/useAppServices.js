@@ -5,11 +5,12 @@ import { configureApiClient } from '../service/apiClient.js';
 import { createQueryClient } from '../service/queryClient.js';
 import { createPersistOptions } from '../service/queryPersistence.js';
 import { restoreServerClock } from '../service/serverClock.js';
+import { selectToken } from '../store/sessionSlice.js';
 import { loadPersistedStore } from '../store/store.js';
 
 async function loadServices(apiUrl, storage) {
   const [store] = await Promise.all([loadPersistedStore(storage), restoreServerClock(storage)]);
-  configureApiClient({ baseUrl: apiUrl, getToken: () => store.getState().session.token });
+  configureApiClient({ baseUrl: apiUrl, getToken: () => selectToken(store.getState()) });
   return { store, queryClient: createQueryClient(), persistOptions: createPersistOptions(storage) };
 }
 

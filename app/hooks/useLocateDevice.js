@@ -9,10 +9,10 @@ const FAILURE_MESSAGES = {
 
 /**
  * `locateDevice()` asks for the position, prompting if needed, and awaits `onLocated({lat, lng})`.
- * After a failure, `notice` holds the props of a `Notice` that explains it.
+ * After a failure, `notice` holds the props of a `DeviceNotice` that explains it.
  */
 export function useLocateDevice(onLocated) {
-  const { location, system } = useDevice();
+  const { location } = useDevice();
   const {
     mutate,
     reset,
@@ -32,8 +32,7 @@ export function useLocateDevice(onLocated) {
   const notice = {
     tone: 'warning',
     message: error ? getErrorMessage(error) : FAILURE_MESSAGES[status],
-    actionLabel: 'Open Settings',
-    onAction: status === 'denied' ? () => system.openAppSettings() : undefined,
+    hasSettingsLink: status === 'denied',
   };
   return { locateDevice: () => mutate(), isLocating: isPending, notice, clearNotice: reset };
 }

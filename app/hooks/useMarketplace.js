@@ -1,5 +1,5 @@
+import { useConfig } from '../context/ConfigContext.js';
 import { describeMarketplace } from '../utils/marketplaces.js';
-import { useConfig } from './useConfig.js';
 
 /** Returns `{label, attribution, tone}` for the marketplace `name`. */
 export function useMarketplace(name) {

@@ -1,22 +1,21 @@
 import { onlineManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { PERSISTED_QUERY_OPTIONS } from '../service/queryClient.js';
 import { keepFirstPages } from '../utils/pages.js';
 
-/**
- * An infinite query over `fetchPage({page, signal})`, which resolves to `{items, nextPage}`.
- * Adds `items` (all loaded pages), `refresh()` and `loadMore()` to the query result.
- */
-export function usePagedQuery({ queryKey, fetchPage, ...options }) {
-  const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
-    queryKey,
+/** Builds infinite query options. `fetchPage({page, signal})` resolves to `{items, nextPage}`. */
+export function getPagedQueryOptions({ fetchPage, ...options }) {
+  return {
     queryFn: ({ pageParam, signal }) => fetchPage({ page: pageParam ?? undefined, signal }),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextPage,
-    ...(options.meta?.persist && PERSISTED_QUERY_OPTIONS),
     ...options,
-  });
+  };
+}
+
+/** Adds `items` (all loaded pages), `refresh()` and `loadMore()` to a paged query's result. */
+export function usePagedQuery(options) {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery(getPagedQueryOptions(options));
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   const refresh = async () => {
@@ -25,7 +24,7 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
     }
     // A refetch requests every loaded page in sequence, so the later pages are dropped first.
     queryClient.setQueryData(
-      queryKey,
+      options.queryKey,
       (data) => data && keepFirstPages(data, options.meta?.persistedPageCount),
     );
     await query.refetch();

@@ -1,5 +1,6 @@
-import { useContext } from 'react';
-import { SignInGateContext } from '../components/account/SignInGateContext.js';
+import { createContext, useContext } from 'react';
+
+export const SignInGateContext = createContext(null);
 
 /**
  * Returns `runSignedIn(action)`, which calls `action(user)` at once for a signed-in user. A guest

@@ -43,11 +43,11 @@ export function describeCurrencyRegion(currency) {
 
 /** Returns the currency that a typed price names by symbol or code, else `selectedCurrency`. */
 export function detectCurrency(text, selectedCurrency) {
-  const mark = text.toUpperCase().replace(/[\d\s.,'’-]/g, '');
-  if (CURRENCIES.includes(mark)) {
-    return mark;
+  const symbolOrCode = text.toUpperCase().replace(/[\d\s.,'’-]/g, '');
+  if (CURRENCIES.includes(symbolOrCode)) {
+    return symbolOrCode;
   }
-  const candidates = CURRENCIES_BY_SYMBOL[mark] ?? [selectedCurrency];
+  const candidates = CURRENCIES_BY_SYMBOL[symbolOrCode] ?? [selectedCurrency];
   return candidates.includes(selectedCurrency) ? selectedCurrency : candidates[0];
 }
 

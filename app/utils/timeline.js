@@ -20,19 +20,19 @@ function isSameAuction(first, second) {
   );
 }
 
-/** Merges each run of bids in `events` (newest first) into one event with a `foldedCount`. */
-export function foldBidEvents(events) {
-  const foldedEvents = [];
+/** Merges each run of bids in `events` (newest first) into one event with a `mergedCount`. */
+export function mergeBidEvents(events) {
+  const mergedEvents = [];
   for (const event of events) {
-    const newerEvent = foldedEvents.at(-1);
+    const newerEvent = mergedEvents.at(-1);
     if (isBidEvent(event) && isBidEvent(newerEvent) && isSameAuction(event, newerEvent)) {
-      newerEvent.foldedCount += 1;
+      newerEvent.mergedCount += 1;
       newerEvent.data = { ...newerEvent.data, fromCents: event.data.fromCents };
     } else {
-      foldedEvents.push({ ...event, foldedCount: 1 });
+      mergedEvents.push({ ...event, mergedCount: 1 });
     }
   }
-  return foldedEvents;
+  return mergedEvents;
 }
 
 function getAuthorName({ user }) {
@@ -50,13 +50,13 @@ function describeListed({ data: { priceCents, currency, isBid } }, marketplaceSu
   return priceCents === 0 && !isBid ? { ...row, detail: 'Offered free' } : row;
 }
 
-function describeBidChange({ data: { fromCents, toCents, currency }, foldedCount }) {
+function describeBidChange({ data: { fromCents, toCents, currency }, mergedCount }) {
   const formatBid = (cents) => (cents ? formatMoney(cents, currency) : 'No bid');
   const title = toCents > fromCents ? 'Bidding rose' : 'Bidding changed';
   return {
     icon: 'gavel',
     tone: 'warning',
-    title: foldedCount > 1 ? `${title} ${foldedCount} times` : title,
+    title: mergedCount > 1 ? `${title} ${mergedCount} times` : title,
     detail: `${formatBid(fromCents)} → ${formatBid(toCents)}`,
   };
 }
@@ -142,7 +142,7 @@ function formatEventTime({ kind, at, data }, set) {
  * userId, isEntry}`. Kinds that a newer server may add are skipped.
  */
 export function buildTimelineRows(events, set, marketplaces = []) {
-  return foldBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS)).map((event) => {
+  return mergeBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS)).map((event) => {
     const marketplace = marketplaces.find(({ name }) => name === event.data.marketplace);
     return {
       id: event.id,

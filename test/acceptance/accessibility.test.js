@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findAccessibilityViolations } from './support/accessibility.js';
+import { getButton, getTextbox, openTab, pressButton } from './support/controls.js';
 import { getSetCard } from './support/feed.js';
 import { openFilters, openFiltersWithPostalCode } from './support/filters.js';
-import { getButton, getTextbox } from './support/findForm.js';
-import { openSignIn, openTab, signIn } from './support/signIn.js';
+import { openPhoneAs, openSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const SET_TITLE = 'Sony PVM-14M2U CRT monitor';
@@ -42,14 +42,14 @@ for (const colorScheme of ['light', 'dark']) {
     await assertAccessible(getSetCard(page, SET_TITLE));
 
     await assertAccessible(await openFilters(page));
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
 
     await openTab(page, 'Map');
     await assertAccessible(page.getByText(/in this area/));
 
     await openSignIn(page);
     await assertAccessible(getTextbox(page, 'Email or username'));
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
 
     await openTab(page, 'Feed');
     await getSetCard(page, SET_TITLE).first().click();
@@ -61,26 +61,25 @@ for (const colorScheme of ['light', 'dark']) {
 
   test(`a moderator's screens are accessible in the ${colorScheme} theme`, async () => {
     const moderator = await createModeratorWithContent();
-    const page = await app.openPhone({ colorScheme });
-    await signIn(page, moderator);
+    const page = await openPhoneAs(app, moderator, { colorScheme });
 
     await openTab(page, 'Profile');
     await assertAccessible(getButton(page, 'Sign out'));
 
     for (const [name, testId] of Object.entries(PROFILE_LISTS)) {
-      await getButton(page, name).click();
+      await pressButton(page, name);
       await assertAccessible(page.getByTestId(testId));
-      await getButton(page, 'Back').click();
+      await pressButton(page, 'Back');
     }
 
-    await getButton(page, 'Log Find').click();
-    await getButton(page, 'Save find').click();
+    await pressButton(page, 'Log Find');
+    await pressButton(page, 'Save find');
     await assertAccessible(page.getByRole('alert'));
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
 
     await openTab(page, 'Feed');
     await getSetCard(page, SET_TITLE).first().click();
-    await page.getByRole('button', { name: /^Message / }).click();
+    await pressButton(page, /^Message /);
     await assertAccessible(page.getByText('Say hello'));
   });
 }

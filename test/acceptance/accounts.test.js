@@ -5,21 +5,19 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../../server/src/database/query.js';
 import { extractResetCode } from '../server/accounts/support/resetCodes.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { getTextbox, openTab, pressButton, waitForHeading } from './support/controls.js';
 import { addVirtualAuthenticator, goOffline, goOnline, restartApp } from './support/phone.js';
-import { openSignIn, openTab, signOut, submitSignIn } from './support/signIn.js';
+import { openSignIn, signOut, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const waitForHeading = (page, name) => page.getByRole('heading', { name }).waitFor();
 const waitForGuestProfile = (page) => waitForHeading(page, "You're browsing as a guest");
 const expireSessions = () => app.server.clock.advanceBy(90 * DAY_MS);
 
 async function submitForm(page, valuesByLabel, submitLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    await getField(page, label).fill(value);
+    await getTextbox(page, label).fill(value);
   }
   await pressButton(page, submitLabel);
 }
@@ -150,7 +148,7 @@ test('a launch with an expired session continues as a guest without a prompt', a
 
   await openTab(page, 'Profile');
   await waitForGuestProfile(page);
-  assert.equal(await getField(page, 'Email or username').count(), 0);
+  assert.equal(await getTextbox(page, 'Email or username').count(), 0);
 });
 
 test('an offline sign-out ends the server session after a restart and a reconnect', async () => {
@@ -189,7 +187,7 @@ test('Profile shows a saved home location', async () => {
 test("another account that signs in after a 401 does not get the first one's form", async () => {
   const { page } = await openProfileOfNewUser();
   await pressButton(page, /^Home location/);
-  await getField(page, 'Postal code').fill('60614');
+  await getTextbox(page, 'Postal code').fill('60614');
   expireSessions();
   const otherUser = await app.server.signUp();
 

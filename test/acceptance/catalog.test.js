@@ -2,61 +2,54 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
 import { findModelByNumber } from '../server/models/support.js';
+import { getTextbox, openTab, pressButton } from './support/controls.js';
 import { restartApp } from './support/phone.js';
-import { openTab, submitSignIn } from './support/signIn.js';
+import { submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
-const testApp = setUpTestApp();
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+const app = setUpTestApp();
 
 function waitForSpec(page, text) {
   return page.getByTestId('model-overview').getByText(text, { exact: true }).waitFor();
 }
 
 async function openEditForm(modelNumber) {
-  const editor = await testApp.server.signUp();
-  const model = await findModelByNumber(testApp.server, modelNumber);
-  const page = await testApp.openPhone({ path: `/models/${model.id}` });
+  const editor = await app.server.signUp();
+  const model = await findModelByNumber(app.server, modelNumber);
+  const page = await app.openPhone({ path: `/models/${model.id}` });
   await pressButton(page, 'Edit');
   await submitSignIn(page, editor);
   return { page, model };
 }
 
 async function openModelPicker(title) {
-  const [setId] = await testApp.server.addListings([{ title }]);
-  const page = await testApp.openPhone({ path: `/sets/${setId}` });
+  const [setId] = await app.server.addListings([{ title }]);
+  const page = await app.openPhone({ path: `/sets/${setId}` });
   await pressButton(page, 'Link a model');
-  await submitSignIn(page, await testApp.server.signUp());
+  await submitSignIn(page, await app.server.signUp());
   return page;
 }
 
 test('acceptance 7: an edited tube type is listed as a revision and earns 5 points after 48 h', async () => {
   const { page } = await openEditForm('PVM-20M2U');
 
-  await fillField(page, 'Tube type', 'Trinitron, P22 phosphor');
+  await getTextbox(page, 'Tube type').fill('Trinitron, P22 phosphor');
   await pressButton(page, 'Save changes');
   await page.getByLabel('Tube type: from Trinitron to Trinitron, P22 phosphor').waitFor();
 
-  await testApp.server.advanceClock(48 * HOUR_MS);
+  await app.server.advanceClock(48 * HOUR_MS);
   await restartApp(page);
   await openTab(page, 'Profile');
   await page.getByLabel('Points: 5', { exact: true }).waitFor();
 });
 
 test('a guest finds a model by a loosely typed number and sees its sets', async () => {
-  await testApp.server.addListings([{ title: 'Sony PVM-14M4U from an edit suite' }]);
-  const page = await testApp.openPhone();
+  await app.server.addListings([{ title: 'Sony PVM-14M4U from an edit suite' }]);
+  const page = await app.openPhone();
   await openTab(page, 'Profile');
   await pressButton(page, /Catalog/);
 
-  await fillField(page, 'Search the catalog', 'pvm14m4');
+  await getTextbox(page, 'Search the catalog').fill('pvm14m4');
   await pressButton(page, /Sony PVM-14M4U/);
 
   await waitForSpec(page, 'HR Trinitron');
@@ -65,8 +58,8 @@ test('a guest finds a model by a loosely typed number and sees its sets', async 
 
 test("an editor is shown another editor's change before replacing it", async () => {
   const { page, model } = await openEditForm('PVM-14L5');
-  await fillField(page, 'Tube type', 'Second value');
-  const otherEditor = await testApp.server.signUp();
+  await getTextbox(page, 'Tube type').fill('Second value');
+  const otherEditor = await app.server.signUp();
   await otherEditor.put(`/models/${model.id}`, { tubeType: 'First value', notes: 'Kept note' });
 
   await pressButton(page, 'Save changes');
@@ -79,7 +72,7 @@ test("an editor is shown another editor's change before replacing it", async () 
 
 test('an author reverts their edit', async () => {
   const { page } = await openEditForm('PVM-20L5');
-  await fillField(page, 'Screen size', '21');
+  await getTextbox(page, 'Screen size').fill('21');
   await pressButton(page, 'Save changes');
 
   await pressButton(page, 'Revert');
@@ -92,11 +85,11 @@ test('an author reverts their edit', async () => {
 test('a duplicate model number is refused beside the field, and the typed text stays', async () => {
   const { page } = await openEditForm('PVM-14L2');
 
-  await fillField(page, 'Model number', 'pvm 20l2');
+  await getTextbox(page, 'Model number').fill('pvm 20l2');
   await pressButton(page, 'Save changes');
 
   await page.getByText('Sony PVM-20L2 is already in the catalog.').waitFor();
-  assert.equal(await page.getByRole('textbox', { name: 'Model number' }).inputValue(), 'pvm 20l2');
+  assert.equal(await getTextbox(page, 'Model number').inputValue(), 'pvm 20l2');
 });
 
 test('a collector links a set to a model', async () => {
@@ -111,8 +104,8 @@ test('a model added from a set is linked to that set', async () => {
   const page = await openModelPicker('Zenith tube TV');
 
   await pressButton(page, 'Add a model');
-  await fillField(page, 'Model number', 'SJ1325W');
-  await fillField(page, 'Other inputs', 'Twin lead');
+  await getTextbox(page, 'Model number').fill('SJ1325W');
+  await getTextbox(page, 'Other inputs').fill('Twin lead');
   await pressButton(page, 'Add to catalog');
 
   await page.getByTestId('set-detail').getByText('Twin lead').waitFor();

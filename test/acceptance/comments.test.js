@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { listComments, postComment } from '../support/moderation.js';
-import { getButton } from './support/findForm.js';
+import { getTextbox, pressButton, waitForHeading } from './support/controls.js';
 import { goOffline } from './support/phone.js';
-import { signIn, submitSignIn } from './support/signIn.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -15,11 +15,10 @@ beforeEach(async () => {
   [setId] = await app.server.addListings([{}]);
 });
 
-const getCommentBox = (page) => page.getByRole('textbox', { name: 'Add a comment' });
+const getCommentBox = (page) => getTextbox(page, 'Add a comment');
 
 async function openSetSignedIn() {
-  const page = await app.openPhone();
-  await signIn(page, user);
+  const page = await openPhoneAs(app, user);
   await page.goto(`/sets/${setId}`);
   return page;
 }
@@ -28,7 +27,7 @@ test("a guest's comment is posted after sign-in, and shows in the list and the h
   const page = await app.openPhone({ path: `/sets/${setId}` });
 
   await getCommentBox(page).fill('The geometry looks good');
-  await getButton(page, 'Post comment').click();
+  await pressButton(page, 'Post comment');
   await submitSignIn(page, user);
 
   await page.getByTestId('comment').getByText('The geometry looks good').waitFor();
@@ -41,7 +40,7 @@ test('a failed comment shows the error and keeps the text', async () => {
   await getCommentBox(page).fill('Does it have RGB?');
   await goOffline(page);
 
-  await getButton(page, 'Post comment').click();
+  await pressButton(page, 'Post comment');
 
   await page.getByText("We couldn't reach the server.").waitFor();
   assert.equal(await getCommentBox(page).inputValue(), 'Does it have RGB?');
@@ -51,9 +50,9 @@ test('a user deletes their own comment', async () => {
   await postComment(user, setId);
   const page = await openSetSignedIn();
 
-  await getButton(page, `Options for the comment by ${user.username}`).click();
-  await getButton(page, 'Delete comment').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, `Options for the comment by ${user.username}`);
+  await pressButton(page, 'Delete comment');
+  await pressButton(page, 'Delete');
 
   await page.getByText('No comments yet.').waitFor();
   assert.deepEqual(await listComments(user, setId), []);
@@ -64,8 +63,8 @@ test("a comment's menu opens a conversation with its author", async () => {
   await postComment(author, setId);
   const page = await openSetSignedIn();
 
-  await getButton(page, `Options for the comment by ${author.username}`).click();
-  await getButton(page, `Message ${author.username}`).click();
+  await pressButton(page, `Options for the comment by ${author.username}`);
+  await pressButton(page, `Message ${author.username}`);
 
-  await page.getByRole('heading', { name: author.username }).waitFor();
+  await waitForHeading(page, author.username);
 });

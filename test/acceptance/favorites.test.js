@@ -5,20 +5,19 @@ import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { QUERY_CACHE_KEY } from '../../app/service/queryPersistence.js';
 import { deleteUserSessions } from '../../server/src/accounts/sessions.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { getButton, openTab, pressButton, waitForHeading } from './support/controls.js';
 import { goOffline, restartApp } from './support/phone.js';
-import { openTab, signIn, signOut, submitSignIn } from './support/signIn.js';
+import { openPhoneAs, signOut, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
 let setCount = 0;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getEmptyHeart = (page, set) => getButton(page, `Add to favorites: ${set.title}`);
 const getFilledHeart = (page, set) => getButton(page, `Remove from favorites: ${set.title}`);
 const getFavoriteCard = (page, set) =>
   page.getByTestId('favorites-grid').getByTestId('set-card').filter({ hasText: set.title });
-const waitForEmptyList = (page) =>
-  page.getByRole('heading', { name: 'No favorites yet' }).waitFor();
+const waitForEmptyList = (page) => waitForHeading(page, 'No favorites yet');
 
 async function addSet(overrides) {
   setCount += 1;
@@ -32,15 +31,14 @@ async function openPhoneWithFavorites(setIds) {
   for (const setId of setIds) {
     await user.put(`/favorites/${setId}`);
   }
-  const page = await app.openPhone();
-  await signIn(page, user);
+  const page = await openPhoneAs(app, user);
   await waitUntil(async () => (await listSavedQueryKeys(page)).includes('me/favorites'));
   return { page, user };
 }
 
 async function openFavorites(page) {
   await openTab(page, 'Profile');
-  await getButton(page, 'Favorites').click();
+  await pressButton(page, 'Favorites');
 }
 
 /** Ends the sessions when `urlGlob` is requested, so that no earlier request gets the first 401. */
@@ -70,7 +68,7 @@ test("acceptance 2: a guest's heart opens Sign-in, and the set is then in Favori
 });
 
 test('acceptance 5: an auction that has left the Feed opens from Favorites as "Ended"', async () => {
-  const auctionEndsAt = new Date(app.server.clock.now().getTime() + HOUR_MS).toISOString();
+  const auctionEndsAt = app.getServerTimeAfter(HOUR_MS);
   const set = await addSet({ auctionEndsAt });
   const { page } = await openPhoneWithFavorites([set.id]);
   await app.server.advanceClock(HOUR_MS);
@@ -81,7 +79,7 @@ test('acceptance 5: an auction that has left the Feed opens from Favorites as "E
   await openFavorites(page);
   await getFavoriteCard(page, set).getByText(set.title).click();
 
-  await page.getByRole('heading', { name: set.title }).waitFor();
+  await waitForHeading(page, set.title);
   await page
     .getByTestId('set-detail')
     .getByText(/^Ended/)
@@ -94,7 +92,7 @@ test('closing Sign-in returns to the Feed with the heart empty', async () => {
   const page = await app.openPhone();
   await getEmptyHeart(page, set).click();
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await getEmptyHeart(page, set).waitFor();
 });
@@ -175,7 +173,7 @@ test('closing the Sign-in that Favorites opened returns to Profile as a guest', 
   await endSessionsOnRequest(page, user, '**/favorites*');
   await openFavorites(page);
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await getButton(page, 'Sign in or sign up').waitFor();
 });

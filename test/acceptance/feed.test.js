@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import Fastify from 'fastify';
 import { renderPhoto } from '../../dev/samples/photos/renderPhoto.js';
+import { getButton, pressButton } from './support/controls.js';
 import { getSetCard, waitForOfflineCache } from './support/feed.js';
 import { goOffline, restartApp } from './support/phone.js';
 import { setUpTestApp } from './support/testApp.js';
@@ -18,10 +19,6 @@ before(async () => {
 });
 
 after(() => photoServer.close());
-
-function getServerTimeAfter(durationMs) {
-  return new Date(app.server.clock.now().getTime() + durationMs).toISOString();
-}
 
 /** Caches a Feed with `listings`, then relaunches the app offline `elapsedMs` later. */
 async function relaunchOffline(listings, elapsedMs = 0) {
@@ -55,7 +52,7 @@ test('acceptance 1: a guest sees listings with photo, price and marketplace, and
 test('acceptance 5: an ended auction is marked, then leaves the Feed after 24 hours', async () => {
   const auction = {
     title: 'JVC TM-H150CG CRT monitor',
-    auctionEndsAt: getServerTimeAfter(HOUR_MS),
+    auctionEndsAt: app.getServerTimeAfter(HOUR_MS),
   };
   const liveListing = { title: 'Toshiba 14AF43 CRT TV' };
   await app.server.addListings([auction, liveListing]);
@@ -79,7 +76,7 @@ test('the cached Feed shows under the Offline banner after a restart', async () 
 test('a day-old cache marks a finished auction as ended', async () => {
   const auction = {
     title: 'Ikegami TM20-90RH CRT monitor',
-    auctionEndsAt: getServerTimeAfter(2 * HOUR_MS),
+    auctionEndsAt: app.getServerTimeAfter(2 * HOUR_MS),
   };
 
   const page = await relaunchOffline([auction], DAY_MS);
@@ -90,7 +87,7 @@ test('a day-old cache marks a finished auction as ended', async () => {
 test('a two-day-old cache omits an auction that ended more than 24 hours ago', async () => {
   const auction = {
     title: 'Sharp 13N-M100 CRT TV',
-    auctionEndsAt: getServerTimeAfter(2 * HOUR_MS),
+    auctionEndsAt: app.getServerTimeAfter(2 * HOUR_MS),
   };
 
   const page = await relaunchOffline([{ title: 'Zenith System 3 CRT TV' }, auction], 2 * DAY_MS);
@@ -114,8 +111,8 @@ test('Set Detail shows a price drop in the history', async () => {
 test('the full-screen viewer pages to the last photo', async () => {
   const [setId] = await app.server.addListings([{ photos: [photoUrl, `${photoUrl}?back`] }]);
   const page = await app.openPhone({ path: `/sets/${setId}` });
-  await page.getByRole('button', { name: 'Open photo 1 of 2' }).click();
-  const nextButton = page.getByRole('button', { name: 'Next photo' });
+  await pressButton(page, 'Open photo 1 of 2');
+  const nextButton = getButton(page, 'Next photo');
 
   await nextButton.click();
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { getButton } from './support/controls.js';
 import { getSetCard } from './support/feed.js';
 import { setUpTestApp } from './support/testApp.js';
 
@@ -22,7 +23,7 @@ async function addListingToOpenFeed(title) {
   const page = await openFeed();
   await app.server.addListings([{ title }]);
   await page.clock.fastForward(MINUTE_MS);
-  const newSetsButton = page.getByRole('button', { name: '1 new set' });
+  const newSetsButton = getButton(page, '1 new set');
   await newSetsButton.waitFor();
   return { card: getSetCard(page, title), newSetsButton };
 }

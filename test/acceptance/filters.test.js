@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { waitUntil } from '../support/waitUntil.js';
+import { chooseOption, getButton, getTextbox, pressButton } from './support/controls.js';
 import { applyFilters, openFilters, openFiltersWithPostalCode } from './support/filters.js';
 import { goOffline, restartApp } from './support/phone.js';
-import { signIn, submitSignIn } from './support/signIn.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -32,7 +33,7 @@ function waitForFeed(page, expectedListings) {
 }
 
 async function submitRefusedFilters(sheet) {
-  await sheet.getByRole('button', { name: 'Apply' }).click();
+  await pressButton(sheet, 'Apply');
   return sheet.getByRole('alert').innerText();
 }
 
@@ -42,7 +43,7 @@ describe('filters', () => {
   test('acceptance 3: with a 25 mi radius, every card shows at most 25 mi', async () => {
     const page = await app.openPhone();
     const sheet = await openFiltersWithPostalCode(page, '60614');
-    await sheet.getByRole('radio', { name: '25 mi' }).click();
+    await chooseOption(sheet, '25 mi');
     await applyFilters(sheet);
 
     const [cardText] = await waitForFeed(page, [EVANSTON]);
@@ -64,8 +65,8 @@ describe('filters', () => {
     await sheet.getByRole('checkbox', { name: 'Sony' }).click();
 
     assert.equal(await submitRefusedFilters(sheet), 'Enter a valid postal code, like 60614.');
-    await sheet.getByRole('button', { name: 'Close' }).click();
-    await page.getByRole('button', { name: 'Set location' }).waitFor();
+    await pressButton(sheet, 'Close');
+    await getButton(page, 'Set location').waitFor();
     await waitForFeed(page, ALL_LISTINGS);
   });
 
@@ -78,8 +79,8 @@ describe('filters', () => {
   test('a country without postal data says so', async () => {
     const page = await app.openPhone();
     const sheet = await openFiltersWithPostalCode(page, 'sw1a 1aa');
-    await sheet.getByRole('button', { name: /^Country/ }).click();
-    await page.getByRole('textbox', { name: 'Search countries' }).fill('United Kingdom');
+    await pressButton(sheet, /^Country/);
+    await getTextbox(page, 'Search countries').fill('United Kingdom');
     await page.getByText('United Kingdom').click();
 
     assert.match(await submitRefusedFilters(sheet), /postal codes for United Kingdom/);
@@ -105,7 +106,7 @@ describe('filters', () => {
   test('a price typed with separators filters the Feed', async () => {
     const page = await app.openPhone();
     const sheet = await openFilters(page);
-    await sheet.getByRole('textbox', { name: 'Min price' }).fill('$1,250.00');
+    await getTextbox(sheet, 'Min price').fill('$1,250.00');
     await applyFilters(sheet);
 
     await waitForFeed(page, [EVANSTON]);
@@ -122,9 +123,9 @@ describe('filters', () => {
 
   test('removing a pill undoes a choice in the type strip', async () => {
     const page = await app.openPhone();
-    await page.getByRole('radio', { name: 'PVM/BVM' }).click();
+    await chooseOption(page, 'PVM/BVM');
     await waitForFeed(page, [EVANSTON]);
-    await page.getByRole('button', { name: 'Remove PVM/BVM' }).click();
+    await pressButton(page, 'Remove PVM/BVM');
 
     await waitForFeed(page, ALL_LISTINGS);
   });
@@ -139,7 +140,7 @@ describe('filters', () => {
 
   test('typing in the search row finds a model without its hyphen', async () => {
     const page = await app.openPhone();
-    await page.getByRole('textbox', { name: 'Search sets' }).pressSequentially('sony pvm20m2');
+    await getTextbox(page, 'Search sets').pressSequentially('sony pvm20m2');
 
     await waitForFeed(page, [EVANSTON]);
   });
@@ -147,17 +148,17 @@ describe('filters', () => {
   test('an empty result offers a wider radius', async () => {
     const page = await app.openPhone();
     await applyFilters(await openFiltersWithPostalCode(page, '60614'));
-    await page.getByRole('radio', { name: 'Computer' }).click();
-    await page.getByRole('button', { name: 'Widen to 100 mi' }).click();
+    await chooseOption(page, 'Computer');
+    await pressButton(page, 'Widen to 100 mi');
 
     await waitForFeed(page, [MILWAUKEE]);
   });
 
   test('clearing an empty result also empties the search row', async () => {
     const page = await app.openPhone();
-    const searchField = page.getByRole('textbox', { name: 'Search sets' });
+    const searchField = getTextbox(page, 'Search sets');
     await searchField.fill('betamax');
-    await page.getByRole('button', { name: 'Clear filters' }).click();
+    await pressButton(page, 'Clear filters');
 
     await waitForFeed(page, ALL_LISTINGS);
     assert.equal(await searchField.inputValue(), '');
@@ -175,8 +176,7 @@ describe('filters', () => {
   test('signing in prefills the home postal code', async () => {
     const user = await app.server.signUp();
     await user.patch('/me', { homeCountry: 'US', homePostalCode: '80205' });
-    const page = await app.openPhone();
-    await signIn(page, user);
+    const page = await openPhoneAs(app, user);
 
     await waitForFeed(page, [DENVER_SHIPS, DENVER_PICKUP]);
   });
@@ -186,10 +186,10 @@ describe('filters', () => {
     const page = await app.openPhone();
     const sheet = await openFilters(page);
     await sheet.getByRole('checkbox', { name: 'JVC' }).click();
-    await sheet.getByRole('button', { name: 'Save search' }).click();
+    await pressButton(sheet, 'Save search');
     await submitSignIn(page, user);
-    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('D-Series');
-    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await getTextbox(page, 'Name').fill('D-Series');
+    await pressButton(page, 'Save');
 
     const savedSearch = await waitUntil(
       async () => (await user.get('/saved-searches')).body.items[0],

@@ -9,18 +9,21 @@ import {
   uploadPhotos,
 } from '../support/finds.js';
 import {
-  PORTLAND_POSITION,
-  WITH_GPS,
-  addPhotos,
   chooseOption,
   getButton,
   getTextbox,
+  pressButton,
+  waitForHeading,
+} from './support/controls.js';
+import {
+  PORTLAND_POSITION,
+  WITH_GPS,
+  addPhotos,
   openCollection,
   openLogFind,
-  openSignedInPhone,
 } from './support/findForm.js';
 import { goOffline, goOnline, restartApp } from './support/phone.js';
-import { submitSignIn } from './support/signIn.js';
+import { openSignedInPhone, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -40,7 +43,7 @@ async function readOnlyFind(user) {
 }
 
 async function saveFind(page) {
-  await getButton(page, 'Save find').click();
+  await pressButton(page, 'Save find');
   await page.getByTestId('set-summary').waitFor();
 }
 
@@ -48,13 +51,13 @@ async function saveOfflineDraft(page, { title, postalCode }) {
   await goOffline(page);
   await openLogFind(page, title);
   await getTextbox(page, 'Postal code').fill(postalCode);
-  await getButton(page, 'Save find').click();
+  await pressButton(page, 'Save find');
   await getDraftsBanner(page).click();
 }
 
 async function chooseOwnerAction(page, name) {
-  await getButton(page, 'Manage').click();
-  await getButton(page, name).click();
+  await pressButton(page, 'Manage');
+  await pressButton(page, name);
 }
 
 test('acceptance 6: a bought find shows its photos and events, joins the collection and earns a point', async () => {
@@ -78,7 +81,7 @@ test('acceptance 6: a bought find shows its photos and events, joins the collect
       .locator(`img[src$="${key}"]`)
       .waitFor({ state: 'attached' });
   }
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openCollection(page);
   await page.getByTestId('set-row').getByText('Thrift store Trinitron').waitFor();
   await page.getByTestId('collection-summary').getByText('$1,250').waitFor();
@@ -91,7 +94,7 @@ test('acceptance 10: a find logged in airplane mode is a draft, and uploads on r
 
   await openLogFind(page, 'Console TV on the curb');
   await addPhotos(page, [600]);
-  await getButton(page, 'Save find').click();
+  await pressButton(page, 'Save find');
   await waitForText(page, 'Saved as a draft');
   await restartApp(page);
   await getDraftsBanner(page).waitFor();
@@ -111,9 +114,9 @@ test('a photo can be removed, and another made the cover', async () => {
   await openLogFind(page, 'Three angles');
   await addPhotos(page, [600, 700, 800]);
 
-  await getButton(page, 'Remove photo 2').click();
-  await getButton(page, 'Photo 2').click();
-  await getButton(page, 'Use as cover').click();
+  await pressButton(page, 'Remove photo 2');
+  await pressButton(page, 'Photo 2');
+  await pressButton(page, 'Use as cover');
   await saveFind(page);
 
   assert.deepEqual(await readPhotoWidths(user, (await readOnlyFind(user)).photos), [800, 600]);
@@ -123,10 +126,10 @@ test('a model and a town can be chosen from suggestions', async () => {
   const { page, user } = await openSignedInPhone(app);
 
   await openLogFind(page, 'pvm20m2');
-  await getButton(page, 'Sony PVM-20M2U').click();
+  await pressButton(page, 'Sony PVM-20M2U');
   await chooseOption(page, 'Town');
   await getTextbox(page, 'Town').fill('portl');
-  await getButton(page, 'Portland, OR').click();
+  await pressButton(page, 'Portland, OR');
   await saveFind(page);
 
   const set = await readOnlyFind(user);
@@ -152,7 +155,7 @@ test('a find that the server refuses returns to the form with its input', async 
   await chooseOption(page, 'Town');
   await getTextbox(page, 'Town').fill('Nowheresville');
 
-  await getButton(page, 'Save find').click();
+  await pressButton(page, 'Save find');
   await waitForText(page, "not uploaded. We couldn't find that town.");
   await getTextbox(page, 'Town').fill('Portland, ME');
   await saveFind(page);
@@ -167,7 +170,7 @@ test('a refused draft says why, and can be corrected', async () => {
   await goOnline(page);
 
   await page.getByTestId('draft-row').getByText("We couldn't find that postal code.").waitFor();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Edit');
   await waitForText(page, 'Saved as a draft, but not uploaded.');
   await getTextbox(page, 'Postal code').fill('04101');
   await saveFind(page);
@@ -179,10 +182,10 @@ test('a draft can be discarded', async () => {
   const { page } = await openSignedInPhone(app);
   await saveOfflineDraft(page, { title: 'Only a microwave', postalCode: '60614' });
 
-  await getButton(page, 'Discard').click();
-  await getButton(page, 'Discard draft').click();
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Discard draft');
 
-  await page.getByRole('heading', { name: 'No drafts' }).waitFor();
+  await waitForHeading(page, 'No drafts');
 });
 
 test('an expired session opens Sign-in, and the find then uploads', async () => {
@@ -191,7 +194,7 @@ test('an expired session opens Sign-in, and the find then uploads', async () => 
   await addPhotos(page, [600, 700]);
   await app.server.database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
 
-  await getButton(page, 'Save find').click();
+  await pressButton(page, 'Save find');
   await submitSignIn(page, user);
 
   await page.getByTestId('set-summary').waitFor();
@@ -202,8 +205,8 @@ test('leaving a form with input asks first', async () => {
   const { page } = await openSignedInPhone(app);
   await openLogFind(page, 'Half typed');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
 
   assert.equal(await getTextbox(page, 'Model or description').inputValue(), 'Half typed');
 });
@@ -213,10 +216,10 @@ test('a guest signs in to report a find gone', async () => {
   const user = await app.server.signUp();
   const page = await app.openPhone({ path: `/sets/${set.id}` });
 
-  await getButton(page, 'Log sighting').click();
+  await pressButton(page, 'Log sighting');
   await submitSignIn(page, user);
   await chooseOption(page, 'Gone');
-  await getButton(page, 'Save sighting').click();
+  await pressButton(page, 'Save sighting');
 
   await waitForText(page, `Reported gone by ${user.username}`);
 });
@@ -226,17 +229,17 @@ test('a set is added to the collection, and later sold from there', async () => 
   const { page, user } = await openSignedInPhone(app);
   await page.goto(`/sets/${set.id}`);
 
-  await getButton(page, 'Add to collection').click();
+  await pressButton(page, 'Add to collection');
   await getTextbox(page, 'Price paid').fill('1.250,00 €');
-  await getButton(page, 'Save to collection').click();
+  await pressButton(page, 'Save to collection');
   await waitForText(page, 'Paid €1,250');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openCollection(page);
-  await getButton(page, `Options for ${set.title}`).click();
-  await getButton(page, 'I sold it').click();
-  await getButton(page, 'Mark as sold').click();
+  await pressButton(page, `Options for ${set.title}`);
+  await pressButton(page, 'I sold it');
+  await pressButton(page, 'Mark as sold');
 
-  await page.getByRole('heading', { name: 'No sets yet' }).waitFor();
+  await waitForHeading(page, 'No sets yet');
   assert.equal((await readSet(user, set.id)).status, 'sold');
 });
 
@@ -248,8 +251,8 @@ test('the logger edits a find', async () => {
 
   await chooseOwnerAction(page, 'Edit find');
   await getTextbox(page, 'Model or description').fill('Recapped console');
-  await getButton(page, 'Remove photo 1').click();
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Remove photo 1');
+  await pressButton(page, 'Save changes');
 
   await page.getByTestId('set-summary').getByText('Recapped console').waitFor();
   const set = await readOnlyFind(user);
@@ -262,7 +265,7 @@ test('the logger deletes a find', async () => {
   await saveFind(page);
 
   await chooseOwnerAction(page, 'Delete find');
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
 
   await page.getByTestId('set-detail').waitFor({ state: 'detached' });
   await page.getByText('Logged by mistake').waitFor({ state: 'detached' });
@@ -271,10 +274,10 @@ test('the logger deletes a find', async () => {
 
 test('a form that only filled in the place by itself closes without asking', async () => {
   const { page } = await openSignedInPhone(app, WITH_GPS);
-  await getButton(page, 'Log Find').click();
+  await pressButton(page, 'Log Find');
   await getButton(page, 'Update to where I am now').waitFor();
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await page.getByText('Save find').waitFor({ state: 'detached' });
 });

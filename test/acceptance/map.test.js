@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
+import {
+  chooseOption,
+  getButton,
+  getTextbox,
+  openTab,
+  pressButton,
+  waitForHeading,
+} from './support/controls.js';
 import { applyFilters, getFiltersSheet, openFiltersWithPostalCode } from './support/filters.js';
 import { restartApp } from './support/phone.js';
-import { openTab } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -20,7 +27,7 @@ function buildListing(title, point) {
 async function openMapAt({ lat, lng }) {
   const geolocation = { latitude: lat, longitude: lng };
   const page = await app.openPhone({ permissions: ['geolocation'], geolocation });
-  await page.getByRole('button', { name: /^Location:/ }).waitFor();
+  await getButton(page, /^Location:/).waitFor();
   await openTab(page, 'Map');
   return page;
 }
@@ -38,22 +45,22 @@ describe('map', () => {
 
   test('a pin opens its mini card, and then Set Detail', async () => {
     const page = await openMapAt(SEATTLE);
-    await page.getByRole('button', { name: 'Show 1 set' }).click();
+    await pressButton(page, 'Show 1 set');
     await page.getByTestId('set-row').click();
 
-    await page.getByRole('heading', { name: 'Commodore 1702 CRT monitor' }).waitFor();
+    await waitForHeading(page, 'Commodore 1702 CRT monitor');
   });
 
   test('a cluster zooms in until its sets separate', async () => {
     const page = await openMapAt(CHICAGO);
-    await page.getByRole('button', { name: 'Zoom in on 2 sets' }).click();
+    await pressButton(page, 'Zoom in on 2 sets');
 
-    await page.getByRole('button', { name: 'Show 1 set' }).nth(1).waitFor();
+    await getButton(page, 'Show 1 set').nth(1).waitFor();
   });
 
   test('sets on one point open as a list', async () => {
     const page = await openMapAt(DENVER);
-    await page.getByRole('button', { name: 'Show 2 sets' }).click();
+    await pressButton(page, 'Show 2 sets');
     await page.getByTestId('set-row').first().waitFor();
 
     assert.equal(await page.getByTestId('set-row').count(), 2);
@@ -61,7 +68,7 @@ describe('map', () => {
 
   test('the back button closes the mini card', async () => {
     const page = await openMapAt(SEATTLE);
-    await page.getByRole('button', { name: 'Show 1 set' }).click();
+    await pressButton(page, 'Show 1 set');
     await page.getByTestId('set-row').waitFor();
     await page.keyboard.press('Escape');
 
@@ -70,7 +77,7 @@ describe('map', () => {
 
   test('a search filters the pins', async () => {
     const page = await openMapAt(DENVER);
-    await page.getByRole('textbox', { name: 'Search sets' }).fill('zenith');
+    await getTextbox(page, 'Search sets').fill('zenith');
 
     await page.getByText('1 set in this area').waitFor();
   });
@@ -78,7 +85,7 @@ describe('map', () => {
   test('without location permission, the map centers on the saved postal code', async () => {
     const page = await app.openPhone();
     const sheet = await openFiltersWithPostalCode(page, '98103');
-    await sheet.getByRole('radio', { name: 'Any' }).click();
+    await chooseOption(sheet, 'Any');
     await applyFilters(sheet);
     await openTab(page, 'Map');
 
@@ -89,22 +96,22 @@ describe('map', () => {
     const page = await app.openPhone();
     await openTab(page, 'Map');
     await page.getByText('5 sets in this area').waitFor();
-    await page.getByRole('button', { name: 'Enter postal code' }).click();
+    await pressButton(page, 'Enter postal code');
     const sheet = getFiltersSheet(page);
-    await sheet.getByRole('textbox', { name: 'Postal code' }).fill('80205');
-    await sheet.getByRole('radio', { name: 'Any' }).click();
+    await getTextbox(sheet, 'Postal code').fill('80205');
+    await chooseOption(sheet, 'Any');
     await applyFilters(sheet);
 
     await page.getByText('2 sets in this area').waitFor();
   });
 
   test('acceptance 5: an auction is off the Map 24 hours after it ends', async () => {
-    const auctionEndsAt = new Date(app.server.clock.now().getTime() + HOUR_MS).toISOString();
+    const auctionEndsAt = app.getServerTimeAfter(HOUR_MS);
     await app.server.addListings([
       { ...buildListing('Sony KV-27S42 CRT TV', HONOLULU), auctionEndsAt },
     ]);
     const page = await openMapAt(HONOLULU);
-    await page.getByRole('button', { name: 'Show 1 set' }).waitFor();
+    await getButton(page, 'Show 1 set').waitFor();
 
     await app.server.advanceClock(HOUR_MS);
     await app.server.advanceClock(DAY_MS);

@@ -4,9 +4,9 @@ import { insertMessages, listMessageBodies, sendMessage } from '../support/messa
 import { fileReport, resolveReport } from '../support/moderation.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { logFind } from '../support/finds.js';
-import { getButton } from './support/findForm.js';
+import { getButton, getTextbox, openTab, pressButton } from './support/controls.js';
 import { goOffline, goOnline } from './support/phone.js';
-import { openTab, signIn, submitSignIn } from './support/signIn.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -18,17 +18,11 @@ beforeEach(async () => {
   otherUser = await app.server.signUp();
 });
 
-const getSendBox = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
+const getSendBox = (page) => getTextbox(page, 'Message');
 const getBubble = (page, text) => page.getByTestId('message-bubble').filter({ hasText: text });
 
 function sendToUser(body) {
   return sendMessage(app.server.url, { sender: otherUser, recipient: user, body });
-}
-
-async function openSignedInPhone(account) {
-  const page = await app.openPhone();
-  await signIn(page, account);
-  return page;
 }
 
 async function openThread(page, { username }) {
@@ -39,13 +33,13 @@ async function openThread(page, { username }) {
 
 async function typeAndSend(page, text) {
   await getSendBox(page).fill(text);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 }
 
 async function blockFromThread(page) {
-  await getButton(page, 'Conversation options').click();
-  await getButton(page, 'Block user').click();
-  await getButton(page, 'Block').click();
+  await pressButton(page, 'Conversation options');
+  await pressButton(page, 'Block user');
+  await pressButton(page, 'Block');
   await page.getByText('You blocked').waitFor();
 }
 
@@ -58,7 +52,7 @@ function setVisibilityState(page, state) {
 
 /** Opens a phone whose socket closes at its first `message:send`, before or after delivery. */
 async function openPhoneWithFailingSocket({ isDelivered }) {
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   let hasFailed = false;
   await page.routeWebSocket(/socket\.io/, (clientSide) => {
     const serverSide = clientSide.connectToServer();
@@ -82,11 +76,11 @@ async function openPhoneWithFailingSocket({ isDelivered }) {
 
 test('acceptance 8: a message shows as unread, and a blocked sender is refused', async () => {
   const find = await logFind(otherUser);
-  const recipientPage = await openSignedInPhone(otherUser);
+  const recipientPage = await openPhoneAs(app, otherUser);
   await openTab(recipientPage, 'Inbox');
   await recipientPage.getByText('No messages yet').waitFor();
   const senderPage = await app.openPhone({ path: `/sets/${find.id}` });
-  await getButton(senderPage, `Message ${otherUser.username}`).click();
+  await pressButton(senderPage, `Message ${otherUser.username}`);
   await submitSignIn(senderPage, user);
 
   await typeAndSend(senderPage, 'Is it still on the curb?');
@@ -105,18 +99,18 @@ test('acceptance 8: a message shows as unread, and a blocked sender is refused',
 
 test('reading a thread clears the tab badge', async () => {
   await sendToUser('Hello');
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await page.getByRole('tab', { name: 'Inbox, 1 unread' }).waitFor();
 
   await openThread(page, otherUser);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await page.getByRole('tab', { name: 'Inbox', exact: true }).waitFor();
 });
 
 test('a sent message shows when it has been read', async () => {
   const { conversationId } = await sendToUser('Hello');
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openThread(page, otherUser);
   await typeAndSend(page, 'Hi');
   await page.getByLabel('You: Hi. Sent').waitFor();
@@ -128,21 +122,21 @@ test('a sent message shows when it has been read', async () => {
 
 test('sending is disabled while offline, and the text can be sent afterwards', async () => {
   await sendToUser('Hello');
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openThread(page, otherUser);
   await getSendBox(page).fill('On my way');
 
   await goOffline(page);
   await page.getByRole('button', { name: 'Send', disabled: true }).waitFor();
   await goOnline(page);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await page.getByLabel('You: On my way. Sent').waitFor();
 });
 
 test('a message missed while offline appears after the reconnect', async () => {
   await sendToUser('Hello');
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openThread(page, otherUser);
   await goOffline(page);
   await page.getByText("You can send once you're connected.").waitFor();
@@ -155,7 +149,7 @@ test('a message missed while offline appears after the reconnect', async () => {
 
 test('a message missed in the background appears in the foreground', async () => {
   await sendToUser('Hello');
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openThread(page, otherUser);
   await setVisibilityState(page, 'hidden');
   await page.getByText('Connecting…').waitFor();
@@ -172,7 +166,7 @@ test('a message that did not reach the server can be resent', async () => {
   await openThread(page, otherUser);
   await typeAndSend(page, 'Hi');
 
-  await getButton(page, 'Resend').click();
+  await pressButton(page, 'Resend');
 
   await page.getByLabel('You: Hi. Sent').waitFor();
   assert.deepEqual(await listMessageBodies(user, conversationId), ['Hello', 'Hi']);
@@ -191,7 +185,7 @@ test('a message whose ack was lost shows once', async () => {
 
 test('scrolling back in a 10,000-message thread loads earlier pages and unmounts the newest', async () => {
   await insertMessages(app.server, { sender: otherUser, recipient: user, count: 10_000 });
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openThread(page, otherUser);
   await getBubble(page, 'Message 9980').waitFor();
 
@@ -208,18 +202,18 @@ test('scrolling back in a 10,000-message thread loads earlier pages and unmounts
 
 test('Blocked Users lists a block and removes it', async () => {
   await user.put(`/blocks/${otherUser.id}`);
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Blocked users' }).click();
 
-  await getButton(page, `Unblock ${otherUser.username}`).click();
+  await pressButton(page, `Unblock ${otherUser.username}`);
 
   await page.getByText('No one is blocked').waitFor();
   assert.deepEqual((await user.get('/blocks')).body.items, []);
 });
 
 test('a ban signs the open app out', async () => {
-  const page = await openSignedInPhone(user);
+  const page = await openPhoneAs(app, user);
   await openTab(page, 'Inbox');
   await page.getByText('No messages yet').waitFor();
   const report = await fileReport(otherUser, 'user', user.id);

@@ -9,8 +9,8 @@ import {
   listComments,
   postComment,
 } from '../support/moderation.js';
-import { getButton } from './support/findForm.js';
-import { openTab, signIn, submitSignIn } from './support/signIn.js';
+import { chooseOption, getTextbox, openTab, pressButton } from './support/controls.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -25,21 +25,20 @@ beforeEach(async () => {
 const getReportCard = (page) => page.getByTestId('report').filter({ hasText: reporter.username });
 
 async function sendReport(page) {
-  await getButton(page, 'Send report').click();
+  await pressButton(page, 'Send report');
   await page.getByText('A moderator will take a look.').waitFor();
 }
 
 async function openQueue() {
-  const page = await app.openPhone();
-  await signIn(page, await app.server.signUpModerator());
+  const page = await openPhoneAs(app, await app.server.signUpModerator());
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Moderation Queue' }).click();
   return page;
 }
 
 async function confirmAction(page, label) {
-  await getButton(getReportCard(page), label).click();
-  await getButton(page.getByRole('dialog'), label).click();
+  await pressButton(getReportCard(page), label);
+  await pressButton(page.getByRole('dialog'), label);
 }
 
 async function resolveInQueue(page, label) {
@@ -51,10 +50,10 @@ test('a user reports a comment and a moderator hides it', async () => {
   const [setId] = await app.server.addListings([{}]);
   await postComment(author, setId, 'Cheap watches');
   const page = await app.openPhone({ path: `/sets/${setId}` });
-  await getButton(page, `Options for the comment by ${author.username}`).click();
-  await getButton(page, 'Report comment').click();
+  await pressButton(page, `Options for the comment by ${author.username}`);
+  await pressButton(page, 'Report comment');
   await submitSignIn(page, reporter);
-  await page.getByRole('radio', { name: 'Spam' }).click();
+  await chooseOption(page, 'Spam');
   await page.getByRole('textbox', { name: 'Note' }).fill('Posted on every set');
   await sendReport(page);
 
@@ -69,10 +68,10 @@ test('a user reports a sighting and a moderator hides it', async () => {
   const find = await logFind(reporter);
   await logSighting(author, find.id, { sighting: 'gone', notes: 'Cheap watches' });
   const page = await app.openPhone({ path: `/sets/${find.id}` });
-  await getButton(page, `Options for the entry: Reported gone by ${author.username}`).click();
-  await getButton(page, 'Report entry').click();
+  await pressButton(page, `Options for the entry: Reported gone by ${author.username}`);
+  await pressButton(page, 'Report entry');
   await submitSignIn(page, reporter);
-  await page.getByRole('radio', { name: 'Spam' }).click();
+  await chooseOption(page, 'Spam');
   await sendReport(page);
 
   const queuePage = await openQueue();
@@ -88,11 +87,11 @@ test('a user flags a duplicate set and a moderator merges the two', async () => 
     { title: 'Zenith CRT TV, works' },
   ]);
   const page = await app.openPhone({ path: `/sets/${duplicateId}` });
-  await getButton(page, 'Report this set').click();
+  await pressButton(page, 'Report this set');
   await submitSignIn(page, reporter);
-  await page.getByRole('radio', { name: 'Duplicate' }).click();
+  await chooseOption(page, 'Duplicate');
   await page.getByRole('button', { name: 'Duplicate of' }).click();
-  await page.getByRole('textbox', { name: 'Search for the other set' }).fill('zenith remote');
+  await getTextbox(page, 'Search for the other set').fill('zenith remote');
   await page.getByTestId('set-row').filter({ hasText: 'with remote' }).click();
   await sendReport(page);
 
@@ -104,13 +103,12 @@ test('a user flags a duplicate set and a moderator merges the two', async () => 
 
 test('a user reports a message and a moderator bans its sender', async () => {
   await sendMessage(app.server.url, { sender: author, recipient: reporter, body: 'Wire $500' });
-  const page = await app.openPhone();
-  await signIn(page, reporter);
+  const page = await openPhoneAs(app, reporter);
   await openTab(page, 'Inbox');
   await page.getByRole('button', { name: author.username }).click();
   await page.getByTestId('message-bubble').click();
-  await getButton(page, 'Report message').click();
-  await page.getByRole('radio', { name: 'Scam' }).click();
+  await pressButton(page, 'Report message');
+  await chooseOption(page, 'Scam');
   await sendReport(page);
 
   await resolveInQueue(await openQueue(), 'Ban user');

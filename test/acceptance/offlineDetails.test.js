@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
+import { pressButton } from './support/controls.js';
 import { getSetCard, waitForOfflineCache } from './support/feed.js';
-import { openSignedInPhone } from './support/findForm.js';
 import { goOffline, restartApp } from './support/phone.js';
+import { openSignedInPhone } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 // Only a set's detail has this field.
@@ -33,7 +34,7 @@ test('a favorite that was never opened shows its history after an offline restar
   const title = 'Commodore 1702 CRT monitor';
   await app.server.addListings([{ title }]);
   const { page } = await openSignedInPhone(app);
-  await page.getByRole('button', { name: `Add to favorites: ${title}` }).click();
+  await pressButton(page, `Add to favorites: ${title}`);
   await waitForOfflineCache(page, DETAIL_FIELD);
 
   await openSetOffline(page, title);

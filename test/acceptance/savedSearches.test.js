@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { waitUntil } from '../support/waitUntil.js';
-import { openTab, signIn, submitSignIn } from './support/signIn.js';
+import { getButton, getTextbox, openTab, pressButton, waitForHeading } from './support/controls.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function saveSearch(filters) {
   const user = await app.server.signUp();
@@ -19,16 +18,15 @@ async function saveSearch(filters) {
 }
 
 async function openSavedSearches(user) {
-  const page = await app.openPhone();
-  await signIn(page, user);
+  const page = await openPhoneAs(app, user);
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Saved Searches' }).click();
   return page;
 }
 
 async function selectMenuAction(page, actionLabel) {
-  await getButton(page, 'Options for Wish list').click();
-  await getButton(page, actionLabel).click();
+  await pressButton(page, 'Options for Wish list');
+  await pressButton(page, actionLabel);
 }
 
 async function waitForOnlyCard(page, title) {
@@ -40,13 +38,12 @@ async function waitForOnlyCard(page, title) {
 }
 
 test('acceptance 9: a saved search sends one push, and a second match within 6 hours sends none', async () => {
-  const page = await app.openPhone();
-  await signIn(page, await app.server.signUp());
+  const page = await openPhoneAs(app, await app.server.signUp());
   await page.getByLabel('Search sets').fill('ikegami');
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await getButton(page, 'Save search').last().click();
   const deviceRegistration = page.waitForResponse('**/devices');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await deviceRegistration;
 
   await app.server.addListings([{ title: 'Ikegami broadcast CRT monitor' }]);
@@ -63,7 +60,7 @@ test("an alert's link runs its search in the Feed", async () => {
   await app.server.addListings([{ title: 'Zenith CRT TV' }, {}]);
   const { user, search } = await saveSearch({ query: 'zenith' });
   const page = await app.openPhone({ path: `/saved-searches/${search.id}` });
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await submitSignIn(page, user);
   await waitForOnlyCard(page, 'Zenith CRT TV');
 });
@@ -89,8 +86,8 @@ test('edited filters show in the list', async () => {
   const { user } = await saveSearch({ query: 'loewe' });
   const page = await openSavedSearches(user);
   await selectMenuAction(page, 'Edit filters');
-  await page.getByRole('textbox', { name: 'Search words' }).fill('aconda');
-  await getButton(page, 'Save changes').click();
+  await getTextbox(page, 'Search words').fill('aconda');
+  await pressButton(page, 'Save changes');
   await page.getByTestId('saved-search').getByText('aconda').waitFor();
 });
 
@@ -98,6 +95,6 @@ test('a deleted search leaves the list', async () => {
   const { user } = await saveSearch({ query: 'loewe' });
   const page = await openSavedSearches(user);
   await selectMenuAction(page, 'Delete search');
-  await getButton(page, 'Delete').click();
-  await page.getByRole('heading', { name: 'No saved searches' }).waitFor();
+  await pressButton(page, 'Delete');
+  await waitForHeading(page, 'No saved searches');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildTimelineRows, foldBidEvents } from '../../app/utils/timeline.js';
+import { buildTimelineRows, mergeBidEvents } from '../../app/utils/timeline.js';
 import { MARKETPLACES, createEvent, createSet } from './support/sets.js';
 
 process.env.TZ = 'America/Los_Angeles';
@@ -21,7 +21,7 @@ function buildRows(events) {
   return buildTimelineRows(events, createSet(), MARKETPLACES);
 }
 
-test('a run of bids folds into one row from the oldest price to the newest', () => {
+test('a run of bids merges into one row from the oldest price to the newest', () => {
   const rows = buildRows([
     createPriceEvent(3000, 4000),
     createPriceEvent(2000, 3000),
@@ -75,21 +75,21 @@ test('an unknown event kind is skipped', () => {
   assert.deepEqual(buildRows([createEvent(1, 'repaired', {})]), []);
 });
 
-test('folding does not mutate the cached events', () => {
+test('merging does not mutate the cached events', () => {
   const events = [createPriceEvent(2000, 3000), createPriceEvent(1000, 2000)];
   const expectedEvents = structuredClone(events);
 
-  foldBidEvents(events);
+  mergeBidEvents(events);
 
   assert.deepEqual(events, expectedEvents);
 });
 
-test('folding accounts for every event exactly once', () => {
+test('merging accounts for every event exactly once', () => {
   const eventArbitrary = fc
     .record({ isBid: fc.boolean(), marketplace: fc.constantFrom('ebay', 'reverb') })
     .map((overrides) => createPriceEvent(1000, 2000, overrides));
   const property = fc.property(fc.array(eventArbitrary), (events) => {
-    const eventCount = foldBidEvents(events).reduce((sum, event) => sum + event.foldedCount, 0);
+    const eventCount = mergeBidEvents(events).reduce((sum, event) => sum + event.mergedCount, 0);
     assert.equal(eventCount, events.length);
   });
   fc.assert(property, { seed: 1 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { useConfig } from '../../context/ConfigContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useConfig } from '../../hooks/useConfig.js';
 import packageManifest from '../../package.json';
 import Logo from '../ui/Logo.js';
 import Notice from '../ui/Notice.js';

@@ -4,9 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 import { deleteAccount } from '../../service/accounts.js';
-import { getErrorMessage } from '../../service/apiClient.js';
 import { queueRevocation } from '../../service/session/tokenRevocation.js';
 import { clearSession, selectToken } from '../../store/sessionSlice.js';
 import { useDraftQueue } from '../finds/DraftQueueContext.js';
@@ -29,6 +28,7 @@ const AccountActions = () => {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { secureStore } = useDevice();
   const draftQueue = useDraftQueue();
   const token = useSelector(selectToken);
@@ -39,7 +39,7 @@ const AccountActions = () => {
       dispatch(clearSession());
       showToast('Your account has been deleted.');
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const handleSignOut = async () => {

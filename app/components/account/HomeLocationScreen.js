@@ -7,12 +7,12 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { saveHomeLocation } from '../../service/accounts.js';
 import { updateUser } from '../../store/sessionSlice.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import CountryField from '../ui/CountryField.js';
 import FormField from '../ui/FormField.js';
 import FormScreen from '../ui/FormScreen.js';
 import PostalCodeField from '../ui/PostalCodeField.js';
 import Text from '../ui/Text.js';
-import { createSubmitHandler } from './createSubmitHandler.js';
 
 const HomeLocationScreen = ({ navigation }) => {
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { useConfig } from '../../context/ConfigContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useConfig } from '../../hooks/useConfig.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';

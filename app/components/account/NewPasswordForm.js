@@ -5,12 +5,12 @@ import {
 } from '@scanline-scout/common/schemas/accounts.js';
 import { useMutation } from '@tanstack/react-query';
 import { useToast } from '../../context/ToastContext.js';
-import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
+import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { requestResetCode, resetPassword } from '../../service/accounts.js';
+import { applyServerError, createSubmitHandler } from '../../utils/forms.js';
 import Button from '../ui/Button.js';
 import FormField from '../ui/FormField.js';
 import SubmitSection from './SubmitSection.js';
-import { createSubmitHandler } from './createSubmitHandler.js';
 import { NEW_PASSWORD_INPUT_PROPS, getNextFieldProps } from './inputProps.js';
 
 const NewPasswordForm = ({ email, onSignedIn }) => {

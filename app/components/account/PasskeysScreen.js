@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { ApiError, getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast } from '../../context/ToastContext.js';
+import { ApiError } from '../../service/apiClient.js';
 import { deletePasskey, fetchPasskeys, registerPasskey } from '../../service/passkeys.js';
 import EmptyState from '../ui/EmptyState.js';
 import FormScreen from '../ui/FormScreen.js';
@@ -22,7 +22,7 @@ const REMOVE_PROMPT = {
 
 const PasskeysScreen = () => {
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { passkeys: authenticator } = useDevice();
   const query = useQuery({ queryKey: ['me', 'passkeys'], queryFn: fetchPasskeys, staleTime: 0 });
   const addMutation = useMutation({
@@ -32,7 +32,7 @@ const PasskeysScreen = () => {
   const removeMutation = useMutation({
     mutationFn: deletePasskey,
     onSuccess: () => query.refetch(),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
   const passkeys = query.data?.items;
   const isSupported = authenticator.isSupported();

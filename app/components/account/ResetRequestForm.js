@@ -1,9 +1,9 @@
 import { resetRequestSchema } from '@scanline-scout/common/schemas/accounts.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { requestResetCode } from '../../service/accounts.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import FormField from '../ui/FormField.js';
 import SubmitSection from './SubmitSection.js';
-import { createSubmitHandler } from './createSubmitHandler.js';
 import { EMAIL_INPUT_PROPS } from './inputProps.js';
 
 const ResetRequestForm = ({ initialEmail, onCodeSent }) => {

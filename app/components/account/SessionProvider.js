@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
+import { SignInGateContext } from '../../hooks/useSignInGate.js';
 import { setUnauthorizedHandler } from '../../service/apiClient.js';
 import { createSignInGate } from '../../service/session/signInGate.js';
 import { useFavoritesPrefetch } from '../favorites/useFavoriteList.js';
-import { SignInGateContext } from './SignInGateContext.js';
 import { signInNavigator } from './signInNavigator.js';
 import { useProfileRefresh } from './useProfileRefresh.js';
 import {

@@ -3,10 +3,10 @@ import { signInSchema } from '@scanline-scout/common/schemas/accounts.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { signInWithPassword } from '../../service/accounts.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import Button from '../ui/Button.js';
 import FormField from '../ui/FormField.js';
 import SubmitSection from './SubmitSection.js';
-import { createSubmitHandler } from './createSubmitHandler.js';
 import { VERBATIM_INPUT_PROPS, getNextFieldProps } from './inputProps.js';
 
 const SignInForm = ({ onSignedIn }) => {

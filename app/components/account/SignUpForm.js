@@ -1,10 +1,10 @@
 import { signUpSchema } from '@scanline-scout/common/schemas/accounts.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { signUp } from '../../service/accounts.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import FormField from '../ui/FormField.js';
 import LegalConsent from './LegalConsent.js';
 import SubmitSection from './SubmitSection.js';
-import { createSubmitHandler } from './createSubmitHandler.js';
 import {
   EMAIL_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,

@@ -2,9 +2,9 @@ import { View, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../../constants/layout.js';
 import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { formatFieldValue, formatYears } from '../../utils/modelText.js';
 import Icon from '../ui/Icon.js';
 import Text from '../ui/Text.js';
-import { formatFieldValue, formatYears } from './modelText.js';
 
 const MIN_TILE_WIDTH = 108;
 

@@ -4,6 +4,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { fetchModelSets } from '../../service/models.js';
+import { formatModelName } from '../../utils/modelText.js';
 import SetRow from '../sets/SetRow.js';
 import Button from '../ui/Button.js';
 import PagedList from '../ui/PagedList.js';
@@ -12,7 +13,6 @@ import Screen from '../ui/Screen.js';
 import Text from '../ui/Text.js';
 import { getModelQueryOptions } from './catalogCache.js';
 import ModelOverview from './ModelOverview.js';
-import { formatModelName } from './modelText.js';
 import RecentRevisions from './RecentRevisions.js';
 
 function renderSet({ item: set }) {

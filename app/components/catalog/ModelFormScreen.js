@@ -15,7 +15,7 @@ const ModelFormScreen = ({ navigation, route }) => {
   const { modelId, setId, ...initialFields } = route.params ?? {};
   const showToast = useToast();
   const linkModel = useLinkModel(setId);
-  const { form, createSubmitHandler } = useModelForm({ modelId, initialFields });
+  const { form, createSaveHandler } = useModelForm({ modelId, initialFields });
   const { errors, isDirty, isSubmitting } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
@@ -38,7 +38,7 @@ const ModelFormScreen = ({ navigation, route }) => {
       title={modelId ? 'Edit model' : 'Add a model'}
       subtitle="Earns 5 points if it stands for 48 hours"
       submitLabel={modelId ? 'Save changes' : 'Add to catalog'}
-      onSubmit={createSubmitHandler(handleSaved)}
+      onSubmit={createSaveHandler(handleSaved)}
       isSubmitting={isSubmitting}
       error={getFormMessage(errors)}
     >

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { formatModelSummary } from '../../utils/modelText.js';
 import Icon from '../ui/Icon.js';
 import IconTile from '../ui/IconTile.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
-import { formatModelSummary } from './modelText.js';
 
 const ModelRow = ({
   model,

@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 import { revertRevision } from '../../service/models.js';
 import Button from '../ui/Button.js';
 import { invalidateCatalog } from './catalogCache.js';
@@ -25,6 +24,7 @@ const TEXT_BY_KIND = {
 const RevertButton = ({ revision }) => {
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const queryClient = useQueryClient();
   const { successMessage, ...prompt } = TEXT_BY_KIND[revision.kind];
   const mutation = useMutation({
@@ -33,7 +33,7 @@ const RevertButton = ({ revision }) => {
       await invalidateCatalog(queryClient);
       showToast(successMessage);
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const handlePress = async () => {

@@ -1,8 +1,8 @@
 import { MODEL_FIELD_LABELS, MODEL_FIELD_NAMES } from '@scanline-scout/common/schemas/models.js';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { formatFieldValue } from '../../utils/modelText.js';
 import Text from '../ui/Text.js';
-import { formatFieldValue } from './modelText.js';
 
 /** Shows each field of `diff`, which is `{field: {from, to}}`, with its old and new value. */
 const RevisionDiff = ({ diff }) => {

@@ -6,6 +6,7 @@ import { useClockValue } from '../../hooks/useClockValue.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { formatAge } from '../../utils/dates.js';
+import { formatUsername } from '../../utils/username.js';
 import ReportDialog from '../moderation/ReportDialog.js';
 import Avatar from '../ui/Avatar.js';
 import IconButton from '../ui/IconButton.js';
@@ -29,7 +30,7 @@ const RevisionRow = ({ revision }) => {
         <Avatar username={revision.user?.username} size={32} />
         <View style={tw`flex-1`}>
           <Text variant="small" weight="semibold" numberOfLines={1}>
-            {revision.user?.username ?? 'Deleted account'}
+            {formatUsername(revision.user)}
           </Text>
           <Text variant="caption" color="secondary">
             {revision.kind === 'create' ? 'Added the model' : 'Edited'} {age}

@@ -4,7 +4,7 @@ import {
   isSameFieldValue,
   newModelSchema,
 } from '@scanline-scout/common/schemas/models.js';
-import { formatFieldValue } from './modelText.js';
+import { formatFieldValue } from '../../utils/modelText.js';
 
 /** `otherInputs` is comma-separated text for inputs that have no chip. */
 export const modelFormSchema = newModelSchema.keys({ otherInputs: Joi.string().allow('') });

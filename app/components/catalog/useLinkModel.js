@@ -1,14 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 import { linkSetToModel } from '../../service/models.js';
+import { formatModelName } from '../../utils/modelText.js';
 import { invalidateCatalog } from './catalogCache.js';
-import { formatModelName } from './modelText.js';
 
 /** A mutation that links the set `setId` to a model, or unlinks it when given null. */
 export function useLinkModel(setId) {
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return useMutation({
     mutationFn: (model) => linkSetToModel(setId, model?.id ?? null),
@@ -16,6 +16,6 @@ export function useLinkModel(setId) {
       await invalidateCatalog(queryClient);
       showToast(model ? `Linked to ${formatModelName(model)}.` : 'Link removed.');
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 }

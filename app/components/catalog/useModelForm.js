@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
+import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { createModel, fetchModel, updateModel } from '../../service/models.js';
+import { applyServerError } from '../../utils/forms.js';
 import { getModelQueryOptions, invalidateCatalog } from './catalogCache.js';
 import {
   buildEdit,
@@ -54,7 +55,7 @@ export function useModelForm({ modelId, initialFields }) {
 
   const showError = (error) => applyServerError(form, error);
 
-  const createSubmitHandler = (onSaved) =>
+  const createSaveHandler = (onSaved) =>
     form.handleSubmit(async (values) => {
       try {
         onSaved(await saveFields(convertFormToFields(values)));
@@ -67,5 +68,5 @@ export function useModelForm({ modelId, initialFields }) {
       }
     });
 
-  return { form, createSubmitHandler };
+  return { form, createSaveHandler };
 }

@@ -2,6 +2,7 @@ import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { fetchCollection } from '../../service/collection.js';
+import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { formatPurchase } from '../finds/purchaseText.js';
 import { REMOVE_ACTION, SELL_ACTION, useOwnerActions } from '../finds/useOwnerActions.js';
 import SetRow from '../sets/SetRow.js';
@@ -18,7 +19,7 @@ const CollectionScreen = ({ navigation }) => {
   const query = usePagedQuery({
     queryKey: ['me', 'collection'],
     fetchPage: fetchCollection,
-    meta: { persist: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
   const menu = useItemMenu();
   const { count, totals } = query.data?.pages[0] ?? {};

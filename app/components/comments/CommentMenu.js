@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { getErrorMessage } from '../../service/apiClient.js';
 import { deleteComment } from '../../service/comments.js';
 import { useStartConversation } from '../messages/useStartConversation.js';
 import ReportMenu from '../moderation/ReportMenu.js';
@@ -19,18 +18,18 @@ const DELETE_PROMPT = {
 const CommentMenu = ({ comment, ...sheetProps }) => {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const currentUser = useCurrentUser();
   const startConversation = useStartConversation();
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: () => deleteComment(comment.id),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
     onSettled: () => invalidateComments(queryClient),
   });
 
   const handleDelete = async () => {
     if (await confirm(DELETE_PROMPT)) {
-      deletion.mutate();
+      deleteMutation.mutate();
     }
   };
 

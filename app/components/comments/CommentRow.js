@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { formatUsername } from '../../utils/username.js';
 import Age from '../ui/Age.js';
 import Avatar from '../ui/Avatar.js';
 import IconButton from '../ui/IconButton.js';
@@ -7,7 +8,7 @@ import Text from '../ui/Text.js';
 
 const CommentRow = ({ comment, onOpenMenu }) => {
   const { tw } = useTheme();
-  const authorName = comment.user?.username ?? 'Deleted account';
+  const authorName = formatUsername(comment.user);
 
   return (
     <View testID="comment" style={tw`flex-row gap-3 border-t border-border pt-3`}>

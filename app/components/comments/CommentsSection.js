@@ -1,6 +1,7 @@
 import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { fetchComments } from '../../service/comments.js';
+import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
@@ -15,7 +16,7 @@ const CommentsSection = ({ set }) => {
   const query = usePagedQuery({
     queryKey: getCommentsKey(set.id),
     fetchPage: (request) => fetchComments(set.id, request),
-    meta: { persist: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 
   const renderFooter = () => {

@@ -1,8 +1,7 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSelector, useStore } from 'react-redux';
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { getErrorMessage } from '../../service/apiClient.js';
 import { addFavorite, fetchFavoriteIds, removeFavorite } from '../../service/favorites.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { selectCurrentUser, selectIsSignedIn } from '../../store/sessionSlice.js';
@@ -14,7 +13,7 @@ import {
   removeFromFavoritesCache,
 } from './favoritesCache.js';
 
-// Every heart searches the same array, so each version of it is indexed once.
+// Every FavoriteButton searches the same array, so each version of it is indexed once.
 const indexesByIdList = new WeakMap();
 
 function includesId(ids, setId) {
@@ -31,7 +30,7 @@ function useIsSavedFavorite(setId) {
     queryKey: FAVORITE_IDS_KEY,
     queryFn: fetchFavoriteIds,
     enabled: useSelector(selectIsSignedIn),
-    // Hearts mount continuously during a scroll. Only a cache restored at launch needs a refetch.
+    // Cards mount continuously during a scroll. Only a cache restored at launch needs a refetch.
     refetchOnMount: (query) => query.state.isInvalidated,
     select: (ids) => includesId(ids, setId),
   });
@@ -45,7 +44,7 @@ function useIsSavedFavorite(setId) {
 export function useFavorite(setId) {
   const store = useStore();
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const runSignedIn = useSignInGate();
   const origin = useViewerOrigin();
   const isSavedFavorite = useIsSavedFavorite(setId);
@@ -76,7 +75,7 @@ export function useFavorite(setId) {
         queryClient.prefetchQuery(getSetQueryOptions(setId, origin));
       }
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
   const pendingValues = useMutationState({
     filters: { mutationKey, status: 'pending' },

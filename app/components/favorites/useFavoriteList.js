@@ -2,17 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { getPagedQueryOptions, usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { fetchFavorites } from '../../service/favorites.js';
 import { keepFirstPages } from '../../utils/pages.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import { FAVORITE_IDS_KEY, FAVORITE_LIST_OPTIONS, OFFLINE_PAGE_COUNT } from './favoritesCache.js';
 
+function getListOptions(origin) {
+  return { ...FAVORITE_LIST_OPTIONS, fetchPage: (request) => fetchFavorites(origin, request) };
+}
+
 export function useFavoriteList() {
   const queryClient = useQueryClient();
   const origin = useViewerOrigin();
 
-  // The hearts must agree with the list, which can include changes from another device.
+  // The cached ids must match the list, which can include changes from another device.
   useEffect(() => {
     queryClient.invalidateQueries({ queryKey: FAVORITE_IDS_KEY });
   }, [queryClient]);
@@ -28,10 +32,7 @@ export function useFavoriteList() {
     [queryClient],
   );
 
-  return usePagedQuery({
-    ...FAVORITE_LIST_OPTIONS,
-    fetchPage: (options) => fetchFavorites(origin, options),
-  });
+  return usePagedQuery(getListOptions(origin));
 }
 
 /** Loads the list in the background, so that it works offline without ever having been opened. */
@@ -44,10 +45,7 @@ export function useFavoritesPrefetch() {
   useEffect(() => {
     if (userId && isOnline) {
       queryClient.prefetchInfiniteQuery({
-        ...FAVORITE_LIST_OPTIONS,
-        queryFn: ({ pageParam, signal }) => fetchFavorites(origin, { page: pageParam, signal }),
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextPage,
+        ...getPagedQueryOptions(getListOptions(origin)),
         pages: OFFLINE_PAGE_COUNT,
       });
     }

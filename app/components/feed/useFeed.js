@@ -2,9 +2,10 @@ import { isInFeed } from '@scanline-scout/common/lifecycle.js';
 import { useMemo } from 'react';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { fetchSets } from '../../service/sets.js';
 
-// A refetch requests every loaded page and shifts the cards, so a deep scroll is left as it is.
+// A refetch requests every loaded page and shifts the cards, so a long list is not refetched.
 const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
 
 function canRefetchAutomatically(query) {
@@ -20,7 +21,7 @@ export function useFeed(filterParams) {
   const query = usePagedQuery({
     queryKey: getFeedKey(filterParams),
     fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
-    meta: { persist: true },
+    ...PERSISTED_QUERY_OPTIONS,
     refetchOnWindowFocus: canRefetchAutomatically,
     refetchOnReconnect: canRefetchAutomatically,
   });

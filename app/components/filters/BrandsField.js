@@ -1,19 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext.js';
 import { fetchBrands } from '../../service/brands.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
+import { toggleValue } from '../../utils/arrays.js';
+import CheckboxChips from '../ui/CheckboxChips.js';
 import Chip from '../ui/Chip.js';
 import FieldFrame from '../ui/FieldFrame.js';
 import SelectionSheet from '../ui/SelectionSheet.js';
-import { toggleValue } from './filterFormValues.js';
 
 const POPULAR_BRANDS = ['Sony', 'JVC', 'Panasonic', 'Toshiba', 'Commodore', 'Ikegami'];
 
 const BrandsField = () => {
-  const { tw } = useTheme();
   const { field, fieldState } = useController({ name: 'brands' });
   const [isListOpen, setIsListOpen] = useState(false);
   const query = useQuery({
@@ -27,22 +25,14 @@ const BrandsField = () => {
 
   return (
     <FieldFrame label="Brands" icon="ribbon-outline" error={fieldState.error?.message}>
-      <View style={tw`flex-row flex-wrap gap-x-2`}>
-        {chipBrands.map((brand) => (
-          <Chip
-            key={brand}
-            label={brand}
-            isSelected={field.value.includes(brand)}
-            onPress={() => toggleBrand(brand)}
-          />
-        ))}
+      <CheckboxChips options={chipBrands} values={field.value} onChange={field.onChange}>
         <Chip
           icon="add"
           label="More"
           aria-label="More brands"
           onPress={() => setIsListOpen(true)}
         />
-      </View>
+      </CheckboxChips>
       <SelectionSheet
         isVisible={isListOpen}
         onClose={() => setIsListOpen(false)}

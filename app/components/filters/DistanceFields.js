@@ -3,8 +3,8 @@ import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import Chip from '../ui/Chip.js';
 import FieldFrame from '../ui/FieldFrame.js';
+import RadioChips from '../ui/RadioChips.js';
 import SwitchRow from '../ui/SwitchRow.js';
 import StepSlider from './StepSlider.js';
 
@@ -38,18 +38,6 @@ const DistanceFields = () => {
   const hasRadius = hasOrigin && !isAnyRadius;
   const radiusText = isAnyRadius ? 'Any distance' : `Within ${radiusField.value} mi`;
 
-  const renderChoice = (radiusMi) => (
-    <Chip
-      key={radiusMi}
-      role="radio"
-      label={radiusMi === ANY_RADIUS ? 'Any' : `${radiusMi} mi`}
-      isSelected={radiusField.value === radiusMi}
-      disabled={!hasOrigin}
-      onPress={() => radiusField.onChange(radiusMi)}
-      style={tw`grow`}
-    />
-  );
-
   return (
     <FieldFrame
       label="Distance"
@@ -67,13 +55,15 @@ const DistanceFields = () => {
             radiusField.onChange(radiusMi === Infinity ? ANY_RADIUS : radiusMi)
           }
         />
-        <View
-          role="radiogroup"
-          aria-label="Common distances"
-          style={tw`flex-row flex-wrap gap-x-2`}
-        >
-          {RADIUS_CHOICES.map(renderChoice)}
-        </View>
+        <RadioChips
+          label="Common distances"
+          options={RADIUS_CHOICES}
+          getLabel={(radiusMi) => (radiusMi === ANY_RADIUS ? 'Any' : `${radiusMi} mi`)}
+          value={radiusField.value}
+          onChange={radiusField.onChange}
+          disabled={!hasOrigin}
+          style={tw`grow`}
+        />
       </View>
       <SwitchRow
         label="Ships to me"

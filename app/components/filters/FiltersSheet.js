@@ -30,10 +30,10 @@ const FiltersSheet = ({
 }) => {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { form, createSubmitHandler } = useFiltersForm(filters);
+  const { form, createActionHandler } = useFiltersForm(filters);
   const { errors, isSubmitting } = form.formState;
 
-  const handleSubmit = createSubmitHandler(async (nextFilters) => {
+  const handleSubmit = createActionHandler(async (nextFilters) => {
     await onSubmit(nextFilters);
     onClose();
   });
@@ -76,7 +76,7 @@ const FiltersSheet = ({
               label="Save search"
               variant="soft"
               isDisabled={isSubmitting}
-              onPress={createSubmitHandler(onSaveSearch)}
+              onPress={createActionHandler(onSaveSearch)}
               style={tw`grow px-3.5`}
             />
           )}

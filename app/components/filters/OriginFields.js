@@ -7,9 +7,9 @@ import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import { useWrappingColumnStyle } from '../../hooks/useWrappingColumnStyle.js';
 import { fetchNearestPlace } from '../../service/places.js';
 import CountryField from '../ui/CountryField.js';
+import DeviceNotice from '../ui/DeviceNotice.js';
 import FormField from '../ui/FormField.js';
 import IconButton from '../ui/IconButton.js';
-import Notice from '../ui/Notice.js';
 import PostalCodeField from '../ui/PostalCodeField.js';
 
 const OriginFields = () => {
@@ -66,7 +66,7 @@ const OriginFields = () => {
           style={columnStyle}
         />
       </View>
-      <Notice {...notice} />
+      <DeviceNotice {...notice} />
     </View>
   );
 };

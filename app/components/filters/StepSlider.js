@@ -11,9 +11,6 @@ const StepSlider = ({ label, steps, value, valueText, onChange, isDisabled = fal
       // The native slider is not a View, so it ignores the aria props.
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
-      aria-valuemin={1}
-      aria-valuemax={steps.length}
-      aria-valuenow={position}
       aria-valuetext={valueText}
       disabled={isDisabled}
       // Positions start at 1, because the library treats a value of 0 as missing.

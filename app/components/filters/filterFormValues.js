@@ -48,7 +48,3 @@ export function convertFormValuesToFilters(values) {
     priceMax: parsePrice(values.priceMax),
   };
 }
-
-export function toggleValue(values, value) {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}

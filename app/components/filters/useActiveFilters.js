@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { useConfig } from '../../hooks/useConfig.js';
+import { useConfig } from '../../context/ConfigContext.js';
 import { selectFilterParams } from '../../store/filtersSlice.js';
 import { describeFilters } from './describeFilters.js';
 

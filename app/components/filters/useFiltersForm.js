@@ -3,8 +3,8 @@ import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { applyServerError } from '../../hooks/useJoiForm.js';
 import { normalizeFilters } from '../../utils/filters.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import { convertFiltersToFormValues, convertFormValuesToFilters } from './filterFormValues.js';
 import { getPlaceQueryOptions } from './usePlace.js';
 
@@ -14,7 +14,7 @@ function validateFormValues(values, context, options) {
   return validateFilters(convertFormValuesToFilters(values), context, options);
 }
 
-/** `createSubmitHandler(action)` calls `action(filters)` only with a postal code that exists. */
+/** `createActionHandler(action)` calls `action(filters)` only with a postal code that exists. */
 export function useFiltersForm(initialFilters) {
   const queryClient = useQueryClient();
   const form = useForm({
@@ -33,15 +33,11 @@ export function useFiltersForm(initialFilters) {
     }
   };
 
-  const createSubmitHandler = (action) =>
-    form.handleSubmit(async (filters) => {
-      try {
-        await verifyPostalCode(filters);
-        await action(normalizeFilters(filters));
-      } catch (error) {
-        applyServerError(form, error);
-      }
+  const createActionHandler = (action) =>
+    createSubmitHandler(form, async (filters) => {
+      await verifyPostalCode(filters);
+      await action(normalizeFilters(filters));
     });
 
-  return { form, createSubmitHandler };
+  return { form, createActionHandler };
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { formatCalendarDate } from '../../utils/dates.js';
 import { formatCount } from '../../utils/plural.js';
 import Button from '../ui/Button.js';
@@ -27,7 +26,7 @@ const DraftRow = ({ item }) => {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const queue = useDraftQueue();
   const { draft, status, message } = item;
   const { clientId, fields, photos } = draft;
@@ -38,9 +37,7 @@ const DraftRow = ({ item }) => {
 
   const handleDiscard = async () => {
     if (await confirm(DISCARD_PROMPT)) {
-      await queue
-        .discardDraft(clientId)
-        .catch((error) => showToast(getErrorMessage(error), { tone: 'danger' }));
+      await queue.discardDraft(clientId).catch(showErrorToast);
     }
   };
 

@@ -11,7 +11,7 @@ import { DraftQueueContext } from './DraftQueueContext.js';
 import { describeDraft } from './draftText.js';
 import { invalidateFinds } from './invalidateFinds.js';
 
-/** Runs the draft queue, and wakes it on launch, sign-in, reconnect and return to the foreground. */
+/** Provides the draft queue, and runs it on launch, sign-in, reconnect and app focus. */
 const DraftsProvider = ({ children }) => {
   const { storage, files, crashReports } = useDevice();
   const queryClient = useQueryClient();

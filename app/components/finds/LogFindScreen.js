@@ -23,7 +23,7 @@ function selectDraft(queue, userId, { clientId, type = 'find', kind, set } = {})
 /** Route params: `{kind?}` for a new find, `{clientId}` of a stored draft, or `{type, set}`. */
 const LogFindScreen = ({ route }) => {
   const queue = useDraftQueue();
-  // Captured once, so that a session that expires meanwhile does not take the input with it.
+  // Captured once, so that a session that expires meanwhile does not unmount the form.
   const [user] = useState(useCurrentUser());
   const [draft] = useState(() => user && selectDraft(queue, user.id, route.params));
 

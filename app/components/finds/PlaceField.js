@@ -1,6 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
+import DeviceNotice from '../ui/DeviceNotice.js';
 import FieldFrame from '../ui/FieldFrame.js';
-import DeviceNotice from './DeviceNotice.js';
 import GpsPlace from './GpsPlace.js';
 import PostalCodePlace from './PostalCodePlace.js';
 import SegmentedControl from './SegmentedControl.js';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 import { recordSale, removeFromCollection } from '../../service/collection.js';
 import { getToday } from '../../service/drafts/draft.js';
 import { deleteFind } from '../../service/finds.js';
@@ -61,6 +60,7 @@ export function useOwnerActions() {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const queue = useDraftQueue();
 
   const mutation = useMutation({
@@ -76,7 +76,7 @@ export function useOwnerActions() {
           !isDiscarded && set?.id === setId && action.obsoleteDraftTypes.includes(type),
       );
     },
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const createMenuItem = (action, setId) => ({

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useFiltersSheet } from '../filters/useFiltersSheet.js';
 import Button from '../ui/Button.js';
+import DeviceNotice from '../ui/DeviceNotice.js';
 import IconButton from '../ui/IconButton.js';
-import Notice from '../ui/Notice.js';
 import Text from '../ui/Text.js';
 
 /** Asks where to center the map. `locator` is a result of `useLocateDevice`. */
@@ -24,7 +24,7 @@ const LocationPrompt = ({ locator, onDismiss }) => {
         </Text>
         <IconButton icon="close" label="Not now" color="secondary" onPress={onDismiss} />
       </View>
-      <Notice {...locator.notice} style={tw`mb-2`} />
+      <DeviceNotice {...locator.notice} style={tw`mb-2`} />
       <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           label="Enter postal code"

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { formatTime } from '../../utils/dates.js';
-import Bubble from './Bubble.js';
 import DayLabel from './DayLabel.js';
+import MessageBubble from './MessageBubble.js';
 import { isFirstOfDay } from './messageText.js';
 
 const MessageRow = ({ message, previousMessage, isOutgoing, isRead, onSelect }) => {
@@ -13,7 +13,7 @@ const MessageRow = ({ message, previousMessage, isOutgoing, isRead, onSelect }) 
   return (
     <View style={tw`py-0.75`}>
       {isFirstOfDay(message, previousMessage) && <DayLabel time={message.createdAt} />}
-      <Bubble
+      <MessageBubble
         body={message.body}
         caption={formatTime(message.createdAt)}
         status={isRead ? 'Read' : 'Sent'}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Button from '../ui/Button.js';
 import Text from '../ui/Text.js';
-import Bubble from './Bubble.js';
+import MessageBubble from './MessageBubble.js';
 
 /** The messages of `outbox` that are still sending or have failed. */
 const UnsentMessages = ({ outbox }) => {
@@ -36,7 +36,7 @@ const UnsentMessages = ({ outbox }) => {
     const status = message.errorMessage ? 'Not sent' : 'Sending';
     return (
       <View key={message.clientId} style={tw`py-0.75`}>
-        <Bubble body={message.body} caption={status} status={status} isOutgoing />
+        <MessageBubble body={message.body} caption={status} status={status} isOutgoing />
         {message.errorMessage && renderFailure(message)}
       </View>
     );

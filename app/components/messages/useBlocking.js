@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { deleteBlock, putBlock } from '../../service/conversations.js';
 import { BLOCKED_USERS_KEY, CONVERSATIONS_KEY, INBOX_KEY } from './messageCache.js';
 
@@ -11,7 +10,7 @@ const AFFECTED_QUERY_KEYS = [BLOCKED_USERS_KEY, CONVERSATIONS_KEY, INBOX_KEY];
 export function useBlocking(user) {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   const { mutate: setIsBlocked, isPending } = useMutation({
     mutationFn: (isBlocked) => (isBlocked ? putBlock(user.id) : deleteBlock(user.id)),
@@ -19,7 +18,7 @@ export function useBlocking(user) {
       Promise.all(
         AFFECTED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
       ),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const blockUser = async () => {

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getErrorMessage } from '../../service/apiClient.js';
-import { createRandomId } from '../../service/drafts/randomId.js';
 import { emitMessage } from '../../service/socket.js';
+import { createRandomId } from '../../utils/randomId.js';
 import { useConnectedSocket } from './SocketContext.js';
 import { cacheNewMessage } from './messageCache.js';
 

@@ -1,6 +1,5 @@
-import { useToast } from '../../context/ToastContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { getErrorMessage } from '../../service/apiClient.js';
 import { openConversation } from '../../service/conversations.js';
 import { useOpenThread } from './useOpenThread.js';
 
@@ -8,14 +7,14 @@ import { useOpenThread } from './useOpenThread.js';
 export function useStartConversation() {
   const openThread = useOpenThread();
   const runSignedIn = useSignInGate();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return (userId) =>
     runSignedIn(async () => {
       try {
         openThread(await openConversation(userId));
       } catch (error) {
-        showToast(getErrorMessage(error), { tone: 'danger' });
+        showErrorToast(error);
       }
     });
 }

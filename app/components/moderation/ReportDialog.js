@@ -1,13 +1,11 @@
 import { MAX_REPORT_TEXT_LENGTH } from '@scanline-scout/common/schemas/reports.js';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext.js';
 import { useToast } from '../../context/ToastContext.js';
-import Chip from '../ui/Chip.js';
 import Dialog from '../ui/Dialog.js';
 import FieldFrame from '../ui/FieldFrame.js';
 import FormField from '../ui/FormField.js';
 import Notice from '../ui/Notice.js';
+import RadioChips from '../ui/RadioChips.js';
 import DuplicateSetField from './DuplicateSetField.js';
 import { DUPLICATE_REASON, TARGET_TYPE_DETAILS } from './targetTypes.js';
 import { useReportForm } from './useReportForm.js';
@@ -19,7 +17,6 @@ const MESSAGE_PRIVACY_NOTE = 'Moderators will see this message, but not the rest
  * `duplicateSearchText` prefills the search for the set that it duplicates.
  */
 const ReportDialog = ({ targetType, targetId, duplicateSearchText, isVisible, onClose }) => {
-  const { tw } = useTheme();
   const showToast = useToast();
   const { form, submitReport } = useReportForm({
     targetType,
@@ -33,16 +30,6 @@ const ReportDialog = ({ targetType, targetId, duplicateSearchText, isVisible, on
   const { field: duplicateOf } = useController({ control: form.control, name: 'duplicateOf' });
   const { errors, isSubmitting } = form.formState;
   const { noun, reasons } = TARGET_TYPE_DETAILS[targetType];
-
-  const renderReason = (label) => (
-    <Chip
-      key={label}
-      role="radio"
-      label={label}
-      isSelected={label === reason.value}
-      onPress={() => reason.onChange(label)}
-    />
-  );
 
   return (
     <Dialog
@@ -58,9 +45,12 @@ const ReportDialog = ({ targetType, targetId, duplicateSearchText, isVisible, on
       ]}
     >
       <FieldFrame label="Reason" error={errors.reason?.message}>
-        <View role="radiogroup" aria-label="Reason" style={tw`flex-row flex-wrap gap-x-2`}>
-          {reasons.map(renderReason)}
-        </View>
+        <RadioChips
+          label="Reason"
+          options={reasons}
+          value={reason.value}
+          onChange={reason.onChange}
+        />
       </FieldFrame>
       {reason.value === DUPLICATE_REASON && (
         <DuplicateSetField

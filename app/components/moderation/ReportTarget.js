@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { formatModelName } from '../../utils/modelText.js';
 import { buildTimelineRows } from '../../utils/timeline.js';
+import { formatUsername } from '../../utils/username.js';
 import RevisionDiff from '../catalog/RevisionDiff.js';
 import SetRow from '../sets/SetRow.js';
 import TimelineRow from '../sets/TimelineRow.js';
@@ -19,7 +21,7 @@ const AuthoredContent = ({ author, linkLabel, onOpenLink, children }) => {
       <View style={tw`flex-row items-center gap-2`}>
         <Avatar username={author?.username} size={28} />
         <Text variant="small" weight="semibold" numberOfLines={1} style={tw`flex-1`}>
-          {author?.username ?? 'Deleted account'}
+          {formatUsername(author)}
         </Text>
         {onOpenLink && (
           <Button
@@ -74,7 +76,7 @@ const ReportTarget = ({ report }) => {
     return (
       <AuthoredContent author={author} linkLabel="View model" onOpenLink={openModel}>
         <Text weight="medium">
-          {target.kind === 'create' ? 'Added' : 'Edited'} {target.brand} {target.modelNumber}
+          {target.kind === 'create' ? 'Added' : 'Edited'} {formatModelName(target)}
           {target.status === 'reverted' && ' (reverted)'}
         </Text>
         <RevisionDiff diff={target.diff} />

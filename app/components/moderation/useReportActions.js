@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast, useToast } from '../../context/ToastContext.js';
 import { resolveReport } from '../../service/reports.js';
 import { ACTION_DETAILS } from './moderationActions.js';
 
@@ -10,11 +9,12 @@ export function useReportActions(report) {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (action) => resolveReport(report.id, action),
     onSuccess: (_data, action) => showToast(ACTION_DETAILS[action].successMessage),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
     // An action can change any set, model or list, and a 409 means that the queue is outdated.
     onSettled: () => queryClient.invalidateQueries(),
   });

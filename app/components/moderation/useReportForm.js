@@ -1,7 +1,8 @@
 import { reportTextSchema } from '@scanline-scout/common/schemas/reports.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
-import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
+import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { postReport } from '../../service/reports.js';
+import { createSubmitHandler } from '../../utils/forms.js';
 import { DUPLICATE_REASON } from './targetTypes.js';
 
 const reportFormSchema = reportTextSchema.keys({
@@ -18,14 +19,10 @@ export function useReportForm({ targetType, targetId, onSent }) {
     defaultValues: { reason: '', note: '', duplicateOf: null },
   });
 
-  const submitReport = form.handleSubmit(async ({ reason, note, duplicateOf }) => {
-    try {
-      await postReport({ targetType, targetId, reason, note, duplicateOfSetId: duplicateOf?.id });
-      form.reset();
-      onSent();
-    } catch (error) {
-      applyServerError(form, error);
-    }
+  const submitReport = createSubmitHandler(form, async ({ reason, note, duplicateOf }) => {
+    await postReport({ targetType, targetId, reason, note, duplicateOfSetId: duplicateOf?.id });
+    form.reset();
+    onSent();
   });
 
   return { form, submitReport };

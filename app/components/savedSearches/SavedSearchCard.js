@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { updateSavedSearch } from '../../service/savedSearches.js';
 import IconTile from '../ui/IconTile.js';
 import SwitchRow from '../ui/SwitchRow.js';
@@ -15,15 +14,13 @@ import { useRunSearch, useSavedSearchMutation } from './useSavedSearches.js';
 
 const SavedSearchCard = ({ search }) => {
   const { tw } = useTheme();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const runSearch = useRunSearch();
   const enablePush = useEnablePush();
   const summary = useFilterSummary(search.filters);
   const alertMutation = useSavedSearchMutation(
     (alertsOn) => updateSavedSearch(search.id, { alertsOn }),
-    {
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
-    },
+    { onError: showErrorToast },
   );
 
   const handleToggle = (alertsOn) => {

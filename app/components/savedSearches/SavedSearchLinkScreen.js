@@ -9,7 +9,7 @@ import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
 import { useRunSearch } from './useSavedSearches.js';
 
-/** The target of an alert's link. It loads the search and then gives way to the Feed. */
+/** The target of an alert's link. It loads the search and applies its filters to the Feed. */
 const SavedSearchLinkScreen = ({ route }) => {
   const { searchId } = route.params;
   const isSignedIn = useSelector(selectIsSignedIn);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useConfirm } from '../../context/ConfirmContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { getErrorMessage } from '../../service/apiClient.js';
+import { useErrorToast } from '../../context/ToastContext.js';
 import { deleteSavedSearch, updateSavedSearch } from '../../service/savedSearches.js';
 import { useFiltersSheet } from '../filters/useFiltersSheet.js';
 import ActionSheet from '../ui/ActionSheet.js';
@@ -11,7 +10,7 @@ import { useSavedSearchMutation } from './useSavedSearches.js';
 
 const SavedSearchMenu = ({ search }) => {
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { openFilters } = useFiltersSheet();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -19,7 +18,7 @@ const SavedSearchMenu = ({ search }) => {
     updateSavedSearch(search.id, { filters }),
   );
   const deleteMutation = useSavedSearchMutation(deleteSavedSearch, {
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const handleEditFilters = () =>

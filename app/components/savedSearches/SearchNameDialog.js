@@ -3,7 +3,8 @@ import {
   savedSearchChangesSchema,
 } from '@scanline-scout/common/schemas/savedSearches.js';
 import { useController } from 'react-hook-form';
-import { applyServerError, useJoiForm } from '../../hooks/useJoiForm.js';
+import { useJoiForm } from '../../hooks/useJoiForm.js';
+import { applyServerError } from '../../utils/forms.js';
 import Dialog from '../ui/Dialog.js';
 import FormField from '../ui/FormField.js';
 import Notice from '../ui/Notice.js';

@@ -1,4 +1,4 @@
-import { useConfig } from '../../hooks/useConfig.js';
+import { useConfig } from '../../context/ConfigContext.js';
 import { describeFilters } from '../filters/describeFilters.js';
 
 export function useFilterSummary(filters) {

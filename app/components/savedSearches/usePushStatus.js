@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
+import { useConfig } from '../../context/ConfigContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
-import { useConfig } from '../../hooks/useConfig.js';
 import { registerForPush } from '../../service/devices.js';
 import { selectToken } from '../../store/sessionSlice.js';
 

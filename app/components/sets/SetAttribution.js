@@ -1,5 +1,5 @@
+import { useConfig } from '../../context/ConfigContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useConfig } from '../../hooks/useConfig.js';
 import Text from '../ui/Text.js';
 
 /** The attribution line of each marketplace that lists `set`. */

@@ -7,7 +7,7 @@ import Text from '../ui/Text.js';
 
 const AMOUNT_COLORS = { asking: 'accent', bid: 'accent', free: 'success', none: 'secondary' };
 
-/** The price of a listing, or the latest word on a community find. */
+/** The price of a listing, or the status of a community find. */
 const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
   const { tw } = useTheme();
   const price = describePrice(set, isEnded);

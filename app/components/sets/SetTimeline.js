@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useConfig } from '../../hooks/useConfig.js';
+import { useConfig } from '../../context/ConfigContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';

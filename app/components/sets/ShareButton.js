@@ -1,6 +1,6 @@
+import { useConfig } from '../../context/ConfigContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useToast } from '../../context/ToastContext.js';
-import { useConfig } from '../../hooks/useConfig.js';
 import IconButton from '../ui/IconButton.js';
 
 const ShareButton = ({ set }) => {

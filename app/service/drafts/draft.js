@@ -1,6 +1,7 @@
 import moment from 'moment';
+import { formatModelName } from '../../utils/modelText.js';
+import { createRandomId } from '../../utils/randomId.js';
 import { getServerNow } from '../serverClock.js';
-import { createRandomId } from './randomId.js';
 
 /** The version of the stored format, which docs/finds.md describes. */
 export const DRAFT_VERSION = 1;
@@ -12,8 +13,8 @@ export function getToday() {
   return moment(getServerNow()).format(CALENDAR_DATE_FORMAT);
 }
 
-export function summarizeModel({ id, brand, modelNumber }) {
-  return { id, name: `${brand} ${modelNumber}` };
+export function summarizeModel(model) {
+  return { id: model.id, name: formatModelName(model) };
 }
 
 /** Keeps what the form needs to know about `set`, so that the draft can be edited offline. */

@@ -1,5 +1,5 @@
 import { PhotoRejectedError, preparePhoto } from '../../utils/photos/preparePhoto.js';
-import { createRandomId } from './randomId.js';
+import { createRandomId } from '../../utils/randomId.js';
 
 const SAVE_FAILURE_MESSAGE = "We couldn't save that photo. Check that your phone has free space.";
 
@@ -19,7 +19,7 @@ async function importPhoto(files, { clientId, uri }) {
 }
 
 /**
- * Copies up to `limit` picked files, without their metadata, to lasting storage and deletes the
+ * Copies up to `limit` picked files, without their metadata, to durable storage and deletes the
  * picker's copies. Returns the `photos`, and `failureMessages` for the files that were unusable.
  */
 export async function importPickedPhotos(files, { clientId, uris, limit }) {

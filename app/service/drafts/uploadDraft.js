@@ -98,9 +98,9 @@ async function submitWithValidKeys(clientId, context) {
 }
 
 /**
- * Makes one attempt to bring the server in line with a stored draft. Resolves to `{status}`:
+ * Makes one attempt to submit or withdraw the stored draft `clientId`. Resolves to `{status}`:
  * 'uploaded' with the `set`, 'refused' with the `refusal`, or 'withdrawn'. Rejects on a failure
- * that is worth a retry. `context` is `{store, files, getRequestConfig}`.
+ * that is transient. `context` is `{store, files, getRequestConfig}`.
  */
 export async function uploadDraft(clientId, context) {
   const { store, getRequestConfig } = context;

@@ -1,11 +1,14 @@
-html,
-body {
+html {
   height: 100%;
-  margin: 0;
   overflow: hidden;
 }
 
-body,
+/* A stack screen that matches the body's size would scroll the document instead of its own list. */
+body {
+  display: contents;
+}
+
+html,
 #root {
   display: flex;
   flex-direction: column;

@@ -1,12 +1,14 @@
+import { getButton, getTextbox, pressButton } from './controls.js';
+
 export function getFiltersSheet(page) {
   return page.getByRole('dialog', { name: 'Filters' });
 }
 
 /** Opens the Filters sheet from the Feed or the Map, and returns it once it is on screen. */
 export async function openFilters(page) {
-  await page.getByRole('button', { name: /^Filters/ }).click();
+  await pressButton(page, /^Filters/);
   const sheet = getFiltersSheet(page);
-  const applyButton = await sheet.getByRole('button', { name: 'Apply' }).elementHandle();
+  const applyButton = await getButton(sheet, 'Apply').elementHandle();
   await page.waitForFunction(
     (button) => button.getBoundingClientRect().bottom <= window.innerHeight,
     applyButton,
@@ -17,11 +19,11 @@ export async function openFilters(page) {
 
 export async function openFiltersWithPostalCode(page, postalCode) {
   const sheet = await openFilters(page);
-  await sheet.getByRole('textbox', { name: 'Postal code' }).fill(postalCode);
+  await getTextbox(sheet, 'Postal code').fill(postalCode);
   return sheet;
 }
 
 export async function applyFilters(sheet) {
-  await sheet.getByRole('button', { name: 'Apply' }).click();
+  await pressButton(sheet, 'Apply');
   await sheet.page().getByRole('button', { name: 'Apply' }).waitFor({ state: 'detached' });
 }

@@ -1,20 +1,18 @@
+import { getButton, getTextbox, openTab, pressButton } from './controls.js';
+
 /** Submits the Sign-in screen, which must be open, and waits until it has closed. */
 export async function submitSignIn(page, { username, password }) {
-  const loginField = page.getByRole('textbox', { name: 'Email or username' });
+  const loginField = getTextbox(page, 'Email or username');
   await loginField.fill(username);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
   await loginField.waitFor({ state: 'detached' });
-}
-
-export async function openTab(page, name) {
-  await page.getByRole('tab', { name }).click();
 }
 
 /** Opens Sign-in from the Profile tab. The tab bar must be visible. */
 export async function openSignIn(page) {
   await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Sign in or sign up' }).click();
+  await pressButton(page, 'Sign in or sign up');
 }
 
 /** Signs `user`, a result of `server.signUp()`, in through the app and returns to the Feed. */
@@ -27,6 +25,19 @@ export async function signIn(page, user) {
 /** Signs out and stays on the Profile tab. The tab bar must be visible. */
 export async function signOut(page) {
   await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign in or sign up' }).waitFor();
+  await pressButton(page, 'Sign out');
+  await getButton(page, 'Sign in or sign up').waitFor();
+}
+
+/** Opens a fresh install of the app and signs `user` in. */
+export async function openPhoneAs(app, user, contextOptions) {
+  const page = await app.openPhone(contextOptions);
+  await signIn(page, user);
+  return page;
+}
+
+/** Signs a new user up, and returns `{page, user}` with that user signed in. */
+export async function openSignedInPhone(app, contextOptions) {
+  const user = await app.server.signUp();
+  return { page: await openPhoneAs(app, user, contextOptions), user };
 }

@@ -17,6 +17,11 @@ export function setUpTestApp(serverOptions = {}) {
   const testApp = {
     server: null,
 
+    /** Returns the ISO timestamp `durationMs` ahead of the server's clock. */
+    getServerTimeAfter(durationMs) {
+      return new Date(testApp.server.clock.now().getTime() + durationMs).toISOString();
+    },
+
     /** Launches a fresh install of the app at `path`. `contextOptions` are Playwright's. */
     async openPhone({ path = '/', ...contextOptions } = {}) {
       const page = await createPhonePage(browser, { baseURL: preview.url, ...contextOptions });

@@ -3,8 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { navigationRef } from '../../../app/components/navigation/navigationRef.js';
 import { STACK_SCREENS } from '../../../app/components/navigation/stackScreens.js';
-import { createFakeDevice } from '../support/fakeDevice.js';
-import { createMemoryStorage } from '../support/memoryStorage.js';
+import { createFakeDevice, createSignedInDevice } from '../support/fakeDevice.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
 import { MODERATOR, SCREEN_ROUTES } from '../support/screenRoutes.js';
 
@@ -55,9 +54,7 @@ function setFontScale(fontScale) {
 }
 
 async function openScreen(name, params) {
-  const session = JSON.stringify({ token: 'token', user: MODERATOR });
-  const device = createFakeDevice({ secureStore: createMemoryStorage({ session }) });
-  await renderApp({ device, routes: SCREEN_ROUTES });
+  await renderApp({ device: createSignedInDevice(MODERATOR), routes: SCREEN_ROUTES });
   await screen.findByLabelText('Log Find');
   act(() => navigationRef.navigate(name, params));
   await advanceTime(1);

@@ -1,8 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage } from '../support/fakeApi.js';
-import { createFakeDevice } from '../support/fakeDevice.js';
-import { createMemoryStorage } from '../support/memoryStorage.js';
+import { createSignedInDevice } from '../support/fakeDevice.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
 import { createSet, createTimestamp } from '../support/sets.js';
 
@@ -29,9 +28,8 @@ jest.mock('../../../app/components/sets/SetCard.js', () => {
 });
 
 beforeEach(async () => {
-  const session = JSON.stringify({ token: 'token', user: USER });
   await renderApp({
-    device: createFakeDevice({ secureStore: createMemoryStorage({ session }) }),
+    device: createSignedInDevice(USER),
     routes: {
       'GET /sets': () => createPage([CLOSING_AUCTION, DISTANT_AUCTION, FIXED_PRICE_SET]),
       'GET /me': () => USER,

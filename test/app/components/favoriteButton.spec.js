@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { HttpError, createPage } from '../support/fakeApi.js';
-import { createFakeDevice } from '../support/fakeDevice.js';
-import { createMemoryStorage } from '../support/memoryStorage.js';
-import { advanceTime, renderApp } from '../support/renderApp.js';
+import { createSignedInDevice } from '../support/fakeDevice.js';
+import { pressButton, renderApp } from '../support/renderApp.js';
 import { createSet } from '../support/sets.js';
 
 const USER = { id: '7', username: 'tube_fan', homeCountry: 'US', points: 0, rank: 1, role: 'user' };
@@ -15,11 +14,8 @@ const OTHER_REMOVE_LABEL = `Remove from favorites: ${OTHER_SET.title}`;
 const neverRespond = () => new Promise(() => {});
 
 async function renderSignedInFeed(routes) {
-  const secureStore = createMemoryStorage({
-    session: JSON.stringify({ token: 'token', user: USER }),
-  });
   const { device } = await renderApp({
-    device: createFakeDevice({ secureStore }),
+    device: createSignedInDevice(USER),
     routes: {
       'GET /sets': () => createPage([SET, OTHER_SET]),
       'GET /favorites/ids': () => createPage([OTHER_SET.id]),
@@ -31,15 +27,10 @@ async function renderSignedInFeed(routes) {
   return device;
 }
 
-async function pressHeart(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(1);
-}
-
 test('the heart fills before the server has answered', async () => {
   await renderSignedInFeed({ 'PUT /favorites/1': neverRespond });
 
-  await pressHeart(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
 });
@@ -47,7 +38,7 @@ test('the heart fills before the server has answered', async () => {
 test('a press triggers a haptic', async () => {
   const device = await renderSignedInFeed();
 
-  await pressHeart(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(device.haptics.triggerImpact).toHaveBeenCalledTimes(1);
 });
@@ -57,7 +48,7 @@ test('a failed save empties the heart and shows the reason', async () => {
     'PUT /favorites/1': () => Promise.reject(new HttpError(403, "You're not allowed to do that.")),
   });
 
-  await pressHeart(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(await screen.findByText("You're not allowed to do that.")).toBeOnTheScreen();
   expect(screen.getByLabelText(ADD_LABEL)).toBeOnTheScreen();
@@ -70,8 +61,8 @@ test('a second press is shown at once but sent after the first', async () => {
     'DELETE /favorites/1': removeFavorite,
   });
 
-  await pressHeart(ADD_LABEL);
-  await pressHeart(REMOVE_LABEL);
+  await pressButton(ADD_LABEL);
+  await pressButton(REMOVE_LABEL);
 
   expect(screen.getByLabelText(ADD_LABEL)).toBeOnTheScreen();
   expect(removeFavorite).not.toHaveBeenCalled();
@@ -82,7 +73,7 @@ test("a press does not re-render another set's heart", async () => {
   // Each render creates a new props object.
   const expectedProps = screen.getByLabelText(OTHER_REMOVE_LABEL).props;
 
-  await pressHeart(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
   expect(screen.getByLabelText(OTHER_REMOVE_LABEL).props).toBe(expectedProps);

@@ -7,10 +7,11 @@ import FormField from '../../../app/components/ui/FormField.js';
 import FormScreen from '../../../app/components/ui/FormScreen.js';
 import { ConfirmProvider } from '../../../app/context/ConfirmContext.js';
 import { useDiscardGuard } from '../../../app/hooks/useDiscardGuard.js';
-import { applyServerError, useJoiForm } from '../../../app/hooks/useJoiForm.js';
+import { useJoiForm } from '../../../app/hooks/useJoiForm.js';
 import { ApiError } from '../../../app/service/apiClient.js';
 import { createStore } from '../../../app/store/store.js';
-import { advanceTime } from '../support/renderApp.js';
+import { createSubmitHandler } from '../../../app/utils/forms.js';
+import { advanceTime, pressButton } from '../support/renderApp.js';
 
 const Stack = createStackNavigator();
 const navigationRef = createNavigationContainerRef();
@@ -23,14 +24,10 @@ const NoteScreen = ({ navigation }) => {
   const form = useJoiForm(noteSchema, { defaultValues: { note: '' } });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await saveNote(values);
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      applyServerError(form, error);
-    }
+  const submitForm = createSubmitHandler(form, async (values) => {
+    await saveNote(values);
+    allowLeaving();
+    navigation.goBack();
   });
 
   return (
@@ -61,11 +58,6 @@ async function renderForm(note) {
     </Provider>,
   );
   fireEvent.changeText(await screen.findByLabelText('Note'), note);
-  await advanceTime(0);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
 }
 

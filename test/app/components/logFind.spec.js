@@ -1,21 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { HttpError, createPage } from '../support/fakeApi.js';
-import { createFakeDevice } from '../support/fakeDevice.js';
-import { createMemoryStorage } from '../support/memoryStorage.js';
-import { advanceTime, renderApp } from '../support/renderApp.js';
+import { createSignedInDevice } from '../support/fakeDevice.js';
+import { advanceTime, pressButton, renderApp } from '../support/renderApp.js';
 import { createSet } from '../support/sets.js';
 
-const SESSION = { token: 'token', user: { id: '7', username: 'tube_fan', homeCountry: 'US' } };
+const USER = { id: '7', username: 'tube_fan', homeCountry: 'US' };
 const POSITION = { lat: 43.65913, lng: -70.25684 };
 
 function rejectAsUnavailable() {
   throw new HttpError(503, 'The service is unavailable.');
-}
-
-async function pressButton(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(1);
 }
 
 /** Returns a location service with permission, whose fix arrives on `resolveFix(result)`. */
@@ -29,8 +23,7 @@ function createSlowLocation() {
 }
 
 async function openForm({ routes, ...deviceOverrides } = {}) {
-  const secureStore = createMemoryStorage({ session: JSON.stringify(SESSION) });
-  const device = createFakeDevice({ secureStore, ...deviceOverrides });
+  const device = createSignedInDevice(USER, deviceOverrides);
   const postFind = jest.fn(rejectAsUnavailable);
   await renderApp({
     device,

@@ -157,7 +157,7 @@ describeWithPhone('uploading', () => {
     assert.deepEqual(await listLoggedSetIds(server, user), []);
   });
 
-  test('a failed draft lets the next one pass, and is then retried by itself', async () => {
+  test('a failed draft does not block the next one, and is retried automatically', async () => {
     await phone.saveDraft();
     await phone.saveDraft({ photoWidths: [60] });
     phone.proxy.cutRequest(0, 'before-request');

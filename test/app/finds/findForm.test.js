@@ -34,14 +34,14 @@ function submitPrice(price) {
 }
 
 describe('required fields', () => {
-  test('a find needs only a place and a few words', () => {
+  test('a find requires only a place and a title', () => {
     assert.deepEqual(Object.keys(submitForm({ title: '  ' }).errors).sort(), [
       'postalCode',
       'title',
     ]);
   });
 
-  test('a model replaces the words', () => {
+  test('a model makes the title optional', () => {
     const { fields } = submitForm({ postalCode: '60614', model: { id: '7', name: 'Sony KV-1' } });
 
     assert.equal(fields.modelId, '7');
@@ -113,7 +113,7 @@ describe('price', () => {
     });
   }
 
-  test('words are refused with an example', () => {
+  test('non-numeric text is refused with an example', () => {
     assert.equal(submitPrice('cheap').errors.price, 'Enter the price as a number, like 1,250.');
   });
 

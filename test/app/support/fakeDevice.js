@@ -47,3 +47,9 @@ export function createFakeDevice(overrides) {
     ...overrides,
   };
 }
+
+/** A fake `device` that holds a saved session of `user`. */
+export function createSignedInDevice(user, overrides) {
+  const session = JSON.stringify({ token: 'token', user });
+  return createFakeDevice({ secureStore: createMemoryStorage({ session }), ...overrides });
+}

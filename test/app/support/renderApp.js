@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../../app/App.js';
 import { installFakeApi } from './fakeApi.js';
 import { createFakeDevice } from './fakeDevice.js';
@@ -18,4 +18,9 @@ export async function renderApp({
   render(<App apiUrl="https://scout.test" device={device} />);
   await advanceTime(0);
   return { device };
+}
+
+export async function pressButton(label) {
+  fireEvent.press(screen.getByRole('button', { name: label }));
+  await advanceTime(1);
 }

@@ -17,8 +17,8 @@ import { STACK_SCREENS } from './stackScreens.js';
 const Stack = createStackNavigator();
 const LINKING = createLinking(STACK_SCREENS);
 
-const AppNavigator = () => {
-  const { tw, colors, isDark } = useTheme();
+const RootNavigator = () => {
+  const { colors, isDark } = useTheme();
   const navigationKey = useSelector(selectNavigationKey);
   const navigationTheme = {
     ...DefaultTheme,
@@ -38,7 +38,7 @@ const AppNavigator = () => {
           <DraftsProvider>
             <FiltersProvider>
               <PushRegistration />
-              <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Group navigationKey={navigationKey}>
                   {STACK_SCREENS.map(({ name, component, options }) => (
@@ -54,4 +54,4 @@ const AppNavigator = () => {
   );
 };
 
-export default AppNavigator;
+export default RootNavigator;

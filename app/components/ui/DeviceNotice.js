@@ -1,7 +1,7 @@
 import { useDevice } from '../../context/DeviceContext.js';
-import Notice from '../ui/Notice.js';
+import Notice from './Notice.js';
 
-/** Explains why the camera, library or GPS gave nothing. */
+/** Explains why a request to the camera, photo library or GPS failed. */
 const DeviceNotice = ({ message, tone, hasSettingsLink = false }) => {
   const { system } = useDevice();
 

@@ -1,4 +1,4 @@
-import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
+import { SET_TYPE_DETAILS } from '../constants/setTypes.js';
 
 const FORMATTERS_BY_FIELD = {
   type: (type) => SET_TYPE_DETAILS[type].label,

@@ -16,7 +16,7 @@ const STATUS_ICONS = {
 function ignoreLongPress() {}
 
 /** A chat bubble. An outgoing one has a `status`, which is a key of `STATUS_ICONS`. */
-const Bubble = ({ body, caption, status, isOutgoing, onPress }) => {
+const MessageBubble = ({ body, caption, status, isOutgoing, onPress }) => {
   const { tw } = useTheme();
   const Container = onPress ? Touchable : View;
   const text = formatMessageBody(body);
@@ -47,4 +47,4 @@ const Bubble = ({ body, caption, status, isOutgoing, onPress }) => {
   );
 };
 
-export default Bubble;
+export default MessageBubble;
