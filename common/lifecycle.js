@@ -3,8 +3,8 @@ import { DAY_MS, HOUR_MS } from './durations.js';
 // The life cycle of a set, shared by the server and the app's offline cache.
 // `now` is a Date or epoch milliseconds. A set's timestamps are Dates or ISO strings.
 
-export const ENDED_RETENTION_MS = DAY_MS;
-export const UNCONFIRMED_AFTER_MS = 6 * HOUR_MS;
+const ENDED_RETENTION_MS = DAY_MS;
+const UNCONFIRMED_AFTER_MS = 6 * HOUR_MS;
 export const MISS_COUNT_TO_END = 2;
 
 function getEpochMs(time) {

@@ -1,7 +1,7 @@
 import { Joi, countryField, createPostalCodeField } from './fields.js';
 
-export const MIN_USERNAME_LENGTH = 3;
-export const MAX_USERNAME_LENGTH = 20;
+const MIN_USERNAME_LENGTH = 3;
+const MAX_USERNAME_LENGTH = 20;
 export const MIN_PASSWORD_LENGTH = 8;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 30;

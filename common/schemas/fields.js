@@ -37,6 +37,8 @@ export const idField = Joi.string().pattern(/^[1-9]\d{0,17}$/);
 export const multilineTextField = Joi.string().trim();
 export const singleLineTextField = Joi.string().replace(/\s+/g, ' ').trim();
 
+export const keywordField = Joi.string().trim().lowercase();
+
 export const countryField = Joi.string()
   .trim()
   .uppercase()

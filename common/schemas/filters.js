@@ -12,15 +12,16 @@ import {
   countryField,
   createPostalCodeField,
   currencyField,
+  keywordField,
   singleLineTextField,
 } from './fields.js';
+import { PRICE_RANGE_MESSAGE } from './finds.js';
 
 /** The `radiusMi` value that turns the distance filter off. */
 export const ANY_RADIUS = 'any';
 
 const MAX_LIST_LENGTH = 100;
 const EMPTY_VALUES = ['', null];
-const PRICE_RANGE_MESSAGE = 'Price must be between 0 and 1,000,000.';
 const RADIUS_MESSAGE = `Radius must be ${MIN_RADIUS_MI} to ${MAX_RADIUS_MI} miles, or "any".`;
 
 const ListJoi = Joi.extend({
@@ -35,8 +36,6 @@ const ListJoi = Joi.extend({
 function createListField(itemField) {
   return ListJoi.commaSeparated().items(itemField).max(MAX_LIST_LENGTH).empty(null);
 }
-
-const keywordField = Joi.string().trim().lowercase();
 
 const priceField = Joi.number()
   .min(0)

@@ -6,6 +6,7 @@ import {
   createPostalCodeField,
   currencyField,
   idField,
+  keywordField,
   latitudeField,
   longitudeField,
   multilineTextField,
@@ -38,8 +39,6 @@ export const calendarDateField = Joi.string()
       ? date
       : helpers.message(`Date must be in ${EARLIEST_YEAR} or later.`);
   });
-
-const keywordField = Joi.string().trim().lowercase();
 
 export const kindField = keywordField.valid('spotted', 'bought').label('Kind');
 export const sightingField = keywordField

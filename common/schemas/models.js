@@ -1,10 +1,10 @@
 import { SET_TYPES } from '../enums.js';
 import { MAX_BODY_LENGTH, MAX_BRAND_LENGTH } from '../limits.js';
-import { Joi, multilineTextField, singleLineTextField } from './fields.js';
+import { Joi, keywordField, multilineTextField, singleLineTextField } from './fields.js';
 
-export const MAX_MODEL_TEXT_LENGTH = 60;
-export const MAX_INPUT_COUNT = 20;
-export const MAX_INPUT_LENGTH = 40;
+const MAX_MODEL_TEXT_LENGTH = 60;
+const MAX_INPUT_COUNT = 20;
+const MAX_INPUT_LENGTH = 40;
 export const YEAR_ORDER_MESSAGE = 'The last year must not be before the first.';
 
 const MIN_YEAR = 1930;
@@ -66,10 +66,7 @@ const FIELD_SCHEMAS = {
   // The brand filter is a comma-separated list, so a brand cannot contain a comma.
   brand: nameField.replace(/ ?, ?/g, ' ').max(MAX_BRAND_LENGTH),
   modelNumber: nameField.max(MAX_MODEL_TEXT_LENGTH),
-  type: Joi.string()
-    .trim()
-    .lowercase()
-    .valid(...SET_TYPES),
+  type: keywordField.valid(...SET_TYPES),
   screenSizeIn: ModelJoi.nullableNumber().min(0.5).max(MAX_SCREEN_SIZE_IN).precision(2),
   tubeType: ModelJoi.nullableText().max(MAX_MODEL_TEXT_LENGTH),
   inputs: Joi.array()

@@ -1,4 +1,5 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
+import { roundCoordinates } from '@scanline-scout/common/distance.js';
 import { appendCrtHint } from '../core/crtHint.js';
 import {
   readArray,
@@ -22,11 +23,11 @@ function removePlaceSuffix(title) {
 
 /** Rounds to about 1 km, because a post's coordinates can be those of a home. */
 function readCoordinates({ latitude, longitude }) {
-  const isMapped = Number.isFinite(latitude) && Number.isFinite(longitude);
-  if (!isMapped || (latitude === 0 && longitude === 0)) {
+  const hasCoordinates = Number.isFinite(latitude) && Number.isFinite(longitude);
+  if (!hasCoordinates || (latitude === 0 && longitude === 0)) {
     return null;
   }
-  return { lat: Number(latitude.toFixed(2)), lng: Number(longitude.toFixed(2)) };
+  return roundCoordinates({ lat: latitude, lng: longitude });
 }
 
 /** `photo.thumbnail` is about 90 px wide, too small for a card. `images` is in ascending size. */

@@ -3,7 +3,7 @@ import { createCircle, mapRange } from './geometry.js';
 import { drawBox } from './solids.js';
 import { createFrontSurface, createLevelSurface } from './surface.js';
 
-// Things that stand beside a set, centered on `x`, at the height of its base.
+// Objects that stand beside a set, centered on `x`, at the height of its base.
 
 const SPINE_COLORS = [
   '#b5352f',

@@ -16,7 +16,7 @@ function parseHexColor(color) {
 }
 
 /** Returns `color` as lit at `point` on a face with `normal` (Blinn-Phong, one point light). */
-export function shadeColor({ light, camera }, color, point, normal) {
+function shadeColor({ light, camera }, color, point, normal) {
   const lightOffset = subtractVectors(light.position, point);
   const toLight = normalizeVector(lightOffset);
   const toCamera = normalizeVector(subtractVectors(camera.position, point));

@@ -54,6 +54,10 @@ export async function updateRole(database, userId, role) {
   await database.query(sql`UPDATE users SET role = ${role} WHERE id = ${userId}`);
 }
 
+export async function banUser(database, userId, now) {
+  await database.query(sql`UPDATE users SET banned_at = ${now} WHERE id = ${userId}`);
+}
+
 /** Foreign keys delete the user's private rows and clear the author of their public ones. */
 export async function deleteUser(database, userId) {
   await database.query(sql`DELETE FROM users WHERE id = ${userId}`);

@@ -47,10 +47,15 @@ export function upsertFavorite(database, { userId, setId, now }) {
 /** Follows merges like `lockSet`, but a hidden or deleted set is no error. */
 export async function deleteFavorite(database, { userId, setId }) {
   await database.query(sql`
-    WITH RECURSIVE merge_chain (id) AS (
-      SELECT ${setId}::bigint
-      UNION
-      SELECT merged_into FROM sets JOIN merge_chain USING (id)
-    )
-    DELETE FROM favorites WHERE user_id = ${userId} AND set_id IN (SELECT id FROM merge_chain)`);
+    DELETE FROM favorites
+    WHERE user_id = ${userId}
+      AND set_id IN (${setId}, (SELECT merged_into FROM sets WHERE id = ${setId}))`);
+}
+
+export async function moveFavorites(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`
+    WITH moved AS (DELETE FROM favorites WHERE set_id = ${fromSetId} RETURNING user_id, created_at)
+    INSERT INTO favorites (user_id, set_id, created_at)
+    SELECT user_id, ${toSetId}, created_at FROM moved
+    ON CONFLICT DO NOTHING`);
 }

@@ -1,7 +1,7 @@
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { cursorField } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { resolvePostalCode } from '../places/placeLookup.js';
+import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { addFavorite } from './addFavorite.js';
 import { deleteFavorite, listFavoriteIds, readFavoritePage } from './favoriteQueries.js';
 
@@ -10,7 +10,7 @@ export function registerFavoriteRoutes(app, { database, clock }) {
   const querystring = filtersSchema.keys({ page: cursorField });
 
   async function resolveViewer({ user, query }) {
-    const origin = query.postalCode ? await resolvePostalCode(database, query) : null;
+    const origin = await resolveFilterOrigin(database, query);
     return { userId: user.id, origin, now: clock.now() };
   }
 

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import { buildUserSummary } from '../accounts/userSummary.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
-import { attachPhotos, releasePhotos } from '../media/attachments.js';
+import { attachPhotos } from '../media/attachments.js';
+import { releasePhotos } from '../media/photoQueries.js';
 import { insertSetEvent } from '../sets/eventQueries.js';
 
 // An entry is a `logged`, `acquired` or `sold` event that a collector wrote. No other event has
@@ -13,23 +14,7 @@ function omitEmptyValues(data) {
 
 /** Attaches the `keys` that are not among `previousKeys`, and releases those that were dropped. */
 export async function replacePhotos({ transaction, user }, { previousKeys = [], keys = [] }) {
-  const addedKeys = keys.filter((key) => !previousKeys.includes(key));
-  try {
-    await attachPhotos(transaction, { keys: addedKeys, userId: user.id });
-  } catch (error) {
-    if (error.code === 'unknown_photo') {
-      // The client knows a photo by its index in `keys`, not in `addedKeys`.
-      error.fields = Object.fromEntries(
-        keys
-          .map((key, index) => [
-            `photos.${index}`,
-            error.fields[`photos.${addedKeys.indexOf(key)}`],
-          ])
-          .filter(([, message]) => message),
-      );
-    }
-    throw error;
-  }
+  await attachPhotos(transaction, { keys, previousKeys, userId: user.id });
   await releasePhotos(
     transaction,
     previousKeys.filter((key) => !keys.includes(key)),

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
-import { releasePhotos } from '../media/attachments.js';
+import { releasePhotos } from '../media/photoQueries.js';
 import { moveSetRecords } from '../moderation/mergeSets.js';
 import { deleteEntries, deleteEntry } from './entries.js';
 import { revokeFindPoints } from './findPoints.js';

@@ -7,15 +7,15 @@ const SEARCH_TIMEOUT_MS = 6 * MINUTE_MS;
 
 /** Runs the search of `adapter` and returns `{rawListings, isComplete}`. A failure throws. */
 export async function fetchListings(adapter, { signal: parentSignal, budget }) {
-  const answer = await runWithTimeout((signal) => adapter.fetchListings({ signal, budget }), {
+  const result = await runWithTimeout((signal) => adapter.fetchListings({ signal, budget }), {
     parentSignal,
     timeoutMs: SEARCH_TIMEOUT_MS,
   });
-  const rawListings = Array.isArray(answer) ? answer : answer?.listings;
+  const rawListings = Array.isArray(result) ? result : result?.listings;
   if (!Array.isArray(rawListings)) {
     throw new Error('fetchListings returned neither an array nor {listings, complete}');
   }
-  return { rawListings, isComplete: answer.complete !== false };
+  return { rawListings, isComplete: result.complete !== false };
 }
 
 /** Maps each id to its first listing. Calls `onReject(rawListing, reason)` for the others. */

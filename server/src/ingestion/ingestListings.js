@@ -29,7 +29,7 @@ export async function ingestListings(services, { adapter, transaction, budget, s
     absentPresence: isComplete && !isRepeat ? 'missed' : 'omitted',
     previousSuccessAt: await readLastSuccessAt(transaction, marketplace),
     titleReader: await loadTitleReader(transaction),
-    findPlaces: createGeocoder(database),
+    geocodeLocations: createGeocoder(database),
   };
 
   const diff = await diffListings(run, rawListings);

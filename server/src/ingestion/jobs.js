@@ -21,7 +21,7 @@ async function ingestMarketplace(services, adapter, signal) {
 }
 
 /** Applies the marketplaces in settings, then runs those that are due, concurrently. */
-export async function ingestMarketplaces(services, { signal } = {}) {
+async function ingestMarketplaces(services, { signal } = {}) {
   const { database, adapters } = services;
   await enableMarketplaces(database, adapters);
   await disableOtherMarketplaces(database, adapters);

@@ -1,4 +1,4 @@
-import { COUNTRY_CODES } from '@scanline-scout/common/countries.js';
+import { isCountryCode } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { collapseWhitespace, removeUnstorableCharacters } from '@scanline-scout/common/text.js';
 
@@ -12,7 +12,6 @@ const MAX_BID_COUNT = 1_000_000;
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 const WEB_PROTOCOLS = ['http:', 'https:'];
 const STATES = ['live', 'sold', 'ended'];
-const COUNTRY_CODE_SET = new Set(COUNTRY_CODES);
 
 export function parseText(value, maxLength) {
   if (typeof value !== 'string') {
@@ -55,7 +54,7 @@ export function parseCurrency(value) {
 
 function parseCountry(value) {
   const country = normalizeCode(value);
-  return COUNTRY_CODE_SET.has(country) ? country : null;
+  return isCountryCode(country) ? country : null;
 }
 
 export function parseBidCount(value) {

@@ -40,7 +40,7 @@ function buildSet(listing, { titleReading, place, listedAt }) {
 async function buildRows(run, observations) {
   const { database, marketplace, now } = run;
   const keys = await allocateListingKeys(database, observations.length);
-  const places = await run.findPlaces(
+  const places = await run.geocodeLocations(
     observations.map(({ searchResult, detail }) => detail?.location ?? searchResult.location),
   );
   const rows = { sets: [], listings: [], events: [] };

@@ -1,50 +1,24 @@
-import { MISS_COUNT_TO_END, getFeedCutoff, hasEnded } from '@scanline-scout/common/lifecycle.js';
-import sql from 'sql-template-tag';
-import { queryRows } from '../database/query.js';
+import { MISS_COUNT_TO_END, hasEnded } from '@scanline-scout/common/lifecycle.js';
 import { visitInTimeSlices } from '../listings/batches.js';
+import { listDetailBacklog, listUncheckedEndings } from './lookupQueries.js';
 import { validateSearchResult } from './validateListing.js';
 
-/** Listings that ended without a lookup and are still in the Feed, and auctions just over. */
-function listUncheckedEndings({ transaction, marketplace, now }, limit) {
-  return queryRows(
-    transaction,
-    sql`
-      SELECT external_id AS "externalId" FROM listings
-      WHERE marketplace = ${marketplace} AND (
-        (needs_lookup AND ended_at > ${getFeedCutoff(now)})
-        OR (status = 'active' AND auction_ends_at <= ${now})
-      )
-      ORDER BY ended_at DESC, id LIMIT ${limit}`,
-  );
-}
-
-/** A failed lookup sets `looked_up_at` too, so that it cannot block the head of this queue. */
-function listDetailBacklog({ transaction, marketplace }, limit) {
-  return queryRows(
-    transaction,
-    sql`
-      SELECT external_id AS "externalId" FROM listings
-      WHERE marketplace = ${marketplace} AND needs_lookup AND ended_at IS NULL
-      ORDER BY looked_up_at NULLS FIRST, id LIMIT ${limit}`,
-  );
+function isLiveResult(searchResult, now) {
+  return (searchResult.state ?? 'live') === 'live' && !hasEnded(searchResult, now);
 }
 
 /** Returns the first `limit` new or changed results among `observations` that are live CRT sets. */
-async function listLiveSets({ titleReader, now }, observations, limit) {
-  const liveSets = [];
+async function listLiveObservations({ titleReader, now }, observations, limit) {
+  const liveObservations = [];
   await visitInTimeSlices(observations.values(), (observation) => {
-    if (liveSets.length < limit && observation.rawListing) {
+    if (liveObservations.length < limit && observation.rawListing) {
       const { searchResult } = validateSearchResult(observation.rawListing, titleReader);
-      if (
-        searchResult &&
-        (searchResult.state ?? 'live') === 'live' &&
-        !hasEnded(searchResult, now)
-      ) {
-        liveSets.push(observation);
+      if (searchResult && isLiveResult(searchResult, now)) {
+        liveObservations.push(observation);
       }
     }
   });
-  return liveSets;
+  return liveObservations;
 }
 
 function interleaveQueues(queues, roundCount) {
@@ -65,7 +39,7 @@ export async function planLookups(run, { observations, absentListings }) {
 
   const sharedQueues = [
     await listUncheckedEndings(run, limit),
-    await listLiveSets(run, observations, limit),
+    await listLiveObservations(run, observations, limit),
     await listDetailBacklog(run, limit),
     omittedListings.toSorted(
       (first, second) => (first.uncheckedSince ?? now) - (second.uncheckedSince ?? now),

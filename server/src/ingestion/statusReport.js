@@ -1,5 +1,4 @@
-import sql from 'sql-template-tag';
-import { queryFirstRow } from '../database/query.js';
+import { countLiveListings } from '../listings/listingQueries.js';
 import { listMarketplaces, readLastSuccessAt } from '../listings/marketplaceQueries.js';
 import {
   buildSummaryRows,
@@ -19,15 +18,6 @@ const HEALTH_BY_RUN_STATUS = {
   failed: 'failing',
   interrupted: 'interrupted',
 };
-
-function countLiveListings(database, marketplace) {
-  return queryFirstRow(
-    database,
-    sql`
-      SELECT count(*) AS "liveCount", count(*) FILTER (WHERE needs_lookup) AS "backlogCount"
-      FROM listings WHERE marketplace = ${marketplace} AND status = 'active'`,
-  );
-}
 
 function describeHealth(adapter, latestRun, now) {
   if (!adapter) {

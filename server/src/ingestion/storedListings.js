@@ -11,7 +11,7 @@ import {
 } from '../listings/listingEvents.js';
 import { lockListings, updateListings } from '../listings/listingQueries.js';
 import { reconcileListing } from '../listings/reconcileListing.js';
-import { refillSets } from '../listings/refillSets.js';
+import { syncSetsWithListings } from '../listings/syncSets.js';
 import { queueAlertCandidates, updateSetPlaces, updateSetTitles } from './setWrites.js';
 
 const VISIBLE_FIELD_NAMES = [
@@ -39,7 +39,7 @@ async function buildChanges(run, observations) {
     const { titleReading } = observation;
     changes.push({ before, after: { ...before, ...fields }, location, titleReading });
   });
-  const places = await run.findPlaces(changes.map((change) => change.location));
+  const places = await run.geocodeLocations(changes.map((change) => change.location));
   return changes.map((change, index) => ({ place: places[index], ...change }));
 }
 
@@ -86,10 +86,10 @@ function listAlertCandidates(change) {
 }
 
 async function updateSets({ transaction }, changes) {
-  const refilledSetIds = changes
+  const changedSetIds = changes
     .filter((change) => hasVisibleChange(change) || hasFieldChanged(change, 'status'))
     .map(({ after }) => after.setId);
-  await refillSets(transaction, refilledSetIds);
+  await syncSetsWithListings(transaction, changedSetIds);
   const places = changes
     .filter((change) => change.location)
     .map(({ after, place }) => ({ setId: after.setId, listingId: after.id, ...place }));

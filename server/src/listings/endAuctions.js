@@ -3,7 +3,7 @@ import { queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
 import { BATCH_SIZE } from './batches.js';
 import { buildEndingEvent, insertListingEvents } from './listingEvents.js';
-import { refillSets } from './refillSets.js';
+import { syncSetsWithListings } from './syncSets.js';
 
 async function endAuctionBatch(transaction, now) {
   // A row that a run has locked is left to the next tick. Reads already treat it as ended.
@@ -23,7 +23,7 @@ async function endAuctionBatch(transaction, now) {
   if (listings.length > 0) {
     const events = listings.map((listing) => buildEndingEvent(listing, listing.listedAt));
     await insertListingEvents(transaction, events);
-    await refillSets(
+    await syncSetsWithListings(
       transaction,
       listings.map((listing) => listing.setId),
     );

@@ -1,6 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
-import { queryRows } from '../database/query.js';
-import { lockSets } from './refillSets.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
+import { lockSets, syncSetsWithListings } from './syncSets.js';
 
 // Each entry is `[property, column, type]`.
 const KEY_COLUMNS = [
@@ -108,4 +108,18 @@ export async function updateListings(transaction, listings) {
     UPDATE listings SET ${ASSIGNMENTS}
     FROM jsonb_to_recordset(${JSON.stringify(listings)}) AS input(${RECORD_DEFINITION})
     WHERE listings.id = input.id`);
+}
+
+export function countLiveListings(database, marketplace) {
+  return queryFirstRow(
+    database,
+    sql`
+      SELECT count(*) AS "liveCount", count(*) FILTER (WHERE needs_lookup) AS "backlogCount"
+      FROM listings WHERE marketplace = ${marketplace} AND status = 'active'`,
+  );
+}
+
+export async function moveListings(transaction, { fromSetId, toSetId }) {
+  await transaction.query(sql`UPDATE listings SET set_id = ${toSetId} WHERE set_id = ${fromSetId}`);
+  await syncSetsWithListings(transaction, [toSetId]);
 }

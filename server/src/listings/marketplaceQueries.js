@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
 import { splitIntoBatches } from './batches.js';
-import { refillSets } from './refillSets.js';
+import { syncSetsWithListings } from './syncSets.js';
 
 /** Takes the marketplace's run lock until `transaction` ends. Returns false if another holds it. */
 export async function acquireRunLock(transaction, marketplace) {
@@ -28,7 +28,7 @@ async function setMarketplaceEnabled(transaction, name, isEnabled) {
       ORDER BY id`,
   );
   for (const batch of splitIntoBatches(rows)) {
-    await refillSets(
+    await syncSetsWithListings(
       transaction,
       batch.map((row) => row.id),
     );

@@ -8,18 +8,20 @@ const UNKNOWN_PHOTO_MESSAGE = 'A photo is no longer available. Upload it again.'
 const DELETION_BATCH_SIZE = 500;
 
 /**
- * Attaches the uploads `keys` of `userId`. Throws a 400 with a field `photos.<index>` for each key
- * that is unknown, another user's, already attached or repeated.
+ * Attaches the uploads `keys` of `userId`, except those among `previousKeys`. Throws a 400 with a
+ * field `photos.<index>` for each key that is unknown, another user's, already attached or repeated.
  */
-export async function attachPhotos(transaction, { keys, userId }) {
-  const attachedKeys = await markPhotosAttached(transaction, { keys, userId });
-  if (attachedKeys.length === keys.length) {
+export async function attachPhotos(transaction, { keys, previousKeys = [], userId }) {
+  const addedKeys = keys.filter((key) => !previousKeys.includes(key));
+  const attachedKeys = await markPhotosAttached(transaction, { keys: addedKeys, userId });
+  if (attachedKeys.length === addedKeys.length) {
     return;
   }
+  const validKeys = [...previousKeys, ...attachedKeys];
   const fields = {};
   for (const [index, key] of keys.entries()) {
     const isRepeated = keys.indexOf(key) < index;
-    if (isRepeated || !attachedKeys.includes(key)) {
+    if (isRepeated || !validKeys.includes(key)) {
       fields[`photos.${index}`] = UNKNOWN_PHOTO_MESSAGE;
     }
   }

@@ -6,7 +6,7 @@ export async function countUnattachedPhotos(transaction, userId) {
   await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
   const { count } = await queryFirstRow(
     transaction,
-    sql`SELECT count(*)::int FROM photos WHERE uploaded_by = ${userId} AND status = 'unattached'`,
+    sql`SELECT count(*)::integer FROM photos WHERE uploaded_by = ${userId} AND status = 'unattached'`,
   );
   return count;
 }

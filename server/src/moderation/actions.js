@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import { deleteUserSessions } from '../accounts/sessions.js';
+import { banUser } from '../accounts/userQueries.js';
 import { hideComment } from '../comments/commentQueries.js';
 import { hideMessage } from '../conversations/messageQueries.js';
 import { hideEntry } from '../finds/entries.js';
 import { refreshSetStatus } from '../finds/setStatus.js';
-import { hideSetPhotos } from '../media/attachments.js';
+import { hideSetPhotos } from '../media/photoQueries.js';
 import { revertRevision } from '../models/revertRevision.js';
 import { awardPoints } from '../points/ledger.js';
 import {
@@ -78,7 +79,7 @@ async function banAuthor(context, report) {
   const { transaction, now } = context;
   const bannedUserId = report.author.id;
   const hideResult = report.actions.includes('hide') ? await hideTarget(context, report) : null;
-  await transaction.query(sql`UPDATE users SET banned_at = ${now} WHERE id = ${bannedUserId}`);
+  await banUser(transaction, bannedUserId, now);
   await deleteUserSessions(transaction, bannedUserId);
   await closeReport(context, report.id, 'actioned');
   await closeTargetReports(context, 'user', bannedUserId);

@@ -1,23 +1,12 @@
 import sql from 'sql-template-tag';
 import { moveComments } from '../comments/commentQueries.js';
+import { moveFavorites } from '../favorites/favoriteQueries.js';
 import { moveFindRecords } from '../finds/mergeFinds.js';
 import { refreshSetStatus } from '../finds/setStatus.js';
-import { lockSets, refillSets } from '../listings/refillSets.js';
+import { moveListings } from '../listings/listingQueries.js';
+import { lockSets } from '../listings/syncSets.js';
 import { moveMatches } from '../savedSearches/moveMatches.js';
 import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
-
-async function moveFavorites(transaction, { fromSetId, toSetId }) {
-  await transaction.query(sql`
-    WITH moved AS (DELETE FROM favorites WHERE set_id = ${fromSetId} RETURNING user_id, created_at)
-    INSERT INTO favorites (user_id, set_id, created_at)
-    SELECT user_id, ${toSetId}, created_at FROM moved
-    ON CONFLICT DO NOTHING`);
-}
-
-async function moveListings(transaction, { fromSetId, toSetId }) {
-  await transaction.query(sql`UPDATE listings SET set_id = ${toSetId} WHERE set_id = ${fromSetId}`);
-  await refillSets(transaction, [toSetId]);
-}
 
 /** A user's link replaces an automatic one, and any link replaces none. */
 async function copyModelLink(transaction, { fromSetId, toSetId }) {

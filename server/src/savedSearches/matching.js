@@ -30,7 +30,7 @@ async function insertMatches(transaction, searches, { candidateSets, isNew, now 
     ON CONFLICT DO NOTHING`);
 }
 
-/** Starts a search afresh. Queued sets are already in the Feed, so they are recorded as not new. */
+/** Clears a search's matches. Queued sets are already in the Feed, so they are recorded as not new. */
 export async function resetMatches(transaction, search, now) {
   await transaction.query(sql`SELECT pg_advisory_xact_lock_shared(${MATCHING_LOCK_KEY})`);
   await transaction.query(sql`DELETE FROM saved_search_matches WHERE search_id = ${search.id}`);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { queryRows } from '../../../server/src/database/query.js';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
-import { refillSets } from '../../../server/src/listings/refillSets.js';
+import { syncSetsWithListings } from '../../../server/src/listings/syncSets.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
 import { createUniqueMarketplace, setUpScenarios } from './support/scenario.js';
 
@@ -43,7 +43,7 @@ async function ingestMergedPair() {
     await transaction.query(
       sql`UPDATE listings SET set_id = ${survivorId} WHERE set_id = ${mergedId}`,
     );
-    await refillSets(transaction, [survivorId]);
+    await syncSetsWithListings(transaction, [survivorId]);
   });
   return pair;
 }

@@ -7,13 +7,9 @@ import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../../../server/src/database/query.js';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
-import {
-  attachPhotos,
-  deleteReleasedPhotos,
-  hideSetPhotos,
-  releasePhotos,
-} from '../../../server/src/media/attachments.js';
+import { attachPhotos, deleteReleasedPhotos } from '../../../server/src/media/attachments.js';
 import { getIncomingDirectory } from '../../../server/src/media/photoFiles.js';
+import { hideSetPhotos, releasePhotos } from '../../../server/src/media/photoQueries.js';
 import { uploadPhoto } from '../../support/photos.js';
 import { startTestServer } from '../../support/testServer.js';
 

@@ -10,7 +10,7 @@ export async function lockSets(transaction, setIds) {
  * Copies price, shipping and status to each of `setIds` from its cheapest live listing. A set with
  * no live listing ended with its last one. A set with no listing at all is left as it is.
  */
-export async function refillSets(transaction, setIds) {
+export async function syncSetsWithListings(transaction, setIds) {
   // Locking in a statement of its own lets the update see what the previous lock holder committed.
   await lockSets(transaction, setIds);
   // Amounts in different currencies do not compare, so the set's current currency is preferred.
