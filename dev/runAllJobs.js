@@ -1,9 +1,12 @@
 import { JOBS } from '../server/src/jobs/jobList.js';
 
-/** Runs every job once, in order, in place of the production scheduler. */
-export async function runAllJobs(services) {
-  const { signal } = new AbortController();
-  for (const job of JOBS) {
+export async function runJobs(services, jobs, signal = new AbortController().signal) {
+  for (const job of jobs) {
     await job.run(services, { signal });
   }
+}
+
+/** Runs every job once, in order, in place of the production scheduler. */
+export function runAllJobs(services) {
+  return runJobs(services, JOBS);
 }

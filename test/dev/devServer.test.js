@@ -67,6 +67,7 @@ describe('npm run dev on a missing database', () => {
     await dev.api.post('/auth/reset', { email });
     const mail = await waitUntil(async () => (await dev.api.get('/dev/outbox')).body.mail[0]);
     await waitUntil(() => dev.getOutput().includes(mail.text));
+    assert.ok(dev.getOutput().includes(`Mail to ${email}: ${mail.subject}`));
   });
 
   test('the preview proxies the WebSocket', { timeout: 60_000 }, async (context) => {

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { ACCOUNT_LIMITS } from '../../../server/src/accounts/rateLimits.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import { startTestServer } from '../../support/testServer.js';
+import { postLogin } from './support/postLogin.js';
 import { requestResetCode } from './support/resetCodes.js';
 
 const server = await startTestServer();
@@ -13,8 +14,6 @@ const NEW_PASSWORD = 'a new password';
 
 const postReset = ({ email }, code, password = NEW_PASSWORD) =>
   server.guest.post('/auth/reset', { email, code, password });
-const postLogin = ({ email }, password) =>
-  server.guest.post('/auth/login', { login: email, password });
 
 async function startReset() {
   const user = await server.signUp();
@@ -40,8 +39,8 @@ test('a reset replaces the password', async () => {
 
   await postReset(user, code);
 
-  assert.equal((await postLogin(user, user.password)).status, 401);
-  assert.equal((await postLogin(user, NEW_PASSWORD)).status, 200);
+  assert.equal((await postLogin(server, user.email, user.password)).status, 401);
+  assert.equal((await postLogin(server, user.email, NEW_PASSWORD)).status, 200);
 });
 
 test('a code is accepted with spaces in it', async () => {
@@ -134,10 +133,12 @@ test('a request for an unknown email sends no mail', async () => {
 test('a reset lifts the sign-in limit of the account', async () => {
   const { user, code } = await startReset();
   await Promise.all(
-    Array.from({ length: ACCOUNT_LIMITS.signIn.limit }, () => postLogin(user, 'wrong password')),
+    Array.from({ length: ACCOUNT_LIMITS.signIn.limit }, () =>
+      postLogin(server, user.email, 'wrong password'),
+    ),
   );
 
   await postReset(user, code);
 
-  assert.equal((await postLogin(user, NEW_PASSWORD)).status, 200);
+  assert.equal((await postLogin(server, user.email, NEW_PASSWORD)).status, 200);
 });

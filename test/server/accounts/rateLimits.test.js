@@ -3,11 +3,10 @@ import { after, test } from 'node:test';
 import { ACCOUNT_LIMITS, ADDRESS_LIMITS } from '../../../server/src/accounts/rateLimits.js';
 import { createRateLimiter } from '../../../server/src/http/rateLimiter.js';
 import { startTestServer } from '../../support/testServer.js';
+import { postLogin } from './support/postLogin.js';
 
 const server = await startTestServer();
 after(() => server.close());
-
-const postLogin = (login, password) => server.guest.post('/auth/login', { login, password });
 
 async function repeatCall(callCount, call) {
   for (let index = 0; index < callCount; index += 1) {
@@ -22,26 +21,32 @@ async function postFromAddress(remoteAddress, url, payload) {
 
 test('failed sign-ins by username also lock the account for its email', async () => {
   const user = await server.signUp();
-  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () => postLogin(user.username, 'wrong password'));
+  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () =>
+    postLogin(server, user.username, 'wrong password'),
+  );
 
-  const { status } = await postLogin(user.email, user.password);
+  const { status } = await postLogin(server, user.email, user.password);
 
   assert.equal(status, 429);
 });
 
 test('an unknown account is limited like an existing one', async () => {
-  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () => postLogin('nobody_here', 'wrong password'));
+  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () =>
+    postLogin(server, 'nobody_here', 'wrong password'),
+  );
 
-  const { status } = await postLogin('nobody_here', 'wrong password');
+  const { status } = await postLogin(server, 'nobody_here', 'wrong password');
 
   assert.equal(status, 429);
 });
 
 test('successful sign-ins do not count against the account', async () => {
   const user = await server.signUp();
-  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () => postLogin(user.username, user.password));
+  await repeatCall(ACCOUNT_LIMITS.signIn.limit, () =>
+    postLogin(server, user.username, user.password),
+  );
 
-  const { status } = await postLogin(user.username, user.password);
+  const { status } = await postLogin(server, user.username, user.password);
 
   assert.equal(status, 200);
 });

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../../../server/src/database/query.js';
 import { startTestServer } from '../../support/testServer.js';
+import { postLogin } from './support/postLogin.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -17,8 +18,6 @@ const postSignUp = (username, overrides) =>
     password: PASSWORD,
     ...overrides,
   });
-const postLogin = (login, password = PASSWORD) =>
-  server.guest.post('/auth/login', { login, password });
 
 test('sign-up trims and lowercases the email and the username', async () => {
   const { body } = await postSignUp(' Tube_Fan ', { email: ' Tube.Fan@Example.TEST ' });
@@ -93,7 +92,7 @@ for (const field of ['email', 'username']) {
   test(`sign-in accepts the ${field} in upper case with surrounding spaces`, async () => {
     const user = await server.signUp();
 
-    const { body } = await postLogin(`  ${user[field].toUpperCase()} `, user.password);
+    const { body } = await postLogin(server, `  ${user[field].toUpperCase()} `, user.password);
 
     assert.equal(body.user.id, user.id);
   });
@@ -108,7 +107,7 @@ test('concurrent sign-ups with one username create one account', async () => {
 test('a password matches in either Unicode form', async () => {
   await postSignUp('accented', { password: 'télévision'.normalize('NFC') });
 
-  const { status } = await postLogin('accented', 'télévision'.normalize('NFD'));
+  const { status } = await postLogin(server, 'accented', 'télévision'.normalize('NFD'));
 
   assert.equal(status, 200);
 });
@@ -116,8 +115,8 @@ test('a password matches in either Unicode form', async () => {
 test('a wrong password and an unknown account get the same 401', async () => {
   const user = await server.signUp();
 
-  const wrongPassword = await postLogin(user.username);
-  const unknownAccount = await postLogin('nobody_here');
+  const wrongPassword = await postLogin(server, user.username, PASSWORD);
+  const unknownAccount = await postLogin(server, 'nobody_here', PASSWORD);
 
   assert.deepEqual([wrongPassword.status, unknownAccount.status], [401, 401]);
   assert.deepEqual(wrongPassword.body, unknownAccount.body);
@@ -127,7 +126,7 @@ test('a banned user cannot sign in with the right password', async () => {
   const user = await server.signUp();
   await server.database.query(sql`UPDATE users SET banned_at = now() WHERE id = ${user.id}`);
 
-  const { status, body } = await postLogin(user.username, user.password);
+  const { status, body } = await postLogin(server, user.username, user.password);
 
   assert.deepEqual([status, body.error], [401, 'banned']);
 });

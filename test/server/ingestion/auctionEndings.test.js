@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
-import { runJobs, setUpScenarios } from './support/scenario.js';
+import { runLifecycleJobs, setUpScenarios } from './support/scenario.js';
 
 const createScenario = setUpScenarios();
 
@@ -120,7 +120,7 @@ test('an end time before the listing time keeps the history in order', async () 
 test('two servers write one ending', async () => {
   const { scenario, auction } = await ingestAuction();
   scenario.clock.advanceBy(5 * MINUTE_MS);
-  await Promise.all([runJobs(scenario.services), runJobs(scenario.services)]);
+  await Promise.all([runLifecycleJobs(scenario.services), runLifecycleJobs(scenario.services)]);
   assert.deepEqual(await scenario.readEventKinds(auction), ['listed', 'ended']);
 });
 

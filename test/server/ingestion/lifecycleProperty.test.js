@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import fc from 'fast-check';
 import { SLOT_MS } from '../../../server/src/ingestion/schedule.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
-import { runJobs, setUpScenarios } from './support/scenario.js';
+import { runLifecycleJobs, setUpScenarios } from './support/scenario.js';
 
 const createScenario = setUpScenarios();
 
@@ -90,7 +90,7 @@ async function runSteps(steps) {
       complete: fetchOutcome === 'complete',
       fail: fetchOutcome === 'failed',
     };
-    await runJobs(scenario.services);
+    await runLifecycleJobs(scenario.services);
 
     const nowMs = scenario.clock.now().getTime();
     const slot = Math.floor(nowMs / SLOT_MS);

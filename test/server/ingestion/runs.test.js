@@ -14,7 +14,7 @@ import {
 import { BATCH_SIZE } from '../../../server/src/listings/batches.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { createUniqueMarketplace, runJobs, setUpScenarios } from './support/scenario.js';
+import { createUniqueMarketplace, runLifecycleJobs, setUpScenarios } from './support/scenario.js';
 
 const createScenario = setUpScenarios();
 
@@ -23,7 +23,7 @@ async function startPendingRun({ adapter, services }, signal) {
   const { fetchListings } = adapter;
   let finishFetch;
   adapter.fetchListings = () => new Promise((resolve) => (finishFetch = resolve));
-  const pendingJobs = runJobs(services, signal);
+  const pendingJobs = runLifecycleJobs(services, signal);
   await waitUntil(() => finishFetch);
   adapter.fetchListings = fetchListings;
   return { pendingJobs, finishFetch };
@@ -39,7 +39,7 @@ test('a marketplace runs once per slot', async () => {
 test('a failed fetch is recorded, and is not retried in its slot', async () => {
   const scenario = createScenario();
   await scenario.runFailedCycle();
-  await runJobs(scenario.services);
+  await runLifecycleJobs(scenario.services);
   assert.deepEqual(await scenario.readRunStatuses(), ['failed']);
 });
 
@@ -102,7 +102,7 @@ test('two servers in turn count one miss', async () => {
 test('two servers at once make one run', async () => {
   const scenario = createScenario();
   const { pendingJobs, finishFetch } = await startPendingRun(scenario);
-  await runJobs(scenario.services);
+  await runLifecycleJobs(scenario.services);
   finishFetch([buildListing()]);
   await pendingJobs;
   assert.deepEqual(await scenario.readRunStatuses(), ['succeeded']);
@@ -159,7 +159,7 @@ test('a run aborted by shutdown is retried by the next tick', async () => {
   const { pendingJobs } = await startPendingRun(scenario, shutdownController.signal);
   shutdownController.abort();
   await pendingJobs;
-  await runJobs(scenario.services);
+  await runLifecycleJobs(scenario.services);
   assert.deepEqual(await scenario.readRunStatuses(), ['interrupted', 'succeeded']);
 });
 
@@ -177,7 +177,7 @@ test('a crashed run is retried by the next tick, and applies nothing itself', as
   const listing = buildListing();
   scenario.adapter.answer = { listings: [listing] };
   const { pendingJobs, finishFetch } = await startCrashedRun(scenario);
-  await runJobs(scenario.services);
+  await runLifecycleJobs(scenario.services);
   finishFetch([buildListing()]);
   await pendingJobs;
   assert.deepEqual(
@@ -189,7 +189,7 @@ test('a crashed run is retried by the next tick, and applies nothing itself', as
 test('a crashed run is charged its whole budget', async () => {
   const scenario = createScenario({ requestLimit: 7 });
   const { pendingJobs, finishFetch } = await startCrashedRun(scenario);
-  await runJobs(scenario.services);
+  await runLifecycleJobs(scenario.services);
   const [{ status, requestCount }] = await scenario.readRuns();
   finishFetch([]);
   await pendingJobs;

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
 import { importModels } from '../../../server/src/models/importModels.js';
+import { readSet } from '../../support/finds.js';
 import { runAdminCommand } from '../../support/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
-import { editModel, findModelByNumber, getModel, getSet } from './support.js';
+import { editModel, findModelByNumber, readModel } from './support.js';
 
 let server;
 let collector;
@@ -53,7 +54,7 @@ test('import-models loads the good rows and names the bad ones', async () => {
 test('an imported model links the sets that name it', async () => {
   const [setId] = await server.addListings([{ title: 'Zenith IMP 20 CRT TV' }]);
   const model = await importNewModel({ modelNumber: 'IMP-20' });
-  assert.equal((await getSet(server, setId)).modelId, model.id);
+  assert.equal((await readSet(server.guest, setId)).modelId, model.id);
 });
 
 test('importing another spelling of a model changes nothing', async () => {
@@ -68,7 +69,7 @@ test('an import updates every field but those that a collector set or cleared', 
 
   await importRow({ modelNumber: 'IMP-22', screenSizeIn: 22, tubeType: 'File', notes: 'File' });
 
-  const { screenSizeIn, tubeType, notes } = await getModel(server, model);
+  const { screenSizeIn, tubeType, notes } = await readModel(server, model);
   assert.deepEqual([screenSizeIn, tubeType, notes], [22, 'Collector', '']);
 });
 
@@ -87,11 +88,11 @@ test('of two rows for a renamed model, the one with its current name applies', a
     { modelNumber: 'IMP-NEW', screenSizeIn: 14 },
   ]);
 
-  assert.equal((await getModel(server, model)).screenSizeIn, 14);
+  assert.equal((await readModel(server, model)).screenSizeIn, 14);
 });
 
 test('a partial list of inputs does not shorten the stored one', async () => {
   const model = await importNewModel({ modelNumber: 'IMP-24', inputs: ['RF', 'RGB'] });
   await importRow({ modelNumber: 'IMP-24', inputs: ['RGB'] });
-  assert.deepEqual((await getModel(server, model)).inputs, ['RF', 'RGB']);
+  assert.deepEqual((await readModel(server, model)).inputs, ['RF', 'RGB']);
 });

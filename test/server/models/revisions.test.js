@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { readPoints, readSet } from '../../support/finds.js';
 import { startTestServer } from '../../support/testServer.js';
-import { addModel, editModel, getModel, getPoints, getSet } from './support.js';
+import { addModel, editModel, readModel } from './support.js';
 
 const POINTS_DELAY_MS = 48 * HOUR_MS;
 
@@ -28,16 +29,16 @@ function revertAs(user, revision) {
 test('an edit earns 5 points at exactly 48 h', async () => {
   await editModel(editor, model, { tubeType: 'Edited' });
   await server.advanceClock(POINTS_DELAY_MS - 1);
-  assert.equal(await getPoints(editor), 0);
+  assert.equal(await readPoints(editor), 0);
   await server.advanceClock(1);
-  assert.equal(await getPoints(editor), 5);
+  assert.equal(await readPoints(editor), 5);
 });
 
 test('repeated and concurrent job runs pay once', async () => {
   await editModel(editor, model, { tubeType: 'Edited' });
   await Promise.all([server.advanceClock(POINTS_DELAY_MS), server.advanceClock(0)]);
   await server.advanceClock(HOUR_MS);
-  assert.equal(await getPoints(editor), 5);
+  assert.equal(await readPoints(editor), 5);
 });
 
 test('repeating the same edit earns nothing more', async () => {
@@ -45,13 +46,13 @@ test('repeating the same edit earns nothing more', async () => {
   await editModel(moderator, model, { tubeType: 'Original' });
   await editModel(editor, model, { tubeType: 'Edited' });
   await server.advanceClock(POINTS_DELAY_MS);
-  assert.equal(await getPoints(editor), 5);
+  assert.equal(await readPoints(editor), 5);
 });
 
 test('an edit reverted within 48 h never pays', async () => {
   await revertAs(editor, await editModel(editor, model, { tubeType: 'Edited' }));
   await server.advanceClock(POINTS_DELAY_MS);
-  assert.equal(await getPoints(editor), 0);
+  assert.equal(await readPoints(editor), 0);
 });
 
 test('reverting a paid edit twice takes its points back once', async () => {
@@ -60,14 +61,14 @@ test('reverting a paid edit twice takes its points back once', async () => {
   await server.advanceClock(POINTS_DELAY_MS);
   await revertAs(moderator, revision);
   await revertAs(moderator, revision);
-  assert.equal(await getPoints(editor), 5);
+  assert.equal(await readPoints(editor), 5);
 });
 
 test('a revert restores only the fields that no later edit changed', async () => {
   const revision = await editModel(editor, model, { tubeType: 'Edited', notes: 'Edited' });
   await editModel(moderator, model, { notes: 'Later' });
   await revertAs(editor, revision);
-  const { tubeType, notes, revisions } = await getModel(server, model);
+  const { tubeType, notes, revisions } = await readModel(server, model);
   assert.deepEqual([tubeType, notes, revisions[1].status], ['Original', 'Later', 'reverted']);
 });
 
@@ -93,7 +94,7 @@ test('reverting the first revision removes the model and unlinks its sets', asyn
 
   await revertAs(moderator, model.revisions[0]);
 
-  const { modelId, brand } = await getSet(server, setId);
+  const { modelId, brand } = await readSet(server.guest, setId);
   assert.deepEqual([modelId, brand], [null, 'Magnavox']);
   assert.equal((await server.guest.get(`/models/${model.id}`)).status, 404);
 });

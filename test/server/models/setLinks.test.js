@@ -3,8 +3,9 @@ import { after, before, beforeEach, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
 import { lockSet } from '../../../server/src/sets/setQueries.js';
+import { readPoints, readSet } from '../../support/finds.js';
 import { startTestServer } from '../../support/testServer.js';
-import { addModel, editModel, findModelByNumber, getPoints, getSet } from './support.js';
+import { addModel, editModel, findModelByNumber } from './support.js';
 
 let server;
 let collector;
@@ -29,7 +30,7 @@ function linkSet(user, setId, modelId) {
 }
 
 async function getModelId(setId) {
-  return (await getSet(server, setId)).modelId;
+  return (await readSet(server.guest, setId)).modelId;
 }
 
 test("a linked set is found by its model's number, brand and type", async () => {
@@ -52,14 +53,14 @@ test('a set pays 2 points once, however often it is relinked', async () => {
   await linkSet(collector, setId, pvm.id);
   await linkSet(collector, setId, null);
   await linkSet(otherCollector, setId, pvm.id);
-  assert.deepEqual([await getPoints(collector), await getPoints(otherCollector)], [2, 0]);
+  assert.deepEqual([await readPoints(collector), await readPoints(otherCollector)], [2, 0]);
 });
 
 test('removing and restoring an automatic link pays nothing', async () => {
   const setId = await addSet('Sony PVM-20M2U');
   await linkSet(collector, setId, null);
   await linkSet(collector, setId, pvm.id);
-  assert.equal(await getPoints(collector), 0);
+  assert.equal(await readPoints(collector), 0);
 });
 
 test('linking to a missing model answers 404', async () => {
@@ -123,7 +124,7 @@ test("a change of a model's type reaches the sets that people linked", async () 
   const setId = await addSet('CRT TV');
   await linkSet(collector, setId, model.id);
   await editModel(collector, model, { type: 'arcade' });
-  assert.equal((await getSet(server, setId)).type, 'arcade');
+  assert.equal((await readSet(server.guest, setId)).type, 'arcade');
 });
 
 test('a set that was locked when its model was added is linked by the job', async () => {

@@ -24,14 +24,6 @@ export async function editModel(user, model, changes) {
   return body.revisions[0];
 }
 
-export async function getModel(server, model) {
+export async function readModel(server, model) {
   return (await server.guest.get(`/models/${model.id}`)).body;
-}
-
-export async function getSet(server, setId) {
-  return (await server.guest.get(`/sets/${setId}`)).body;
-}
-
-export async function getPoints(user) {
-  return (await user.get('/me')).body.points;
 }

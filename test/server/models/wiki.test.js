@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { startTestServer } from '../../support/testServer.js';
-import { addModel, editModel, getModel } from './support.js';
+import { addModel, editModel, readModel } from './support.js';
 
 let server;
 let editor;
@@ -126,7 +126,7 @@ test('of two simultaneous edits to one field, one is refused as a conflict', asy
   );
   const [accepted, refused] = replies.sort((first, second) => first.status - second.status);
   assert.deepEqual([accepted.status, refused.body.error], [200, 'edit_conflict']);
-  assert.equal((await getModel(server, model)).tubeType, accepted.body.tubeType);
+  assert.equal((await readModel(server, model)).tubeType, accepted.body.tubeType);
 });
 
 test('simultaneous edits to different fields are both kept', async () => {
@@ -135,7 +135,7 @@ test('simultaneous edits to different fields are both kept', async () => {
     editModel(editor, model, { tubeType: 'Slot mask', expected: { tubeType: null } }),
     editModel(editor, model, { notes: 'Heavy', expected: { notes: '' } }),
   ]);
-  const { tubeType, notes } = await getModel(server, model);
+  const { tubeType, notes } = await readModel(server, model);
   assert.deepEqual([tubeType, notes], ['Slot mask', 'Heavy']);
 });
 
@@ -144,7 +144,7 @@ test('revisions beyond the first page are read with the cursor', async () => {
   for (let index = 0; index < PAGE_SIZE; index += 1) {
     await editModel(editor, model, { notes: `Note ${index}` });
   }
-  const { revisionsNextPage } = await getModel(server, model);
+  const { revisionsNextPage } = await readModel(server, model);
   const { body } = await server.guest.get(`/models/${model.id}/revisions`, {
     page: revisionsNextPage,
   });

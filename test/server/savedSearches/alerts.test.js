@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
+import { runJobs } from '../../../dev/runAllJobs.js';
 import { ingestionJobs } from '../../../server/src/ingestion/jobs.js';
 import { savedSearchJobs } from '../../../server/src/savedSearches/jobs.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
@@ -25,15 +26,9 @@ async function saveSearch(filters = { query: 'sony' }, alertsOn = true) {
   return (await user.post('/saved-searches', { name: 'Sony', filters, alertsOn })).body;
 }
 
-async function runJobs(jobs) {
-  for (const job of jobs) {
-    await job.run(server.services, new AbortController());
-  }
-}
-
 async function ingestWithoutMatching() {
   server.marketplaces.ebay.answer.listings.push(buildListing());
-  await runJobs(ingestionJobs);
+  await runJobs(server.services, ingestionJobs);
 }
 
 async function changeFirstListing(changes) {
@@ -211,7 +206,11 @@ test('an unregistered token is not used again', async (context) => {
 test('concurrent jobs send one push', async () => {
   await saveSearch();
   await ingestWithoutMatching();
-  await Promise.all([runJobs(savedSearchJobs), runJobs(savedSearchJobs), runJobs(savedSearchJobs)]);
+  await Promise.all([
+    runJobs(server.services, savedSearchJobs),
+    runJobs(server.services, savedSearchJobs),
+    runJobs(server.services, savedSearchJobs),
+  ]);
   assert.deepEqual(getPushTokens(), [FIRST_TOKEN]);
 });
 

@@ -1,5 +1,6 @@
 import { after, before } from 'node:test';
 import sql from 'sql-template-tag';
+import { runJobs } from '../../../../dev/runAllJobs.js';
 import { queryFirstRow, queryRows } from '../../../../server/src/database/query.js';
 import { ingestionJobs } from '../../../../server/src/ingestion/jobs.js';
 import { SLOT_MS, getSlotStart } from '../../../../server/src/ingestion/schedule.js';
@@ -18,10 +19,8 @@ export function createUniqueMarketplace() {
 }
 
 /** Runs the life cycle's jobs once. The alert job is left out, so that its queue can be read. */
-export async function runJobs(services, signal) {
-  for (const job of [...ingestionJobs, ...setJobs]) {
-    await job.run(services, { signal });
-  }
+export function runLifecycleJobs(services, signal) {
+  return runJobs(services, [...ingestionJobs, ...setJobs], signal);
 }
 
 function createReaders({ database, guest }, marketplace) {
@@ -117,7 +116,7 @@ function createScenario(server, { getDetail, requestLimit = 50 } = {}) {
   async function runNextSlot(answer) {
     adapter.answer = answer;
     moveToNextSlot();
-    await runJobs(services);
+    await runLifecycleJobs(services);
   }
 
   setRequestLimit(requestLimit);
@@ -138,7 +137,7 @@ function createScenario(server, { getDetail, requestLimit = 50 } = {}) {
     /** Moves the clock to `offsetMs` after the ISO time `time`, then runs the jobs. */
     async advanceTo(time, offsetMs = 0) {
       clock.advanceBy(Date.parse(time) + offsetMs - clock.now());
-      await runJobs(services);
+      await runLifecycleJobs(services);
     },
     ...createReaders(server, adapter.name),
   };

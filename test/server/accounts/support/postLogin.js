@@ -1,0 +1,3 @@
+export function postLogin(server, login, password) {
+  return server.guest.post('/auth/login', { login, password });
+}
