@@ -51,16 +51,17 @@ function truncateToken(token) {
   return token.length > MAX_TOKEN_LENGTH ? [...token].slice(0, MAX_TOKEN_LENGTH).join('') : token;
 }
 
-function formatPrefixTerm(word) {
-  return `${truncateToken(word)}:*`;
+/** A query word matches alone, or as the continuation of the words before it ("20 m2"). */
+function buildWordTerm(words, index) {
+  const parts = words.slice(Math.max(0, index + 1 - MAX_JOINED_WORD_COUNT), index + 1);
+  const prefixes = parts.map((_part, startIndex) =>
+    truncateToken(parts.slice(startIndex).join('')),
+  );
+  return `(${prefixes.map((prefix) => `${prefix}:*`).join(' | ')})`;
 }
 
 /** Returns `query` as text to cast to tsquery, or null when it has no letter or digit. */
 export function buildSearchQuery(query) {
   const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  if (words.length === 0) {
-    return null;
-  }
-  const everyWord = words.map(formatPrefixTerm).join(' & ');
-  return words.length === 1 ? everyWord : `${everyWord} | ${formatPrefixTerm(words.join(''))}`;
+  return words.map((_word, index) => buildWordTerm(words, index)).join(' & ') || null;
 }

@@ -33,7 +33,7 @@ async function fetchExternalIds(filters) {
   return body.items.map((set) => set.externalId).toSorted();
 }
 
-for (const query of ['pvm20m2', 'PVM 20M2', 'pvm-20m2', '20m2', 'sony 20m2u']) {
+for (const query of ['pvm20m2', 'PVM 20M2', 'pvm-20m2', '20m2', 'sony 20m2u', 'crt sony 20 m2']) {
   test(`"${query}" finds every spelling of the model and no other model`, async () => {
     assert.deepEqual(await fetchExternalIds({ query }), ['hyphenated', 'joined', 'spaced']);
   });
