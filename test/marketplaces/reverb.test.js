@@ -30,7 +30,7 @@ test('a search result normalizes to a listing', () => {
   });
 });
 
-test('a search sends the required headers and needs no token', async (t) => {
+test('a search sends the required headers', async (t) => {
   const emptyPage = reverbFixture.buildPage([]);
   const { adapter, requests } = await startReverb(t, emptyPage, { REVERB_TOKEN: '' });
   await adapter.fetchListings(createContext());
@@ -39,7 +39,13 @@ test('a search sends the required headers and needs no token', async (t) => {
   assert.equal(headers.accept, 'application/hal+json');
   assert.equal(headers['accept-version'], '3.0');
   assert.equal(headers['x-display-currency'], 'USD');
-  assert.equal(headers.authorization, undefined);
+});
+
+test('a search without a token sends no authorization header', async (t) => {
+  const emptyPage = reverbFixture.buildPage([]);
+  const { adapter, requests } = await startReverb(t, emptyPage, { REVERB_TOKEN: '' });
+  await adapter.fetchListings(createContext());
+  assert.equal(requests[0].headers.authorization, undefined);
 });
 
 test('a search with results past page 50 is incomplete', async (t) => {

@@ -5,10 +5,6 @@ const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
 // The pg client raises these without a code.
 const TRANSIENT_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
 
-export function isUniqueViolation(error) {
-  return error.code === '23505';
-}
-
 export function isForeignKeyViolation(error) {
   return error.code === '23503';
 }

@@ -2,8 +2,6 @@ import { ApiError } from '../http/apiError.js';
 import { deletePhotoFiles } from './photoFiles.js';
 import { deletePhotoRows, listReleasedKeys, markPhotosAttached } from './photoQueries.js';
 
-export { hideSetPhotos, releasePhotos } from './photoQueries.js';
-
 const UNKNOWN_PHOTO_MESSAGE = 'A photo is no longer available. Upload it again.';
 const DELETION_BATCH_SIZE = 500;
 
