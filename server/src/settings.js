@@ -3,16 +3,33 @@ import Joi from 'joi';
 import { OperatorError } from './operatorError.js';
 
 const APP_ID = 'com.scanlinescout';
+const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+const PROXY_LIST_MESSAGE = `{#label} must list IP addresses, CIDR ranges narrower than /0, or ${PROXY_RANGE_NAMES.join(', ')}`;
 
 const optionalText = Joi.string().trim().empty('');
 const webUrl = optionalText.uri({ scheme: ['http', 'https'] });
+
+function splitList(text) {
+  return [...new Set(text.split(/[,\s]+/).filter(Boolean))];
+}
+
+function isProxyRange(text) {
+  const { error } = Joi.string()
+    .ip({ version: ['ipv4', 'ipv6'] })
+    .validate(text);
+  return PROXY_RANGE_NAMES.includes(text) || (!error && !text.endsWith('/0'));
+}
+
+function validateProxyList(text, helpers) {
+  return splitList(text).every(isProxyRange) ? text : helpers.message(PROXY_LIST_MESSAGE);
+}
 
 const environmentSchema = Joi.object({
   DATABASE_URL: optionalText.required(),
   HOST: optionalText.default('127.0.0.1'),
   PORT: Joi.number().port().empty('').default(3000),
   PUBLIC_URL: webUrl.replace(/\/+$/, ''),
-  TRUST_PROXY: optionalText.default(''),
+  TRUST_PROXY: optionalText.lowercase().custom(validateProxyList).default(''),
   MEDIA_DIR: optionalText.default('media'),
   LOG_LEVEL: optionalText
     .lowercase()
@@ -47,10 +64,6 @@ const environmentSchema = Joi.object({
   .with('APNS_KEY_FILE', ['APNS_KEY_ID', 'APPLE_TEAM_ID'])
   // The default message quotes the value, which can hold a password.
   .messages({ 'string.pattern.name': '{#label} must be {#name}' });
-
-function splitList(text) {
-  return [...new Set(text.split(/[,\s]+/).filter(Boolean))];
-}
 
 /** Validates `environment` and returns the settings. Throws an error naming each bad variable. */
 export function readSettings(environment) {
