@@ -1,3 +1,4 @@
+import { roundCoordinates } from '@scanline-scout/common/distance.js';
 import { apiClient } from './apiClient.js';
 
 export async function fetchPostalCodePlace({ postalCode, country }, { signal } = {}) {
@@ -6,8 +7,10 @@ export async function fetchPostalCodePlace({ postalCode, country }, { signal } =
   return data;
 }
 
-export async function fetchNearestPlace({ lat, lng }, { signal } = {}) {
-  const { data } = await apiClient.get('/places/nearest', { params: { lat, lng }, signal });
+/** Rounds `position` as the server does, which keeps the exact one out of request logs. */
+export async function fetchNearestPlace(position, { signal } = {}) {
+  const params = roundCoordinates(position);
+  const { data } = await apiClient.get('/places/nearest', { params, signal });
   return data;
 }
 

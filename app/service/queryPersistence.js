@@ -5,20 +5,31 @@ export const QUERY_CACHE_KEY = 'queryCache';
 const MAX_CACHE_BYTES = 900_000;
 export const MAX_QUERIES_PER_RESOURCE = 100;
 // Increment when a persisted response changes shape, so that older caches are discarded.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 function countJsonBytes(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
+function selectPersistedData({ state: { data }, meta }) {
+  if (data?.pages) {
+    return keepFirstPages(data, meta.persistedPageCount);
+  }
+  if (data?.ownFind) {
+    // The storage is not encrypted, and `location` can be the exact position of the logger's home.
+    const { location, ...ownFind } = data.ownFind;
+    return { ...data, ownFind };
+  }
+  return data;
+}
+
 /** Keeps the last good data of `query`, marked stale so that the next launch refetches it. */
 function createSnapshot(query) {
-  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
-      data: data?.pages ? keepFirstPages(data, query.meta.persistedPageCount) : data,
+      data: selectPersistedData(query),
       status: 'success',
       error: null,
       fetchFailureReason: null,

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
-import { QUERY_CACHE_KEY } from '../../app/service/queryPersistence.js';
 import { deleteUserSessions } from '../../server/src/accounts/sessions.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { getButton, openTab, pressButton, waitForHeading } from './support/controls.js';
+import { readOfflineCache } from './support/feed.js';
 import { goOffline, restartApp } from './support/phone.js';
 import { openPhoneAs, signOut, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
@@ -51,7 +51,7 @@ function endSessionsOnRequest(page, user, urlGlob) {
 }
 
 async function listSavedQueryKeys(page) {
-  const json = await page.evaluate((key) => localStorage.getItem(key), QUERY_CACHE_KEY);
+  const json = await readOfflineCache(page);
   return JSON.parse(json)?.clientState.queries.map(({ queryKey }) => queryKey.join('/')) ?? [];
 }
 

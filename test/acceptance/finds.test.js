@@ -19,6 +19,7 @@ import {
   PORTLAND_POSITION,
   WITH_GPS,
   addPhotos,
+  chooseOwnerAction,
   openCollection,
   openLogFind,
 } from './support/findForm.js';
@@ -53,11 +54,6 @@ async function saveOfflineDraft(page, { title, postalCode }) {
   await getTextbox(page, 'Postal code').fill(postalCode);
   await pressButton(page, 'Save find');
   await getDraftsBanner(page).click();
-}
-
-async function chooseOwnerAction(page, name) {
-  await pressButton(page, 'Manage');
-  await pressButton(page, name);
 }
 
 test('acceptance 6: a bought find shows its photos and events, joins the collection and earns a point', async () => {

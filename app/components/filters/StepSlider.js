@@ -8,7 +8,7 @@ const StepSlider = ({ label, steps, value, valueText, onChange, isDisabled = fal
 
   return (
     <Slider
-      // The native slider is not a View, so it ignores the aria props.
+      // The native slider is not a View, so it reads only the accessibility* props.
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
       aria-valuetext={valueText}

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useNearestPlace } from '../../hooks/useNearestPlace.js';
 import { usePermittedPosition } from '../../hooks/usePermittedPosition.js';
-import { fetchNearestPlace } from '../../service/places.js';
 import {
   prefillDeviceOrigin,
   prefillHomeOrigin,
@@ -17,11 +16,7 @@ export function useOriginPrefill() {
   const { id: userId, homeCountry, homePostalCode } = useCurrentUser() ?? {};
   const needsOrigin = useSelector(selectNeedsOrigin);
   const { data: position } = usePermittedPosition({ enabled: needsOrigin && !homePostalCode });
-  const { data: nearestPlace } = useQuery({
-    queryKey: ['nearestPlace', position],
-    queryFn: ({ signal }) => fetchNearestPlace(position, { signal }),
-    enabled: needsOrigin && Boolean(position),
-  });
+  const { data: nearestPlace } = useNearestPlace(needsOrigin ? position : null);
 
   useEffect(() => {
     const home = { userId, country: homeCountry, postalCode: homePostalCode };

@@ -10,7 +10,7 @@ import PlaceField from './PlaceField.js';
 import PriceField from './PriceField.js';
 import SegmentedControl from './SegmentedControl.js';
 import { KIND_LABELS } from './draftText.js';
-import { isFindDraft } from './findFormValues.js';
+import { isFindDraft, isLocationRequired } from './findFormValues.js';
 
 const KIND_OPTIONS = [
   { value: 'spotted', label: KIND_LABELS.spotted, icon: 'eye-outline' },
@@ -20,6 +20,13 @@ const SIGHTING_OPTIONS = [
   { value: 'still_there', label: 'Still there', icon: 'eye-outline' },
   { value: 'gone', label: 'Gone', icon: 'eye-off-outline' },
 ];
+
+function getPlaceLabel(draft) {
+  if (isLocationRequired(draft)) {
+    return 'Place';
+  }
+  return draft.type === 'edit' ? 'New place (optional)' : 'Place (optional)';
+}
 
 /** The fields that apply to the type of `draft`, required ones first. */
 const FindFields = ({ draft, photoPicker, positionFix }) => {
@@ -50,7 +57,7 @@ const FindFields = ({ draft, photoPicker, positionFix }) => {
       <PhotosField picker={photoPicker} hasCover={isFind && !draft.set?.isMerged} />
       {isFind && !draft.set?.isMerged && <ModelField />}
       {(isFind || isSighting) && (
-        <PlaceField label={isFind ? 'Place' : 'Place (optional)'} positionFix={positionFix} />
+        <PlaceField label={getPlaceLabel(draft)} positionFix={positionFix} />
       )}
       {kindField.value === 'bought' && !(isFind && draft.set?.hasLeftCollection) && <PriceField />}
       <DateField />

@@ -6,7 +6,12 @@ import Card from '../ui/Card.js';
 import { formatPurchase } from './purchaseText.js';
 import { DELETE_ACTION, REMOVE_ACTION, SELL_ACTION, useOwnerActions } from './useOwnerActions.js';
 
-function formatPrivateLocation({ lat, lng, postalCode, place }) {
+function formatFindLocation({ location, locality }) {
+  // The offline cache omits `location`.
+  if (!location) {
+    return locality ?? 'Location saved';
+  }
+  const { lat, lng, postalCode, place } = location;
   if (lat !== undefined && !place) {
     return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
   }
@@ -58,7 +63,7 @@ const OwnerCard = ({ set, onOpenForm }) => {
       {ownFind && (
         <SetFact
           icon="lock-closed-outline"
-          title={formatPrivateLocation(ownFind.location)}
+          title={formatFindLocation(ownFind)}
           detail="Others see only the town and a rough pin."
         />
       )}

@@ -8,7 +8,7 @@ import {
   titleField,
   townField,
 } from '@scanline-scout/common/schemas/finds.js';
-import { isFindDraft } from './findFormValues.js';
+import { isFindDraft, isLocationRequired } from './findFormValues.js';
 
 const MAX_PRICE_TEXT_LENGTH = 30;
 
@@ -37,7 +37,6 @@ function createPlaceTextField({ placeMode, field, requiredMessage, isRequired })
 
 /** Returns the schema of the form values of `draft`. Fields that are not shown are not checked. */
 export function createFindFormSchema(draft) {
-  const isRequired = isFindDraft(draft);
   const requiredTitleField = titleField
     .empty('')
     .required()
@@ -46,20 +45,20 @@ export function createFindFormSchema(draft) {
   return Joi.object({
     title: Joi.when('model', {
       is: null,
-      then: isRequired ? requiredTitleField : Joi.any(),
+      then: isFindDraft(draft) ? requiredTitleField : Joi.any(),
       otherwise: titleField.allow(''),
     }),
     postalCode: createPlaceTextField({
       placeMode: 'postalCode',
       field: createPostalCodeField(),
       requiredMessage: 'Enter a postal code, or choose My location or Town.',
-      isRequired,
+      isRequired: isLocationRequired(draft),
     }),
     town: createPlaceTextField({
       placeMode: 'town',
       field: townField,
       requiredMessage: 'Enter a town, or choose My location or Postal code.',
-      isRequired,
+      isRequired: isLocationRequired(draft),
     }),
     price: Joi.when('kind', { is: 'bought', then: priceField }),
     date: calendarDateField,

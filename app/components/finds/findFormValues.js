@@ -9,6 +9,11 @@ export function isFindDraft({ type }) {
   return type === 'find' || type === 'edit';
 }
 
+/** An edit of a find from the offline cache has no `location`, and the server keeps its own. */
+export function isLocationRequired({ type, fields }) {
+  return type === 'find' || (type === 'edit' && Boolean(fields.location));
+}
+
 function readLocationValues({ lat, lng, postalCode = '', place = '' }) {
   const point = lat === undefined ? null : { lat, lng };
   const values = {
@@ -66,7 +71,13 @@ function buildTypeFields(draft, values) {
     return { location, sighting: draft.set.isSpottedFind ? values.sighting : null };
   }
   const { kind, title, model } = values;
-  return { kind, title, modelId: model?.id ?? null, location, ...buildPriceFields(values) };
+  return {
+    kind,
+    title,
+    modelId: model?.id ?? null,
+    location: location ?? undefined,
+    ...buildPriceFields(values),
+  };
 }
 
 /** Returns `draft` with the validated form `values`. */

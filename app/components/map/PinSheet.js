@@ -16,10 +16,10 @@ import { isInBounds } from './pins.js';
 async function fetchPinSets(pin, filters, { page, signal }) {
   if (pin.count === 1) {
     const { postalCode, country } = filters;
-    return {
-      items: [await fetchSet(pin.setId, { postalCode, country }, { signal })],
-      nextPage: null,
-    };
+    const detail = await fetchSet(pin.setId, { postalCode, country }, { signal });
+    // This query survives a sign-out, so it must not hold the viewer's private fields.
+    const { ownFind, collectionItem, ...publicFields } = detail;
+    return { items: [publicFields], nextPage: null };
   }
   const { items, nextPage } = await fetchSets(
     { ...filters, cluster: pin.clusterId, page },

@@ -36,11 +36,12 @@ function readPriceFields(collectionItem) {
   };
 }
 
-function readOwnFind({ title, model, ownFind, collectionItem }) {
+function readOwnFind({ title, modelId, brand, modelNumber, ownFind, collectionItem }) {
   const { kind, date, notes, location, photos } = ownFind;
   return {
     fields: { kind, title, date, notes, location, ...readPriceFields(collectionItem) },
-    model: model ? summarizeModel(model) : null,
+    // `set.model` is missing when the link is newer than the cached detail.
+    model: modelId ? summarizeModel({ id: modelId, brand, modelNumber }) : null,
     photos: photos.map((key) => ({ key })),
   };
 }

@@ -4,6 +4,11 @@ export function getSetCard(page, title) {
   return page.getByTestId('set-card').filter({ hasText: title, visible: true });
 }
 
+/** Returns the JSON text of the offline cache, or null before its first write. */
+export function readOfflineCache(page) {
+  return page.evaluate((key) => localStorage.getItem(key), QUERY_CACHE_KEY);
+}
+
 /** Waits until the offline cache, whose writes are throttled, contains `text`. */
 export async function waitForOfflineCache(page, text) {
   await page.waitForFunction(

@@ -22,3 +22,8 @@ export async function openCollection(page) {
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'My Collection' }).click();
 }
+
+export async function chooseOwnerAction(page, name) {
+  await pressButton(page, 'Manage');
+  await pressButton(page, name);
+}

@@ -10,8 +10,10 @@ import {
   applyValuesToDraft,
   convertDraftToValues,
 } from '../../../app/components/finds/findFormValues.js';
+import { mergeCachedDetail } from '../../../app/components/sets/setDetailQuery.js';
 import { CURRENCIES, detectCurrency, formatPriceInput } from '../../../app/utils/priceInput.js';
 import { createDraft } from '../../../app/service/drafts/draft.js';
+import { createSet, createSetDetail } from '../support/sets.js';
 
 const REQUIRED_VALUES = { title: 'Old TV', postalCode: '60614' };
 
@@ -86,6 +88,33 @@ describe('each kind of place is accepted by the server and survives reopening th
       assert.deepEqual(submitForm(convertDraftToValues(draft, 'US')).fields, draft.fields);
     });
   }
+});
+
+describe('editing a cached find', () => {
+  const cachedDetail = createSetDetail({
+    source: 'community',
+    ownFind: { kind: 'spotted', date: '2027-03-01', notes: '', photos: [] },
+  });
+
+  test('an empty place sends no location', () => {
+    const { fields } = submitForm({}, { type: 'edit', set: cachedDetail });
+
+    assert.equal(fields.location, undefined);
+  });
+
+  test('a typed place replaces the location', () => {
+    const { fields } = submitForm({ postalCode: '60614' }, { type: 'edit', set: cachedDetail });
+
+    assert.deepEqual(fields.location, { postalCode: '60614', country: 'US' });
+  });
+
+  test('a model that was linked after the detail was cached stays linked', () => {
+    const set = mergeCachedDetail(createSet({ modelId: '7', modelNumber: 'KV-1' }), cachedDetail);
+
+    const { fields } = submitForm({ postalCode: '60614' }, { type: 'edit', set });
+
+    assert.equal(fields.modelId, '7');
+  });
 });
 
 describe('price', () => {
