@@ -36,7 +36,7 @@ export async function openPhoneAs(app, user, contextOptions) {
   return page;
 }
 
-/** Signs a new user up, and returns `{page, user}` with that user signed in. */
+/** Creates an account, and returns `{page, user}` with that user signed in. */
 export async function openSignedInPhone(app, contextOptions) {
   const user = await app.server.signUp();
   return { page: await openPhoneAs(app, user, contextOptions), user };
