@@ -77,7 +77,8 @@ CREATE INDEX sets_in_feed_by_position ON sets (lat, lng, id)
     currency, brand_key, source, marketplaces, ships_to)
   WHERE in_feed;
 -- Narrow and in cell order, so that a wide map is counted without sorting or hashing.
-CREATE INDEX sets_in_feed_by_coarse_cell ON sets (coarse_cell_key, lat, lng, ends_at) WHERE in_feed;
+CREATE INDEX sets_in_feed_by_coarse_cell ON sets (coarse_cell_key) INCLUDE (lat, lng, ends_at)
+  WHERE in_feed;
 CREATE INDEX sets_in_feed_by_brand ON sets (brand_key, listed_at, id) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_type_and_price ON sets (type, price_cents) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_token ON sets USING gin (search_tokens) WHERE in_feed;
