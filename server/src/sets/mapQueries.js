@@ -15,6 +15,8 @@ import { limitClusterCount } from './mapClusters.js';
 
 // About one meter.
 const PIN_DECIMAL_PLACES = 5;
+// More than one, because a set may have no photo.
+const COVER_CANDIDATE_COUNT = 3;
 
 async function countSetsByCell(database, condition, viewport) {
   const shift = chooseCellShift(viewport);
@@ -33,7 +35,7 @@ async function countSetsByCell(database, condition, viewport) {
   }));
 }
 
-/** Returns `{setId, photo}` of each cluster's northernmost set, which one index lookup finds. */
+/** Returns `{setId, photo}` of a set on each cluster's northern edge, which the index finds at once. */
 function findCoverSets(database, condition, clusters) {
   return queryRows(
     database,
@@ -45,8 +47,12 @@ function findCoverSets(database, condition, clusters) {
       LEFT JOIN LATERAL (
         SELECT sets.id AS "setId",
           coalesce(listings.thumbnail_url, listings.photos[1], sets.photos[1]) AS photo
-        FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
-        WHERE sets.lat = north AND sets.lng BETWEEN west AND east AND ${condition}
+        FROM (
+          SELECT id, listing_id, photos FROM sets
+          WHERE sets.lat = north AND sets.lng BETWEEN west AND east AND ${condition}
+          LIMIT ${COVER_CANDIDATE_COUNT}
+        ) AS sets
+        LEFT JOIN listings ON listings.id = sets.listing_id
         ORDER BY photo NULLS LAST LIMIT 1
       ) AS cover ON true
       ORDER BY ordinality`,
