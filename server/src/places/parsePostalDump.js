@@ -4,6 +4,11 @@ import { parse } from 'csv-parse/sync';
 
 const COLUMN_INDEXES = { country: 0, postalCode: 1, town: 2, lat: 9, lng: 10 };
 
+/** Dumps have no quoting and may hold a lone quote, but a spreadsheet can quote every cell. */
+function cleanCell(cell) {
+  return cell.trim().replace(/^"(.*)"$/, '$1');
+}
+
 function parseCoordinate(text, limit) {
   const degrees = text ? Number(text.replace(',', '.')) : NaN;
   return Math.abs(degrees) <= limit ? degrees : null;
@@ -44,7 +49,7 @@ export function parsePostalDump(contents) {
   const rows = [];
   const errors = [];
   for (const { record, info } of records) {
-    const { row, error } = parseRecord(record.map((cell) => cell.trim()));
+    const { row, error } = parseRecord(record.map(cleanCell));
     if (error) {
       errors.push(`line ${info.lines}: ${error}`);
     } else {

@@ -88,3 +88,9 @@ test('import-postal rejects a file of another format', async () => {
   assert.equal(exitCode, 1);
   assert.match(stderr, /not a GeoNames postal dump \(line 1: expected 12 tab-separated columns/);
 });
+
+test('import-postal reads cells that a spreadsheet has quoted', async () => {
+  const cells = formatDumpLine({ postalCode: '8041' }).split('\t');
+  await importDump(cells.map((cell) => `"${cell}"`).join('\t'));
+  assert.equal((await lookUpPostalCode('8041', 'AT')).lat, 47.07);
+});
