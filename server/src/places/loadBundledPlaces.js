@@ -1,16 +1,28 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { fileURLToPath } from 'node:url';
+import { parse } from 'csv-parse';
 import sql from 'sql-template-tag';
 
-export async function loadBundledPlaces(transaction) {
-  // Imported on this thread, the data packages would stay in the module cache for good.
-  const worker = new Worker(new URL('./readBundledPlaces.js', import.meta.url), { execArgv: [] });
-  const [{ townsJson, postalCodesJson }] = await once(worker, 'message');
+const PRINTER_PATH = fileURLToPath(new URL('./printBundledPlaces.js', import.meta.url));
+const TABLES = { towns: sql`towns`, postal_codes: sql`postal_codes` };
 
-  await transaction.query(sql`
-    INSERT INTO towns SELECT * FROM json_populate_recordset(NULL::towns, ${townsJson})`);
-  await transaction.query(sql`
-    INSERT INTO postal_codes
-    SELECT * FROM json_populate_recordset(NULL::postal_codes, ${postalCodesJson})`);
+export async function loadBundledPlaces(transaction) {
+  // Reading the data packages takes several hundred MB, which this process would keep.
+  const child = spawn(process.execPath, [PRINTER_PATH], { stdio: ['ignore', 'pipe', 'inherit'] });
+  const childClosed = once(child, 'close');
+
+  // Unlike readline, this stream applies backpressure.
+  const batches = child.stdout.pipe(parse({ delimiter: '\t', quote: false }));
+  for await (const [table, rowsJson] of batches) {
+    await transaction.query(sql`
+      INSERT INTO ${TABLES[table]}
+      SELECT * FROM json_populate_recordset(NULL::${TABLES[table]}, ${rowsJson})`);
+  }
+
+  const [exitCode, signal] = await childClosed;
+  if (exitCode !== 0) {
+    throw new Error(`Reading the bundled places failed (exitCode=${exitCode}, signal=${signal})`);
+  }
   await transaction.query('ANALYZE towns, postal_codes');
 }

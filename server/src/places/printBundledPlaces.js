@@ -1,7 +1,7 @@
-// Worker thread entry: posts the rows of `towns` and `postal_codes` as two JSON strings.
+// Child process entry: prints the bundled places as lines of a table name, a tab and JSON rows.
 import { createRequire } from 'node:module';
-import { parentPort } from 'node:worker_threads';
 import { groupByKey } from '../groupByKey.js';
+import { splitIntoBatches } from '../listings/batches.js';
 import { getMedianPoint } from './medianPoint.js';
 import { getPlaceKey } from './placeNames.js';
 import { getRegionAbbreviation } from './regions.js';
@@ -100,6 +100,12 @@ function derivePostalTowns(postalCodesByTown, knownTowns) {
     }));
 }
 
+function printBatches(table, rows) {
+  for (const batch of splitIntoBatches(rows)) {
+    console.log(`${table}\t${JSON.stringify(batch)}`);
+  }
+}
+
 const postalCodes = Object.values(zipcodes.codes)
   .filter(({ latitude, longitude }) => latitude && longitude)
   .map(convertZipcode);
@@ -110,7 +116,5 @@ const towns = [...knownTowns, ...derivePostalTowns(postalCodesByTown, knownTowns
   postal_code_count: postalCodesByTown.get(getTownIdentity(town))?.length ?? 0,
 }));
 
-parentPort.postMessage({
-  townsJson: JSON.stringify(towns),
-  postalCodesJson: JSON.stringify(postalCodes),
-});
+printBatches('towns', towns);
+printBatches('postal_codes', postalCodes);
