@@ -16,3 +16,8 @@ CREATE TABLE socket_io_attachments (
 CREATE TABLE loaded_datasets (
   name text PRIMARY KEY
 );
+
+-- The server that inserts a minute's row runs that minute's jobs.
+CREATE TABLE job_ticks (
+  scheduled_at timestamptz PRIMARY KEY
+);

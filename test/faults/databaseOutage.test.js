@@ -10,13 +10,7 @@ import {
   waitForBlockedWrite,
 } from './support/backends.js';
 import { createDeployment } from './support/deployment.js';
-import { waitForLogEntry, waitUntilHealthy } from './support/serverState.js';
-
-/** stderr is not checked: graphile-worker prints a failed poll there when it overlaps a shutdown. */
-async function assertGracefulExit(server) {
-  const { exitCode, stderr } = await server.stop('SIGTERM');
-  assert.equal(exitCode, 0, stderr);
-}
+import { assertCleanShutdown, waitForLogEntry, waitUntilHealthy } from './support/serverState.js';
 
 test('during a database outage', async (context) => {
   const deployment = await createDeployment(context);
@@ -42,7 +36,7 @@ test('during a database outage', async (context) => {
     await assert.rejects(connectClient(server.url, user.token), { message: 'unavailable' });
   });
 
-  await context.test('SIGTERM ends the server with exit code 0', () => assertGracefulExit(server));
+  await context.test('the server shuts down cleanly', () => assertCleanShutdown(server));
 });
 
 test('after a database outage', async (context) => {
@@ -60,7 +54,7 @@ test('after a database outage', async (context) => {
     assert.deepEqual(await listLoggedSetIds(deployment, user), [set.id]);
   });
 
-  await context.test('SIGTERM ends the server with exit code 0', () => assertGracefulExit(server));
+  await context.test('the server shuts down cleanly', () => assertCleanShutdown(server));
 });
 
 test('a write whose connection is terminated mid-transaction stores nothing', async (context) => {
