@@ -1,5 +1,5 @@
 import { createIdParamsSchema } from '../http/validation.js';
-import { readSetDetail } from '../sets/setDetail.js';
+import { readSet } from '../sets/setQueries.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
 import { renderSharePage } from './sharePage.js';
 
@@ -33,7 +33,7 @@ export function registerDeploymentRoutes(app, { database, clock, settings, adapt
     '/s/:id',
     { config, schema: { params: createIdParamsSchema('id') } },
     async (request, reply) => {
-      const set = await readSetDetail(database, { setId: request.params.id, now: clock.now() });
+      const set = await readSet(database, request.params.id, { now: clock.now() });
       return reply.type('text/html; charset=utf-8').send(renderSharePage(set));
     },
   );

@@ -4,10 +4,9 @@ import { buildUserSummary } from '../accounts/userSummary.js';
 import { findCollectionItem } from '../collection/collectionQueries.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { findOwnFind } from '../finds/ownFind.js';
-import { createNotFoundError } from '../http/apiError.js';
 import { findModel } from '../models/modelQueries.js';
 import { readEventPage } from './eventQueries.js';
-import { readSets, resolveSetId } from './setQueries.js';
+import { readSet } from './setQueries.js';
 
 async function readListings(database, setId, now) {
   const listings = await queryRows(
@@ -28,11 +27,8 @@ async function readUserSummary(database, userId) {
 
 /** Returns the reply of `GET /sets/:id`. `viewerId` selects the private fields to add. */
 export async function readSetDetail(database, { setId: requestedId, viewerId, origin, now }) {
-  const setId = await resolveSetId(database, requestedId);
-  const [set] = await readSets(database, [setId], { now, origin });
-  if (!set) {
-    throw createNotFoundError('set');
-  }
+  const set = await readSet(database, requestedId, { now, origin });
+  const setId = set.id;
   const eventPage = await readEventPage(database, { setId });
   const ownership = { setId, userId: viewerId };
   return {

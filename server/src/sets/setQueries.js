@@ -82,6 +82,16 @@ export async function resolveSetId(database, setId) {
   return set.id;
 }
 
+/** Reads the public form of one set after any merges. Throws a 404 for a missing or hidden set. */
+export async function readSet(database, requestedId, { now, origin }) {
+  const setId = await resolveSetId(database, requestedId);
+  const [set] = await readSets(database, [setId], { now, origin });
+  if (!set) {
+    throw createNotFoundError('set');
+  }
+  return set;
+}
+
 /**
  * `resolveSetId` for a write: the set cannot be merged or deleted until `transaction` ends. It locks
  * only the surviving set, because locking the merged one first would deadlock with a merge.
