@@ -7,7 +7,8 @@ import { setJobs } from '../sets/jobs.js';
 
 /**
  * A job is `{name, run(services, {signal})}`: an idempotent function of the clock that finds its
- * due work in tables. Jobs that queue work come before those that consume it.
+ * due work in tables. The scheduler runs them concurrently. Jobs that queue work come first, so
+ * that one sequential pass also completes it.
  */
 export const JOBS = [
   ...ingestionJobs,
