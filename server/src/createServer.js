@@ -8,6 +8,7 @@ import { registerCommentRoutes } from './comments/routes.js';
 import { registerConversationRoutes } from './conversations/routes.js';
 import { registerDeploymentRoutes } from './deployment/routes.js';
 import { registerFavoriteRoutes } from './favorites/routes.js';
+import { registerFeedRoutes } from './feed/routes.js';
 import { registerFindRoutes } from './finds/routes.js';
 import { registerAccessControl } from './http/access.js';
 import { registerErrorHandlers, sendError } from './http/errorHandling.js';
@@ -22,7 +23,7 @@ import { registerPushRoutes } from './push/routes.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { registerReportRoutes } from './reports/routes.js';
 import { registerSavedSearchRoutes } from './savedSearches/routes.js';
-import { registerSetRoutes } from './sets/routes.js';
+import { registerSetDetailRoutes } from './setDetail/routes.js';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 // Long enough to receive a photo over a weak mobile connection.
@@ -35,6 +36,7 @@ const ROUTE_REGISTRARS = [
   registerConversationRoutes,
   registerDeploymentRoutes,
   registerFavoriteRoutes,
+  registerFeedRoutes,
   registerFindRoutes,
   registerIngestionRoutes,
   registerMediaRoutes,
@@ -44,7 +46,7 @@ const ROUTE_REGISTRARS = [
   registerPushRoutes,
   registerReportRoutes,
   registerSavedSearchRoutes,
-  registerSetRoutes,
+  registerSetDetailRoutes,
 ];
 
 /**

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@scanline-scout/common/durations.js';
 import sql from 'sql-template-tag';
 import { runInTransaction } from '../database/transaction.js';
 import { deleteReleasedPhotos } from '../media/attachments.js';
-import { readSetDetail } from '../sets/setDetail.js';
+import { readSetDetail } from '../setDetail/setDetail.js';
 
 const WRITE_RATE_LIMIT = { name: 'find-writes', limit: 600, windowMs: HOUR_MS };
 

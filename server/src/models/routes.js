@@ -7,6 +7,7 @@ import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { createModel, editModel } from './editModel.js';
 import { readModel } from './modelQueries.js';
+import { readModelSetsPage } from './modelSets.js';
 import { revertRevision } from './revertRevision.js';
 import { readRevisionPage } from './revisionQueries.js';
 import { searchModels } from './searchModels.js';
@@ -88,4 +89,18 @@ export function registerModelRoutes(app, { database, clock, rateLimiter }) {
       linkSetToModel(transaction, { setId: request.params.id, modelId, user, now: clock.now() }),
     );
   });
+
+  app.get(
+    '/models/:id/sets',
+    {
+      config: { access: 'public' },
+      schema: { params: createIdParamsSchema('id'), querystring: pageQuerySchema },
+    },
+    (request) =>
+      readModelSetsPage(database, {
+        modelId: request.params.id,
+        cursor: request.query.page,
+        now: clock.now(),
+      }),
+  );
 }

@@ -2,7 +2,7 @@ import { DAY_MS } from '@scanline-scout/common/durations.js';
 import sql, { join } from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
-import { buildFilterCondition, getPriceRange } from '../sets/filterConditions.js';
+import { buildFilterCondition, getPriceRange } from '../feed/filterConditions.js';
 
 const CANDIDATE_BATCH_SIZE = 2000;
 const SEARCH_BATCH_SIZE = 100;

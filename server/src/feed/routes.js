@@ -5,16 +5,12 @@ import {
   longitudeField,
 } from '@scanline-scout/common/schemas/fields.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
-import { cursorField, pageQuerySchema } from '../http/pagination.js';
-import { createIdParamsSchema } from '../http/validation.js';
+import { cursorField } from '../http/pagination.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { listFeedBrands } from './brandQueries.js';
-import { readEventPage } from './eventQueries.js';
-import { readFeedPage, readModelSetsPage } from './feedQueries.js';
+import { readFeedPage } from './feedQueries.js';
 import { parseCellId } from './mapCells.js';
 import { readMapClusters } from './mapQueries.js';
-import { readSetDetail } from './setDetail.js';
-import { resolveSetId } from './setQueries.js';
 
 const MAX_PAGE_NUMBER = 10_000;
 const PAGE_MESSAGE = `Page must be a number from 1 to ${MAX_PAGE_NUMBER}, or a nextPage value.`;
@@ -40,9 +36,8 @@ const mapQuerySchema = filtersSchema.keys({
     .messages({ 'number.min': 'North must not be less than south.' }),
 });
 
-export function registerSetRoutes(app, { database, clock }) {
+export function registerFeedRoutes(app, { database, clock }) {
   const config = { access: 'public' };
-  const params = createIdParamsSchema('id');
 
   app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
     const { page, cluster, ...filters } = request.query;
@@ -65,31 +60,4 @@ export function registerSetRoutes(app, { database, clock }) {
     items: await listFeedBrands(database),
     nextPage: null,
   }));
-
-  app.get(
-    '/sets/:id',
-    { config, schema: { params, querystring: filtersSchema } },
-    async (request) =>
-      readSetDetail(database, {
-        setId: request.params.id,
-        viewerId: request.user?.id,
-        origin: await resolveFilterOrigin(database, request.query),
-        now: clock.now(),
-      }),
-  );
-
-  const pagedOptions = { config, schema: { params, querystring: pageQuerySchema } };
-
-  app.get('/sets/:id/events', pagedOptions, async (request) => {
-    const setId = await resolveSetId(database, request.params.id);
-    return readEventPage(database, { setId, cursor: request.query.page });
-  });
-
-  app.get('/models/:id/sets', pagedOptions, (request) =>
-    readModelSetsPage(database, {
-      modelId: request.params.id,
-      cursor: request.query.page,
-      now: clock.now(),
-    }),
-  );
 }

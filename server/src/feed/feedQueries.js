@@ -4,7 +4,7 @@ import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
 import { buildFilterCondition, buildInFeedCondition } from './filterConditions.js';
 import { buildCellCondition } from './mapCells.js';
-import { IS_SET_VISIBLE, readSetPage } from './setQueries.js';
+import { readSetPage } from '../sets/setQueries.js';
 
 const RECENT_SCAN_ROW_COUNT = 3000;
 
@@ -76,16 +76,4 @@ export async function readFeedPage(database, { filters, origin, page = 1, cell, 
     pageClause: sql`${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT} OFFSET ${offset}`,
   });
   return readSetPage(database, rows, { timeKey: 'listedAt', now, origin });
-}
-
-/** Returns one page of a model's sets, live and past. */
-export async function readModelSetsPage(database, { modelId, cursor, now }) {
-  const rows = await queryRows(
-    database,
-    sql`
-      SELECT ${SORT_COLUMNS} FROM sets
-      WHERE model_id = ${modelId} AND ${IS_SET_VISIBLE} ${buildAfterCursorClause(cursor)}
-      ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}`,
-  );
-  return readSetPage(database, rows, { timeKey: 'listedAt', now });
 }

@@ -7,7 +7,7 @@ import { convertUnitsToCents } from '@scanline-scout/common/money.js';
 import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import sql, { join } from 'sql-template-tag';
 import { getBoundingBox } from './boundingBox.js';
-import { buildSearchQuery } from './searchText.js';
+import { buildSearchQuery } from '../sets/searchText.js';
 
 // The one translation of filters to SQL, for the Feed, the Map and saved searches.
 // Every condition refers to a relation named `sets`.

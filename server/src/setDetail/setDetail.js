@@ -5,8 +5,8 @@ import { findCollectionItem } from '../collection/collectionQueries.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { findOwnFind } from '../finds/ownFind.js';
 import { findModel } from '../models/modelQueries.js';
-import { readEventPage } from './eventQueries.js';
-import { readSet } from './setQueries.js';
+import { readEventPage } from '../sets/eventQueries.js';
+import { readSet } from '../sets/setQueries.js';
 
 async function readListings(database, setId, now) {
   const listings = await queryRows(

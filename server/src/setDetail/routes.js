@@ -1,0 +1,31 @@
+import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
+import { pageQuerySchema } from '../http/pagination.js';
+import { createIdParamsSchema } from '../http/validation.js';
+import { resolveFilterOrigin } from '../places/placeLookup.js';
+import { readEventPage } from '../sets/eventQueries.js';
+import { resolveSetId } from '../sets/setQueries.js';
+import { readSetDetail } from './setDetail.js';
+
+export function registerSetDetailRoutes(app, { database, clock }) {
+  const config = { access: 'public' };
+  const params = createIdParamsSchema('id');
+
+  app.get(
+    '/sets/:id',
+    { config, schema: { params, querystring: filtersSchema } },
+    async (request) =>
+      readSetDetail(database, {
+        setId: request.params.id,
+        viewerId: request.user?.id,
+        origin: await resolveFilterOrigin(database, request.query),
+        now: clock.now(),
+      }),
+  );
+
+  const pagedOptions = { config, schema: { params, querystring: pageQuerySchema } };
+
+  app.get('/sets/:id/events', pagedOptions, async (request) => {
+    const setId = await resolveSetId(database, request.params.id);
+    return readEventPage(database, { setId, cursor: request.query.page });
+  });
+}
