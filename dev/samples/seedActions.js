@@ -13,7 +13,7 @@ import { loadPhoto } from './photoCache.js';
 const FAVORITE_COUNT = 4;
 const SOCKET_TIMEOUT_MS = 30_000;
 
-async function uploadPhoto(api, photo) {
+export async function uploadPhoto(api, photo) {
   const form = new FormData();
   form.append('photo', new Blob([await loadPhoto(photo)], { type: 'image/jpeg' }), 'photo.jpg');
   const { data } = await api.post('/media', form);

@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
 import axios from 'axios';
 import { findUserByLogin, updateRole } from '../../server/src/accounts/userQueries.js';
@@ -7,16 +8,9 @@ import { readDevState, writeDevState } from '../devState.js';
 import { createMovableClock } from '../movableClock.js';
 import { runAllJobs } from '../runAllJobs.js';
 import { TEST_LOGINS } from '../testLogins.js';
-import { SAMPLE_FINDS } from './community.js';
-import {
-  editModel,
-  logFind,
-  reportComment,
-  saveFavoritesAndSearch,
-  sendMessages,
-} from './seedActions.js';
 
 const SEEDED_KEY = 'isSeeded';
+const STEPS_DIRECTORY = new URL('./steps/', import.meta.url);
 // Past ingestion runs give the listings price drops, bids and endings.
 const JOB_RUN_HOURS_AGO = [72, 48, 26, 25, 0.5];
 
@@ -36,15 +30,17 @@ async function createTestLogin(
   return { api, userId: data.user.id, token: data.token };
 }
 
-function listSteps(services, clients) {
-  return [
-    ...JOB_RUN_HOURS_AGO.map((hoursAgo) => ({ hoursAgo, run: () => runAllJobs(services) })),
-    ...SAMPLE_FINDS.map((find) => ({ hoursAgo: find.hoursAgo, run: () => logFind(clients, find) })),
-    { hoursAgo: 69, run: () => editModel(clients) },
-    { hoursAgo: 20, run: () => saveFavoritesAndSearch(clients) },
-    { hoursAgo: 5, run: () => reportComment(clients) },
-    { hoursAgo: 1, run: () => sendMessages(clients) },
-  ].sort((a, b) => b.hoursAgo - a.hoursAgo);
+/** Each module in `STEPS_DIRECTORY` exports `listSteps`, which returns `{hoursAgo, run}` entries. */
+async function loadSteps(services, clients) {
+  const steps = JOB_RUN_HOURS_AGO.map((hoursAgo) => ({
+    hoursAgo,
+    run: () => runAllJobs(services),
+  }));
+  for (const fileName of await readdir(STEPS_DIRECTORY)) {
+    const { listSteps } = await import(new URL(fileName, STEPS_DIRECTORY));
+    steps.push(...listSteps(clients, services));
+  }
+  return steps.sort((a, b) => b.hoursAgo - a.hoursAgo);
 }
 
 async function runInPast(clock, { hoursAgo, run }) {
@@ -77,7 +73,7 @@ export async function seedDatabase(liveServices, getPhotoUrl) {
     }
     // Marked before the steps, because repeating them after an interruption would duplicate them.
     await writeDevState(database, SEEDED_KEY, true);
-    for (const step of listSteps(services, clients)) {
+    for (const step of await loadSteps(services, clients)) {
       await runInPast(clock, step);
     }
   } finally {
