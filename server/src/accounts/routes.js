@@ -6,6 +6,7 @@ import {
   signUpSchema,
 } from '@scanline-scout/common/schemas/accounts.js';
 import { Joi, countryField } from '@scanline-scout/common/schemas/fields.js';
+import { registerBlockRoutes } from './blockRoutes.js';
 import { registerPasskeyRoutes } from './passkeys/routes.js';
 import { resetPassword, sendResetCode } from './passwordReset.js';
 import { readProfile, updateProfile } from './profile.js';
@@ -74,4 +75,5 @@ export function registerAccountRoutes(app, services) {
   registerSessionRoutes(app, services);
   registerProfileRoutes(app, services);
   registerPasskeyRoutes(app, services);
+  registerBlockRoutes(app, services);
 }

@@ -65,6 +65,7 @@ export const ACCOUNT_REQUESTS = {
   'GET /me': () => ({}),
   'PATCH /me': () => ({ body: { homeCountry: 'US', homePostalCode: '60614' } }),
   'DELETE /me': async ({ server }) => ({ token: (await signUpUser(server.url)).token }),
+  'GET /blocks/ids': () => ({}),
   'GET /me/passkeys': () => ({}),
   'DELETE /me/passkeys/:id': async ({ user }) => {
     await registerPasskey(user);
