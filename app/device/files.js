@@ -1,10 +1,13 @@
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
+  appendFile,
   exists,
   mkdir,
-  readFile,
+  read,
+  readDir,
   readdir,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -13,6 +16,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 // The system may purge caches, but never the documents directory.
 const DRAFT_PHOTOS_DIRECTORY = `${DocumentDirectoryPath}/draft-photos`;
 const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+// Base64 is converted on the JavaScript thread, which handles input only between chunks.
+const CHUNK_BYTES = 16 * 1024;
 
 function getDraftPhotoPath(name) {
   return `${DRAFT_PHOTOS_DIRECTORY}/${name}`;
@@ -26,7 +31,12 @@ async function deleteFile(pathOrUri) {
 }
 
 async function readBytes(uri) {
-  return toByteArray(await readFile(uri, 'base64'));
+  const { size } = await stat(uri);
+  const bytes = new Uint8Array(size);
+  for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
+    bytes.set(toByteArray(await read(uri, CHUNK_BYTES, offset, 'base64')), offset);
+  }
+  return bytes;
 }
 
 async function deletePickedFiles(uris) {
@@ -35,7 +45,11 @@ async function deletePickedFiles(uris) {
 
 async function saveDraftPhoto(name, bytes) {
   await mkdir(DRAFT_PHOTOS_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
-  await writeFile(getDraftPhotoPath(name), fromByteArray(bytes), 'base64');
+  await writeFile(getDraftPhotoPath(name), '', 'base64');
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+    await appendFile(getDraftPhotoPath(name), fromByteArray(chunk), 'base64');
+  }
 }
 
 async function getDraftPhotoUri(name) {
@@ -61,8 +75,17 @@ export async function deletePickerCopies() {
   await deletePickedFiles(copyNames.map((name) => `${CachesDirectoryPath}/${name}`));
 }
 
+/** Returns the URIs of the unstripped files that Android's picker left in the cache, largest first. */
+async function listPickerCopies() {
+  return (await readDir(CachesDirectoryPath))
+    .filter(({ name }) => name.startsWith(PICKER_COPY_PREFIX))
+    .sort((first, second) => second.size - first.size)
+    .map(({ path }) => `file://${path}`);
+}
+
 export const files = {
   readBytes,
+  listPickerCopies,
   deletePickedFiles,
   saveDraftPhoto,
   getDraftPhotoUri,

@@ -1,11 +1,12 @@
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
-import { deletePickerCopies, files } from '../../../app/device/files.js';
+import { CachesDirectoryPath, appendFile, read } from '@dr.pogodin/react-native-fs';
+import { files } from '../../../app/device/files.js';
 
 // Node's file system fails as the library does: for a missing file or directory.
 jest.mock('@dr.pogodin/react-native-fs', () => {
-  const { existsSync, mkdtempSync, promises } = require('node:fs');
+  const { existsSync, mkdtempSync, promises, statSync } = require('node:fs');
   const container = mkdtempSync(`${require('node:os').tmpdir()}/scanline-scout-device-`);
   const removeScheme = (uri) => uri.replace('file://', '');
   return {
@@ -13,7 +14,17 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     DocumentDirectoryPath: `${container}/Documents`,
     exists: async (uri) => existsSync(removeScheme(uri)),
     mkdir: (directory) => promises.mkdir(directory, { recursive: true }),
-    readFile: (uri, encoding) => promises.readFile(removeScheme(uri), encoding),
+    appendFile: jest.fn(promises.appendFile),
+    read: jest.fn(async (uri, length, position) =>
+      (await promises.readFile(removeScheme(uri))).toString('base64', position, position + length),
+    ),
+    readDir: async (directory) =>
+      (await promises.readdir(directory)).map((name) => ({
+        name,
+        path: `${directory}/${name}`,
+        size: statSync(`${directory}/${name}`).size,
+      })),
+    stat: (uri) => promises.stat(removeScheme(uri)),
     readdir: promises.readdir,
     unlink: (uri) => promises.unlink(removeScheme(uri)),
     writeFile: promises.writeFile,
@@ -58,9 +69,25 @@ test('an upload part has the file URI, name and type that Android requires', asy
   });
 });
 
-test("only the picker's copies are deleted from the cache", async () => {
+test('a large photo is read back unchanged', async () => {
+  const bytes = randomBytes(100_001);
+  await files.saveDraftPhoto('a.jpg', bytes);
+  expect(bytes.equals(await files.readBytes(await files.getDraftPhotoUri('a.jpg')))).toBe(true);
+});
+
+test('a large photo is converted in chunks, with a native call between them', async () => {
+  jest.clearAllMocks();
+  await files.saveDraftPhoto('a.jpg', randomBytes(160 * 1024));
+  await files.readBytes(await files.getDraftPhotoUri('a.jpg'));
+  expect([appendFile.mock.calls.length, read.mock.calls.length]).toEqual([10, 10]);
+});
+
+test("only the picker's copies are listed from the cache, largest first", async () => {
   writeFileSync(path.join(CachesDirectoryPath, 'rn_image_picker_lib_temp_1.jpg'), '');
+  writeFileSync(path.join(CachesDirectoryPath, 'rn_image_picker_lib_temp_2.jpg'), 'photo');
   writeFileSync(path.join(CachesDirectoryPath, 'other.jpg'), '');
-  await deletePickerCopies();
-  expect(readdirSync(CachesDirectoryPath)).toEqual(['other.jpg']);
+  expect(await files.listPickerCopies()).toEqual([
+    `file://${CachesDirectoryPath}/rn_image_picker_lib_temp_2.jpg`,
+    `file://${CachesDirectoryPath}/rn_image_picker_lib_temp_1.jpg`,
+  ]);
 });

@@ -22,6 +22,9 @@ export const files = {
     return new Uint8Array(await response.arrayBuffer());
   },
 
+  // A picked file's object URL does not outlive the page.
+  listPickerCopies: async () => [],
+
   async deletePickedFiles(uris) {
     uris.forEach((uri) => URL.revokeObjectURL(uri));
   },
