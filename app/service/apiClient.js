@@ -3,22 +3,29 @@ import axios from 'axios';
 import { syncServerClock } from './serverClock.js';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const MAX_OVERLOAD_PAUSE_MS = 30 * SECOND_MS;
 const UNREACHABLE_MESSAGE = "We couldn't reach the server. Check your connection and try again.";
 const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
-/** A failed request. `status` is 0 when no response arrived, and `message` is fit to show. */
+/**
+ * A failed request. `status` is 0 when no response arrived, and `message` is fit to show.
+ * `retryAfterMs` is the reply's Retry-After, or 0 without one.
+ */
 export class ApiError extends Error {
-  constructor({ status, code, message, fields }) {
+  constructor({ status, code, message, fields, conflicts, retryAfterMs = 0 }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.conflicts = conflicts;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 
 let getSessionToken = () => null;
 let unauthorizedHandler = null;
+let overloadEndsAt = 0;
 
 function serializeParams(params) {
   return Object.entries(params)
@@ -36,6 +43,7 @@ export const apiClient = axios.create({
 export function configureApiClient({ baseUrl, getToken = () => null }) {
   apiClient.defaults.baseURL = baseUrl;
   getSessionToken = getToken;
+  overloadEndsAt = 0;
 }
 
 /** After a 401 outside /auth/, the request is retried once if `handler(config)` resolves true. */
@@ -53,8 +61,30 @@ function createApiError(response) {
     return new ApiError({ status: 0, code: 'unreachable', message: UNREACHABLE_MESSAGE });
   }
   // A proxy may answer with HTML or an empty body instead of the API's error shape.
-  const { error = 'unexpected', message = UNEXPECTED_MESSAGE, fields } = response.data ?? {};
-  return new ApiError({ status: response.status, code: error, message, fields });
+  const {
+    error = 'unexpected',
+    message = UNEXPECTED_MESSAGE,
+    fields,
+    conflicts,
+  } = response.data ?? {};
+  const retryAfterMs = (Number(response.headers['retry-after']) || 0) * SECOND_MS;
+  return new ApiError({
+    status: response.status,
+    code: error,
+    message,
+    fields,
+    conflicts,
+    retryAfterMs,
+  });
+}
+
+/** Holds reads back while the server sheds load. The jitter keeps phones from returning together. */
+async function delayReadDuringOverload(config) {
+  const remainingMs = overloadEndsAt - Date.now();
+  if (config.method === 'get' && remainingMs > 0) {
+    await new Promise((resolve) => setTimeout(resolve, remainingMs * (1 + Math.random() / 2)));
+  }
+  return config;
 }
 
 function addAuthorization(config) {
@@ -82,8 +112,13 @@ async function handleFailure(error) {
     config.headers.delete('Authorization');
     return apiClient.request({ ...config, isRetry: true });
   }
-  throw createApiError(response);
+  const apiError = createApiError(response);
+  if (apiError.status === 503 && apiError.retryAfterMs > 0) {
+    overloadEndsAt = Date.now() + Math.min(apiError.retryAfterMs, MAX_OVERLOAD_PAUSE_MS);
+  }
+  throw apiError;
 }
 
 apiClient.interceptors.request.use(addAuthorization);
+apiClient.interceptors.request.use(delayReadDuringOverload);
 apiClient.interceptors.response.use(recordServerTime, handleFailure);

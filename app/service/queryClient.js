@@ -1,27 +1,50 @@
-import { SECOND_MS } from '@scanline-scout/common/durations.js';
-import { QueryClient } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { shareFetchedSets } from './setCache.js';
 
 const STALE_TIME_MS = 30 * SECOND_MS;
 const MAX_RETRY_COUNT = 1;
+const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
 const SET_QUERY_ROOTS = ['sets', 'set', 'map'];
+
+/** How often a visible screen asks for the current state of what it shows. */
+export const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** Saves a query for offline use. Garbage collection would also remove it from storage. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { persist: true }, gcTime: Infinity };
 
+function isTransientError(error) {
+  return error?.status === 0 || error?.status >= 500;
+}
+
 function shouldRetryQuery(failureCount, error) {
-  const isTransient = error.status === 0 || error.status >= 500;
-  return isTransient && failureCount < MAX_RETRY_COUNT;
+  return isTransientError(error) && failureCount < MAX_RETRY_COUNT;
+}
+
+/** A `refetchInterval` that repeats a failed query until the server answers again. */
+export function getRecoveryInterval({ state: { error } }) {
+  return isTransientError(error) && Math.max(RECOVERY_INTERVAL_MS, error.retryAfterMs);
 }
 
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onSuccess: (_data, query) => shareFetchedSets(queryClient, query),
+    }),
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: shouldRetryQuery },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetryQuery,
+        refetchInterval: getRecoveryInterval,
+      },
       // An offline save must fail visibly instead of pausing until the connection returns.
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: PERSISTED_QUERY_OPTIONS.gcTime } },
     },
   });
+  // A default, because `cacheSet` creates details that no screen has requested yet.
+  queryClient.setQueryDefaults(['set'], PERSISTED_QUERY_OPTIONS);
+  return queryClient;
 }
 
 /** Refreshes the Feed, the Map and every set detail. */

@@ -5,7 +5,7 @@ export const QUERY_CACHE_KEY = 'queryCache';
 const MAX_CACHE_BYTES = 900_000;
 export const MAX_QUERIES_PER_RESOURCE = 100;
 // Increment when a persisted response changes shape, so that older caches are discarded.
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 
 function countJsonBytes(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;

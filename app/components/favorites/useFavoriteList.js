@@ -3,10 +3,14 @@ import { useEffect } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPagedQueryOptions, usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchFavorites } from '../../service/favorites.js';
+import {
+  FAVORITE_IDS_KEY,
+  FAVORITE_LIST_OPTIONS,
+  OFFLINE_PAGE_COUNT,
+  fetchFavorites,
+} from '../../service/favorites.js';
 import { keepFirstPages } from '../../utils/pages.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
-import { FAVORITE_IDS_KEY, FAVORITE_LIST_OPTIONS, OFFLINE_PAGE_COUNT } from './favoritesCache.js';
 
 function getListOptions(origin) {
   return { ...FAVORITE_LIST_OPTIONS, fetchPage: (request) => fetchFavorites(origin, request) };

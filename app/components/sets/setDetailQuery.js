@@ -1,15 +1,3 @@
-import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
-import { fetchSet } from '../../service/sets.js';
-
-export function getSetQueryOptions(setId, origin) {
-  return {
-    queryKey: ['set', setId, origin],
-    queryFn: ({ signal }) => fetchSet(setId, origin, { signal }),
-    staleTime: 0,
-    ...PERSISTED_QUERY_OPTIONS,
-  };
-}
-
 /** Adds `cachedDetail`, which can be days old, to `cardSet`, whose price and status take priority. */
 export function mergeCachedDetail(cardSet, cachedDetail) {
   if (!cardSet || !cachedDetail) {

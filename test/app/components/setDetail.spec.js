@@ -106,7 +106,7 @@ test('a merged set links to its other listing', async () => {
 
 test('an ended set lists only the live sets of its model', async () => {
   const setsOfModel = [
-    createSet(ENDED_FIELDS),
+    createSet({ ...ENDED_FIELDS, modelId: '7' }),
     createSet({ id: '2', title: 'Live PVM' }),
     createSet({ id: '3', source: 'community', status: 'owned' }),
   ];

@@ -1,6 +1,6 @@
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { formatEndTime, formatTimeLeft, isEndingSoon } from '../../utils/auctionTime.js';
-import SetFact from './SetFact.js';
+import SetFact from '../sets/SetFact.js';
 
 const AuctionCountdown = ({ set }) => {
   const timeLeft = useClockValue((now) => formatTimeLeft(set, now));

@@ -4,12 +4,12 @@ import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import { useQuery } from '@tanstack/react-query';
 import { getServerNow } from '../../service/serverClock.js';
 import { fetchSets } from '../../service/sets.js';
+import SetRow from '../sets/SetRow.js';
+import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
 import Text from '../ui/Text.js';
-import SetRow from './SetRow.js';
-import { useViewerOrigin } from './useViewerOrigin.js';
 
 const MAX_ROW_COUNT = 3;
 

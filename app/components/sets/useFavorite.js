@@ -2,16 +2,18 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 import { useSelector, useStore } from 'react-redux';
 import { useErrorToast } from '../../context/ToastContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { addFavorite, fetchFavoriteIds, removeFavorite } from '../../service/favorites.js';
-import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
-import { selectCurrentUser, selectIsSignedIn } from '../../store/sessionSlice.js';
-import { getSetQueryOptions } from '../sets/setDetailQuery.js';
-import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import {
   FAVORITE_IDS_KEY,
+  addFavorite,
   addToFavoritesCache,
+  fetchFavoriteIds,
+  removeFavorite,
   removeFromFavoritesCache,
-} from './favoritesCache.js';
+} from '../../service/favorites.js';
+import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
+import { getSetQueryOptions } from '../../service/sets.js';
+import { selectCurrentUser, selectIsSignedIn } from '../../store/sessionSlice.js';
+import { useViewerOrigin } from './useViewerOrigin.js';
 
 // Every FavoriteButton searches the same array, so each version of it is indexed once.
 const indexesByIdList = new WeakMap();

@@ -2,15 +2,15 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { formatDistance, formatLocality } from '../../utils/setLocation.js';
 import { describeOutcome } from '../../utils/setStatus.js';
+import SetFact from '../sets/SetFact.js';
+import SetPrice from '../sets/SetPrice.js';
+import SourceTag from '../sets/SourceTag.js';
+import TypeTag from '../sets/TypeTag.js';
 import Card from '../ui/Card.js';
 import Tag from '../ui/Tag.js';
 import Text from '../ui/Text.js';
 import AuctionCountdown from './AuctionCountdown.js';
 import ListingFacts from './ListingFacts.js';
-import SetFact from './SetFact.js';
-import SetPrice from './SetPrice.js';
-import SourceTag from './SourceTag.js';
-import TypeTag from './TypeTag.js';
 
 function formatLocationDetail(set) {
   const distance = formatDistance(set);

@@ -7,9 +7,9 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { fetchSetEvents } from '../../service/sets.js';
 import { buildTimelineRows } from '../../utils/timeline.js';
 import ReportMenu from '../moderation/ReportMenu.js';
+import TimelineRow from '../sets/TimelineRow.js';
 import Button from '../ui/Button.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
-import TimelineRow from './TimelineRow.js';
 
 const COLLAPSED_ROW_COUNT = 6;
 

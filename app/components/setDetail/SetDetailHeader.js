@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Animated, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import FavoriteButton from '../favorites/FavoriteButton.js';
+import FavoriteButton from '../sets/FavoriteButton.js';
 import IconButton from '../ui/IconButton.js';
 import Text from '../ui/Text.js';
 import ShareButton from './ShareButton.js';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { usePhotoViewer } from '../sets/usePhotoViewer.js';
 import Photo from '../ui/Photo.js';
 import PhotoPager from '../ui/PhotoPager.js';
 import Tag from '../ui/Tag.js';
 import Touchable from '../ui/Touchable.js';
-import { usePhotoViewer } from './usePhotoViewer.js';
 
 const MAX_DOT_COUNT = 10;
 

@@ -2,11 +2,11 @@ import { formatMoney } from '@scanline-scout/common/money.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useMarketplace } from '../../hooks/useMarketplace.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useEndedLabel } from '../sets/useEndedLabel.js';
 import Icon from '../ui/Icon.js';
 import Tag from '../ui/Tag.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
-import { useEndedLabel } from './useEndedLabel.js';
 
 /** One of the listings of a merged set. */
 const ListingLink = ({ listing }) => {

@@ -1,8 +1,8 @@
 import { getCountryName } from '@scanline-scout/common/countries.js';
 import { describeShipping } from '../../utils/setLocation.js';
-import SetFact from './SetFact.js';
-import { useListingAge } from './useListingAge.js';
-import { useViewerOrigin } from './useViewerOrigin.js';
+import SetFact from '../sets/SetFact.js';
+import { useListingAge } from '../sets/useListingAge.js';
+import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 
 /** The facts that only a marketplace listing has: shipping, age and freshness. */
 const ListingFacts = ({ set }) => {

@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import SetModelSection from '../catalog/SetModelSection.js';
 import CommentsSection from '../comments/CommentsSection.js';
 import SetFindActions from '../finds/SetFindActions.js';
+import { useEndedLabel } from '../sets/useEndedLabel.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import FormScrollView from '../ui/FormScrollView.js';
@@ -19,7 +20,6 @@ import SetGallery from './SetGallery.js';
 import SetListings from './SetListings.js';
 import SetSummary from './SetSummary.js';
 import SetTimeline from './SetTimeline.js';
-import { useEndedLabel } from './useEndedLabel.js';
 import { usePinnedActions } from './usePinnedActions.js';
 
 const GALLERY_ASPECT_RATIO = 1.2;
