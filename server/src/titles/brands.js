@@ -1,4 +1,4 @@
-import { getNameKey } from './nameKey.js';
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import { BRAND_GROUPS } from './vocabulary/brands.js';
 
 /** Every brand of the vocabulary, as `{name, spellings, type, monitorType, isEra}`. */

@@ -55,7 +55,7 @@ function isEraTerm(term) {
 }
 
 function isTvEraTerm(term) {
-  return term.role === 'era' || CRT_TV_SIZES_IN.has(term.sizeIn);
+  return term.role === 'era' || CRT_TV_SIZES_IN.has(Math.round(term.sizeIn));
 }
 
 /** True for a display that the title dates to the CRT era: "1978 Zenith portable TV". */
@@ -98,7 +98,7 @@ export function findRejectionReason(terms) {
   if (offeredItem) {
     return offeredItem.role === 'equipment' ? 'other_product' : 'part_or_accessory';
   }
-  if (isOfferedForSet(terms)) {
+  if (isOfferedForSet(terms) || hasRole(terms, 'spareNumber')) {
     return 'part_or_accessory';
   }
   if (hasRole(terms, 'projection')) {

@@ -1,9 +1,8 @@
 import { KNOWN_BRANDS } from './brands.js';
+import { isAlternativeNumber } from './findModelNumber.js';
 import { hasRole, isConnector, isSetMention } from './terms.js';
 
 const BRANDS_BY_NAME = new Map(KNOWN_BRANDS.map((brand) => [brand.name, brand]));
-// The second number of "PVM-20M2U/20M4U" or "PVM-14L2 or 20L2".
-const ALTERNATIVE_NUMBER_PATTERN = /^[a-z]?\d{1,2}[a-z]{1,3}\d/;
 
 function findFirstBrand(terms) {
   const brandTerm = terms.find((term) => term.role === 'brand') ?? terms.find((term) => term.brand);
@@ -25,21 +24,6 @@ export function chooseBrand(terms) {
   return findFirstBrand(terms.slice(startIndex + 1)) ?? findFirstBrand(terms) ?? null;
 }
 
-function isModelNumber(terms, index, isMatched) {
-  const term = terms[index];
-  if (term.role === 'modelNumber' && term.isCrt) {
-    return true;
-  }
-  const isAlternativeNumber = term.role === 'code' && ALTERNATIVE_NUMBER_PATTERN.test(term.text);
-  if (term.role !== 'modelNumber' && !isAlternativeNumber) {
-    return false;
-  }
-  const followsConjunction = ['and', 'article'].includes(terms[index - 1]?.role);
-  return followsConjunction
-    ? isMatched(terms[index - 2])
-    : /[/,]/.test(term.separator) && isMatched(terms[index - 1]);
-}
-
 /** Returns the one catalog model that the title names, or null when it names none or several. */
 export function chooseModel(terms, matches, brand) {
   const entry = matches[0]?.entries[0];
@@ -50,7 +34,10 @@ export function chooseModel(terms, matches, brand) {
   const isMatched = (term) => matches.some((match) => match.terms.includes(term));
   const namesOtherModel = terms.some(
     (term, index) =>
-      isModelNumber(terms, index, isMatched) && !isMatched(term) && !entry.key.includes(term.text),
+      ((term.role === 'modelNumber' && term.isCrt) ||
+        isAlternativeNumber(terms, index, isMatched)) &&
+      !isMatched(term) &&
+      !entry.key.includes(term.text),
   );
   return namesOtherModel ? null : entry.model;
 }

@@ -1,89 +1,119 @@
-import { groupByKey } from '../groupByKey.js';
+import { matchScheme } from '@scanline-scout/common/modelNumbers/matchScheme.js';
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
+import { findEndIndex, joinTermTexts, listStartIndexes } from './numberSpans.js';
 import { getClauseNeighbor, listBrands } from './terms.js';
 import {
-  EXCLUSIVE_PREFIXES,
   FLAT_PANEL_NUMBER_PATTERN,
-  MODEL_NUMBER_PATTERNS,
+  MEASUREMENT_PATTERN,
   PART_NUMBER_PATTERN,
-  SHARED_NUMBER_PATTERNS,
+  SPARE_NUMBER_PATTERNS,
   TUBE_NUMBER_PATTERN,
-} from './vocabulary/modelNumbers.js';
+} from './vocabulary/codes.js';
 
-// "KV X 2581" has two terms before its digits.
-const MAX_PREFIX_TERM_COUNT = 2;
-// "KV", or the "13N" of "13N-M100".
-const PREFIX_PATTERN = /^\d{0,2}[a-z]{1,4}$/;
-const NON_CRT_KINDS = ['flatPanel', 'nonCrtHint', 'projection'];
+/** Returns the scheme match for `terms` from `startIndex` to `endIndex`, with those terms. */
+function matchSpan(terms, { startIndex, endIndex, brandKeys }) {
+  const spanTerms = terms.slice(startIndex, endIndex + 1);
+  const numberKey = joinTermTexts(spanTerms);
+  for (const brandKey of brandKeys) {
+    const match = matchScheme(brandKey, numberKey);
+    if (match) {
+      return { ...match, terms: spanTerms };
+    }
+  }
+  return null;
+}
 
-function listSchemes(patternsByBrand, evidence) {
-  return Object.entries(patternsByBrand).flatMap(([brand, patterns]) =>
-    Object.entries(patterns).map(([kind, pattern]) => ({
-      brand,
-      pattern,
-      meaning: NON_CRT_KINDS.includes(kind)
-        ? { role: kind }
-        : { role: 'modelNumber', brand, type: kind, ...evidence },
-    })),
+/** Adds the suffixes, and to a series such as "TM14" the rest of its number after a space. */
+function matchWholeNumber(terms, span) {
+  const { endIndex } = span;
+  const shortMatch = matchSpan(terms, span);
+  const nextTerm = getClauseNeighbor(terms, endIndex, 1);
+  const continuesSeries =
+    shortMatch?.scheme.isSeries &&
+    nextTerm?.role === 'code' &&
+    nextTerm.separator === ' ' &&
+    !MEASUREMENT_PATTERN.test(nextTerm.text);
+  const lastIndex = findEndIndex(terms, continuesSeries ? endIndex + 1 : endIndex);
+  return (lastIndex > endIndex && matchSpan(terms, { ...span, endIndex: lastIndex })) || shortMatch;
+}
+
+function findSchemeMatch(terms, index, brandKeys) {
+  for (const startIndex of listStartIndexes(terms, index)) {
+    const match = matchWholeNumber(terms, { startIndex, endIndex: index, brandKeys });
+    if (match) {
+      return match;
+    }
+  }
+  return null;
+}
+
+function getSchemeMeaning(match) {
+  const { nonCrt, type, isShared = false } = match.scheme;
+  return nonCrt
+    ? { role: nonCrt }
+    : {
+        role: 'modelNumber',
+        brand: match.brand,
+        type,
+        isCrt: !isShared,
+        isEra: isShared,
+        schemeMatch: match,
+      };
+}
+
+/** Returns the terms that hyphens join to the one at `index`, as one text. */
+function getHyphenatedText(terms, index) {
+  const startIndex = terms.findLastIndex(
+    (term, termIndex) => termIndex <= index && term.separator !== '-',
+  );
+  const endIndex = terms.findIndex(
+    (term, termIndex) => termIndex > index && term.separator !== '-',
+  );
+  return terms
+    .slice(Math.max(startIndex, 0), endIndex === -1 ? undefined : endIndex)
+    .map((term) => term.text)
+    .join('-');
+}
+
+function isSpareNumber(terms, index) {
+  const text = getHyphenatedText(terms, index);
+  return SPARE_NUMBER_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+function isPartNumber(terms, index) {
+  return (
+    TUBE_NUMBER_PATTERN.test(terms[index].text) ||
+    listStartIndexes(terms, index).some((startIndex) =>
+      PART_NUMBER_PATTERN.test(joinTermTexts(terms.slice(startIndex, index + 1))),
+    )
   );
 }
 
-const SCHEMES_BY_BRAND = groupByKey(
-  [
-    ...listSchemes(MODEL_NUMBER_PATTERNS, { isCrt: true }),
-    ...listSchemes(SHARED_NUMBER_PATTERNS, { isEra: true }),
-  ],
-  (scheme) => scheme.brand,
-);
-
-function findSchemeMeaning(brand, text) {
-  return SCHEMES_BY_BRAND.get(brand)?.find(({ pattern }) => pattern.test(text))?.meaning;
-}
-
-function findModelMeaning({ text, firstTerm, brands }) {
-  for (const brand of brands) {
-    const meaning = findSchemeMeaning(brand, text);
-    if (meaning) {
-      return meaning;
-    }
-  }
-  const prefix = EXCLUSIVE_PREFIXES.find(({ pattern }) => pattern.test(firstTerm.text));
-  return prefix && findSchemeMeaning(prefix.brand, text);
-}
-
-function isPrefix(term) {
-  return term.role !== 'modelNumber' && PREFIX_PATTERN.test(term.text);
-}
-
 /** A model number wins over a part number: "20TP4" is a picture tube, but "AV-20TP4" is a TV. */
-function findCodeMeaning(terms, index, brands) {
-  if (FLAT_PANEL_NUMBER_PATTERN.test(terms[index].text)) {
-    return { role: 'flatPanel' };
+function markCode(terms, index, brandKeys) {
+  const term = terms[index];
+  if (FLAT_PANEL_NUMBER_PATTERN.test(term.text)) {
+    term.role = 'flatPanel';
+    return;
   }
-  let text = '';
-  let isPartNumber = TUBE_NUMBER_PATTERN.test(terms[index].text);
-  for (let offset = 0; offset <= MAX_PREFIX_TERM_COUNT; offset += 1) {
-    const firstTerm = getClauseNeighbor(terms, index, -offset);
-    if (!firstTerm || (offset > 0 && !isPrefix(firstTerm))) {
-      break;
+  const match = findSchemeMatch(terms, index, brandKeys);
+  if (match) {
+    for (const numberTerm of match.terms.slice(match.terms.indexOf(term))) {
+      Object.assign(numberTerm, getSchemeMeaning(match));
     }
-    text = firstTerm.text + text;
-    const meaning = findModelMeaning({ text, firstTerm, brands });
-    if (meaning) {
-      return meaning;
-    }
-    isPartNumber ||= PART_NUMBER_PATTERN.test(text);
+  } else if (isSpareNumber(terms, index)) {
+    term.role = 'spareNumber';
+  } else if (isPartNumber(terms, index)) {
+    term.role = 'partNumber';
   }
-  return isPartNumber ? { role: 'partNumber' } : undefined;
 }
 
 /** Gives a meaning, in place, to each code of `terms` that follows a known numbering scheme. */
 export function markModelNumbers(terms) {
-  const brands = listBrands(terms);
+  const brandKeys = [...listBrands(terms).map(getNameKey), null];
   terms.forEach((term, index) => {
-    const isNumber = term.role === 'code' || term.role === 'year';
-    const meaning = isNumber && findCodeMeaning(terms, index, brands);
-    if (meaning) {
-      Object.assign(term, meaning);
+    if (term.role === 'code' || term.role === 'year') {
+      markCode(terms, index, brandKeys);
     }
   });
 }

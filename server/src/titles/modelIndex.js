@@ -1,6 +1,6 @@
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import { groupByKey } from '../groupByKey.js';
 import { normalizeBrand } from './brands.js';
-import { getNameKey } from './nameKey.js';
 import { getClauseNeighbor, listBrands } from './terms.js';
 
 // "SyncMaster 793MB" is also sold as "793MB". The remainder must mix letters and digits.
@@ -34,12 +34,14 @@ function createBrandIndex(entries) {
 /** Returns a map from each brand to the index of its model numbers. */
 export function createModelIndex(models) {
   const entries = models.flatMap((model) =>
-    listModelNames(model.modelNumber).map((name) => ({
-      key: getNameKey(name),
-      brand: normalizeBrand(model.brand),
-      isFullName: name === model.modelNumber,
-      model,
-    })),
+    [model, ...(model.aliases ?? [])].flatMap(({ brand, modelNumber }) =>
+      listModelNames(modelNumber).map((name) => ({
+        key: getNameKey(name),
+        brand: normalizeBrand(brand),
+        isFullName: name === modelNumber,
+        model,
+      })),
+    ),
   );
   const entriesByBrand = groupByKey(entries, (entry) => entry.brand);
   return new Map(

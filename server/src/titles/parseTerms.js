@@ -1,13 +1,12 @@
+import { convertToNominalInches } from '@scanline-scout/common/modelNumbers/screenSizes.js';
 import { findCompoundMeaning, findPhrase } from './phraseIndex.js';
 import { createMeaning } from './terms.js';
-import { tokenizeTitle } from './tokenizeTitle.js';
 
-const CENTIMETERS_PER_INCH = 2.54;
-const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|cm)$/;
-const SIZE_UNITS = ['"', 'inch', 'inches', 'zoll', 'cm'];
+const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|pulgadas|pulg|cm)$/;
+const SIZE_UNITS = ['"', 'inch', 'inches', 'zoll', 'pulgadas', 'pulg', 'cm'];
 // As a separate word, "in" is a unit only after a likely size: not in "Commodore 64 in box".
 const SIZE_BEFORE_IN_PATTERN = /^([5-9]|[1-3]\d)$/;
-const ERA_PATTERN = /^(19[4-9]\d|200[0-3]|(19)?[4-9]0(s|er))$/;
+export const YEAR_PATTERN = /^(19[4-9]\d|200[0-3]|(19)?[4-9]0(s|er))$/;
 const PRICE_PREFIX_PATTERN = /[$£€]$/;
 
 const UNKNOWN = createMeaning({ role: 'unknown' });
@@ -26,7 +25,7 @@ function findSize(tokens, index) {
     return null;
   }
   const [, amount, unit] = match;
-  const sizeIn = Math.round(Number(amount) / (unit === 'cm' ? CENTIMETERS_PER_INCH : 1));
+  const sizeIn = unit === 'cm' ? convertToNominalInches(Number(amount)) : Number(amount);
   return { meaning: SIZE, tokenCount: hasSeparateUnit ? 2 : 1, text: amount, sizeIn };
 }
 
@@ -34,7 +33,7 @@ function getNumberMeaning({ text, separator }) {
   if (separator !== ' ' && PRICE_PREFIX_PATTERN.test(separator)) {
     return PRICE;
   }
-  return ERA_PATTERN.test(text) ? YEAR : CODE;
+  return YEAR_PATTERN.test(text) ? YEAR : CODE;
 }
 
 function matchUnlistedToken(tokens, index) {
@@ -48,34 +47,21 @@ function matchUnlistedToken(tokens, index) {
 }
 
 /**
- * Splits `title` into terms: vocabulary phrases, sizes and single words. Beside the roles of
+ * Groups `tokens` into terms: vocabulary phrases, sizes and single words. Beside the roles of
  * `PHRASE_GROUPS`, a term can be a brand, productLine, size, year, price, code or unknown.
  */
-export function parseTerms(title, phraseIndex) {
-  const tokens = tokenizeTitle(title);
+export function parseTerms(tokens, phraseIndex) {
   const terms = [];
   let clauseIndex = 0;
   let index = 0;
   while (index < tokens.length) {
     const match = findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index);
-    const { role, brand, type, defaultType, isCrt, isEra } = match.meaning;
     const { text, sizeIn = 0 } = match;
     const { separator, isClauseStart } = tokens[index];
     if (isClauseStart) {
       clauseIndex += 1;
     }
-    terms.push({
-      text,
-      separator,
-      clauseIndex,
-      role,
-      brand,
-      type,
-      defaultType,
-      isCrt,
-      isEra,
-      sizeIn,
-    });
+    terms.push({ text, separator, clauseIndex, sizeIn, schemeMatch: null, ...match.meaning });
     index += match.tokenCount;
   }
   return terms;

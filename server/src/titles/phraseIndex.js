@@ -24,8 +24,8 @@ function listSpellings(phrase) {
   return [phrase, phrase.replace(/[äöü]/g, (umlaut) => UMLAUT_DIGRAPHS[umlaut])];
 }
 
-function createBrandEntry(phrase, brand, isEra) {
-  return { phrase, meaning: { role: 'brand', brand, isEra } };
+function createBrandEntry(phrase, { name, isEra, makesComputers }) {
+  return { phrase, meaning: { role: 'brand', brand: name, isEra, makesComputers } };
 }
 
 const LANGUAGE_ENTRIES = [...listEntries(ENGLISH_PHRASES), ...listEntries(GERMAN_PHRASES)];
@@ -33,8 +33,8 @@ const LANGUAGE_ENTRIES = [...listEntries(ENGLISH_PHRASES), ...listEntries(GERMAN
 // The first entry for a phrase wins, so generated plurals come last.
 const VOCABULARY_ENTRIES = [
   ...LANGUAGE_ENTRIES,
-  ...KNOWN_BRANDS.flatMap(({ name, spellings, isEra }) =>
-    spellings.map((spelling) => createBrandEntry(spelling, name, isEra)),
+  ...KNOWN_BRANDS.flatMap((brand) =>
+    brand.spellings.map((spelling) => createBrandEntry(spelling, brand)),
   ),
   ...PRODUCT_LINES.flatMap(({ names, ...meaning }) =>
     splitList(names).map((phrase) => ({ phrase, meaning: { role: 'productLine', ...meaning } })),
@@ -75,7 +75,7 @@ function insertPhrase(root, phrase, meaning) {
 /** Builds a word trie of the vocabulary. `catalogBrands` add to it and never redefine a phrase. */
 export function createPhraseIndex(catalogBrands) {
   const root = createNode();
-  const catalogEntries = catalogBrands.map((brand) => createBrandEntry(brand, brand));
+  const catalogEntries = catalogBrands.map((name) => createBrandEntry(name, { name }));
   for (const { phrase, meaning } of [...VOCABULARY_ENTRIES, ...catalogEntries]) {
     for (const spelling of new Set(listSpellings(phrase))) {
       insertPhrase(root, spelling, meaning);
@@ -92,11 +92,7 @@ export function findPhrase(phraseIndex, tokens, startIndex) {
     match = node.match ?? match;
     const nextIndex = startIndex + tokenCount;
     // A phrase does not span punctuation: "TV, show quality" is no TV show.
-    if (
-      nextIndex === tokens.length ||
-      tokens[nextIndex].isClauseStart ||
-      node.children.size === 0
-    ) {
+    if (nextIndex === tokens.length || tokens[nextIndex].isClauseStart) {
       break;
     }
     node = node.children.get(tokens[nextIndex].text);

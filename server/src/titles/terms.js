@@ -1,4 +1,4 @@
-/** Gives every meaning the same properties, which keeps property access on terms fast. */
+/** Fills in the defaults of a vocabulary entry. */
 export function createMeaning({
   role,
   brand = null,
@@ -6,8 +6,10 @@ export function createMeaning({
   defaultType = null,
   isCrt = false,
   isEra = false,
+  isEverydayWord = false,
+  makesComputers = false,
 }) {
-  return { role, brand, type, defaultType, isCrt, isEra };
+  return { role, brand, type, defaultType, isCrt, isEra, isEverydayWord, makesComputers };
 }
 
 export function hasRole(terms, role) {
@@ -15,13 +17,7 @@ export function hasRole(terms, role) {
 }
 
 export function listBrands(terms) {
-  const brands = [];
-  for (const { brand } of terms) {
-    if (brand !== null && !brands.includes(brand)) {
-      brands.push(brand);
-    }
-  }
-  return brands;
+  return [...new Set(terms.map((term) => term.brand))].filter((brand) => brand !== null);
 }
 
 /** True for a term that can stand for a set: "TV", "CRT", "Trinitron" or a CRT's model number. */

@@ -1,10 +1,13 @@
 import { findRejectionReason } from './classifyTitle.js';
 import { chooseBrand, chooseModel, chooseType } from './describeSet.js';
+import { chooseSchemeMatch, findModelNumber } from './findModelNumber.js';
 import { markModelNumbers } from './markModelNumbers.js';
 import { createModelIndex, findModelMatches } from './modelIndex.js';
 import { parseTerms } from './parseTerms.js';
 import { createPhraseIndex } from './phraseIndex.js';
+import { readFacts } from './readFacts.js';
 import { removeAsides } from './removeAsides.js';
+import { tokenizeTitle } from './tokenizeTitle.js';
 
 // Longer than any marketplace allows. The limit bounds the work for one title.
 const MAX_READ_LENGTH = 400;
@@ -20,15 +23,20 @@ function markCatalogMatches(matches) {
 }
 
 /**
- * Builds a reader for a catalog of `{id, brand, modelNumber, type}`. `readTitle` fills `brand`,
- * `type` and `model` also when `isSet` is false, for callers that already know they have a set.
+ * Builds a reader for a catalog of `{id, brand, modelNumber, type, aliases}`, where the optional
+ * `aliases` lists the `{brand, modelNumber}` of models that were merged into this one.
+ *
+ * `readTitle` returns `{isSet, reason, brand, type, model, modelNumber, facts}`. `modelNumber` is a
+ * number of `brand` that the catalog lacks. All are filled also when `isSet` is false, for callers
+ * that already know they have a set.
  */
 export function createTitleReader(models) {
   const modelIndex = createModelIndex(models);
   const phraseIndex = createPhraseIndex([...modelIndex.keys()]);
 
   function readTitle(title) {
-    const parsedTerms = parseTerms(title.slice(0, MAX_READ_LENGTH), phraseIndex);
+    const tokens = tokenizeTitle(title.slice(0, MAX_READ_LENGTH));
+    const parsedTerms = parseTerms(tokens, phraseIndex);
     markModelNumbers(parsedTerms);
     const terms = removeAsides(parsedTerms);
     const matches = findModelMatches(modelIndex, terms);
@@ -37,12 +45,16 @@ export function createTitleReader(models) {
     const reason = findRejectionReason(terms);
     const brand = chooseBrand(terms);
     const model = chooseModel(terms, matches, brand);
+    const type = model?.type ?? chooseType(terms, brand);
+    const schemeMatch = chooseSchemeMatch(terms, brand);
     return {
       isSet: reason === null,
       reason,
       brand: model?.brand ?? brand,
-      type: model?.type ?? chooseType(terms, brand),
+      type,
       model,
+      modelNumber: matches.length === 0 ? findModelNumber(terms, { brand, schemeMatch }) : null,
+      facts: readFacts({ tokens, terms, type, schemeMatch }),
     };
   }
 

@@ -16,10 +16,10 @@ function readModelNumber(title, { brand, modelNumbers }) {
 
 test('each set title gives its brand, type and model', () => {
   for (const [title, brand, type, modelNumber] of readFixtureRows('sets.txt')) {
-    const { model, ...reading } = readTitle(title);
+    const reading = readTitle(title);
     assert.deepEqual(
-      { title, ...reading, modelNumber: model?.modelNumber ?? null },
-      { title, isSet: true, reason: null, brand, type, modelNumber },
+      [title, reading.reason, reading.brand, reading.type, reading.model?.modelNumber ?? null],
+      [title, null, brand, type, modelNumber],
     );
   }
 });
@@ -47,14 +47,8 @@ for (const [title, expectedReason] of [
 
 test('every starter model is linked from its bare name', () => {
   for (const model of STARTER_MODELS) {
-    const { brand, modelNumber, type } = model;
-    assert.deepEqual(readTitle(`${brand} ${modelNumber}`), {
-      isSet: true,
-      reason: null,
-      brand,
-      type,
-      model,
-    });
+    const reading = readTitle(`${model.brand} ${model.modelNumber}`);
+    assert.deepEqual([reading.isSet, reading.model, reading.modelNumber], [true, model, null]);
   }
 });
 

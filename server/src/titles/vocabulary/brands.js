@@ -4,6 +4,7 @@
  * `type` marks a specialist. The other brands made TVs, and their monitors are `monitorType`
  * (by default "computer"), except in the sizes of `computerSizesIn`.
  * `isEra` marks names whose displays are CRTs unless the title says otherwise.
+ * After a name with `makesComputers`, an unknown number is more likely a computer's.
  */
 export const BRAND_GROUPS = [
   {
@@ -63,8 +64,14 @@ export const BRAND_GROUPS = [
   {
     type: 'computer',
     isEra: true,
-    names: `Acorn, Amdek, Amstrad, Atari, Commodore, DEC = Digital Equipment, Hazeltine, Heathkit,
-      Kaypro, Leading Edge, Lear Siegler, Microvitec, Robotron, Tandy, Taxan, Texas Instruments`,
+    names: `Amdek, Comrex, Hazeltine, Kaga, Lear Siegler, Microvitec, Sakata, Taxan, USI`,
+  },
+  {
+    type: 'computer',
+    isEra: true,
+    makesComputers: true,
+    names: `Acorn, Amstrad, Atari, Coleco, Commodore, DEC = Digital Equipment, Heathkit, Kaypro,
+      Leading Edge, Osborne, Robotron, Tandy, Texas Instruments`,
   },
   {
     type: 'broadcast',
@@ -144,5 +151,5 @@ export const PRODUCT_LINES = [
     type: 'computer',
     names: 'applecolor, applevision, colorsync, multiple scan, macintosh',
   },
-  { brand: 'Commodore', isEra: true, type: 'computer', names: 'amiga, c64' },
+  { brand: 'Commodore', isEra: true, type: 'computer', makesComputers: true, names: 'amiga, c64' },
 ];

@@ -63,6 +63,7 @@ export const PHRASE_GROUPS = {
   material: { role: 'material' },
   comparisonPrefix: { role: 'comparisonPrefix' },
   comparisonSuffix: { role: 'comparisonSuffix' },
+  modelLabel: { role: 'modelLabel' },
   article: { role: 'article' },
   // Known and neutral. A longer phrase here masks a misleading word ("cable ready").
   descriptor: { role: 'descriptor' },

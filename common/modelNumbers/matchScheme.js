@@ -1,0 +1,80 @@
+import { getNameKey } from './nameKey.js';
+import { COMPUTER_SCHEMES } from './schemes/computerMakers.js';
+import { JAPANESE_SCHEMES } from './schemes/japaneseMakers.js';
+import { PROFESSIONAL_SCHEMES } from './schemes/professionalMakers.js';
+import { SONY_SCHEMES } from './schemes/sony.js';
+import { TELEVISION_SCHEMES } from './schemes/televisionMakers.js';
+import { convertToNominalInches } from './screenSizes.js';
+
+/**
+ * Each brand's numbering schemes. The first scheme with a matching pattern wins.
+ *
+ * - `patterns` match the start of a name key. Their named groups are `prefix` (a hyphen follows it
+ *   in the usual spelling), `size` (inches, or a key of `sizes`), `sizeCm`, and `number` (what
+ *   follows the product line `line`).
+ * - `type` and `scanType` hold for every match. An unknown scan type is left out.
+ * - `nonCrt` marks other displays: `flatPanel`, `projection`, or `nonCrtHint` when not certain.
+ * - `isExclusive`: no other maker numbers anything this way, so the number tells the brand.
+ * - `isShared`: the brand numbers other products this way too. A Dell E520 is a computer.
+ * - `isSeries`: the start of a number, such as "PVM-20", which names no single model.
+ */
+const SCHEMES_BY_BRAND = {
+  Sony: SONY_SCHEMES,
+  ...JAPANESE_SCHEMES,
+  ...TELEVISION_SCHEMES,
+  ...COMPUTER_SCHEMES,
+  ...PROFESSIONAL_SCHEMES,
+};
+
+// What may follow a pattern's match: the rest of a number, but no word.
+const REMAINDER_PATTERN = /^(?!.*[a-z]{5})[a-z\d+]{0,9}$/;
+
+const RULES_BY_BRAND_KEY = new Map(
+  Object.entries(SCHEMES_BY_BRAND).map(([brand, schemes]) => [
+    getNameKey(brand),
+    schemes.flatMap((scheme) => scheme.patterns.map((pattern) => ({ brand, scheme, pattern }))),
+  ]),
+);
+const EXCLUSIVE_RULES = [...RULES_BY_BRAND_KEY.values()]
+  .flat()
+  .filter((rule) => rule.scheme.isExclusive);
+
+export const SCHEME_BRAND_KEYS = [...RULES_BY_BRAND_KEY.keys()];
+
+function formatModelNumber(key, { line }, { prefix, number }) {
+  if (line) {
+    return `${line} ${number.toUpperCase()}`;
+  }
+  return (prefix ? `${prefix}-${key.slice(prefix.length)}` : key).toUpperCase();
+}
+
+function decodeSize({ sizes }, { size, sizeCm }) {
+  if (sizeCm) {
+    return convertToNominalInches(Number(sizeCm));
+  }
+  if (!size) {
+    return null;
+  }
+  return sizes ? (sizes[size] ?? null) : Number(size);
+}
+
+/**
+ * Returns `{brand, scheme, modelNumber, screenSizeIn}` for the name key of a number, or null.
+ * With a null `brandKey`, only exclusive schemes match.
+ */
+export function matchScheme(brandKey, numberKey) {
+  const rules = brandKey === null ? EXCLUSIVE_RULES : (RULES_BY_BRAND_KEY.get(brandKey) ?? []);
+  for (const { brand, scheme, pattern } of rules) {
+    const match = pattern.exec(numberKey);
+    if (match && (scheme.nonCrt || REMAINDER_PATTERN.test(numberKey.slice(match[0].length)))) {
+      const groups = match.groups ?? {};
+      return {
+        brand,
+        scheme,
+        modelNumber: formatModelNumber(numberKey, scheme, groups),
+        screenSizeIn: decodeSize(scheme, groups),
+      };
+    }
+  }
+  return null;
+}

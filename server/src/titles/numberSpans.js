@@ -1,0 +1,63 @@
+import { getClauseNeighbor } from './terms.js';
+
+// "KV X 2581" has two terms before its digits, and "38-V20101-60" has two after its first.
+const MAX_AFFIX_TERM_COUNT = 2;
+// "KV", or the "13N" of "13N-M100".
+const PREFIX_PATTERN = /^\d{0,2}[a-z]{1,4}$/;
+// The "PN" of "TM-1010 PN".
+const SPACED_SUFFIX_PATTERN = /^([a-z]{1,2}|md[a-z])$/;
+const HYPHENATED_SUFFIX_PATTERN = /^([a-z]{1,3}|[a-z]{0,3}\d[a-z\d]{0,5})$/;
+
+export function joinTermTexts(terms) {
+  return terms.map((term) => term.text).join('');
+}
+
+function isPrefix(term, nextTerm) {
+  const isWord = term.role === 'productLine' || nextTerm.separator === '-';
+  return (
+    term.role !== 'modelNumber' &&
+    term.role !== 'size' &&
+    (isWord || PREFIX_PATTERN.test(term.text))
+  );
+}
+
+/** Lists the indexes where a number with digits at `index` can start, from the nearest. */
+export function listStartIndexes(terms, index) {
+  const startIndexes = [index];
+  for (let offset = 1; offset <= MAX_AFFIX_TERM_COUNT; offset += 1) {
+    const term = getClauseNeighbor(terms, index, -offset);
+    if (!term || !isPrefix(term, terms[index - offset + 1])) {
+      break;
+    }
+    startIndexes.push(index - offset);
+  }
+  return startIndexes;
+}
+
+function isFollowedBySuffix(terms, index) {
+  const term = getClauseNeighbor(terms, index, 1);
+  if (term?.text === '+') {
+    return term.separator === '' && terms[index + 2]?.separator !== '';
+  }
+  if (term?.separator === '-') {
+    const isWord = !['unknown', 'code', 'year'].includes(term.role) && term.text.length > 1;
+    return !isWord && HYPHENATED_SUFFIX_PATTERN.test(term.text);
+  }
+  return (
+    term?.separator === ' ' &&
+    term.role === 'unknown' &&
+    SPACED_SUFFIX_PATTERN.test(term.text) &&
+    /\d$/.test(terms[index].text) &&
+    // In "KV-1442 RM-694", the letters start another number.
+    terms[index + 2]?.separator !== '-'
+  );
+}
+
+/** Returns the index of the last suffix of the number at `index`: "1084S-D2", "TM-1010 PN". */
+export function findEndIndex(terms, index) {
+  let endIndex = index;
+  while (endIndex - index < MAX_AFFIX_TERM_COUNT && isFollowedBySuffix(terms, endIndex)) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
