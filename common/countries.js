@@ -15,3 +15,6 @@ export function getCountryName(country) {
 export function getCountryCurrency(country) {
   return countries[country]?.currency[0] ?? 'USD';
 }
+
+/** These have country codes of their own, and use the ZIP codes and units of the United States. */
+export const US_TERRITORIES = ['AS', 'GU', 'MP', 'PR', 'VI'];

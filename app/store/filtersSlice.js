@@ -56,6 +56,7 @@ const filtersSlice = createSlice({
   },
   selectors: {
     selectFilterParams: (filters) => filters.params,
+    selectHomeCountry: (filters) => (filters.home ?? filters.params).country,
     selectNeedsOrigin: (filters) => !filters.isOriginChosen && !filters.params.postalCode,
   },
 });
@@ -69,4 +70,4 @@ export const {
   prefillHomeOrigin,
   removeHomeOrigin,
 } = filtersSlice.actions;
-export const { selectFilterParams, selectNeedsOrigin } = filtersSlice.selectors;
+export const { selectFilterParams, selectHomeCountry, selectNeedsOrigin } = filtersSlice.selectors;

@@ -1,18 +1,12 @@
 import { getCountryName } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
+import { getUnits } from './units.js';
 
 const MAX_NAMED_COUNTRY_COUNT = 3;
 
 /** Formats the distance as "12 mi", or "~12 mi" when approximate. Returns null when unknown. */
 export function formatDistance({ distanceMi, isLocationApproximate }) {
-  if (distanceMi == null) {
-    return null;
-  }
-  const miles = Math.max(1, Math.round(distanceMi)).toLocaleString('en-US');
-  if (isLocationApproximate) {
-    return `~${miles} mi`;
-  }
-  return distanceMi < 1 ? '<1 mi' : `${miles} mi`;
+  return getUnits('US').formatDistance(distanceMi, isLocationApproximate);
 }
 
 export function formatLocality({ locality, country }) {

@@ -4,12 +4,13 @@ import { SET_SOURCES, SET_TYPES } from '@scanline-scout/common/enums.js';
 import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import fc from 'fast-check';
-import { describeFilters } from '../../app/components/filters/describeFilters.js';
 import {
   convertFiltersToFormValues,
   convertFormValuesToFilters,
 } from '../../app/components/filters/filterFormValues.js';
+import { describeFilters } from '../../app/utils/describeFilters.js';
 import { getWiderRadius, normalizeFilters } from '../../app/utils/filters.js';
+import { getUnits } from '../../app/utils/units.js';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };
 
@@ -78,5 +79,6 @@ for (const [filters, expectedLabel] of [
 }
 
 test('widening at least doubles the radius, up to any distance', () => {
-  assert.deepEqual([5, 25, 50, 100, 250, 300].map(getWiderRadius), [25, 50, 100, 250, 500, 'any']);
+  const radii = [5, 25, 50, 100, 250, 300].map((radius) => getWiderRadius(radius, getUnits('US')));
+  assert.deepEqual(radii, [25, 50, 100, 250, 500, 'any']);
 });

@@ -2,6 +2,7 @@ import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useUnits } from '../../hooks/useUnits.js';
 import { clearFilters, selectFilterParams, updateFilters } from '../../store/filtersSlice.js';
 import { getWiderRadius, hasRadius } from '../../utils/filters.js';
 import Button from '../ui/Button.js';
@@ -14,8 +15,9 @@ const NoMatches = () => {
   const dispatch = useDispatch();
   const filters = useSelector(selectFilterParams);
   const { saveSearch } = useFiltersSheet();
+  const units = useUnits();
   const isFiltered = useActiveFilters().length > 0;
-  const widerRadius = hasRadius(filters) ? getWiderRadius(filters.radiusMi) : null;
+  const widerRadius = hasRadius(filters) ? getWiderRadius(filters.radiusMi, units) : null;
 
   if (!isFiltered) {
     return (
@@ -35,7 +37,9 @@ const NoMatches = () => {
         {widerRadius && (
           <Button
             label={
-              widerRadius === ANY_RADIUS ? 'Search any distance' : `Widen to ${widerRadius} mi`
+              widerRadius === ANY_RADIUS
+                ? 'Search any distance'
+                : `Widen to ${units.formatDistance(widerRadius)}`
             }
             onPress={() => dispatch(updateFilters({ radiusMi: widerRadius }))}
           />

@@ -1,13 +1,13 @@
-import { DEFAULT_COUNTRY } from '@scanline-scout/common/countries.js';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectFilterParams } from '../../store/filtersSlice.js';
+import { getOrigin } from '../../utils/filters.js';
 
 function selectViewerOrigin(state) {
-  const { postalCode, country = DEFAULT_COUNTRY } = selectFilterParams(state);
-  return { postalCode, country };
+  const { locality, ...origin } = getOrigin(selectFilterParams(state));
+  return origin;
 }
 
-/** Returns the `{postalCode, country}` that distances and shipping are relative to. */
+/** Returns what distances and shipping are relative to: `{country, postalCode?, lat?, lng?}`. */
 export function useViewerOrigin() {
   return useSelector(selectViewerOrigin, shallowEqual);
 }

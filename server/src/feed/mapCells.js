@@ -1,6 +1,6 @@
 import { convertToDegrees, convertToRadians } from '@scanline-scout/common/distance.js';
 import sql from 'sql-template-tag';
-import { buildBoxCondition } from './filterConditions.js';
+import { buildBoxCondition } from './geometry.js';
 
 // A cell is `{shift, x, y}`: the sets whose `map_x >> shift` is x and `map_y >> shift` is y.
 // The projection below is that of the `map_x` and `map_y` columns.

@@ -1,10 +1,7 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
-import {
-  buildBoxCondition,
-  buildFilterCondition,
-  buildInFeedCondition,
-} from './filterConditions.js';
+import { buildFilterCondition, buildInFeedCondition } from './filterConditions.js';
+import { buildBoxCondition } from './geometry.js';
 import {
   buildCellKeyExpression,
   chooseCellShift,

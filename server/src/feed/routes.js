@@ -1,9 +1,4 @@
-import {
-  Joi,
-  idField,
-  latitudeField,
-  longitudeField,
-} from '@scanline-scout/common/schemas/fields.js';
+import { Joi, latitudeField, longitudeField } from '@scanline-scout/common/schemas/fields.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { cursorField } from '../http/pagination.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
@@ -19,7 +14,6 @@ const feedQuerySchema = filtersSchema.keys({
   page: Joi.alternatives(Joi.number().integer().min(1).max(MAX_PAGE_NUMBER), cursorField)
     .empty('')
     .messages({ 'alternatives.match': PAGE_MESSAGE, 'alternatives.types': PAGE_MESSAGE }),
-  modelId: idField.label('Model'),
   cluster: Joi.string().custom(
     (cellId, helpers) => parseCellId(cellId) ?? helpers.message('Cluster is not valid.'),
   ),

@@ -42,9 +42,12 @@ export async function resolvePostalCode(database, { postalCode, country }) {
   );
 }
 
-/** Returns the point that `filters` measure distances from, or null without a postal code. */
-export async function resolveFilterOrigin(database, filters) {
-  return filters.postalCode ? resolvePostalCode(database, filters) : null;
+/** Returns the point that `filters` measure distances from, or null when they name no place. */
+export async function resolveFilterOrigin(database, { lat, lng, postalCode, country }) {
+  if (lat !== undefined) {
+    return { lat, lng };
+  }
+  return postalCode ? resolvePostalCode(database, { postalCode, country }) : null;
 }
 
 /** Returns the nearest town with the nearest postal code of its country, or null far from both. */

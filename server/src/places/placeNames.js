@@ -2,6 +2,11 @@ import { foldText } from '@scanline-scout/common/text.js';
 
 const ABBREVIATIONS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
 
+/** Folds "ae", "oe" and "ue" as `foldText` folds umlauts. The "ue" of "Neuen" or "Aue" is none. */
+export function foldUmlautSpellings(foldedText) {
+  return foldedText.replace(/(a|o|(?<![aeq])u)e/g, '$1');
+}
+
 /** Returns the key under which "St. Louis" and "saint louis" are equal. */
 export function getPlaceKey(name) {
   return foldText(name)

@@ -1,21 +1,68 @@
 import { foldText } from '@scanline-scout/common/text.js';
+import { foldUmlautSpellings } from '../places/placeNames.js';
 
-// Search matches by prefix and ignores case, accents, spaces and hyphens. Tokens hold only letters
-// and digits, so they are safe inside tsvector and tsquery literals.
+// Search matches by prefix and ignores case, accents, spaces and hyphens. Tokens hold only letters,
+// digits and underscores, so they are safe inside tsvector and tsquery literals. Typed words have
+// no underscore, so a token with one cannot be matched by accident.
+
+/** Raise this when tokens or queries change: stored sets and saved searches are then rebuilt. */
+export const SEARCH_TEXT_VERSION = 2;
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
+const SIZE_PATTERN =
+  /(?<![\p{L}\p{N}.])(\d{1,2}(?:[.,]\d{1,2})?)[ -]?(?:["“”]|['’′]{2}|(?:inch(?:es)?|in|zoll)(?![\p{L}\p{N}]))/gu;
+// A phone's keyboard can turn a hyphen into a dash.
+const EXCLUSION_PATTERN = /(?<=^|\s)[-–—−](?:["“„]([^"“”]+)["“”]|(\p{L}\S*))/gu;
+
 const MAX_TOKEN_LENGTH = 24;
 const MAX_QUERY_WORD_COUNT = 12;
 // "PVM 20 M2 U" is the longest way in which sellers split a model number.
 const MAX_JOINED_WORD_COUNT = 4;
 const MAX_MODEL_AFFIX_LENGTH = 4;
+// Sellers state the size of the tube or that of the picture.
+const MAX_STATED_SIZE_DIFFERENCE_IN = 2;
 
-function splitWords(text) {
-  return foldText(text).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
+const STOP_WORDS = new Set(['and', 'und', 'with', 'mit', 'the']);
+// German joins these to the end of another word, as in "Röhrenfernseher".
+const COMPOUND_HEAD_PATTERN = /(?<=\p{L}{2})(?:fernseh|monitor|bildschirm|rohre)\p{L}*/u;
+const PHRASE_REPLACEMENTS = [
+  [/\bs[ -]video\b/g, 'svideo'],
+  [/\bb ?(?:&|and ) ?o\b/g, 'bang olufsen'],
+];
+
+// These match as whole words. As prefixes, "tv" would find "600 TVL", and "Loewe" "lowest".
+const TELEVISION_TOKEN = '_tv';
+const EXACT_TOKENS_BY_WORD = new Map([
+  ...['tv', 'tvs', 'television', 'televisions', 'telly'].map((word) => [word, TELEVISION_TOKEN]),
+  ['lowe', '_loewe'],
+]);
+
+const SCAN_TYPE_TOKENS = {
+  '15khz': ['15khz', '240p'],
+  multiformat: ['multiformat', '15khz', '240p'],
+  '31khz': ['31khz'],
+};
+
+/** Splits `text` into words in the form in which search compares them. */
+export function splitWords(text) {
+  const words = foldText(text).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
+  return words.map((word) => (/^\p{L}{4,}$/u.test(word) ? foldUmlautSpellings(word) : word));
 }
 
 function hasDigit(word) {
   return /\d/.test(word);
+}
+
+function truncateToken(token) {
+  return token.length > MAX_TOKEN_LENGTH ? [...token].slice(0, MAX_TOKEN_LENGTH).join('') : token;
+}
+
+function findStatedSizes(foldedText) {
+  return [...foldedText.matchAll(SIZE_PATTERN)].map(([, size]) => Number(size.replace(',', '.')));
+}
+
+function formatSizeToken(sizeIn) {
+  return `${Math.round(sizeIn)}_in`;
 }
 
 function canBeModelNumberPart(word) {
@@ -37,31 +84,81 @@ function tokenizeText(text) {
     // A query for the word alone still matches, as a prefix of the joined token.
     const token = joinFollowingWords(words, index);
     const digitIndex = word.search(/\d/);
-    return digitIndex > 0 ? [token, token.slice(digitIndex)] : [token];
+    return [
+      token,
+      digitIndex > 0 && token.slice(digitIndex),
+      EXACT_TOKENS_BY_WORD.get(word),
+      COMPOUND_HEAD_PATTERN.exec(word)?.[0],
+    ];
   });
 }
 
-/** Returns the value of `sets.search_tokens`, as text to cast to tsvector. */
-export function buildSearchTokens({ title, brand, modelNumber }) {
-  const tokens = [...tokenizeText(title), ...tokenizeText(`${brand ?? ''} ${modelNumber ?? ''}`)];
-  return tokens.map(truncateToken).join(' ');
+function listSizeTokens(title, screenSizeIn) {
+  const statedSizes = findStatedSizes(foldText(title)).filter(
+    (sizeIn) => Math.abs(sizeIn - (screenSizeIn ?? sizeIn)) <= MAX_STATED_SIZE_DIFFERENCE_IN,
+  );
+  return [screenSizeIn, ...statedSizes].filter(Boolean).map(formatSizeToken);
 }
 
-function truncateToken(token) {
-  return token.length > MAX_TOKEN_LENGTH ? [...token].slice(0, MAX_TOKEN_LENGTH).join('') : token;
+/** Returns the value of `sets.search_tokens`, as text to cast to tsvector. */
+export function buildSearchTokens(set) {
+  const { title, otherTitles, brand, modelNumber, tubeType, inputs } = set;
+  const modelName = `${brand ?? ''} ${modelNumber ?? ''}`;
+  const texts = [title, otherTitles, modelName, tubeType, inputs].flat().filter(Boolean);
+  const tokens = [
+    ...texts.flatMap(tokenizeText),
+    ...listSizeTokens(title, set.screenSizeIn),
+    ...(SCAN_TYPE_TOKENS[set.scanType] ?? []),
+    set.type === 'tv' && TELEVISION_TOKEN,
+  ];
+  return tokens.filter(Boolean).map(truncateToken).join(' ');
+}
+
+function buildPrefixTerm(word) {
+  return `${truncateToken(word)}:*`;
+}
+
+/** Short words keep their "s", so that "NES" does not find "NEC". */
+export function removePluralEnding(word) {
+  return word.replace(/(?<=^\p{L}{2,}[^\ds])(?:(?<=x|ch|sh)es|s)$/u, '');
 }
 
 /** A query word matches alone, or as the continuation of the words before it ("20 m2"). */
 function buildWordTerm(words, index) {
-  const parts = words.slice(Math.max(0, index + 1 - MAX_JOINED_WORD_COUNT), index + 1);
-  const prefixes = parts.map((_part, startIndex) =>
-    truncateToken(parts.slice(startIndex).join('')),
-  );
-  return `(${prefixes.map((prefix) => `${prefix}:*`).join(' | ')})`;
+  const word = words[index];
+  const previousWords = words.slice(Math.max(0, index + 1 - MAX_JOINED_WORD_COUNT), index);
+  // A title can have the two parts of "pvm20m4u" in either order.
+  const [, series, number] = /^(\p{L}{2,})(\d.+)$/u.exec(word) ?? [];
+  const alternatives = [
+    EXACT_TOKENS_BY_WORD.get(word) ?? buildPrefixTerm(removePluralEnding(word)),
+    ...previousWords.map((_word, startIndex) =>
+      buildPrefixTerm(previousWords.slice(startIndex).join('') + removePluralEnding(word)),
+    ),
+    series && `${buildPrefixTerm(series)} & ${buildPrefixTerm(number)}`,
+  ];
+  return `(${alternatives.filter(Boolean).join(' | ')})`;
 }
 
-/** Returns `query` as text to cast to tsquery, or null when it has no letter or digit. */
+function buildTerms(foldedText) {
+  const text = PHRASE_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    foldedText.replace(SIZE_PATTERN, ' '),
+  );
+  const words = splitWords(text)
+    .filter((word) => !STOP_WORDS.has(word))
+    .slice(0, MAX_QUERY_WORD_COUNT);
+  return [
+    ...findStatedSizes(foldedText).map(formatSizeToken),
+    ...words.map((_word, index) => buildWordTerm(words, index)),
+  ];
+}
+
+/** Returns `query` as text to cast to tsquery, or null when it has nothing to search for. */
 export function buildSearchQuery(query) {
-  const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  return words.map((_word, index) => buildWordTerm(words, index)).join(' & ') || null;
+  const text = foldText(query);
+  const exclusions = [...text.matchAll(EXCLUSION_PATTERN)]
+    .map(([, phrase, word]) => buildTerms(phrase ?? word).join(' & '))
+    .filter(Boolean)
+    .map((term) => `!(${term})`);
+  return [...buildTerms(text.replace(EXCLUSION_PATTERN, ' ')), ...exclusions].join(' & ') || null;
 }
