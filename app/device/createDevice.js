@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Linking } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
+import { clipboard } from './clipboard.js';
 import { createConnectivity } from './connectivity.js';
 import { createCrashReports } from './crashReports.js';
-import { deletePickerCopies, files } from './files.js';
+import { files } from './files.js';
 import { location } from './location.js';
 import MapView from './MapView.js';
 import { passkeys } from './passkeys.js';
@@ -23,13 +24,11 @@ function setTheme(theme) {
 
 /** Starts the phone's platform services and returns them as the `device` that App takes. */
 export function createDevice(apiUrl) {
-  const crashReports = createCrashReports();
-  deletePickerCopies().catch(crashReports.recordError);
-
   return {
     storage: AsyncStorage,
     secureStore,
     connectivity: createConnectivity(apiUrl),
+    clipboard,
     photos,
     files,
     location,
@@ -37,7 +36,7 @@ export function createDevice(apiUrl) {
     share: { shareLink },
     haptics: { triggerImpact: () => HapticFeedback.trigger('impactLight') },
     push,
-    crashReports,
+    crashReports: createCrashReports(),
     system: { openAppSettings: () => Linking.openSettings(), setTheme },
     map: { MapView },
   };

@@ -27,7 +27,12 @@ export function createFakeDevice(overrides) {
       pickFromLibrary: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
       takeWithCamera: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
     },
-    files: { listDraftPhotos: async () => [] },
+    files: {
+      listDraftPhotos: async () => [],
+      listPickerCopies: async () => [],
+      deletePickedFiles: async () => {},
+    },
+    clipboard: { readText: jest.fn(async () => '') },
     location: {
       hasPermission: async () => false,
       getCurrentPosition: jest.fn(async () => ({ status: 'denied' })),

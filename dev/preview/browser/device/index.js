@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clipboard } from './clipboard.js';
 import { connectivity } from './connectivity.js';
 import { files } from './files.js';
 import { location } from './location.js';
@@ -13,6 +14,7 @@ export const device = {
   storage: AsyncStorage,
   secureStore,
   connectivity,
+  clipboard,
   photos,
   files,
   location,
