@@ -7,7 +7,7 @@ import { findsScreens } from '../finds/screens.js';
 import { messagesScreens } from '../messages/screens.js';
 import { moderationScreens } from '../moderation/screens.js';
 import { savedSearchesScreens } from '../savedSearches/screens.js';
-import SetDetailScreen from '../sets/SetDetailScreen.js';
+import SetDetailScreen from '../setDetail/SetDetailScreen.js';
 
 /** Every screen above the tabs: `{name, component, options?, path?, alias?}`. */
 export const STACK_SCREENS = [
