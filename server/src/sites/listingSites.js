@@ -106,8 +106,7 @@ export const LISTING_SITES = [
     ],
     variationParameter: 'var',
     marketplace: 'ebay',
-    buildExternalIds: (id, variationId) =>
-      [...new Set(['0', variationId ?? '0'])].map((suffix) => `v1|${id}|${suffix}`),
+    buildExternalIds: (id) => [`v1|${id}|0`],
   },
   {
     key: 'reverb',

@@ -48,9 +48,7 @@ function matchForm(url, site, form) {
     url: cleanUrl.href,
     linkKey: `${site.key}:${id ?? path}`,
     marketplace: isIngested ? site.marketplace : null,
-    externalIds: isIngested
-      ? site.buildExternalIds(id, parameters.get(site.variationParameter))
-      : [],
+    externalIds: isIngested ? site.buildExternalIds(id) : [],
   };
 }
 

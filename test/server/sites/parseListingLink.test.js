@@ -150,7 +150,7 @@ for (const [url, siteName] of [
 
 for (const [url, marketplace, externalIds] of [
   ['https://www.ebay.com/itm/123456789012', 'ebay', ['v1|123456789012|0']],
-  ['https://www.ebay.de/itm/123?var=45', 'ebay', ['v1|123|0', 'v1|123|45']],
+  ['https://www.ebay.de/itm/123?var=45', 'ebay', ['v1|123|0']],
   ['https://reverb.com/item/12345678-sony-pvm', 'reverb', ['12345678']],
 ]) {
   test(`${url} names the ids of its ingested listing`, () => {
