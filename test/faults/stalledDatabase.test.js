@@ -5,21 +5,17 @@ import { signUpUser } from '../support/httpClient.js';
 import { runWithTableLocked, waitForBlockedWrite } from './support/backends.js';
 import { createDeployment } from './support/deployment.js';
 
-test(
-  'a request on a stalled connection times out with a 503',
-  { timeout: 120_000 },
-  async (context) => {
-    const { database, startRelayedServer } = await createDeployment(context);
-    const server = await startRelayedServer();
-    const user = await signUpUser(server.url);
+test('a request on a stalled connection times out with a 503', async (context) => {
+  const { database, startRelayedServer } = await createDeployment(context);
+  const server = await startRelayedServer({}, { timing: { queryTimeoutMs: 2000 } });
+  const user = await signUpUser(server.url);
 
-    let pendingReply;
-    await runWithTableLocked(database, 'collection_items', async () => {
-      pendingReply = user.post('/sets', buildFind({ kind: 'bought' }));
-      await waitForBlockedWrite(database, 'collection_items');
-      server.relay.stallConnections();
-    });
+  let pendingReply;
+  await runWithTableLocked(database, 'collection_items', async () => {
+    pendingReply = user.post('/sets', buildFind({ kind: 'bought' }));
+    await waitForBlockedWrite(database, 'collection_items');
+    server.relay.stallConnections();
+  });
 
-    assert.equal((await pendingReply).status, 503);
-  },
-);
+  assert.equal((await pendingReply).status, 503);
+});

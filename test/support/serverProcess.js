@@ -53,11 +53,14 @@ export function runAdminCommand(commandArguments, environment) {
   return spawnEntry('admin.js', commandArguments, environment).result;
 }
 
-/** Starts `npm start`'s entry on a free port. `stop(signal)` resolves as `runAdminCommand` does. */
-export async function startServerProcess(environment, options) {
+/**
+ * Starts `npm start`'s entry on a free port. `timing` replaces the intervals and timeouts of
+ * `runServer`. `stop(signal)` resolves as `runAdminCommand` does.
+ */
+export async function startServerProcess(environment, { timing, ...options } = {}) {
   const { child, output, result } = spawnEntry(
-    'main.js',
-    [],
+    timing ? '../test/support/timedServerEntry.js' : 'main.js',
+    timing ? [JSON.stringify(timing)] : [],
     { PORT: '0', ...environment },
     options,
   );

@@ -1,84 +1,114 @@
-import { MINUTE_MS } from '@scanline-scout/common/durations.js';
-import sql from 'sql-template-tag';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { createPool } from '../database/pool.js';
-import { JOBS } from './jobList.js';
+import { createJobSession } from './jobSession.js';
 
 const QUERY_TIMEOUT_MS = 10 * MINUTE_MS;
+// Every tick uses the session, so only a dead connection is silent this much longer than a tick.
+const SESSION_TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
+// A tick starts its next job when the last has finished, or after this time. Idle jobs so share
+// one connection, and a slow job holds up no other.
+const START_INTERVAL_MS = 100;
 
-/** Returns true on the one server that inserts the row of `scheduledAt`. */
-async function claimTick(database, scheduledAt) {
-  const { rowCount } = await database.query(sql`
-    WITH deleted_ticks AS (
-      DELETE FROM job_ticks WHERE scheduled_at < ${scheduledAt}::timestamptz - interval '1 hour'
-    )
-    INSERT INTO job_ticks (scheduled_at) VALUES (${scheduledAt}) ON CONFLICT DO NOTHING`);
-  return rowCount === 1;
-}
-
-/** The jobs run concurrently, so that a slow one delays no other. The next tick is the retry. */
-async function runJobs(services, { signal, scheduledAt }) {
-  const { logger } = services;
-  await Promise.all(
-    JOBS.map(async (job) => {
-      try {
-        await job.run(services, { signal });
-        logger.debug({ job: job.name, scheduledAt }, 'Job finished');
-      } catch (error) {
-        logger.error({ err: error, job: job.name }, 'Job failed');
-      }
-    }),
-  );
-}
-
-async function runTick(services, { signal, scheduledAt }) {
-  try {
-    if (await claimTick(services.database, scheduledAt)) {
-      await runJobs(services, { signal, scheduledAt });
-    }
-  } catch (error) {
-    services.logger.error({ err: error, scheduledAt }, 'Claiming the tick failed');
-  }
-}
-
-/** Runs every job now and then each minute. One server runs each minute's jobs. */
-export function startScheduler(services) {
-  const { settings, logger } = services;
+/**
+ * Runs each of `jobs` now, on each tick that this server claims, and when its `channel` is notified.
+ * A job that is running on any server is not started again.
+ */
+export function startScheduler(services, { jobs, tickIntervalMs }) {
+  const { settings, logger, adapters } = services;
   const shutdownController = new AbortController();
-  const { signal } = shutdownController;
-  // A pool of their own, so that jobs never hold the connections that requests need.
+  const shutdownSignal = shutdownController.signal;
+  // Apart from the requests' pool, and large enough for every job and marketplace at once.
   const database = createPool({
     databaseUrl: settings.databaseUrl,
     logger,
-    maxConnections: 5,
+    maxConnections: jobs.length + 2 * adapters.length,
     queryTimeoutMs: QUERY_TIMEOUT_MS,
   });
-  const jobServices = { ...services, database };
-  const pendingRuns = new Set();
-  let timeoutId;
+  const session = createJobSession(services, {
+    channels: jobs.flatMap((job) => job.channel ?? []),
+    onNotification: (channel) => wakeJob(jobs.find((job) => job.channel === channel)),
+    timeoutMs: tickIntervalMs + SESSION_TIMEOUT_MARGIN_MS,
+  });
+  const runsByJob = new Map();
+  const wakeTimersByJob = new Map();
+  const jobsToRepeat = new Set();
 
-  function trackRun(run) {
-    pendingRuns.add(run);
-    run.then(() => pendingRuns.delete(run));
+  async function runJob(job, { signal, scheduledAt }) {
+    const result = await job.run({ ...services, database }, { signal });
+    logger.debug({ job: job.name, scheduledAt }, 'Job finished');
+    clearTimeout(wakeTimersByJob.get(job));
+    if (result?.nextRunDelayMs < tickIntervalMs) {
+      wakeTimersByJob.set(job, setTimeout(wakeJob, result.nextRunDelayMs, job).unref());
+    }
   }
 
-  function scheduleNextTick() {
-    const scheduledAt = new Date((Math.floor(Date.now() / MINUTE_MS) + 1) * MINUTE_MS);
-    timeoutId = setTimeout(() => {
-      trackRun(runTick(jobServices, { signal, scheduledAt }));
-      scheduleNextTick();
-    }, scheduledAt - Date.now());
+  function runJobUnlessLocked(job, scheduledAt) {
+    if (job.runsOnEveryServer) {
+      return runJob(job, { signal: shutdownSignal, scheduledAt });
+    }
+    return session.runExclusively(job.name, (lossSignal) =>
+      runJob(job, { signal: AbortSignal.any([shutdownSignal, lossSignal]), scheduledAt }),
+    );
   }
 
-  trackRun(runJobs(jobServices, { signal }));
-  scheduleNextTick();
+  /** Resolves when the run has ended, or at once if the job is already running. */
+  async function startJob(job, scheduledAt) {
+    if (shutdownSignal.aborted || runsByJob.has(job)) {
+      return;
+    }
+    const run = runJobUnlessLocked(job, scheduledAt).catch((error) => {
+      logger.error({ err: error, job: job.name }, 'Job failed');
+    });
+    runsByJob.set(job, run);
+    await run;
+    runsByJob.delete(job);
+    if (jobsToRepeat.delete(job)) {
+      startJob(job);
+    }
+  }
+
+  /** A running job may already have looked for work, so it runs once more. */
+  function wakeJob(job) {
+    if (runsByJob.has(job)) {
+      jobsToRepeat.add(job);
+    } else {
+      startJob(job);
+    }
+  }
+
+  async function startJobs(dueJobs, scheduledAt) {
+    for (const job of dueJobs) {
+      await Promise.race([startJob(job, scheduledAt), sleep(START_INTERVAL_MS)]);
+    }
+  }
+
+  async function runTicks() {
+    await startJobs(jobs);
+    while (!shutdownSignal.aborted) {
+      const scheduledAt = new Date((Math.floor(Date.now() / tickIntervalMs) + 1) * tickIntervalMs);
+      try {
+        await sleep(Math.max(0, scheduledAt - Date.now()), null, { signal: shutdownSignal });
+        const isClaimed = await session.claimTick(scheduledAt);
+        const dueJobs = jobs.filter((job) => isClaimed || job.runsOnEveryServer);
+        await startJobs(dueJobs, scheduledAt);
+      } catch (error) {
+        if (!shutdownSignal.aborted) {
+          logger.error({ err: error, scheduledAt }, 'Claiming the tick failed');
+        }
+      }
+    }
+  }
+
+  const tickLoop = runTicks();
   logger.info('Scheduler started');
 
   return {
     async stop() {
-      clearTimeout(timeoutId);
       shutdownController.abort();
-      await Promise.all(pendingRuns);
-      await database.end();
+      await tickLoop;
+      await Promise.all(runsByJob.values());
+      await Promise.all([session.close(), database.end()]);
     },
   };
 }

@@ -1,19 +1,18 @@
-import { SECOND_MS } from '@scanline-scout/common/durations.js';
 import { createPool } from '../database/pool.js';
-
-// The adapter's heartbeat arrives every 5 seconds, so only a dead connection is idle this long.
-const QUERY_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Returns the pool of the Socket.IO adapter, which publishes with `query` and listens on a client
  * from `connect`. The adapter neither reports nor releases a lost listener, so this pool does both.
  */
-export function createAdapterPool({ settings, logger }, { onNotification, onListenerLost }) {
+export function createAdapterPool(
+  { settings, logger },
+  { queryTimeoutMs, onNotification, onListenerLost },
+) {
   const pool = createPool({
     databaseUrl: settings.databaseUrl,
     logger,
     maxConnections: 2,
-    queryTimeoutMs: QUERY_TIMEOUT_MS,
+    queryTimeoutMs,
   });
   let listener = null;
   let isConnecting = false;

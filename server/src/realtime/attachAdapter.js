@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@scanline-scout/common/durations.js';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createAdapterPool } from './adapterPool.js';
 
@@ -11,7 +12,7 @@ const RESYNC_EVENT = 'resync';
  * whenever they reconnect, so every server makes its clients reconnect after such an interruption.
  */
 export function attachAdapter(io, services) {
-  const { logger } = services;
+  const { logger, socketHeartbeatMs = 5 * SECOND_MS } = services;
   let isInterrupted = false;
 
   // Closing the transport, unlike a disconnect packet, makes the client reconnect.
@@ -22,6 +23,8 @@ export function attachAdapter(io, services) {
   }
 
   const pool = createAdapterPool(services, {
+    // The listener receives every heartbeat, so only a dead connection is idle this long.
+    queryTimeoutMs: 3 * socketHeartbeatMs,
     onListenerLost() {
       isInterrupted = true;
       // Another server may still have the database.
@@ -42,7 +45,9 @@ export function attachAdapter(io, services) {
     logger.warn({ err: error }, 'Socket.IO adapter query failed');
   }
 
-  io.adapter(createAdapter(pool, { errorHandler: handleAdapterError }));
+  io.adapter(
+    createAdapter(pool, { heartbeatInterval: socketHeartbeatMs, errorHandler: handleAdapterError }),
+  );
   io.on(RESYNC_EVENT, reconnectLocalClients);
   return pool;
 }

@@ -34,10 +34,10 @@ export async function createDeployment(context, { createDatabase = createTestDat
   }
 
   /** Starts a server whose database connections pass through its `relay`. */
-  async function startRelayedServer(overrides) {
+  async function startRelayedServer(overrides, options) {
     const relay = await startDatabaseRelay(testDatabase.url);
     context.after(() => relay.close());
-    return { ...(await startServer({ DATABASE_URL: relay.url, ...overrides })), relay };
+    return { ...(await startServer({ DATABASE_URL: relay.url, ...overrides }, options)), relay };
   }
 
   async function signUpModerator(server) {
