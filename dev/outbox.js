@@ -12,6 +12,7 @@ export function createOutbox({ onMail } = {}) {
       },
     },
     pushSender: {
+      platforms: ['ios', 'android'],
       async sendPush(device, notification) {
         pushes.push({ device, ...notification });
         return 'delivered';

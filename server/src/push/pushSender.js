@@ -13,17 +13,16 @@ function createConfiguredSenders(settings) {
   }
 }
 
-/** `sendPush` resolves to 'delivered' or 'unregistered', and throws when a retry may succeed. */
+/**
+ * `platforms` lists those that have a key. For one of them, `sendPush` resolves to 'delivered' or
+ * 'unregistered', and throws when a retry may succeed.
+ */
 export function createPushSender(settings) {
   const sendersByPlatform = createConfiguredSenders(settings);
   return {
-    async sendPush(registration, notification) {
-      const sender = sendersByPlatform[registration.platform];
-      if (!sender) {
-        throw new Error(`No push gateway is configured for platform=${registration.platform}`);
-      }
-      return sender.sendPush(registration, notification);
-    },
+    platforms: Object.keys(sendersByPlatform).filter((platform) => sendersByPlatform[platform]),
+    sendPush: (registration, notification) =>
+      sendersByPlatform[registration.platform].sendPush(registration, notification),
     async close() {
       await sendersByPlatform.ios?.close();
     },

@@ -1,4 +1,5 @@
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
+import { ApiError } from '../http/apiError.js';
 import { registerDevice } from './deviceQueries.js';
 
 function requireForPlatform(platform, field) {
@@ -37,10 +38,14 @@ function createRegistrationSchema(gatewayHosts) {
   });
 }
 
-export function registerPushRoutes(app, { database, settings }) {
+export function registerPushRoutes(app, { database, settings, pushSender }) {
   const body = createRegistrationSchema(settings.webPushHosts);
 
   app.post('/devices', { schema: { body } }, async (request, reply) => {
+    if (!pushSender.platforms.includes(request.body.platform)) {
+      const message = "This server can't push to your phone. Alerts appear in Activity only.";
+      throw new ApiError(409, 'push_unavailable', message);
+    }
     await registerDevice(database, {
       userId: request.user.id,
       sessionId: request.sessionId,

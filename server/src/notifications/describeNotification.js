@@ -1,0 +1,119 @@
+import { formatCountdown, formatLastDay } from '@scanline-scout/common/auctionTime.js';
+import { formatMoney } from '@scanline-scout/common/money.js';
+import { collapseWhitespace } from '@scanline-scout/common/text.js';
+
+const APP_URL = 'scanlinescout://';
+// Keeps a push within the gateways' 4 KB, at four bytes a character.
+const MAX_EXCERPT_LENGTH = 200;
+
+const SIGHTING_PHRASES = {
+  still_there: 'says your find is still there',
+  gone: 'says your find is gone',
+  taken: 'took your find',
+};
+const MODERATION_VERBS = { hide: 'hid', revert: 'reverted', merge: 'merged', undo: 'restored' };
+const MODERATION_NOUNS = {
+  set: 'find',
+  entry: 'entry',
+  comment: 'comment',
+  message: 'message',
+  revision: 'catalog edit',
+};
+
+function formatExcerpt(text) {
+  const characters = [...collapseWhitespace(text)];
+  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
+}
+
+function formatOffer(set, now) {
+  const { priceCents, currency, auctionEndsAt } = set;
+  if (set.status === 'sold') {
+    return 'Sold';
+  }
+  if (set.status === 'ended') {
+    return 'Ended';
+  }
+  if (auctionEndsAt) {
+    const bid = priceCents ? `Bid ${formatMoney(priceCents, currency)}` : 'Open for bids';
+    const end = set.endsOnDateOnly
+      ? formatLastDay(set)
+      : `in ${formatCountdown(auctionEndsAt - now)}`;
+    return `${bid}, ends ${end}`;
+  }
+  return priceCents === 0 ? 'Free' : priceCents && formatMoney(priceCents, currency);
+}
+
+function formatSetLine({ set, data }, now) {
+  const hasFallen = set.priceCents !== null && data.previousPriceCents > set.priceCents;
+  const fall = hasFallen ? ` (was ${formatMoney(data.previousPriceCents, set.currency)})` : '';
+  const offer = formatOffer(set, now);
+  return offer ? `${offer}${fall} · ${set.title}` : set.title;
+}
+
+function getModerationPath({ setId, data: { modelId, conversationId } }) {
+  if (modelId) {
+    return `models/${modelId}`;
+  }
+  if (conversationId) {
+    return `conversations/${conversationId}`;
+  }
+  return setId ? `s/${setId}` : 'activity';
+}
+
+// Each returns `{title, body}`, and a `path` unless the notification opens its set.
+const DESCRIBERS_BY_KIND = {
+  search_match: (notification, now) => ({
+    title: notification.searchName ? `Match for ${notification.searchName}` : 'New match',
+    body: formatSetLine(notification, now),
+  }),
+  search_digest({ searchId, searchName, matchCount, matches }, now) {
+    const lines = matches.map((match) => formatSetLine(match, now));
+    if (matchCount > matches.length) {
+      lines.push(`and ${matchCount - matches.length} more`);
+    }
+    return {
+      title: `${searchName}: ${matchCount} new ${matchCount === 1 ? 'match' : 'matches'}`,
+      body: lines.join('\n'),
+      path: `saved-searches/${searchId}`,
+    };
+  },
+  price_drop: (notification, now) => ({
+    title: 'Price drop on a favorite',
+    body: formatSetLine(notification, now),
+  }),
+  auction_ending: (notification, now) => ({
+    title: 'Last call on a favorite auction',
+    body: formatSetLine(notification, now),
+  }),
+  comment: ({ actorName, text, set }) => ({
+    title: `${actorName} commented on your find`,
+    body: formatExcerpt(text ?? set.title),
+  }),
+  sighting: ({ actorName, data, set }) => ({
+    title: `${actorName} ${SIGHTING_PHRASES[data.status]}`,
+    body: set.title,
+  }),
+  moderation(notification) {
+    const { action, targetType } = notification.data;
+    const verb = MODERATION_VERBS[action] ?? 'reviewed';
+    return {
+      title: `A moderator ${verb} your ${MODERATION_NOUNS[targetType] ?? 'content'}`,
+      body: notification.set?.title ?? '',
+      path: getModerationPath(notification),
+    };
+  },
+  message: ({ actorName, text, conversationId }) => ({
+    title: actorName,
+    body: formatExcerpt(text),
+    path: `conversations/${conversationId}`,
+  }),
+};
+
+/** Returns the `{title, body, url}` that a push and Activity show for `notification`. */
+export function describeNotification(notification, now) {
+  const describe = DESCRIBERS_BY_KIND[notification.kind];
+  const actorName = notification.actor?.username ?? 'Someone';
+  const { title, body, path } = describe({ ...notification, actorName }, now);
+  return { title, body, url: APP_URL + (path ?? `s/${notification.setId}`) };
+}

@@ -1,0 +1,114 @@
+import { ACTIVITY_KINDS, MAX_UNREAD_COUNT } from '@scanline-scout/common/schemas/notifications.js';
+import sql, { empty } from 'sql-template-tag';
+import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
+import { buildUserSummary } from '../accounts/userSummary.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
+import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
+import { IS_SET_VISIBLE, readSets } from '../sets/setQueries.js';
+import { describeNotification } from './describeNotification.js';
+
+/** Joins `sets` to `notifications`, as the set that it is about after any merges. */
+export const JOIN_NOTIFIED_SET = sql`
+  LEFT JOIN sets AS recorded_sets ON recorded_sets.id = notifications.set_id
+  LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)`;
+
+export const IS_ACTOR_ALLOWED = buildNotBlockedCondition(
+  sql`notifications.user_id`,
+  sql`notifications.actor_id`,
+);
+
+/** `FROM … WHERE …` without the notifications whose subject was hidden or whose actor was blocked. */
+export const VISIBLE_NOTIFICATIONS = sql`
+  FROM notifications ${JOIN_NOTIFIED_SET}
+  LEFT JOIN comments ON comments.id = notifications.comment_id
+  LEFT JOIN set_events ON set_events.id = notifications.event_id
+  LEFT JOIN messages ON messages.id = notifications.message_id
+  WHERE (notifications.set_id IS NULL OR notifications.kind = 'moderation' OR (${IS_SET_VISIBLE}))
+    AND coalesce(comments.hidden_at, set_events.hidden_at, messages.hidden_at) IS NULL
+    AND ${IS_ACTOR_ALLOWED}`;
+
+export const NOTIFICATION_COLUMNS = sql`
+  notifications.id, notifications.kind, sets.id AS "setId", notifications.data,
+  ${buildUserSummary(sql`notifications.actor_id`)} AS actor,
+  coalesce(comments.body, messages.body) AS text`;
+
+/** Adds to each of `rows` the `set` of its `setId`, or null when that is not public. */
+export async function attachSets(database, rows, now) {
+  const setIds = [...new Set(rows.flatMap((row) => row.setId ?? []))];
+  const sets = setIds.length > 0 ? await readSets(database, setIds, { now, photoCount: 1 }) : [];
+  const setsById = new Map(sets.map((set) => [set.id, set]));
+  return rows.map((row) => ({ ...row, set: setsById.get(row.setId) ?? null }));
+}
+
+/** False when the set was hidden between the query for `notification` and `attachSets`. */
+export function hasRequiredSet({ kind, setId, set }) {
+  return set !== null || setId === null || kind === 'moderation';
+}
+
+function buildActivitySource(userId) {
+  return sql`${VISIBLE_NOTIFICATIONS}
+    AND notifications.user_id = ${userId} AND notifications.kind = ANY(${ACTIVITY_KINDS})`;
+}
+
+export async function readActivityPage(database, { userId, cursor, now }) {
+  const rows = await queryRows(
+    database,
+    sql`
+      SELECT ${NOTIFICATION_COLUMNS}, notifications.created_at AS "createdAt",
+        notifications.read_at AS "readAt"
+      ${buildActivitySource(userId)}
+        ${buildCursorClause(cursor, sql`notifications.created_at`, sql`notifications.id`)}
+      ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+  );
+  const { items, nextPage } = buildPage(rows, 'createdAt');
+  const notifications = await attachSets(database, items, now);
+  return {
+    items: notifications.filter(hasRequiredSet).map((notification) => {
+      const { id, kind, setId, createdAt, readAt, actor, set } = notification;
+      const description = describeNotification(notification, now);
+      return { id, kind, setId, createdAt, readAt, ...description, actor, set };
+    }),
+    nextPage,
+  };
+}
+
+export async function countUnreadActivity(database, userId) {
+  const { count } = await queryFirstRow(
+    database,
+    sql`
+      SELECT count(*)::integer FROM (
+        SELECT ${buildActivitySource(userId)} AND notifications.read_at IS NULL
+        LIMIT ${MAX_UNREAD_COUNT}
+      ) AS unread`,
+  );
+  return count;
+}
+
+/** Marks the user's Activity as read, up to `lastNotificationId` if given. */
+export async function markActivityRead(database, { userId, lastNotificationId, now }) {
+  const boundClause = lastNotificationId
+    ? sql`AND (created_at, id) <= (
+        SELECT created_at, id FROM notifications
+        WHERE id = ${lastNotificationId} AND user_id = ${userId}
+      )`
+    : empty;
+  await database.query(sql`
+    UPDATE notifications SET read_at = ${now}, awaits_digest = false
+    WHERE user_id = ${userId} AND read_at IS NULL AND kind = ANY(${ACTIVITY_KINDS}) ${boundClause}`);
+}
+
+/** Marks the user's notifications that meet `condition` as read, and their matches as not new. */
+export async function markNotificationsOpened(database, { userId, condition, now }) {
+  await database.query(sql`
+    UPDATE notifications
+    SET opened_at = ${now}, read_at = coalesce(read_at, ${now}), awaits_digest = false
+    WHERE user_id = ${userId} AND opened_at IS NULL AND ${condition}`);
+}
+
+export function markSetOpened(database, { userId, setId, now }) {
+  // A set's screen does not say what a moderator did.
+  const condition = sql`
+    kind <> 'moderation'
+    AND set_id IN (SELECT id FROM sets WHERE id = ${setId} OR merged_into = ${setId})`;
+  return markNotificationsOpened(database, { userId, condition, now });
+}

@@ -1,0 +1,72 @@
+import { SECOND_MS } from '@scanline-scout/common/durations.js';
+import sql from 'sql-template-tag';
+import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
+import { queryRows } from '../database/query.js';
+import { IS_SET_VISIBLE } from '../sets/setQueries.js';
+
+export const DELIVERY_CHANNEL = 'push_deliveries';
+
+// An open thread marks a message as read within this time, which cancels its push.
+const MESSAGE_PUSH_DELAY_MS = 3 * SECOND_MS;
+
+function insertNotifications(transaction, notifications, now) {
+  return queryRows(
+    transaction,
+    sql`
+      INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, event_id, message_id,
+        search_id, data, price_cents, currency, awaits_digest, created_at)
+      SELECT "userId", input.kind, "setId",
+        -- A moderator stays anonymous, and cannot be blocked.
+        CASE WHEN input.kind <> 'moderation' THEN "actorId" END,
+        "commentId", "eventId", "messageId", "searchId", coalesce(input.data, '{}'),
+        sets.price_cents, sets.currency, input.kind = 'search_match', ${now}
+      FROM json_to_recordset(${JSON.stringify(notifications)}) AS input(
+        "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
+        "eventId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
+      )
+      LEFT JOIN sets AS recorded_sets ON recorded_sets.id = "setId"
+      LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+      WHERE "userId" IS NOT NULL AND "userId" IS DISTINCT FROM "actorId" AND (
+        input.kind = 'moderation' OR (
+          ("setId" IS NULL OR (${IS_SET_VISIBLE}))
+          AND ${buildNotBlockedCondition(sql`"userId"`, sql`"actorId"`)}
+        )
+      )
+      RETURNING id, kind, user_id AS "userId", set_id AS "setId", search_id AS "searchId"`,
+  );
+}
+
+async function queueDeliveries(transaction, notificationIds, now) {
+  const messagePushTime = new Date(now.getTime() + MESSAGE_PUSH_DELAY_MS);
+  await transaction.query(sql`
+    WITH queued AS (
+      INSERT INTO push_deliveries (notification_id, device_id, next_attempt_at)
+      SELECT notifications.id, devices.id,
+        CASE kind WHEN 'message' THEN ${messagePushTime}::timestamptz ELSE ${now} END
+      FROM notifications JOIN devices USING (user_id)
+      WHERE notifications.id = ANY(${notificationIds}::bigint[])
+      ORDER BY notifications.id, devices.id
+      -- Skips a device that a sign-out is deleting.
+      FOR KEY SHARE OF devices
+      RETURNING id
+    )
+    SELECT pg_notify(${DELIVERY_CHANNEL}, '') WHERE EXISTS (SELECT FROM queued)`);
+}
+
+/**
+ * Stores `notifications` and queues their pushes. Each is `{userId, kind}` with any of `setId`,
+ * `actorId`, `commentId`, `eventId`, `messageId`, `searchId` and `data`. Those to the actor, from a
+ * blocked actor or about a set that is not public are dropped. Returns the stored ones.
+ */
+export async function recordNotifications(transaction, notifications, now) {
+  if (notifications.length === 0) {
+    return [];
+  }
+  const stored = await insertNotifications(transaction, notifications, now);
+  // A match is pushed as part of its search's next digest.
+  const pushedIds = stored.filter(({ kind }) => kind !== 'search_match').map(({ id }) => id);
+  if (pushedIds.length > 0) {
+    await queueDeliveries(transaction, pushedIds, now);
+  }
+  return stored;
+}
