@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import Fastify from 'fastify';
+import { authenticateToken } from './accounts/authenticateToken.js';
 import { registerAccountRoutes } from './accounts/routes.js';
 import { registerCollectionRoutes } from './collection/routes.js';
 import { registerCommentRoutes } from './comments/routes.js';
@@ -71,7 +72,7 @@ export async function createServer(services) {
   });
   registerErrorHandlers(app);
   registerValidation(app);
-  registerAccessControl(app, services);
+  registerAccessControl(app, services, authenticateToken);
 
   const routeServices = {
     ...services,
