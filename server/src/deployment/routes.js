@@ -1,5 +1,6 @@
 import { createIdParamsSchema } from '../http/validation.js';
 import { readSet } from '../sets/setQueries.js';
+import { SEARCH_LINKS } from '../sites/searchSites.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
 import { renderSharePage } from './sharePage.js';
 
@@ -17,6 +18,7 @@ export function registerDeploymentRoutes(app, { database, clock, settings, adapt
 
   app.get('/config', { config }, async () => ({
     marketplaces: adapters.map(({ name, label, attribution }) => ({ name, label, attribution })),
+    searchLinks: SEARCH_LINKS,
     publicUrl: settings.publicUrl,
     termsUrl: settings.termsUrl ?? null,
     privacyUrl: settings.privacyUrl ?? null,
