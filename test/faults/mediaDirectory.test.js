@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
-import fileSystem, { mkdir, readdir, rename, rmdir } from 'node:fs/promises';
+import fileSystem, { mkdir, readdir, rename, rm, rmdir } from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
+import path from 'node:path';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { createServer } from '../../server/src/createServer.js';
 import { deleteReleasedPhotos } from '../../server/src/media/attachments.js';
 import { releasePhotos } from '../../server/src/media/photoQueries.js';
+import { logFind } from '../support/finds.js';
+import { createHttpClient } from '../support/httpClient.js';
 import { buildPhotoForm, createPhoto, startPartialUpload, uploadPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitForIncomingFiles } from './support/incomingFiles.js';
@@ -41,6 +45,44 @@ async function runWhileFull(context, operation) {
     syncBuiltinESMExports();
   }
 }
+
+/** Starts another server on the same database and `MEDIA_DIR`, and returns a client of `user`. */
+async function startSecondServer(context) {
+  const app = await createServer(server.services);
+  context.after(() => app.close());
+  return createHttpClient(await app.listen({ host: '127.0.0.1', port: 0 }), user.token);
+}
+
+/** Leaves the directory and the database as a release without the marker file did. */
+async function removeMarker() {
+  const { rows } = await server.database.query(
+    'UPDATE media_directory SET is_marked = false RETURNING id',
+  );
+  await rm(path.join(mediaDirectory, 'photos', `database-${rows[0].id}`));
+}
+
+test('a server started before its volume is mounted writes nothing until it is', async (context) => {
+  const client = await runWhileUnmounted(async () => {
+    const earlyClient = await startSecondServer(context);
+    assert.equal((await earlyClient.post('/media', photoForm)).status, 503);
+    assert.deepEqual(await readdir(mediaDirectory), []);
+    return earlyClient;
+  });
+
+  assert.ok(await uploadPhoto(client));
+});
+
+test('an upgrade marks only the directory that holds the stored photos', async (context) => {
+  await logFind(user, { photos: [await uploadPhoto(user)] });
+  await removeMarker();
+
+  await runWhileUnmounted(async () => {
+    const client = await startSecondServer(context);
+    assert.equal((await client.post('/media', photoForm)).status, 503);
+  });
+
+  assert.ok(await uploadPhoto(user));
+});
 
 test('an aborted upload leaves no incoming file', async () => {
   const request = startPartialUpload(server.url, user);

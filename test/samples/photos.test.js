@@ -73,6 +73,12 @@ for (const fileName of fileNames) {
     assert.equal((await user.post('/media', form)).body.error, 'damaged_photo');
   });
 
+  if (fileName.endsWith('.jpg')) {
+    test(`the server accepts ${fileName} without its end marker`, async () => {
+      assert.ok(await uploadPhoto(user, stripJpeg(original).bytes.subarray(0, -2)));
+    });
+  }
+
   if (stripMetadata) {
     test(`the app leaves only the orientation tag in ${fileName}`, async () => {
       const { bytes } = stripMetadata(original);

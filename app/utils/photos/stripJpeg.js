@@ -27,31 +27,32 @@ function isSegmentCode(code) {
   return code !== 0 && code !== MARKER_PREFIX && !isRestartMarker;
 }
 
+/** Returns the offset of the next marker, or the file's length when there is none. */
 function findMarkerOffset(bytes, startOffset) {
   let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
   while (offset !== -1 && !isSegmentCode(bytes[offset + 1])) {
     offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
   }
-  if (offset === -1) {
-    throw new RangeError(`JPEG has no marker after offset ${startOffset}.`);
-  }
-  return offset;
+  return offset === -1 ? bytes.length : offset;
 }
 
-/** Returns each `{marker, bytes}` before the end marker. A scan includes its compressed data. */
+/** Returns `hasEndMarker` and the `segments`, each `{marker, bytes}`. A scan includes its data. */
 function readSegments(bytes) {
   const view = createDataView(bytes);
   const segments = [];
   let offset = findMarkerOffset(bytes, 2);
-  while (view.getUint16(offset) !== END_OF_IMAGE) {
+  while (offset < bytes.length && view.getUint16(offset) !== END_OF_IMAGE) {
     const marker = view.getUint16(offset);
     const payloadEnd = offset + 2 + view.getUint16(offset + 2);
+    if (payloadEnd >= bytes.length) {
+      throw new RangeError(`JPEG is truncated in the segment at offset ${offset}.`);
+    }
     const nextOffset = findMarkerOffset(bytes, payloadEnd);
     const segmentEnd = marker === START_OF_SCAN ? nextOffset : payloadEnd;
     segments.push({ marker, bytes: bytes.subarray(offset, segmentEnd) });
     offset = nextOffset;
   }
-  return segments;
+  return { segments, hasEndMarker: offset < bytes.length };
 }
 
 function hasType(segment, { marker, identifier }) {
@@ -82,10 +83,11 @@ function buildOrientationSegment(orientation) {
 
 /**
  * Returns `{bytes, width, height}` of the JPEG reduced to its pixels, colors and orientation.
- * Throws a RangeError when the file is truncated or holds no image.
+ * Throws a RangeError when its headers are truncated or it holds no image. A missing end marker
+ * stays missing, because only the server's decoder can tell a whole image from a cut-off one.
  */
 export function stripJpeg(bytes) {
-  const segments = readSegments(bytes);
+  const { segments, hasEndMarker } = readSegments(bytes);
   const frame = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));
   if (!frame || !segments.some(({ marker }) => marker === START_OF_SCAN)) {
     throw new RangeError('JPEG has no frame header or no scan.');
@@ -102,7 +104,7 @@ export function stripJpeg(bytes) {
       ...(jfifSegment ? [jfifSegment.bytes] : []),
       ...(orientation ? [buildOrientationSegment(orientation)] : []),
       ...segments.filter(isNeededToDecode).map((segment) => segment.bytes),
-      encodeUint16(END_OF_IMAGE),
+      ...(hasEndMarker ? [encodeUint16(END_OF_IMAGE)] : []),
     ]),
   };
 }

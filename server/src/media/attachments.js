@@ -1,4 +1,5 @@
 import { ApiError } from '../http/apiError.js';
+import { verifyMediaDirectory } from './mediaDirectory.js';
 import { deletePhotoFiles } from './photoFiles.js';
 import { deletePhotoRows, listReleasedKeys, markPhotosAttached } from './photoQueries.js';
 
@@ -33,9 +34,14 @@ export async function attachPhotos(transaction, { keys, previousKeys = [], userI
 export async function deleteReleasedPhotos({ database, settings, logger }) {
   try {
     const keys = await listReleasedKeys(database, DELETION_BATCH_SIZE);
+    if (keys.length === 0) {
+      return;
+    }
     for (const key of keys) {
       await deletePhotoFiles(settings.mediaDirectory, key);
     }
+    // Throws if the files were missing only because the volume is unmounted.
+    await verifyMediaDirectory({ database, settings });
     await deletePhotoRows(database, keys);
   } catch (error) {
     logger.error({ err: error }, 'Deleting released photos failed');

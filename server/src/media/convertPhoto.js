@@ -1,10 +1,9 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { MINUTE_MS } from '@scanline-scout/common/durations.js';
+import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { IMAGE_SIGNATURE_LENGTH, detectImageFormat } from '@scanline-scout/common/imageFormat.js';
 import pLimit from 'p-limit';
+import Tinypool from 'tinypool';
 import {
   createDamagedPhotoError,
   createMediaUnavailableError,
@@ -12,12 +11,34 @@ import {
   createUnsupportedPhotoError,
 } from './mediaErrors.js';
 
-const ENCODER_PROCESS_URL = new URL('./encoderProcess.js', import.meta.url);
 const ENCODER_TIMEOUT_MS = 2 * MINUTE_MS;
+// An idle process exits, which returns the decoders' memory.
+const IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 
-// HEIC takes seconds per file, so it does not queue ahead of the JPEGs and PNGs that the app sends.
-const heicQueue = pLimit(1);
-const defaultQueue = pLimit(1);
+/**
+ * In the server's own process, the decoders would keep their memory, take libuv threads from gzip
+ * and, for HEIC, block the event loop.
+ */
+function createEncoder(processCount) {
+  const pool = new Tinypool({
+    filename: new URL('./encodePhoto.js', import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: processCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  // Emitted when an idle process is killed. The next photo starts another.
+  pool.on('error', () => {});
+  // Photos wait here instead of in the pool, so that the timeout does not count the wait.
+  const limit = pLimit(processCount);
+  return (task) => limit(() => pool.run(task, { signal: AbortSignal.timeout(ENCODER_TIMEOUT_MS) }));
+}
+
+// HEIC takes seconds per file, so it does not queue ahead of the formats that the app sends.
+const encodeHeic = createEncoder(1);
+const encodeOtherFormat = createEncoder(2);
 
 async function readSignature(filePath) {
   try {
@@ -25,28 +46,6 @@ async function readSignature(filePath) {
   } catch (error) {
     throw createMediaUnavailableError(error);
   }
-}
-
-/**
- * In the server's own process, the decoders would keep their memory after each photo, take libuv
- * threads from gzip and, for HEIC, block the event loop.
- */
-async function runEncoderProcess(filePath, format) {
-  const child = fork(ENCODER_PROCESS_URL, [filePath, format], {
-    execArgv: [],
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    timeout: ENCODER_TIMEOUT_MS,
-  });
-  let result = null;
-  child.once('message', (message) => {
-    result = message;
-  });
-  const [exitCode, signal] = await once(child, 'close');
-  if (!result) {
-    throw new Error(`Encoder process exited with ${signal ?? exitCode} and no result.`);
-  }
-  return result;
 }
 
 /**
@@ -59,12 +58,10 @@ export async function convertPhoto(filePath) {
   if (!format) {
     throw createUnsupportedPhotoError();
   }
-  const queue = format === 'heic' ? heicQueue : defaultQueue;
-  const { jpegsBySize, failure } = await queue(runEncoderProcess, filePath, format).catch(
-    (error) => {
-      throw createMediaUnavailableError(error);
-    },
-  );
+  const encode = format === 'heic' ? encodeHeic : encodeOtherFormat;
+  const { jpegsBySize, failure } = await encode({ filePath, format }).catch((error) => {
+    throw createMediaUnavailableError(error);
+  });
   if (failure) {
     // Throws a 503 instead if decoding failed because the media directory went away meanwhile.
     await readSignature(filePath);

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import { deleteReleasedPhotos } from './attachments.js';
+import { verifyMediaDirectory } from './mediaDirectory.js';
 import { deleteIncomingFiles } from './photoFiles.js';
 import { releaseUnattachedPhotos } from './photoQueries.js';
 
@@ -9,6 +10,7 @@ const INCOMING_RETENTION_MS = HOUR_MS;
 
 async function cleanUpMedia(services) {
   const { database, clock, settings } = services;
+  await verifyMediaDirectory(services);
   await releaseUnattachedPhotos(database, new Date(clock.now() - UNATTACHED_RETENTION_MS));
   await deleteReleasedPhotos(services);
   // Modification times are real time, whatever `clock` says.

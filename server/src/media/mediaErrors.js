@@ -6,7 +6,7 @@ export function createMissingPhotoError() {
 }
 
 export function createUnsupportedPhotoError() {
-  return new ApiError(415, 'unsupported_photo', 'Photos must be JPEG, PNG or HEIC files.');
+  return new ApiError(415, 'unsupported_photo', 'Photos must be JPEG, PNG, WebP or HEIC files.');
 }
 
 export function createDamagedPhotoError() {

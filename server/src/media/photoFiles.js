@@ -7,7 +7,7 @@ export function getIncomingDirectory(mediaDirectory) {
   return path.join(mediaDirectory, 'incoming');
 }
 
-function getPhotosDirectory(mediaDirectory) {
+export function getPhotosDirectory(mediaDirectory) {
   return path.join(mediaDirectory, 'photos');
 }
 
@@ -15,7 +15,7 @@ function getShardDirectory(mediaDirectory, key) {
   return path.join(getPhotosDirectory(mediaDirectory), key.slice(0, 2));
 }
 
-function getPhotoPath(mediaDirectory, key, size) {
+export function getPhotoPath(mediaDirectory, key, size) {
   return path.join(getShardDirectory(mediaDirectory, key), `${key}-${size}.jpg`);
 }
 
@@ -32,18 +32,10 @@ async function syncDirectory(directory) {
   await handle.sync().finally(() => handle.close());
 }
 
-/**
- * Runs only at start-up. An unmounted volume leaves an empty directory behind, and without these
- * subdirectories a write fails instead of landing where the next mount would hide it.
- */
-export async function createMediaDirectories(mediaDirectory) {
-  await mkdir(getIncomingDirectory(mediaDirectory), { recursive: true });
-  await mkdir(getPhotosDirectory(mediaDirectory), { recursive: true });
-}
-
 /** Resolves once the files and their directory entries are flushed to disk. */
 export async function writePhotoFiles(mediaDirectory, key, jpegsBySize) {
   const shardDirectory = getShardDirectory(mediaDirectory, key);
+  // Not recursive, so that it fails if the volume was unmounted since the upload began.
   await mkdir(shardDirectory).catch(ignoreErrorCode('EEXIST'));
   for (const size of PHOTO_SIZE_NAMES) {
     await writeFile(getPhotoPath(mediaDirectory, key, size), jpegsBySize[size], { flush: true });
@@ -63,8 +55,6 @@ export async function deletePhotoFiles(mediaDirectory, key) {
   for (const size of PHOTO_SIZE_NAMES) {
     await rm(getPhotoPath(mediaDirectory, key, size), { force: true });
   }
-  // Throws if the files were missing only because the volume is unmounted.
-  await stat(getPhotosDirectory(mediaDirectory));
 }
 
 /** Deletes the incoming files last written before `cutoff`. */

@@ -4,8 +4,9 @@ import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { OperatorError } from '../operatorError.js';
 import { convertPhoto } from './convertPhoto.js';
+import { ForeignDirectoryError, verifyMediaDirectory } from './mediaDirectory.js';
 import { createMediaUnavailableError } from './mediaErrors.js';
-import { createMediaDirectories, openPhotoFile } from './photoFiles.js';
+import { openPhotoFile } from './photoFiles.js';
 import { isPhotoVisible } from './photoQueries.js';
 import { PHOTO_SIZE_NAMES } from './photoSizes.js';
 import { receivePhoto } from './receivePhoto.js';
@@ -29,14 +30,21 @@ const photoRequestSchema = {
 export async function registerMediaRoutes(app, services) {
   const { database, rateLimiter } = services;
   const { mediaDirectory } = services.settings;
-  await createMediaDirectories(mediaDirectory).catch((error) => {
-    throw new OperatorError(`${error.message}. Set MEDIA_DIR to a writable directory.`);
+  await verifyMediaDirectory(services).catch((error) => {
+    if (!(error instanceof ForeignDirectoryError)) {
+      throw new OperatorError(`${error.message}. Set MEDIA_DIR to a writable directory.`);
+    }
+    // Everything but photos works meanwhile, and photos do as soon as the volume is mounted.
+    app.log.error(error.message);
   });
   await app.register(multipart);
 
   app.post('/media', async (request, reply) => {
     const userId = request.user.id;
     await rateLimiter.countAttempt(UPLOAD_RATE_LIMIT, userId);
+    await verifyMediaDirectory(services).catch((error) => {
+      throw createMediaUnavailableError(error);
+    });
     const filePath = await receivePhoto(request, mediaDirectory);
     const jpegsBySize = await convertPhoto(filePath);
     const key = await storePhoto(services, { userId, jpegsBySize });

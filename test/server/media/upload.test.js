@@ -59,6 +59,18 @@ for (const [size, expected] of Object.entries({
   });
 }
 
+test('a WebP is accepted', async () => {
+  assert.deepEqual(await readServedDimensions(await createPhoto({ format: 'webp' })), [64, 48]);
+});
+
+test('a JPEG that lacks only its end marker is served like the whole file', async () => {
+  const photo = await createPhoto();
+  const [whole, unterminated] = await Promise.all(
+    [photo, photo.subarray(0, -2)].map((bytes) => uploadAndDownload(bytes)),
+  );
+  assert.deepEqual(unterminated.body, whole.body);
+});
+
 test('transparent pixels become white', async () => {
   const create = { width: 8, height: 8, channels: 4, background: 'transparent' };
   const { body } = await uploadAndDownload(await sharp({ create }).png().toBuffer());
@@ -69,7 +81,7 @@ test('transparent pixels become white', async () => {
 for (const [description, bytes] of Object.entries({
   'an empty file': '',
   'an SVG named as a JPEG': '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>',
-  'a WebP image': await createPhoto({ format: 'webp' }),
+  'a GIF image': await createPhoto({ format: 'gif' }),
 })) {
   test(`${description} is refused as unsupported`, async () => {
     assert.deepEqual(await readRefusal(buildPhotoForm(bytes)), [415, 'unsupported_photo']);
@@ -79,6 +91,7 @@ for (const [description, bytes] of Object.entries({
 for (const options of [
   { format: 'jpeg', width: 1000, height: 1000 },
   { format: 'png', width: 1000, height: 1000 },
+  { format: 'webp', width: 1000, height: 1000 },
   { format: 'jpeg', width: 3000, height: 3000 },
 ]) {
   test(`a truncated ${options.width} px ${options.format} is refused as damaged`, async () => {

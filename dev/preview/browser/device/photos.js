@@ -5,7 +5,7 @@ const JPEG_QUALITY = 0.8;
 function chooseFiles(inputProperties) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: 'image/jpeg,image/png,image/heic,.heic',
+    accept: 'image/jpeg,image/png,image/webp,image/heic,.heic',
     hidden: true,
     ...inputProperties,
   });
