@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { createPool } from './src/database/pool.js';
 import { createLogger } from './src/logger.js';
 import { createSmtpMailer } from './src/mail/smtpMailer.js';
@@ -27,6 +28,26 @@ export async function loadAdapter(name, environment) {
   }
 }
 
+async function loadShopAdapters(filePath, marketplaceNames) {
+  const { parseShopsFile } = await import('@scanline-scout/marketplaces/shops/shopsFile.js');
+  const { createShopAdapter } =
+    await import('@scanline-scout/marketplaces/shops/createShopAdapter.js');
+  try {
+    const shops = parseShopsFile(await readFile(filePath, 'utf8'), marketplaceNames);
+    return shops.map((shop) => createShopAdapter(shop));
+  } catch (error) {
+    throw new OperatorError(`Invalid SHOPS_FILE ${filePath}: ${error.message}.`, { cause: error });
+  }
+}
+
+async function loadAdapters({ marketplaceNames }, environment) {
+  const shopsFilePath = environment.SHOPS_FILE?.trim();
+  return [
+    ...(await Promise.all(marketplaceNames.map((name) => loadAdapter(name, environment)))),
+    ...(shopsFilePath ? await loadShopAdapters(shopsFilePath, marketplaceNames) : []),
+  ];
+}
+
 /** Builds the production services from `environment`. */
 export async function composeServices(environment, { logDestination } = {}) {
   const settings = readSettings(environment);
@@ -35,9 +56,7 @@ export async function composeServices(environment, { logDestination } = {}) {
     settings,
     logger,
     clock: { now: () => new Date() },
-    adapters: await Promise.all(
-      settings.marketplaceNames.map((name) => loadAdapter(name, environment)),
-    ),
+    adapters: await loadAdapters(settings, environment),
     mailer: createSmtpMailer(settings),
     pushSender: createPushSender(settings),
     database: createPool({ databaseUrl: settings.databaseUrl, logger }),

@@ -9,6 +9,11 @@ export function readText(value) {
   return (typeof value === 'string' && collapseWhitespace(value)) || null;
 }
 
+/** Returns the text of an HTML fragment, or '' when `value` is not a string. */
+export function readHtmlText(value) {
+  return collapseWhitespace((readText(value) ?? '').replace(/<[^<>]*>|&nbsp;/g, ' '));
+}
+
 /** Returns the non-null elements of `value`, or an empty array when it is not an array. */
 export function readArray(value) {
   return Array.isArray(value) ? value.filter((element) => element != null) : [];

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@scanline-scout/common/durations.js';
+import { isQuotaError } from '@scanline-scout/common/requestBudget.js';
 import { parseJsonResponse } from './jsonResponse.js';
 import { isRetryableError, MarketplaceError } from './marketplaceError.js';
 import { createRateLimiter } from './rateLimiter.js';
@@ -19,7 +20,8 @@ function createRedirectError(message) {
 
 /**
  * Creates the JSON client of one marketplace.
- * - `readApiError(body)` returns `{code, message}` when `body` reports an error.
+ * - `readApiError(body)` returns `{code, message, errorCode?}` when `body` reports an error.
+ *   `errorCode` replaces api_error as the `code` of the MarketplaceError.
  * - `secrets` are redacted from errors, as is the credential in an `authorization` header.
  * - `allowsCrossOriginRedirect` permits redirects to a download host, which gets no headers.
  */
@@ -49,6 +51,12 @@ export function createHttpClient({
   function resolveLink(href) {
     const url = parseUrl(href, baseUrl);
     return url?.origin === origin ? url : null;
+  }
+
+  /** Returns a link on the configured origin without that origin, for storage. Else returns null. */
+  function readLinkPath(href) {
+    const url = href && resolveLink(href);
+    return url ? url.pathname + url.search : null;
   }
 
   function buildRedirectRequest(request, location) {
@@ -85,14 +93,15 @@ export function createHttpClient({
       rateLimiter.applyRetryAfter(response.headers.get('retry-after'));
     }
     const credential = request.headers.authorization?.split(' ').at(-1);
-    return parseJsonResponse(response, {
+    const body = parseJsonResponse(response, {
       readApiError,
       secrets: credential ? [credential, ...secrets] : secrets,
     });
+    return { body, headers: response.headers };
   }
 
   /** `url` comes from `buildUrl` or `resolveLink`. `context` is `{signal, budget}`. */
-  async function requestJson({ url, method = 'GET', headers = {}, body }, context) {
+  async function requestJsonResponse({ url, method = 'GET', headers = {}, body }, context) {
     const request = { url, method, headers: { accept: 'application/json', ...headers }, body };
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
@@ -104,6 +113,9 @@ export function createHttpClient({
         // A retry with no budget left would report this failure as a BudgetExhaustedError.
         const canRetry = attemptCount < MAX_ATTEMPT_COUNT && context.budget.getRemainingCount() > 0;
         if (!canRetry || !isRetryableError(error)) {
+          if (isQuotaError(error)) {
+            context.budget.discardRemaining();
+          }
           // The query string is omitted because it can contain an API key.
           throw new MarketplaceError(`${method} ${url.pathname} failed: ${error.message}`, error);
         }
@@ -112,5 +124,10 @@ export function createHttpClient({
     }
   }
 
-  return { buildUrl, resolveLink, requestJson };
+  async function requestJson(request, context) {
+    const { body } = await requestJsonResponse(request, context);
+    return body;
+  }
+
+  return { buildUrl, resolveLink, readLinkPath, requestJson, requestJsonResponse };
 }

@@ -3,11 +3,11 @@ import { createInvalidResponseError, MarketplaceError } from './marketplaceError
 
 const MAX_API_TEXT_LENGTH = 200;
 
-/** Returns the object that `text` encodes, or null for any other JSON value or invalid JSON. */
+/** Returns the object or array that `text` encodes, or null for anything else. */
 export function parseJsonObject(text) {
   try {
     const value = JSON.parse(text);
-    return typeof value === 'object' && !Array.isArray(value) ? value : null;
+    return typeof value === 'object' ? value : null;
   } catch {
     return null;
   }
@@ -34,7 +34,9 @@ export function parseJsonResponse({ statusCode, text }, { readApiError, secrets 
     const apiCode = sanitizeApiText(apiError?.code, secrets);
     const apiMessage = sanitizeApiText(apiError?.message, secrets);
     const message = [`HTTP ${statusCode}`, apiCode, apiMessage].filter(Boolean).join(': ');
-    throw new MarketplaceError(message, { code: 'api_error', statusCode, apiCode });
+    const isErrorPage = !body && text !== '';
+    const code = apiError?.errorCode ?? (isErrorPage ? 'http_error' : 'api_error');
+    throw new MarketplaceError(message, { code, statusCode, apiCode });
   }
   if (!body) {
     throw createInvalidResponseError('response body is not a JSON object');

@@ -5,11 +5,19 @@ import { createInvalidResponseError, MarketplaceError } from '../core/marketplac
 
 const OAUTH_SCOPE = 'https://api.ebay.com/oauth/api_scope';
 const TOKEN_EXPIRY_MARGIN_MS = MINUTE_MS;
+const ERROR_CODES_BY_ERROR_ID = new Map([
+  // The daily quota is spent, so a retry cannot succeed.
+  [2001, 'rate_limited'],
+  // An item or an item group is being edited, or has been taken down.
+  [11004, 'item_unavailable'],
+  [11008, 'item_unavailable'],
+]);
 
 function readApiError(body) {
   const [restError] = readArray(body.errors);
   if (restError) {
-    return { code: restError.errorId, message: restError.message };
+    const { errorId, message } = restError;
+    return { code: errorId, message, errorCode: ERROR_CODES_BY_ERROR_ID.get(errorId) };
   }
   return body.error ? { code: body.error, message: body.error_description } : null;
 }
@@ -77,5 +85,6 @@ export function createApiClient({ baseUrl, clientId, clientSecret, marketplaceId
     }
   }
 
-  return { buildUrl: httpClient.buildUrl, resolveLink: httpClient.resolveLink, getJson };
+  const { buildUrl, resolveLink, readLinkPath } = httpClient;
+  return { buildUrl, resolveLink, readLinkPath, getJson };
 }

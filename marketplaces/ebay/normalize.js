@@ -13,6 +13,17 @@ const SIZED_IMAGE_PATTERN =
   /^https:\/\/i\.ebayimg\.com\/(?:thumbs\/)?images\/g\/([^/]+)\/s-l\d+\.(\w+)$/;
 const PHOTO_SIZE_PX = 1600;
 const THUMBNAIL_SIZE_PX = 500;
+const VARIATION_ID_PATTERN = /^(v1\|\d+)\|([1-9]\d*)$/;
+const FOR_PARTS_CONDITION_ID = '7000';
+// New, open box and refurbished. Sellers choose "Used" (3000) for untested sets too.
+const WORKING_CONDITION_ID_PATTERN = /^(1000|1500|2\d{3})$/;
+
+/** Searches return any one variation of a listing, so the id of the listing itself is the key. */
+function readIds(item) {
+  const itemId = readId(item?.itemId);
+  const [, listingPrefix, variationId] = VARIATION_ID_PATTERN.exec(itemId) ?? [];
+  return { externalId: variationId ? `${listingPrefix}|0` : itemId, variationId };
+}
 
 /** Search summaries link 225 px images. The same picture id serves the other sizes. */
 function readImageUrl(image, sizePx) {
@@ -31,15 +42,14 @@ function readPhotos(item) {
   return [...new Set([primaryUrl, ...additionalUrls])].filter(Boolean);
 }
 
-/** Removes the tracking parameters, which vary by search. `var` selects a variation and stays. */
+/** Removes the tracking and variation parameters, which vary by search. */
 function readItemUrl(item) {
   const href = readText(item.itemWebUrl);
   if (!href || !URL.canParse(href)) {
     return null;
   }
   const url = new URL(href);
-  const variationId = url.searchParams.get('var');
-  url.search = variationId ? new URLSearchParams({ var: variationId }).toString() : '';
+  url.search = '';
   return url.href;
 }
 
@@ -49,6 +59,26 @@ function readPrice(amount) {
   const currency = readText(isConverted ? amount.convertedFromCurrency : amount?.currency);
   const value = isConverted ? amount.convertedFromValue : amount?.value;
   return { priceCents: currency && readAmountCents(value, currency), currency };
+}
+
+/** A calculated cost depends on the buyer's address, and a free pickup is not free shipping. */
+function readShippingCents(item, currency) {
+  const costs = readArray(item.shippingOptions)
+    .filter(({ shippingCostType }) => shippingCostType !== 'CALCULATED')
+    .filter(({ type, shippingServiceCode }) =>
+      [type, shippingServiceCode].every((name) => !/pickup/i.test(readText(name))),
+    )
+    .map(({ shippingCost }) => readPrice(shippingCost))
+    .filter((cost) => cost.priceCents !== null && cost.currency === currency);
+  return costs.length > 0 ? Math.min(...costs.map((cost) => cost.priceCents)) : null;
+}
+
+function readCondition(item) {
+  const conditionId = readId(item.conditionId);
+  if (conditionId === FOR_PARTS_CONDITION_ID) {
+    return 'for_parts';
+  }
+  return WORKING_CONDITION_ID_PATTERN.test(conditionId) ? 'working' : null;
 }
 
 /** Keeps a partly masked code ("941**"), which the server places by its prefix. */
@@ -93,7 +123,7 @@ export function readState(item, nowMs) {
 
 /** Normalizes a search summary or a getItem response. */
 export function normalizeItem(item, siteCountry) {
-  const externalId = readId(item?.itemId);
+  const { externalId, variationId } = readIds(item);
   const title = readText(item?.title);
   if (!externalId || !title) {
     return { externalId };
@@ -110,19 +140,29 @@ export function normalizeItem(item, siteCountry) {
     return { externalId };
   }
 
+  const location = readLocation(item.itemLocation);
+  const shipsTo = readShipsTo(item, siteCountry);
+  // The stated costs are for delivery to `siteCountry`.
+  const shipsDomestically = location?.country === siteCountry && shipsTo?.length !== 0;
+  const listedAt = readTimestamp(item.itemCreationDate);
+  // A relist keeps the `itemOriginDate` of the first listing.
+  const originListedAt = readTimestamp(item.itemOriginDate);
   return {
     externalId,
     externalUrl: readItemUrl(item),
     title,
     priceCents,
     currency,
+    shippingCents: shipsDomestically ? readShippingCents(item, currency) : null,
+    condition: readCondition(item),
     photos: readPhotos(item),
     thumbnailUrl: readImageUrl(item.image, THUMBNAIL_SIZE_PX),
-    location: readLocation(item.itemLocation),
-    shipsTo: readShipsTo(item, siteCountry),
+    location,
+    shipsTo,
     auctionEndsAt,
     bidCount: isAuction ? readNonNegativeInteger(item.bidCount) : null,
-    // `itemOriginDate` is not used, because a relisting keeps the original's.
-    listedAt: readTimestamp(item.itemCreationDate),
+    listedAt,
+    originListedAt,
+    ...(variationId && { variationId }),
   };
 }

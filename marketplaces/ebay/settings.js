@@ -14,8 +14,8 @@ const SITE_COUNTRIES = 'AT AU BE CA CH DE ES FR GB HK IE IT NL PL SG US'.split('
 const MARKETPLACE_IDS = SITE_COUNTRIES.map((country) => `EBAY_${country}`);
 
 function parseSearch(text) {
-  const [, categoryId, query] = /^(\d+)\s*=\s*([^*]+)$/.exec(text) ?? [];
-  return query && query.length <= MAX_QUERY_LENGTH ? { categoryId, query } : null;
+  const [, categoryId, query = ''] = /^(\d+)\s*(?:=\s*([^*]*))?$/.exec(text) ?? [];
+  return categoryId && query.length <= MAX_QUERY_LENGTH ? { categoryId, query } : null;
 }
 
 function getWebhookSettings(settings) {
@@ -44,7 +44,7 @@ export function readSettings(environment) {
     EBAY_SEARCHES: createListSetting({
       separator: ';',
       maxCount: 30,
-      example: '11071=(crt, trinitron); 21517=sony pvm',
+      example: '11071=(crt, trinitron); 21517=sony pvm; 73374',
       parseEntry: parseSearch,
     }).when('EBAY_MARKETPLACE_ID', { not: 'EBAY_US', then: Joi.required() }),
     EBAY_VERIFICATION_TOKEN: textSetting

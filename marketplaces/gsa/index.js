@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { createHttpClient } from '../core/httpClient.js';
 import { createInvalidResponseError } from '../core/marketplaceError.js';
-import { removeDuplicateListings } from '../core/pagination.js';
+import { hasUnidentifiedListing } from '../core/sweep.js';
+import { removeDuplicateListings } from '../core/sweepSearches.js';
 import { isPreviewLot, normalizeLot } from './normalize.js';
 import { readSettings } from './settings.js';
 
@@ -30,7 +31,10 @@ export function createAdapter(environment, httpOptions = {}) {
       throw createInvalidResponseError('GSA response has a missing or empty Results array');
     }
     const listings = body.Results.filter((lot) => !isPreviewLot(lot)).map(normalizeLot);
-    return { listings: removeDuplicateListings(listings), complete: true };
+    return {
+      listings: removeDuplicateListings(listings),
+      complete: !hasUnidentifiedListing(listings),
+    };
   }
 
   return {

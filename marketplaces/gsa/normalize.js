@@ -1,6 +1,12 @@
-import { collapseWhitespace } from '@scanline-scout/common/text.js';
 import { appendCrtHint } from '../core/crtHint.js';
-import { readAmountCents, readCityName, readId, readText, readTimestamp } from '../core/fields.js';
+import {
+  readAmountCents,
+  readCityName,
+  readHtmlText,
+  readId,
+  readText,
+  readTimestamp,
+} from '../core/fields.js';
 
 // Field names and types follow real responses, which differ from GSA's OpenAPI document.
 
@@ -35,11 +41,6 @@ function readLotId(lot) {
   return saleNumber && lotNumber && `${saleNumber}-${lotNumber}`;
 }
 
-function readDescription(lot) {
-  const html = readText(lot.lotInfo) ?? '';
-  return collapseWhitespace(html.replace(/<[^<>]*>|&nbsp;/g, ' '));
-}
-
 /** The `location*` fields describe the selling office, which is often in another state. */
 function readPropertyLocation(lot) {
   return {
@@ -69,7 +70,7 @@ export function normalizeLot(lot) {
   return {
     externalId,
     externalUrl: readText(lot.itemDescURL),
-    title: appendCrtHint(itemName, readDescription(lot)),
+    title: appendCrtHint(itemName, readHtmlText(lot.lotInfo)),
     priceCents: hasBid ? priceCents : null,
     currency: CURRENCY,
     photos: imageUrl ? [imageUrl] : [],

@@ -1,10 +1,14 @@
+import { readNonNegativeInteger } from '../core/fields.js';
 import { createHttpClient } from '../core/httpClient.js';
 import { createInvalidResponseError, isNotFoundError } from '../core/marketplaceError.js';
-import { fetchSearchPages, removeDuplicateListings } from '../core/pagination.js';
+import { sweepSearches } from '../core/sweepSearches.js';
 import { normalizeListing, readState } from './normalize.js';
 import { readSettings } from './settings.js';
 
 const PAGE_SIZE = 50;
+// Paging stops at page 50, however large `total` is.
+const MAX_RESULT_COUNT = 2500;
+const MIN_REQUEST_INTERVAL_MS = 250;
 
 function readApiError(body) {
   const hasPayload = 'listings' in body || 'id' in body;
@@ -13,7 +17,12 @@ function readApiError(body) {
 
 export function createAdapter(environment, httpOptions = {}) {
   const { baseUrl, token, displayCurrency, queries } = readSettings(environment);
-  const httpClient = createHttpClient({ baseUrl, readApiError, ...httpOptions });
+  const httpClient = createHttpClient({
+    baseUrl,
+    readApiError,
+    minIntervalMs: MIN_REQUEST_INTERVAL_MS,
+    ...httpOptions,
+  });
 
   function requestInCurrency(url, currency, context) {
     const headers = {
@@ -25,30 +34,42 @@ export function createAdapter(environment, httpOptions = {}) {
     return httpClient.requestJson({ url, headers }, context);
   }
 
-  async function fetchPage(url, context) {
-    const body = await requestInCurrency(url, displayCurrency, context);
-    if (!Array.isArray(body.listings)) {
-      throw createInvalidResponseError('Reverb search response has no listings array');
-    }
-    const nextHref = body._links?.next?.href;
-    if (nextHref) {
-      const nextCursor = httpClient.resolveLink(nextHref);
-      return { items: body.listings, nextCursor, isTruncated: nextCursor === null };
-    }
-    // Paging stops at page 50, however large `total` is.
-    const isTruncated = body.total > body.current_page * body.per_page;
-    return { items: body.listings, nextCursor: null, isTruncated };
+  function buildSearchUrl(query, priceBand) {
+    return httpClient.buildUrl('/listings/all', {
+      query,
+      // The default order, by relevance, can change between two pages.
+      sort: 'published_at|desc',
+      ...(priceBand && { currency: displayCurrency, price_min: priceBand.min }),
+      ...(priceBand?.max && { price_max: priceBand.max }),
+      per_page: PAGE_SIZE,
+      page: 1,
+    });
   }
 
-  async function fetchListings(context) {
-    const { items, complete } = await fetchSearchPages({
-      firstCursors: queries.map((query) =>
-        httpClient.buildUrl('/listings/all', { query, per_page: PAGE_SIZE, page: 1 }),
-      ),
-      fetchPage: (url) => fetchPage(url, context),
-      budget: context.budget,
-    });
-    return { listings: removeDuplicateListings(items.map(normalizeListing)), complete };
+  function fetchListings(context) {
+    async function fetchPage({ key: query }, { priceBand, cursor }) {
+      const url = httpClient.resolveLink(cursor) ?? buildSearchUrl(query, priceBand);
+      const body = await requestInCurrency(url, displayCurrency, context);
+      const pagingValues = [body.total, body.current_page, body.per_page];
+      if (
+        !Array.isArray(body.listings) ||
+        pagingValues.map(readNonNegativeInteger).includes(null)
+      ) {
+        throw createInvalidResponseError(
+          'Reverb search response lacks listings, total, current_page or per_page',
+        );
+      }
+      const nextCursor = httpClient.readLinkPath(body._links?.next?.href);
+      const readCount = (body.current_page - 1) * body.per_page + body.listings.length;
+      return {
+        listings: body.listings.map(normalizeListing),
+        matchCount: body.total,
+        nextCursor,
+        isTruncated: nextCursor === null && readCount < body.total,
+      };
+    }
+    const searches = queries.map((query) => ({ key: query }));
+    return sweepSearches({ searches, fetchPage, maxResultCount: MAX_RESULT_COUNT }, context);
   }
 
   async function fetchDetail(externalId, { sellerCurrency, ...context }) {

@@ -8,13 +8,40 @@ import {
   readText,
   readTimestamp,
 } from '../core/fields.js';
-import { readShipsTo } from './shipping.js';
+import { listDomesticAmounts, readShipsTo } from './shipping.js';
+
+// Reverb defines these as functioning. "fair" and "poor" allow faults, and so tell nothing.
+const WORKING_CONDITION_SLUGS = [
+  'brand-new',
+  'b-stock',
+  'mint',
+  'mint-inventory',
+  'excellent',
+  'very-good',
+  'good',
+];
 
 function readPriceCents(price, currency) {
   // The unit of `amount_cents` is undocumented for a currency that has no cents, such as JPY.
   return getCurrencyExponent(currency) === 2
     ? readNonNegativeInteger(price.amount_cents)
     : readAmountCents(price.amount, currency);
+}
+
+function readShippingCents(item, currency) {
+  const costs = listDomesticAmounts(item)
+    .filter((amount) => amount.currency === currency)
+    .map((amount) => readPriceCents(amount, currency))
+    .filter((cents) => cents !== null);
+  return costs.length > 0 ? Math.min(...costs) : null;
+}
+
+function readCondition(item) {
+  const slug = item.condition?.slug;
+  if (slug === 'non-functioning') {
+    return 'for_parts';
+  }
+  return WORKING_CONDITION_SLUGS.includes(slug) ? 'working' : null;
 }
 
 function readLocation(location) {
@@ -35,9 +62,11 @@ export function readState(item) {
 export function normalizeListing(item) {
   const externalId = readId(item?.id);
   const title = readText(item?.title);
-  const currency = readText(item?.price?.currency);
-  const priceCents = currency && readPriceCents(item.price, currency);
-  const isPriceMalformed = item?.price != null && priceCents === null;
+  // `buyer_price` includes the discount of a sale, and `price` does not.
+  const price = item?.buyer_price ?? item?.price;
+  const currency = readText(price?.currency);
+  const priceCents = currency && readPriceCents(price, currency);
+  const isPriceMalformed = price != null && priceCents === null;
   if (!externalId || !title || isPriceMalformed) {
     return { externalId };
   }
@@ -52,6 +81,8 @@ export function normalizeListing(item) {
     title,
     priceCents,
     currency,
+    shippingCents: currency && readShippingCents(item, currency),
+    condition: readCondition(item),
     // Image URLs are signed, so they are passed on unchanged.
     photos: photoLinks.map((links) => readText(links?.full?.href)).filter(Boolean),
     thumbnailUrl: readText(photoLinks[0]?.thumbnail?.href),

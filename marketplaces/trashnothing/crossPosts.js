@@ -7,20 +7,23 @@ function getOfferKey(post) {
 }
 
 /**
- * Keeps one copy of an offer that was posted to several groups. Each result is `{post, country}`.
- * The lowest `post_id` is kept, so the choice is the same in every cycle.
+ * Returns the ids of the further copies of each offer that was posted to several groups.
+ * The lowest `post_id` is the original, so the choice is the same in every cycle.
  */
-export function removeCrossPosts(results) {
-  const originalsByOfferKey = new Map();
-  for (const { post } of results) {
+export function findCrossPostIds(posts) {
+  const offers = posts
+    .filter(getOfferKey)
+    .sort((first, second) => Number(first.post_id) - Number(second.post_id));
+  const originalIdsByOfferKey = new Map();
+  const crossPostIds = new Set();
+  for (const post of offers) {
     const offerKey = getOfferKey(post);
-    const original = originalsByOfferKey.get(offerKey);
-    if (offerKey && (!original || Number(post.post_id) < Number(original.post_id))) {
-      originalsByOfferKey.set(offerKey, post);
+    const postId = readId(post.post_id);
+    if (!originalIdsByOfferKey.has(offerKey)) {
+      originalIdsByOfferKey.set(offerKey, postId);
+    } else if (originalIdsByOfferKey.get(offerKey) !== postId) {
+      crossPostIds.add(postId);
     }
   }
-  return results.filter(({ post }) => {
-    const original = originalsByOfferKey.get(getOfferKey(post));
-    return original === undefined || original === post;
-  });
+  return crossPostIds;
 }

@@ -1,7 +1,8 @@
+import { readNonNegativeInteger } from '../core/fields.js';
 import { createHttpClient } from '../core/httpClient.js';
 import { createInvalidResponseError, isNotFoundError } from '../core/marketplaceError.js';
-import { fetchSearchPages, removeDuplicateListings } from '../core/pagination.js';
-import { removeCrossPosts } from './crossPosts.js';
+import { sweepSearches } from '../core/sweepSearches.js';
+import { findCrossPostIds } from './crossPosts.js';
 import { normalizePost, readState } from './normalize.js';
 import { readSettings } from './settings.js';
 
@@ -9,6 +10,8 @@ const PAGE_SIZE = 100;
 const MAX_RESULT_COUNT = 1000;
 // The API answers 429 above 2 requests per second.
 const MIN_REQUEST_INTERVAL_MS = 600;
+// 403 means that the post is no longer public. An invalid key gets 401.
+const REMOVED_POST_STATUS_CODES = [403, 404, 410];
 
 function readApiError({ error }) {
   return error ? { message: error } : null;
@@ -29,7 +32,7 @@ export function createAdapter(environment, httpOptions = {}) {
     return httpClient.requestJson({ url }, context);
   }
 
-  async function fetchPage({ center, query, page }, context) {
+  async function fetchPosts({ center, query }, page, context) {
     const parameters = {
       search: query,
       types: 'offer',
@@ -42,29 +45,36 @@ export function createAdapter(environment, httpOptions = {}) {
       page,
     };
     const body = await requestWithKey('/posts/search', parameters, context);
-    if (!Array.isArray(body.posts)) {
-      throw createInvalidResponseError('Trash Nothing search response has no posts array');
+    if (!Array.isArray(body.posts) || readNonNegativeInteger(body.num_posts) === null) {
+      throw createInvalidResponseError('Trash Nothing search response lacks posts or num_posts');
     }
-    const hasNextPage = page < body.num_pages && page * PAGE_SIZE < MAX_RESULT_COUNT;
-    return {
-      items: body.posts.map((post) => ({ post, country: center.country })),
-      nextCursor: hasNextPage ? { center, query, page: page + 1 } : null,
-      isTruncated: body.num_posts >= MAX_RESULT_COUNT,
-    };
+    return body;
   }
 
   async function fetchListings(context) {
-    const { items, complete } = await fetchSearchPages({
-      firstCursors: queries.flatMap((query) =>
-        centers.map((center) => ({ center, query, page: 1 })),
-      ),
-      fetchPage: (cursor) => fetchPage(cursor, context),
-      budget: context.budget,
-    });
-    const listings = removeCrossPosts(items).map(({ post, country }) =>
-      normalizePost(post, country, Date.now()),
+    const posts = [];
+    async function fetchPage(search, { cursor }) {
+      const page = cursor ?? 1;
+      const body = await fetchPosts(search, page, context);
+      posts.push(...body.posts);
+      const hasNextPage = page < body.num_pages && page * PAGE_SIZE < MAX_RESULT_COUNT;
+      const endsEarly = !hasNextPage && (page - 1) * PAGE_SIZE + body.posts.length < body.num_posts;
+      return {
+        listings: body.posts.map((post) => normalizePost(post, search.center.country, Date.now())),
+        matchCount: body.num_posts,
+        nextCursor: hasNextPage ? page + 1 : null,
+        isTruncated: endsEarly || body.num_posts >= MAX_RESULT_COUNT,
+      };
+    }
+    const searches = queries.flatMap((query) =>
+      centers.map((center) => ({ key: `${query} at ${center.lat},${center.lng}`, center, query })),
     );
-    return { listings: removeDuplicateListings(listings), complete };
+    const { listings, ...progress } = await sweepSearches({ searches, fetchPage }, context);
+    const crossPostIds = findCrossPostIds(posts);
+    return {
+      listings: listings.filter(({ externalId }) => !crossPostIds.has(externalId)),
+      ...progress,
+    };
   }
 
   /** Returns only the state: a search result already has every other field. */
@@ -73,8 +83,7 @@ export function createAdapter(environment, httpOptions = {}) {
     try {
       post = await requestWithKey(`/posts/${encodeURIComponent(externalId)}`, {}, context);
     } catch (error) {
-      // 403 means that the post is no longer public. An invalid key gets 401.
-      if (isNotFoundError(error) || error.statusCode === 403) {
+      if (isNotFoundError(error, REMOVED_POST_STATUS_CODES)) {
         return { externalId, state: 'ended' };
       }
       throw error;

@@ -12,7 +12,7 @@ const CENTER_PATTERN = /^(-?\d+(?:\.\d+)?)[\s,]+(-?\d+(?:\.\d+)?)[\s,]+([A-Z]{2}
 const METERS_PER_MILE = 1609.344;
 // API v1.4 accepts at most 80,500 m.
 const MAX_RADIUS_MI = 50;
-// Every center is searched with every query, and a cycle has 70 search requests.
+// Every center is searched with every query, and each search costs a request in every cycle.
 const MAX_CENTER_COUNT = 10;
 const MAX_QUERY_COUNT = 7;
 

@@ -5,6 +5,9 @@ import { appendCrtHint } from '../../marketplaces/core/crtHint.js';
 for (const [title, description] of [
   ['Lot of monitors', 'Six CRT monitors on one pallet.'],
   ['Old TV', 'A heavy tube TV. No remote.'],
+  ['Lot of monitors', '4 CRT monitors and 10 LCD monitors'],
+  ['Monitors', 'Ten LCDs, (2) Dell 17" CRTs.'],
+  ['Monitors', 'A pallet of LCD and CRT units.'],
   ['TELEVISION, 27 INCH', 'Cathode ray tube is intact.'],
 ]) {
   test(`"${title}" described as "${description}" gets the hint`, () => {

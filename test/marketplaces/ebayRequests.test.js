@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createAdapter } from '../../marketplaces/ebay/index.js';
+import { US_SEARCHES } from '../../marketplaces/ebay/searches.js';
 import { buildEbayItem, ebayFixture } from './fixtures/ebay.js';
+import { isFoundBySearches } from './support/ebayQuery.js';
 import {
   createJsonHandler,
   createSequenceHandler,
@@ -146,7 +148,11 @@ test('an overestimated total does not make a search incomplete', async (t) => {
 
 test('a next link past offset 9,999 is not followed', async (t) => {
   const page = buildPage([buildEbayItem()], { pageNumber: 50, pageCount: 51, linkOrigin: '' });
-  const { adapter, requests } = await startAdapter(t, ebayFixture, createJsonHandler(page));
+  const { adapter, requests } = await startAdapter(
+    t,
+    ebayFixture,
+    createJsonHandler({ ...page, total: 9000 }),
+  );
   await adapter.fetchListings(createContext());
   assert.equal(requests.length, 1);
 });
@@ -164,8 +170,70 @@ test('error 11001 under HTTP 400 means that the item has ended', async (t) => {
   assert.equal((await adapter.fetchDetail('v1|1|0', createContext())).state, 'ended');
 });
 
-test('error 11004, temporarily unavailable, does not end the item', async (t) => {
+test('error 11004 reports the item as unavailable, not as ended', async (t) => {
   const handler = createJsonHandler(buildErrorBody('Unavailable', 11004), 400);
   const { adapter } = await startAdapter(t, ebayFixture, handler);
-  await assert.rejects(adapter.fetchDetail('v1|1|0', createContext()), { apiCode: '11004' });
+  await assert.rejects(adapter.fetchDetail('v1|1|0', createContext()), {
+    apiCode: '11004',
+    code: 'item_unavailable',
+  });
 });
+
+for (const statusCode of [429, 200]) {
+  test(`a spent quota under HTTP ${statusCode} stops every search after one request`, async (t) => {
+    const handler = createJsonHandler(buildErrorBody('Too many requests', 2001), statusCode);
+    const environment = { EBAY_SEARCHES: '11071=crt; 21517=pvm' };
+    const { adapter, requests } = await startAdapter(t, ebayFixture, handler, { environment });
+    await assert.rejects(adapter.fetchListings(createContext()), { apiCode: '2001' });
+    assert.equal(requests.length, 1);
+  });
+}
+
+test('a search of a whole category sends no query', async (t) => {
+  const environment = { EBAY_SEARCHES: '73374' };
+  const { adapter, requests } = await startAdapter(t, ebayFixture, emptyPageHandler, {
+    environment,
+  });
+  await adapter.fetchListings(createContext());
+  assert.equal(requests[0].url.searchParams.has('q'), false);
+});
+
+test('a search with more than 10,000 matches is split by price', async (t) => {
+  const largePageHandler = createJsonHandler({ ...buildPage([buildEbayItem()]), total: 12_000 });
+  const handler = createSequenceHandler(largePageHandler, emptyPageHandler);
+  const { adapter, requests } = await startAdapter(t, ebayFixture, handler);
+  await adapter.fetchListings(createContext());
+  assert.deepEqual(
+    requests.slice(1).map(({ url }) => /price:.*/.exec(url.searchParams.get('filter'))[0]),
+    ['price:[0.00..99.99],priceCurrency:USD', 'price:[100.00],priceCurrency:USD'],
+  );
+});
+
+test('the detail of a listing with variations is its cheapest one in stock', async (t) => {
+  const buildVariation = (variationId, value, estimatedAvailabilityStatus) =>
+    buildEbayItem({
+      itemId: `v1|1|${variationId}`,
+      price: { value, currency: 'USD' },
+      estimatedAvailabilities: [{ estimatedAvailabilityStatus }],
+    });
+  const items = [
+    buildVariation(21, '50.00', 'OUT_OF_STOCK'),
+    buildVariation(22, '90.00', 'IN_STOCK'),
+    buildVariation(23, '70.00', 'IN_STOCK'),
+  ];
+  const { adapter, requests } = await startAdapter(t, ebayFixture, createJsonHandler({ items }));
+  const detail = await adapter.fetchDetail('v1|1|0', { ...createContext(), hasVariations: true });
+  assert.match(requests[0].url.href, /get_items_by_item_group\?item_group_id=1$/);
+  assert.deepEqual([detail.state, detail.priceCents, detail.variationId], ['live', 7000, '23']);
+});
+
+for (const [type, title] of [
+  ['tv', 'Toshiba 14AF43 Tube TV'],
+  ['computer', 'Sony GDM-FW900 Monitor'],
+  ['broadcast', 'JVC TM-H150CG Color Video Monitor'],
+  ['arcade', 'Wells Gardner K7000 Arcade Monitor'],
+]) {
+  test(`a default search finds "${title}"`, () => {
+    assert.ok(isFoundBySearches(US_SEARCHES, { title, type }));
+  });
+}

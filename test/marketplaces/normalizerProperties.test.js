@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { normalizeItem } from '../../marketplaces/ebay/normalize.js';
 import { normalizeLot } from '../../marketplaces/gsa/normalize.js';
 import { normalizeListing } from '../../marketplaces/reverb/normalize.js';
-import { removeCrossPosts } from '../../marketplaces/trashnothing/crossPosts.js';
+import { findCrossPostIds } from '../../marketplaces/trashnothing/crossPosts.js';
 import { normalizePost } from '../../marketplaces/trashnothing/normalize.js';
 import { buildEbayAuction, buildEbayItem } from './fixtures/ebay.js';
 import { buildGsaLot } from './fixtures/gsa.js';
@@ -121,8 +121,10 @@ test('an eBay item that ships is never pickup only and reaches no excluded count
 test('the kept copy of a cross-posted offer does not depend on result order', () => {
   const postIdLists = fc.array(fc.integer({ min: 1, max: 1000 }), { minLength: 1 });
   const property = fc.property(postIdLists, (postIds) => {
-    const results = postIds.map((postId) => ({ post: buildTrashNothingPost({ post_id: postId }) }));
-    const keptIds = removeCrossPosts(results).map(({ post }) => post.post_id);
+    const crossPostIds = findCrossPostIds(
+      postIds.map((postId) => buildTrashNothingPost({ post_id: postId })),
+    );
+    const keptIds = [...new Set(postIds)].filter((postId) => !crossPostIds.has(String(postId)));
     assert.deepEqual(keptIds, [Math.min(...postIds)]);
   });
   fc.assert(property, RUN_OPTIONS);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { normalizeListing } from '../../marketplaces/reverb/normalize.js';
 import { buildReverbItem, reverbFixture } from './fixtures/reverb.js';
-import { createJsonHandler } from './support/localServer.js';
+import { createJsonHandler, startLocalServer } from './support/localServer.js';
 import { createContext, startAdapter } from './support/startAdapter.js';
 
 function startReverb(t, body, environment) {
@@ -21,6 +21,8 @@ test('a search result normalizes to a listing', () => {
     title: 'Sony PVM-14M2U CRT monitor',
     priceCents: 45000,
     currency: 'USD',
+    shippingCents: null,
+    condition: null,
     photos: ['https://images.example/s--a1--/800/front.jpg'],
     thumbnailUrl: 'https://images.example/s--b2--/400/front.jpg',
     location: null,
@@ -35,7 +37,10 @@ test('a search sends the required headers', async (t) => {
   const { adapter, requests } = await startReverb(t, emptyPage, { REVERB_TOKEN: '' });
   await adapter.fetchListings(createContext());
   const [{ url, headers }] = requests;
-  assert.equal(url.pathname + url.search, '/api/listings/all?query=crt&per_page=50&page=1');
+  assert.equal(
+    url.pathname + url.search,
+    '/api/listings/all?query=crt&sort=published_at%7Cdesc&per_page=50&page=1',
+  );
   assert.equal(headers.accept, 'application/hal+json');
   assert.equal(headers['accept-version'], '3.0');
   assert.equal(headers['x-display-currency'], 'USD');
@@ -53,6 +58,50 @@ test('a search with results past page 50 is incomplete', async (t) => {
   const { adapter } = await startReverb(t, { ...lastPage, total: 2501 });
   assert.equal((await adapter.fetchListings(createContext())).complete, false);
 });
+
+test('requests are spaced by default', async (t) => {
+  const handler = createJsonHandler(reverbFixture.buildPage([]));
+  const { origin, requests } = await startLocalServer(t, handler);
+  const environment = { ...reverbFixture.buildEnvironment(origin), REVERB_QUERIES: 'crt, pvm' };
+  const startMs = Date.now();
+  await reverbFixture.createAdapter(environment).fetchListings(createContext());
+  assert.equal(requests.length, 2);
+  assert.ok(Date.now() - startMs >= 200);
+});
+
+test('the price of a listing on sale is its buyer_price', () => {
+  const item = buildReverbItem({ buyer_price: { amount_cents: 36000, currency: 'USD' } });
+  assert.equal(normalizeListing(item).priceCents, 36000);
+});
+
+for (const [centsByRegion, country, expectedCents] of [
+  [{ US_CON: 14500, US_HI: 100, XX: 50000 }, undefined, 14500],
+  [{ US_CON: 0 }, 'US', 0],
+  [{ US_CON: null, XX: 50000 }, 'US', null],
+  [{ US_CON: 14500 }, 'JP', null],
+  [{ EUR_EU: 4000, XX: 50000 }, 'FR', 4000],
+  [{ XX: 50000 }, undefined, null],
+]) {
+  test(`the rates ${JSON.stringify(centsByRegion)} from ${country} cost ${expectedCents}`, () => {
+    const rates = Object.entries(centsByRegion).map(([regionCode, cents]) => ({
+      region_code: regionCode,
+      rate: cents === null ? undefined : { amount_cents: cents, currency: 'USD' },
+    }));
+    const item = buildReverbItem({ shipping: { rates }, location: { country_code: country } });
+    assert.equal(normalizeListing(item).shippingCents, expectedCents);
+  });
+}
+
+for (const [slug, expectedCondition] of [
+  ['non-functioning', 'for_parts'],
+  ['very-good', 'working'],
+  ['poor', null],
+]) {
+  test(`the condition ${slug} is ${expectedCondition}`, () => {
+    const item = buildReverbItem({ condition: { slug } });
+    assert.equal(normalizeListing(item).condition, expectedCondition);
+  });
+}
 
 test('a converted price names the seller currency', () => {
   const listing = normalizeListing(buildReverbItem({ listing_currency: 'EUR' }));

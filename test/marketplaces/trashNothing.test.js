@@ -63,7 +63,7 @@ test('a search asks for offers around a center', async (t) => {
 
 test('the most centers and queries that settings allow fit one cycle', async (t) => {
   const { adapter, requests } = await startTrashNothing(t, buildPage([]), {
-    TRASHNOTHING_CENTERS: '41.88,-87.63,US;'.repeat(10),
+    TRASHNOTHING_CENTERS: Array.from({ length: 10 }, (_, index) => `4${index},-87,US`).join(';'),
     TRASHNOTHING_QUERIES: 'a,b,c,d,e,f,g',
   });
   const { complete } = await adapter.fetchListings(createContext(adapter.dailyQuota / 96));

@@ -25,6 +25,7 @@ async function ingestReplay(t, replayOptions) {
     PORT: '0',
     MEDIA_DIR: 'media',
     MARKETPLACES: 'reverb',
+    REVERB_QUERIES: 'crt, sony pvm',
     REVERB_BASE_URL: await startReverbReplayServer(t, replayOptions),
   });
   try {
@@ -59,7 +60,7 @@ test('recorded Reverb responses reach the Feed through the production entry', as
 
   await t.test('each set has its recorded price in CAD', () => {
     for (const { set, item } of results) {
-      assert.deepEqual([set.priceCents, set.currency], [item.price.amount_cents, 'CAD']);
+      assert.deepEqual([set.priceCents, set.currency], [item.buyer_price.amount_cents, 'CAD']);
     }
   });
 
@@ -96,7 +97,7 @@ test('recorded Reverb responses reach the Feed through the production entry', as
 test('prices that Reverb converts reach the Feed in the seller currency', async (t) => {
   const results = await ingestReplay(t, { convertsPrices: true });
   for (const { set, item } of results) {
-    const expectedPrice = convertPrice(item.price, item.listing_currency);
+    const expectedPrice = convertPrice(item.buyer_price, item.listing_currency);
     assert.deepEqual(
       [set.priceCents, set.currency],
       [expectedPrice.amount_cents, expectedPrice.currency],

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { normalizeListing } from '../../marketplaces/reverb/normalize.js';
 import { reverbFixture } from '../marketplaces/fixtures/reverb.js';
 import { assertListingShape } from '../marketplaces/support/listingSchema.js';
 import {
@@ -13,7 +14,7 @@ function assertMatchesItem(listing, item) {
   assertListingShape(listing);
   assert.equal(listing.title, item.title.trim().replace(/\s+/g, ' '));
   assert.equal(listing.externalUrl, item._links.web.href);
-  assert.equal(listing.priceCents, Math.round(item.price.amount * 100));
+  assert.equal(listing.priceCents, Math.round(item.buyer_price.amount * 100));
   assert.equal(listing.currency, 'CAD');
   assert.equal(
     listing.sellerCurrency,
@@ -68,3 +69,11 @@ for (const [fileName, expectedState, expectedLocation] of [
     assert.equal(detail.state, expectedState);
   });
 }
+
+test('the recorded listing on sale has its sale price and its domestic shipping cost', () => {
+  const item = listSamplePaths('reverb', /^search-/)
+    .flatMap((samplePath) => readSample(samplePath).listings)
+    .find(({ id }) => id === 94389752);
+  const { priceCents, shippingCents } = normalizeListing(item);
+  assert.deepEqual([priceCents, shippingCents], [454597, 9944]);
+});

@@ -1,3 +1,4 @@
+import { CONDITIONS } from '@scanline-scout/common/enums.js';
 import Joi from 'joi';
 
 const nullableText = Joi.string().allow(null);
@@ -15,6 +16,8 @@ const normalizedListingSchema = Joi.object({
   priceCents: nullableCount.required(),
   currency: nullableText.required(),
   sellerCurrency: Joi.string(),
+  shippingCents: nullableCount,
+  condition: Joi.valid(...CONDITIONS, null),
   photos: Joi.array().items(Joi.string()).required(),
   thumbnailUrl: nullableText,
   location: Joi.object({
@@ -36,6 +39,9 @@ const normalizedListingSchema = Joi.object({
   endsOnDateOnly: Joi.boolean(),
   bidCount: nullableCount,
   listedAt: nullableTimestamp,
+  originListedAt: nullableTimestamp,
+  isRepost: Joi.valid(true),
+  variationId: Joi.string(),
   state: Joi.valid('live', 'sold', 'ended'),
 });
 

@@ -10,6 +10,22 @@ export function readSample(samplePath) {
   return JSON.parse(readFileSync(path.join(MARKETPLACES_DIRECTORY, samplePath), 'utf8'));
 }
 
+export function readTitleSamples() {
+  return ['titles.jsonl', 'titles-2.jsonl'].flatMap((fileName) =>
+    readFileSync(path.join(process.env.SAMPLES_DIR, 'titles', fileName), 'utf8')
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  );
+}
+
+/** Returns titles that plainly name a CRT monitor, so that a replay does not test title rules. */
+export function readCrtTitles() {
+  return readTitleSamples()
+    .filter(({ isSet, title }) => isSet && /" CRT monitor$/i.test(title))
+    .map(({ title }) => title);
+}
+
 export function listSamplePaths(marketplace, fileNamePattern) {
   const samplePaths = readdirSync(path.join(MARKETPLACES_DIRECTORY, marketplace), {
     recursive: true,

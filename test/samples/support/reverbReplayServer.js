@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { sendJson, startLocalServer } from '../../marketplaces/support/localServer.js';
-import { readSample } from './marketplaceSamples.js';
+import { readCrtTitles, readSample } from './marketplaceSamples.js';
 
 // No recording is of a CRT, and the recorded details belong to other ids than the search results.
 // The replay gives each result a real CRT title and pairs it with a detail's location and photos.
@@ -16,16 +14,6 @@ const UNITS_PER_CAD = { CAD: 1, EUR: 0.6, GBP: 0.5, USD: 0.7 };
 
 function readRecording(fileName) {
   return readSample(`reverb/recorded/${fileName}.json`);
-}
-
-/** Returns titles that plainly name a CRT monitor, so that the replay does not test title rules. */
-function readCrtTitles() {
-  return readFileSync(path.join(process.env.SAMPLES_DIR, 'titles/titles.jsonl'), 'utf8')
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line))
-    .filter(({ isSet, title }) => isSet && /" CRT monitor$/i.test(title))
-    .map(({ title }) => title);
 }
 
 function buildReplayListings() {
@@ -75,7 +63,11 @@ function buildSearchPage(url) {
 export async function startReverbReplayServer(t, { convertsPrices }) {
   const { origin } = await startLocalServer(t, ({ url, headers }, response) => {
     const currency = convertsPrices ? headers['x-display-currency'] : 'CAD';
-    const convertItem = (item) => ({ ...item, price: convertPrice(item.price, currency) });
+    const convertItem = (item) => ({
+      ...item,
+      price: convertPrice(item.price, currency),
+      buyer_price: convertPrice(item.buyer_price, currency),
+    });
 
     if (url.pathname === '/api/listings/all') {
       const page = buildSearchPage(url);
