@@ -13,12 +13,14 @@ import { registerFeedRoutes } from './feed/routes.js';
 import { registerFindRoutes } from './finds/routes.js';
 import { registerAccessControl } from './http/access.js';
 import { registerErrorHandlers, sendError } from './http/errorHandling.js';
+import { registerLoadShedding } from './http/loadShedding.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { registerValidation } from './http/validation.js';
 import { registerIngestionRoutes } from './ingestion/routes.js';
 import { registerMediaRoutes } from './media/routes.js';
 import { registerModelRoutes } from './models/routes.js';
 import { registerModerationRoutes } from './moderation/routes.js';
+import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerPushRoutes } from './push/routes.js';
 import { createRealtime } from './realtime/createRealtime.js';
@@ -43,6 +45,7 @@ const ROUTE_REGISTRARS = [
   registerMediaRoutes,
   registerModelRoutes,
   registerModerationRoutes,
+  registerNotificationRoutes,
   registerPlaceRoutes,
   registerPushRoutes,
   registerReportRoutes,
@@ -65,6 +68,7 @@ export async function createServer(services) {
     return503OnClosing: false,
   });
 
+  await registerLoadShedding(app, services);
   await app.register(helmet);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   app.addHook('onRequest', async (_request, reply) => {

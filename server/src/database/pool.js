@@ -5,7 +5,7 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const KEEP_ALIVE_DELAY_MS = 60 * SECOND_MS;
 // Gives PostgreSQL time to report its own statement timeout first.
-const SOCKET_TIMEOUT_MARGIN_MS = 5 * SECOND_MS;
+const SOCKET_TIMEOUT_FACTOR = 1.2;
 
 const SESSION_OPTIONS = [
   '-c timezone=UTC',
@@ -38,7 +38,7 @@ export function createPool({ databaseUrl, logger, maxConnections = 10, queryTime
     options: SESSION_OPTIONS,
     ...(queryTimeoutMs && {
       statement_timeout: queryTimeoutMs,
-      stream: () => createSocketWithTimeout(queryTimeoutMs + SOCKET_TIMEOUT_MARGIN_MS),
+      stream: () => createSocketWithTimeout(queryTimeoutMs * SOCKET_TIMEOUT_FACTOR),
     }),
   });
   // A dropped connection emits `error` on its client, and on the pool when it was idle. Without a
