@@ -10,7 +10,6 @@ CREATE TABLE notifications (
   set_id bigint REFERENCES sets ON DELETE CASCADE,
   actor_id bigint REFERENCES users ON DELETE SET NULL,
   comment_id bigint REFERENCES comments ON DELETE CASCADE,
-  event_id bigint REFERENCES set_events ON DELETE CASCADE,
   message_id bigint REFERENCES messages ON DELETE CASCADE,
   search_id bigint REFERENCES saved_searches ON DELETE CASCADE,
   data jsonb NOT NULL DEFAULT '{}',
@@ -31,7 +30,6 @@ CREATE INDEX notifications_by_set ON notifications (set_id, user_id) WHERE set_i
 CREATE INDEX notifications_by_age ON notifications (created_at);
 CREATE INDEX notifications_by_actor ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE INDEX notifications_by_comment ON notifications (comment_id) WHERE comment_id IS NOT NULL;
-CREATE INDEX notifications_by_event ON notifications (event_id) WHERE event_id IS NOT NULL;
 CREATE INDEX notifications_by_message ON notifications (message_id) WHERE message_id IS NOT NULL;
 CREATE INDEX notifications_by_search ON notifications (search_id) WHERE search_id IS NOT NULL;
 CREATE INDEX notifications_by_digest ON notifications (digest_id) WHERE digest_id IS NOT NULL;

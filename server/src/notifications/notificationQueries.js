@@ -21,10 +21,9 @@ export const IS_ACTOR_ALLOWED = buildNotBlockedCondition(
 export const VISIBLE_NOTIFICATIONS = sql`
   FROM notifications ${JOIN_NOTIFIED_SET}
   LEFT JOIN comments ON comments.id = notifications.comment_id
-  LEFT JOIN set_events ON set_events.id = notifications.event_id
   LEFT JOIN messages ON messages.id = notifications.message_id
   WHERE (notifications.set_id IS NULL OR notifications.kind = 'moderation' OR (${IS_SET_VISIBLE}))
-    AND coalesce(comments.hidden_at, set_events.hidden_at, messages.hidden_at) IS NULL
+    AND coalesce(comments.hidden_at, messages.hidden_at) IS NULL
     AND ${IS_ACTOR_ALLOWED}`;
 
 export const NOTIFICATION_COLUMNS = sql`

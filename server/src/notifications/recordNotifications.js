@@ -13,16 +13,16 @@ function insertNotifications(transaction, notifications, now) {
   return queryRows(
     transaction,
     sql`
-      INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, event_id, message_id,
+      INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, message_id,
         search_id, data, price_cents, currency, awaits_digest, created_at)
       SELECT "userId", input.kind, "setId",
         -- A moderator stays anonymous, and cannot be blocked.
         CASE WHEN input.kind <> 'moderation' THEN "actorId" END,
-        "commentId", "eventId", "messageId", "searchId", coalesce(input.data, '{}'),
+        "commentId", "messageId", "searchId", coalesce(input.data, '{}'),
         sets.price_cents, sets.currency, input.kind = 'search_match', ${now}
       FROM json_to_recordset(${JSON.stringify(notifications)}) AS input(
         "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
-        "eventId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
+        "messageId" bigint, "searchId" bigint, data jsonb
       )
       LEFT JOIN sets AS recorded_sets ON recorded_sets.id = "setId"
       LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
@@ -55,7 +55,7 @@ async function queueDeliveries(transaction, notificationIds, now) {
 
 /**
  * Stores `notifications` and queues their pushes. Each is `{userId, kind}` with any of `setId`,
- * `actorId`, `commentId`, `eventId`, `messageId`, `searchId` and `data`. Those to the actor, from a
+ * `actorId`, `commentId`, `messageId`, `searchId` and `data`. Those to the actor, from a
  * blocked actor or about a set that is not public are dropped. Returns the stored ones.
  */
 export async function recordNotifications(transaction, notifications, now) {
