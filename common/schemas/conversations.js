@@ -7,13 +7,25 @@ export const SOCKET_EVENTS = {
   messageNew: 'message:new',
   messageUpdate: 'message:update',
   unreadUpdate: 'unread:update',
+  conversationDelete: 'conversation:delete',
 };
+
+export const EXACT_SPOT_BODY = "Here's the exact spot.";
 
 export const conversationSchema = Joi.object({ userId: idField.required().label('User') });
 
 export const messageSchema = Joi.object({
   conversationId: idField.required().label('Conversation'),
-  body: multilineTextField.max(MAX_BODY_LENGTH).required().label('Message'),
+  isExactSpot: Joi.boolean(),
+  setId: idField.label('Set').empty(null).when('isExactSpot', { is: true, then: Joi.required() }),
+  body: multilineTextField
+    .max(MAX_BODY_LENGTH)
+    .label('Message')
+    .when('isExactSpot', {
+      is: true,
+      then: Joi.any().default(EXACT_SPOT_BODY),
+      otherwise: Joi.required(),
+    }),
   clientId: clientIdField,
 });
 

@@ -13,6 +13,9 @@ export const ACTIVITY_KINDS = [
 /** The kinds that have a push switch. */
 export const PUSH_KINDS = ['message', ...ACTIVITY_KINDS];
 
+/** The socket event that announces new rows in Activity. */
+export const ACTIVITY_EVENT = 'activity:new';
+
 export const MAX_UNREAD_COUNT = 100;
 
 export const pushSwitchesSchema = Joi.object(

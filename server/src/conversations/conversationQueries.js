@@ -15,6 +15,7 @@ function buildConversationSelect(userId) {
       EXISTS (
         SELECT FROM blocks WHERE blocker_id = ${userId} AND blocked_id = ${otherUserId}
       ) AS "isOtherUserBlocked",
+      (SELECT banned_at IS NOT NULL FROM users WHERE users.id = ${otherUserId}) AS "hasOtherUserLeft",
       (
         SELECT count(*)::integer FROM messages
         WHERE conversation_id = conversations.id AND ${buildUnreadCondition(userId)}
@@ -63,6 +64,11 @@ export async function readInboxPage(database, { userId, cursor }) {
     })),
     nextPage,
   };
+}
+
+/** Returns every conversation of `userId`, with or without messages. */
+export function listConversations(database, userId) {
+  return queryRows(database, buildConversationSelect(userId));
 }
 
 /** Returns the id of the conversation between two users, which it creates if necessary. */

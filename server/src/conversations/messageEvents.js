@@ -1,4 +1,5 @@
 import { SOCKET_EVENTS } from '@scanline-scout/common/schemas/conversations.js';
+import { listConversations } from './conversationQueries.js';
 import { countUnreadMessages } from './messageQueries.js';
 
 /**
@@ -15,4 +16,17 @@ export async function publishMessage({ database, realtime, logger }, event, mess
   } catch (error) {
     logger.error({ err: error, recipientId }, 'Publishing the unread count failed');
   }
+}
+
+/**
+ * Call before `userId` is deleted, which also deletes their conversations. Returns the function that
+ * tells the other members, to call after the commit.
+ */
+export async function prepareDepartureEvents({ database, realtime }, userId) {
+  const conversations = await listConversations(database, userId);
+  return () => {
+    for (const { id, otherUser } of conversations) {
+      realtime.emitToUser(otherUser.id, SOCKET_EVENTS.conversationDelete, { conversationId: id });
+    }
+  };
 }
