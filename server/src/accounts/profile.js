@@ -1,8 +1,11 @@
-import { homeLocationSchema } from '@scanline-scout/common/schemas/accounts.js';
+import { roundCoordinates } from '@scanline-scout/common/distance.js';
+import { homeLocationSchema } from '@scanline-scout/common/schemas/home.js';
 import { ApiError, createFieldError, createUnauthorizedError } from '../http/apiError.js';
 import { compileValidator } from '../http/validation.js';
 import { resolvePostalCode } from '../places/placeLookup.js';
 import { findProfile, updateHomeLocation } from './userQueries.js';
+
+const NO_HOME_PLACE = { homePostalCode: null, homeLat: null, homeLng: null, homeLocality: null };
 
 const validateHomeLocation = compileValidator(homeLocationSchema);
 
@@ -25,12 +28,23 @@ async function assertPostalCodeExists(database, { homeCountry, homePostalCode })
   }
 }
 
-/** Applies `changes`. A new `homeCountry` without a `homePostalCode` clears the stored code. */
+function getHomePlace({ homePostalCode = null, homeLat, homeLng, homeLocality = null }) {
+  if (homeLat === undefined) {
+    return { ...NO_HOME_PLACE, homePostalCode };
+  }
+  const { lat, lng } = roundCoordinates({ lat: homeLat, lng: homeLng });
+  return { ...NO_HOME_PLACE, homeLat: lat, homeLng: lng, homeLocality };
+}
+
+/** Applies `changes`. A new `homeCountry`, or any field of a place, replaces the whole stored place. */
 export async function updateProfile(database, userId, changes) {
   const profile = await readProfile(database, userId);
-  const { homeCountry = profile.homeCountry } = changes;
-  const homePostalCode = homeCountry === profile.homeCountry ? profile.homePostalCode : null;
-  const homeLocation = validateHomeLocation({ homeCountry, homePostalCode, ...changes });
+  const { homeCountry = profile.homeCountry, ...placeChanges } = changes;
+  if (homeCountry === profile.homeCountry && Object.keys(placeChanges).length === 0) {
+    return profile;
+  }
+  const place = getHomePlace(validateHomeLocation({ homeCountry, ...placeChanges }));
+  const homeLocation = { homeCountry, ...place };
   if (homeLocation.homePostalCode) {
     await assertPostalCodeExists(database, homeLocation);
   }

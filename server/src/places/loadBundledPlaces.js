@@ -7,7 +7,10 @@ import sql from 'sql-template-tag';
 const PRINTER_PATH = fileURLToPath(new URL('./printBundledPlaces.js', import.meta.url));
 const TABLES = { towns: sql`towns`, postal_codes: sql`postal_codes` };
 
+/** Replaces the towns and adds missing postal codes. Stored codes may be imported ones, so they stay. */
 export async function loadBundledPlaces(transaction) {
+  await transaction.query('DELETE FROM towns');
+
   // Reading the data packages takes several hundred MB, which this process would keep.
   const child = spawn(process.execPath, [PRINTER_PATH], { stdio: ['ignore', 'pipe', 'inherit'] });
   const childClosed = once(child, 'close');
@@ -17,7 +20,8 @@ export async function loadBundledPlaces(transaction) {
   for await (const [table, rowsJson] of batches) {
     await transaction.query(sql`
       INSERT INTO ${TABLES[table]}
-      SELECT * FROM json_populate_recordset(NULL::${TABLES[table]}, ${rowsJson})`);
+      SELECT * FROM json_populate_recordset(NULL::${TABLES[table]}, ${rowsJson})
+      ON CONFLICT DO NOTHING`);
   }
 
   const [exitCode, signal] = await childClosed;

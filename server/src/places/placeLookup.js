@@ -1,4 +1,4 @@
-import { getCountryName } from '@scanline-scout/common/countries.js';
+import { US_TERRITORIES, getCountryName } from '@scanline-scout/common/countries.js';
 import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
 import { createFieldError } from '../http/apiError.js';
 import { convertRowToPlace, getPlaceKey } from './placeNames.js';
@@ -11,7 +11,7 @@ import {
   hasPostalCodes,
 } from './placeQueries.js';
 import { isTownInRegion } from './regions.js';
-import { getTownKey } from './townAliases.js';
+import { findTownKeysByAliasPrefix, getTownKey } from './townAliases.js';
 import { filterTownsByRegion, selectUniqueTown } from './townMatching.js';
 
 // Lookups of what a user typed. Each returns `{locality, country, postalCode, lat, lng}`.
@@ -50,6 +50,11 @@ export async function resolveFilterOrigin(database, { lat, lng, postalCode, coun
   return postalCode ? resolvePostalCode(database, { postalCode, country }) : null;
 }
 
+/** A territory's ZIP codes are stored both under its own country code and under US. */
+function getPostalCountry(country) {
+  return US_TERRITORIES.includes(country) ? 'US' : country;
+}
+
 /** Returns the nearest town with the nearest postal code of its country, or null far from both. */
 export async function findNearestPlace(database, point) {
   const [town] = await findNearestTowns(database, [point]);
@@ -57,8 +62,8 @@ export async function findNearestPlace(database, point) {
   if (!town) {
     return postalRow && convertRowToPlace(postalRow);
   }
-  const postalKey = postalRow?.country === town.country ? postalRow.postalKey : null;
-  return convertRowToPlace({ ...town, postalKey });
+  const isSameCountry = getPostalCountry(postalRow?.country) === getPostalCountry(town.country);
+  return convertRowToPlace({ ...town, postalKey: isSameCountry ? postalRow.postalKey : null });
 }
 
 /** Finds the towns that "Portland", "Portland, ME" or "portland maine" can mean. */
@@ -108,9 +113,14 @@ export async function suggestTowns(database, { query, country }) {
   if (prefix === '') {
     return [];
   }
-  const candidates = await findTownsByPrefix(database, { country, prefix });
+  const otherKeys = findTownKeysByAliasPrefix(prefix, country);
+  const candidates = await findTownsByPrefix(database, { country, prefix, otherKeys });
   const completions = candidates.filter((town) => hasRegionPrefix(town, regionPrefix));
   const towns =
     completions.length > 0 ? completions : await findNamedTowns(database, { text: query, country });
-  return towns.slice(0, MAX_SUGGESTION_COUNT).map(convertRowToPlace);
+  // Sorting after the cut keeps a small town whose whole name was typed.
+  return towns
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .sort((first, second) => second.population - first.population)
+    .map(convertRowToPlace);
 }

@@ -1,6 +1,8 @@
 import { foldText } from '@scanline-scout/common/text.js';
 
 const ABBREVIATIONS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
+// Elsewhere "oe" stands for no umlaut, and folding it would confuse different towns.
+const UMLAUT_COUNTRIES = ['AT', 'CH', 'DE', 'FI', 'LI', 'LU', 'SE'];
 
 /** Folds "ae", "oe" and "ue" as `foldText` folds umlauts. The "ue" of "Neuen" or "Aue" is none. */
 export function foldUmlautSpellings(foldedText) {
@@ -12,6 +14,12 @@ export function getPlaceKey(name) {
   return foldText(name)
     .replace(/\b(sainte?|fort|mount)\b/g, (word) => ABBREVIATIONS[word])
     .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Returns the value of `town_key`, which is equal for "Köln", "Koeln" and "Koln". */
+export function getStoredTownKey(name, country) {
+  const key = getPlaceKey(name);
+  return UMLAUT_COUNTRIES.includes(country) ? foldUmlautSpellings(key) : key;
 }
 
 /** Formats "Portland, ME". A region that repeats the town ("State of Berlin") is left out. */

@@ -6,7 +6,7 @@ const MAX_NEAREST_DISTANCE_MI = 100;
 const MAX_TOWN_PREFIX_MATCHES = 200;
 
 const TOWN_COLUMNS = sql`
-  country, town, town_key AS "townKey", region, region_name AS "regionName", lat, lng`;
+  country, town, town_key AS "townKey", region, region_name AS "regionName", lat, lng, population`;
 const POSTAL_COLUMNS = sql`
   country, postal_key AS "postalKey", town, town_key AS "townKey", region, lat, lng`;
 
@@ -57,14 +57,17 @@ export async function hasPostalCodes(database, country) {
   return row.firstKey !== null;
 }
 
-/** Returns exact matches first, then larger towns. `prefix` holds only letters and digits. */
-export function findTownsByPrefix(database, { country, prefix }) {
+/**
+ * Returns the towns that start with `prefix` or have one of `otherKeys`: exact matches first, then
+ * larger towns. `prefix` holds only letters and digits.
+ */
+export function findTownsByPrefix(database, { country, prefix, otherKeys }) {
   return queryRows(
     database,
     sql`
       SELECT ${TOWN_COLUMNS} FROM towns
-      WHERE country = ${country} AND town_key LIKE ${`${prefix}%`}
-      ORDER BY town_key = ${prefix} DESC, postal_code_count DESC, length(town_key), town_key, region
+      WHERE country = ${country} AND (town_key LIKE ${`${prefix}%`} OR town_key = ANY(${otherKeys}))
+      ORDER BY town_key = ${prefix} DESC, population DESC, postal_code_count DESC, town_key, region
       LIMIT ${MAX_TOWN_PREFIX_MATCHES}`,
   );
 }

@@ -9,7 +9,8 @@ import {
   singleLineTextField,
 } from '@scanline-scout/common/schemas/fields.js';
 import { createNotFoundError } from '../http/apiError.js';
-import { findNearestPlace, resolvePostalCode, suggestTowns } from './placeLookup.js';
+import { findNearestPlace, resolvePostalCode, resolveTown, suggestTowns } from './placeLookup.js';
+import { hasPostalCodes } from './placeQueries.js';
 
 const country = countryField.empty('').default(DEFAULT_COUNTRY);
 
@@ -21,18 +22,26 @@ const pointQuerySchema = Joi.object({
   lat: latitudeField.required(),
   lng: longitudeField.required(),
 });
-const townQuerySchema = Joi.object({
-  country,
-  query: singleLineTextField.max(MAX_QUERY_LENGTH).allow('').default('').label('Town'),
-});
+const townField = singleLineTextField.max(MAX_QUERY_LENGTH).label('Town');
+const suggestionQuerySchema = Joi.object({ country, query: townField.allow('').default('') });
+const townQuerySchema = Joi.object({ country, place: townField.required() });
 
 export function registerPlaceRoutes(app, { database }) {
   const config = { access: 'public' };
 
-  app.get('/places', { config, schema: { querystring: townQuerySchema } }, async (request) => ({
-    items: await suggestTowns(database, request.query),
-    nextPage: null,
-  }));
+  app.get(
+    '/places',
+    { config, schema: { querystring: suggestionQuerySchema } },
+    async (request) => ({
+      items: await suggestTowns(database, request.query),
+      nextPage: null,
+      hasPostalCodes: await hasPostalCodes(database, request.query.country),
+    }),
+  );
+
+  app.get('/places/town', { config, schema: { querystring: townQuerySchema } }, (request) =>
+    resolveTown(database, request.query),
+  );
 
   app.get(
     '/places/postal-code',

@@ -1,4 +1,4 @@
-import { getPlaceKey } from './placeNames.js';
+import { getStoredTownKey } from './placeNames.js';
 
 // The town table has one name per town, the English one for large cities. Each entry maps another
 // name in common use to the table's.
@@ -33,14 +33,21 @@ export const TOWN_NAMES_BY_ALIAS = {
 const TOWN_KEYS_BY_ALIAS_KEY = new Map(
   Object.entries(TOWN_NAMES_BY_ALIAS).flatMap(([country, namesByAlias]) =>
     Object.entries(namesByAlias).map(([alias, name]) => [
-      `${country}:${getPlaceKey(alias)}`,
-      getPlaceKey(name),
+      `${country}:${getStoredTownKey(alias, country)}`,
+      getStoredTownKey(name, country),
     ]),
   ),
 );
 
 /** Returns the `town_key` under which the town `name` of `country` is stored. */
 export function getTownKey(name, country) {
-  const key = getPlaceKey(name);
+  const key = getStoredTownKey(name, country);
   return TOWN_KEYS_BY_ALIAS_KEY.get(`${country}:${key}`) ?? key;
+}
+
+/** Returns the `town_key` of each town that has an alias whose key starts with `prefix`. */
+export function findTownKeysByAliasPrefix(prefix, country) {
+  return [...TOWN_KEYS_BY_ALIAS_KEY]
+    .filter(([aliasKey]) => aliasKey.startsWith(`${country}:${prefix}`))
+    .map(([, townKey]) => townKey);
 }

@@ -48,6 +48,36 @@ for (const [description, changes, expected] of HOME_CHANGES) {
   });
 }
 
+const BERLIN = { homeCountry: 'DE', homeLat: 52.52437, homeLng: 13.41053, homeLocality: 'Berlin' };
+
+test('PATCH /me stores a position, rounded, in place of the postal code', async () => {
+  const user = await signUpInChicago();
+
+  await user.patch('/me', BERLIN);
+
+  const { homePostalCode, homeLat, homeLng, homeLocality } = await getProfile(user);
+  assert.deepEqual(
+    [homePostalCode, homeLat, homeLng, homeLocality],
+    [null, 52.52, 13.41, 'Berlin'],
+  );
+});
+
+test('PATCH /me with a postal code removes the stored position', async () => {
+  const user = await server.signUp();
+  await user.patch('/me', BERLIN);
+
+  await user.patch('/me', { homeCountry: 'US', homePostalCode: '60614' });
+
+  const { homeLat, homeLng, homeLocality } = await getProfile(user);
+  assert.deepEqual([homeLat, homeLng, homeLocality], [null, null, null]);
+});
+
+test('PATCH /me refuses a latitude without a longitude', async () => {
+  const { body } = await (await server.signUp()).patch('/me', { homeLat: 52.52 });
+
+  assert.equal(body.message, 'Give both a latitude and a longitude.');
+});
+
 const POSTAL_CODE_ERRORS = {
   '00000X': 'Enter a valid postal code, like 60614.',
   '00000': "We couldn't find that postal code.",
