@@ -2,12 +2,12 @@ import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { advanceClock, saveMarketplaceAnswer } from './devServices.js';
 import { runAllJobs } from './runAllJobs.js';
-import { STAND_IN_NAMES } from './standInMarketplace.js';
+import { SAMPLE_MARKETPLACE_NAMES } from './standInMarketplace.js';
 
 const MAX_ANSWER_BYTES = 128 * 1024 * 1024;
 const MAX_CLOCK_STEP_MINUTES = 10 * 366 * 24 * 60;
 
-const params = Joi.object({ name: Joi.valid(...STAND_IN_NAMES).required() });
+const params = Joi.object({ name: Joi.valid(...SAMPLE_MARKETPLACE_NAMES).required() });
 // Listings stay unchecked, so that ingestion can be tried on malformed ones.
 const answerSchema = Joi.object({
   fail: Joi.boolean(),

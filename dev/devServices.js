@@ -1,7 +1,7 @@
 import { createMovableClock } from './movableClock.js';
 import { readDevState, writeDevState } from './devState.js';
 import { listSampleListings } from './samples/listings.js';
-import { STAND_IN_NAMES, createStandInMarketplace } from './standInMarketplace.js';
+import { SAMPLE_MARKETPLACE_NAMES, createStandInMarketplace } from './standInMarketplace.js';
 
 const CLOCK_OFFSET_KEY = 'clockOffsetMs';
 
@@ -24,7 +24,7 @@ export function saveMarketplaceAnswer(database, marketplace, answer) {
 }
 
 export function createSampleMarketplaces({ database, clock, getPhotoUrl }) {
-  return STAND_IN_NAMES.map((name) =>
+  return SAMPLE_MARKETPLACE_NAMES.map((name) =>
     createStandInMarketplace(name, async () => {
       const savedAnswer = await readDevState(database, getAnswerKey(name));
       return savedAnswer ?? { listings: listSampleListings(name, clock.now(), getPhotoUrl) };

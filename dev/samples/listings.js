@@ -1,3 +1,4 @@
+import { getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { DAY_MS } from '@scanline-scout/common/durations.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { collapseWhitespace } from '@scanline-scout/common/text.js';
@@ -8,6 +9,11 @@ import { createRandom } from './random.js';
 const SEEDS_PER_GENERATION = 1000;
 const MAX_PHOTO_COUNT = 4;
 const WEIGHTED_CITIES = SAMPLE_CITIES.flatMap((city) => Array(city.weight).fill(city));
+const TORONTO = { country: 'CA', city: 'Toronto', region: 'ON', lat: 43.67, lng: -79.41 };
+const BERLIN = { country: 'DE', city: 'Berlin', lat: 52.51, lng: 13.42 };
+const MANCHESTER = { country: 'GB', city: 'Manchester', lat: 53.48, lng: -2.24 };
+// The share of its period after which a relisted item gets a new id.
+const RELIST_PROGRESS = 0.6;
 const HOME_ROOMS = [
   'livingRoom',
   'livingRoom',
@@ -24,6 +30,14 @@ const PACIFIC_HOUR_FORMAT = new Intl.DateTimeFormat('en-US', {
   hourCycle: 'h23',
 });
 
+const SHOP_PROFILE = {
+  slotCount: 8,
+  auctionShare: 0,
+  shippingShare: 1,
+  priceFactor: 1.3,
+  rooms: ['workshop'],
+  titleSuffixes: [', recapped', ', calibrated and tested', ', serviced'],
+};
 const MARKETPLACE_PROFILES = {
   ebay: {
     firstSlot: 0,
@@ -31,6 +45,8 @@ const MARKETPLACE_PROFILES = {
     auctionShare: 0.35,
     shippingShare: 0.55,
     priceFactor: 1,
+    relistShare: 0.15,
+    forPartsShare: 0.06,
     designs: [
       'broadcast',
       'silver',
@@ -50,6 +66,7 @@ const MARKETPLACE_PROFILES = {
       ', works great',
       ', bright tube',
       ', recapped',
+      ', untested',
     ],
   },
   reverb: {
@@ -58,6 +75,8 @@ const MARKETPLACE_PROFILES = {
     auctionShare: 0,
     shippingShare: 0.7,
     priceFactor: 1.1,
+    condition: 'working',
+    cities: [...WEIGHTED_CITIES, ...Array(15).fill([TORONTO, BERLIN]).flat()],
     designs: ['broadcast', 'portable', 'woodgrain'],
     rooms: HOME_ROOMS,
     titleSuffixes: ['', ', studio owned', ', low hours', ', serviced'],
@@ -82,6 +101,18 @@ const MARKETPLACE_PROFILES = {
     designs: ['silver', 'black', 'woodgrain'],
     rooms: ['curb', 'curb', 'garage', 'den', 'apartment'],
     titleSuffixes: ['', ', still works', ', heavy, bring help', ', porch pickup'],
+  },
+  'tube-depot': {
+    ...SHOP_PROFILE,
+    firstSlot: 500,
+    designs: ['broadcast', 'silver', 'beige'],
+    cities: SAMPLE_CITIES.filter(({ city }) => city === 'Milwaukee'),
+  },
+  'phosphor-works': {
+    ...SHOP_PROFILE,
+    firstSlot: 600,
+    designs: ['broadcast', 'beige'],
+    cities: [MANCHESTER],
   },
 };
 
@@ -126,6 +157,21 @@ function getSlotPeriod(slot, nowMs) {
   };
 }
 
+/** Shipping is calculated (null), free, or a flat cost. */
+function pickShippingCents(random) {
+  return random.pickItem([null, 0, 4500, 6500, 9500, 14500]);
+}
+
+function buildIdentity(marketplace, { seed, listedAtMs, expiresAtMs }, isRelisted) {
+  const id = isRelisted ? `${seed}-2` : seed;
+  const delayMs = isRelisted ? (expiresAtMs - listedAtMs) * RELIST_PROGRESS : 0;
+  return {
+    externalId: `sample-${id}`,
+    externalUrl: `https://${marketplace}.example/listings/${id}`,
+    listedAt: new Date(listedAtMs + delayMs).toISOString(),
+  };
+}
+
 function buildListing(marketplace, period, getPhotoUrl) {
   const profile = MARKETPLACE_PROFILES[marketplace];
   const { seed } = period;
@@ -133,34 +179,46 @@ function buildListing(marketplace, period, getPhotoUrl) {
   const { design, brand, modelNumber, description, typicalPrice } = random.pickItem(
     SAMPLE_PRODUCTS.filter((product) => profile.designs.includes(product.design)),
   );
-  const { city, region, postalCode, lat, lng } = random.pickItem(WEIGHTED_CITIES);
+  const {
+    country = 'US',
+    city,
+    region,
+    postalCode,
+    lat,
+    lng,
+  } = random.pickItem(profile.cities ?? WEIGHTED_CITIES);
   const subject = { design, brand, seed, room: random.pickItem(profile.rooms) };
-  const value = typicalPrice * profile.priceFactor * random.nextFloat(0.75, 1.25);
+  const isForParts = random.nextBoolean(profile.forPartsShare ?? 0);
+  const isRelisted =
+    random.nextBoolean(profile.relistShare ?? 0) && period.progress > RELIST_PROGRESS;
+  const titleSuffix = isForParts ? ', no picture' : random.pickItem(profile.titleSuffixes);
+  const value =
+    typicalPrice * (isForParts ? 0.3 : profile.priceFactor) * random.nextFloat(0.75, 1.25);
   const buildTerms = random.nextBoolean(profile.auctionShare)
     ? buildAuctionTerms
     : buildFixedPriceTerms;
-  const destinations = random.pickItem([['US'], ['US'], ['US', 'CA'], [SHIPS_WORLDWIDE]]);
+  const shipsTo = random.nextBoolean(profile.shippingShare)
+    ? random.pickItem([[country], [country], [country, 'CA'], [SHIPS_WORLDWIDE]])
+    : [];
   return {
-    externalId: `sample-${seed}`,
-    externalUrl: `https://${marketplace}.example/listings/${seed}`,
-    title: collapseWhitespace(
-      `${brand} ${modelNumber} ${description}${random.pickItem(profile.titleSuffixes)}`,
-    ),
-    currency: 'USD',
+    ...buildIdentity(marketplace, period, isRelisted),
+    title: collapseWhitespace(`${brand} ${modelNumber} ${description}${titleSuffix}`),
+    currency: getCountryCurrency(country),
+    shippingCents: shipsTo.length > 0 ? pickShippingCents(random) : null,
+    condition: isForParts ? 'for_parts' : (profile.condition ?? null),
     photos: Array.from({ length: random.nextInteger(2, MAX_PHOTO_COUNT) }, (_, viewIndex) =>
       getPhotoUrl({ ...subject, viewIndex, size: 'full' }),
     ),
     thumbnailUrl: getPhotoUrl({ ...subject, viewIndex: 0, size: 'thumbnail' }),
     location: {
-      country: 'US',
+      country,
       city,
       region,
       postalCode,
       lat: lat + random.nextFloat(-0.03, 0.03),
       lng: lng + random.nextFloat(-0.03, 0.01),
     },
-    shipsTo: random.nextBoolean(profile.shippingShare) ? destinations : [],
-    listedAt: new Date(period.listedAtMs).toISOString(),
+    shipsTo,
     ...buildTerms(random, profile, value, period),
   };
 }

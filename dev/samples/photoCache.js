@@ -4,7 +4,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { STAND_IN_NAMES } from '../standInMarketplace.js';
+import { SAMPLE_MARKETPLACE_NAMES } from '../standInMarketplace.js';
 import { listSampleListings } from './listings.js';
 import { renderPhoto } from './photos/renderPhoto.js';
 
@@ -36,7 +36,7 @@ export async function loadPhoto(photo) {
 
 /** Renders the thumbnails that the Feed opens on at the Date `now`. */
 export async function renderFirstThumbnails(now) {
-  const newestPhotos = STAND_IN_NAMES.flatMap((name) =>
+  const newestPhotos = SAMPLE_MARKETPLACE_NAMES.flatMap((name) =>
     listSampleListings(name, now, (photo) => photo),
   )
     .sort((a, b) => b.listedAt.localeCompare(a.listedAt))
