@@ -5,7 +5,8 @@ import {
   signInSchema,
   signUpSchema,
 } from '@scanline-scout/common/schemas/accounts.js';
-import { Joi, countryField } from '@scanline-scout/common/schemas/fields.js';
+import { Joi } from '@scanline-scout/common/schemas/fields.js';
+import { homeChangesSchema } from '@scanline-scout/common/schemas/home.js';
 import { registerBlockRoutes } from './blockRoutes.js';
 import { registerPasskeyRoutes } from './passkeys/routes.js';
 import { resetPassword, sendResetCode } from './passwordReset.js';
@@ -19,9 +20,6 @@ const resetBodySchema = Joi.alternatives().conditional(Joi.object().or('code', '
   then: passwordResetSchema,
   otherwise: resetRequestSchema,
 });
-
-// `updateProfile` validates the postal code, whose format can depend on the stored country.
-const profileChangesSchema = Joi.object({ homeCountry: countryField, homePostalCode: Joi.any() });
 
 function registerSessionRoutes(app, services) {
   const { database, rateLimiter, realtime } = services;
@@ -60,7 +58,7 @@ function registerSessionRoutes(app, services) {
 function registerProfileRoutes(app, { database, realtime }) {
   app.get('/me', (request) => readProfile(database, request.user.id));
 
-  app.patch('/me', { schema: { body: profileChangesSchema } }, (request) =>
+  app.patch('/me', { schema: { body: homeChangesSchema } }, (request) =>
     updateProfile(database, request.user.id, request.body),
   );
 

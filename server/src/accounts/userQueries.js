@@ -30,6 +30,7 @@ export function findProfile(database, userId) {
     database,
     sql`
       SELECT id, username, email, home_postal_code AS "homePostalCode",
+        home_lat AS "homeLat", home_lng AS "homeLng", home_locality AS "homeLocality",
         home_country AS "homeCountry", points, role, created_at AS "createdAt",
         banned_at AS "bannedAt",
         (
@@ -40,9 +41,10 @@ export function findProfile(database, userId) {
   );
 }
 
-export async function updateHomeLocation(database, userId, { homeCountry, homePostalCode }) {
+export async function updateHomeLocation(database, userId, home) {
   await database.query(sql`
-    UPDATE users SET home_country = ${homeCountry}, home_postal_code = ${homePostalCode}
+    UPDATE users SET home_country = ${home.homeCountry}, home_postal_code = ${home.homePostalCode},
+      home_lat = ${home.homeLat}, home_lng = ${home.homeLng}, home_locality = ${home.homeLocality}
     WHERE id = ${userId}`);
 }
 

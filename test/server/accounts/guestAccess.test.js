@@ -18,6 +18,7 @@ const PUBLIC_ROUTES = [
   'GET /places',
   'GET /places/nearest',
   'GET /places/postal-code',
+  'GET /places/town',
   'GET /s/:id',
   'GET /sets',
   'GET /sets/:id',
