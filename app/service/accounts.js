@@ -17,8 +17,8 @@ export function signInWithPassword(credentials) {
   return postAsGuest('/auth/login', credentials);
 }
 
-export function requestResetCode(email) {
-  return postAsGuest('/auth/reset', { email });
+export function requestResetCode({ email, clientId }) {
+  return postAsGuest('/auth/reset', { email, clientId });
 }
 
 export function resetPassword({ email, code, password }) {
@@ -39,6 +39,24 @@ export async function saveHomeLocation(homeLocation) {
   return data;
 }
 
-export async function deleteAccount() {
-  await apiClient.delete('/me');
+/** `proof` is `{password}` or a passkey's `{credential}`. */
+export async function reauthenticate(proof) {
+  await apiClient.post('/me/reauthentication', proof);
+}
+
+export async function changePassword({ password, newPassword }) {
+  await apiClient.put('/me/password', { password, newPassword });
+}
+
+export async function requestEmailChange({ email, clientId }) {
+  await apiClient.post('/me/email', { email, clientId });
+}
+
+export async function confirmEmailChange(code) {
+  const { data } = await apiClient.put('/me/email', { code });
+  return data;
+}
+
+export async function deleteAccount({ deleteContent }) {
+  await apiClient.delete('/me', { data: { deleteContent } });
 }

@@ -7,7 +7,8 @@ import { ASSET_PREFIX, PAGE_DIRECTORY, registerAssetRoutes } from './assets.js';
 import { buildBundle, watchBundle } from './bundle.js';
 
 // Paths that the server answers even when the browser navigates to them.
-const SERVER_DOCUMENT_PATTERN = /^\/(s|media|dev|health|\.well-known)(\/|$)/;
+const SERVER_DOCUMENT_PATTERN =
+  /^\/(s|media|dev|health|terms|privacy|delete-account(-code)?|\.well-known)(\/|$)/;
 
 // A screen's link and an API route can share a path, such as /sets/12.
 function isAppNavigation(request) {

@@ -1,10 +1,11 @@
 import path from 'node:path';
+import ipaddr from 'ipaddr.js';
 import Joi from 'joi';
 import { OperatorError } from './operatorError.js';
 
 const APP_ID = 'com.scanlinescout';
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
-const PROXY_LIST_MESSAGE = `{#label} must list IP addresses, CIDR ranges narrower than /0, or ${PROXY_RANGE_NAMES.join(', ')}`;
+const PROXY_LIST_MESSAGE = `{#label} must list IP addresses, CIDR ranges narrower than /0, or ${PROXY_RANGE_NAMES.join(', ')}, or be none`;
 
 const optionalText = Joi.string().trim().empty('');
 const webUrl = optionalText.uri({ scheme: ['http', 'https'] });
@@ -24,12 +25,24 @@ function validateProxyList(text, helpers) {
   return splitList(text).every(isProxyRange) ? text : helpers.message(PROXY_LIST_MESSAGE);
 }
 
+function isLoopbackHost(host) {
+  return ipaddr.isValid(host)
+    ? ipaddr.process(host).range() === 'loopback'
+    : host.toLowerCase() === 'localhost';
+}
+
+/** Remote clients can reach a loopback HOST only through a proxy on the same machine. */
+function listTrustedProxies({ HOST, TRUST_PROXY }) {
+  const proxyList = TRUST_PROXY ?? (isLoopbackHost(HOST) ? 'loopback' : 'none');
+  return proxyList === 'none' ? [] : splitList(proxyList);
+}
+
 const environmentSchema = Joi.object({
   DATABASE_URL: optionalText.required(),
   HOST: optionalText.default('127.0.0.1'),
   PORT: Joi.number().port().empty('').default(3000),
   PUBLIC_URL: webUrl.replace(/\/+$/, ''),
-  TRUST_PROXY: optionalText.lowercase().custom(validateProxyList).default(''),
+  TRUST_PROXY: optionalText.lowercase().allow('none').custom(validateProxyList),
   MEDIA_DIR: optionalText.default('media'),
   LOG_LEVEL: optionalText
     .lowercase()
@@ -79,7 +92,7 @@ export function readSettings(environment) {
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`,
-    trustedProxies: splitList(variables.TRUST_PROXY),
+    trustedProxies: listTrustedProxies(variables),
     mediaDirectory: path.resolve(variables.MEDIA_DIR),
     logLevel: variables.LOG_LEVEL,
     marketplaceNames: splitList(variables.MARKETPLACES),

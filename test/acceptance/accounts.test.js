@@ -5,42 +5,21 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../../server/src/database/query.js';
 import { extractResetCode } from '../server/accounts/support/resetCodes.js';
 import { waitUntil } from '../support/waitUntil.js';
+import {
+  addPasskey,
+  openProfileOfNewUser,
+  openSignInOnNewPhone,
+  submitForm,
+  waitForGuestProfile,
+} from './support/accounts.js';
 import { getTextbox, openTab, pressButton, waitForHeading } from './support/controls.js';
-import { addVirtualAuthenticator, goOffline, goOnline, restartApp } from './support/phone.js';
+import { goOffline, goOnline, restartApp } from './support/phone.js';
 import { openSignIn, signOut, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
 
-const waitForGuestProfile = (page) => waitForHeading(page, "You're browsing as a guest");
 const expireSessions = () => app.server.clock.advanceBy(90 * DAY_MS);
-
-async function submitForm(page, valuesByLabel, submitLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await getTextbox(page, label).fill(value);
-  }
-  await pressButton(page, submitLabel);
-}
-
-async function openSignInOnNewPhone() {
-  const page = await app.openPhone();
-  await addVirtualAuthenticator(page);
-  await openSignIn(page);
-  return page;
-}
-
-async function openProfileOfNewUser() {
-  const user = await app.server.signUp();
-  const page = await openSignInOnNewPhone();
-  await submitSignIn(page, user);
-  return { page, user };
-}
-
-async function addPasskey(page) {
-  await pressButton(page, 'Passkeys');
-  await pressButton(page, 'Add a passkey');
-  await waitForHeading(page, 'Your passkeys');
-}
 
 async function countSessions(user) {
   const statement = sql`SELECT FROM sessions WHERE user_id = ${user.id}`;
@@ -49,7 +28,7 @@ async function countSessions(user) {
 
 test('acceptance 11: a new account signs in with its passkey and with its password', async () => {
   const user = { username: 'tube_fan', password: 'aperture grille' };
-  const page = await openSignInOnNewPhone();
+  const page = await openSignInOnNewPhone(app);
   await pressButton(page, 'Sign up');
   await submitForm(
     page,
@@ -71,7 +50,7 @@ test('acceptance 11: a new account signs in with its passkey and with its passwo
 });
 
 test('a removed passkey is refused with a message', async () => {
-  const { page } = await openProfileOfNewUser();
+  const { page } = await openProfileOfNewUser(app);
   await addPasskey(page);
   await pressButton(page, /^Remove the passkey/);
   await pressButton(page, 'Remove');
@@ -86,7 +65,7 @@ test('a removed passkey is refused with a message', async () => {
 });
 
 test('adding a passkey with an expired session completes after sign-in', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
   await pressButton(page, 'Passkeys');
   await waitForHeading(page, 'No passkeys yet');
   expireSessions();
@@ -99,16 +78,26 @@ test('adding a passkey with an expired session completes after sign-in', async (
 
 test('a wrong password is shown inline', async () => {
   const { username } = await app.server.signUp();
-  const page = await openSignInOnNewPhone();
+  const page = await openSignInOnNewPhone(app);
 
   await submitForm(page, { 'Email or username': username, Password: 'wrong' }, 'Sign in');
 
   await page.getByRole('alert').getByText('Incorrect email, username or password.').waitFor();
 });
 
+test('a refused sign-in loses its error when the password is edited', async () => {
+  const page = await openSignInOnNewPhone(app);
+  await submitForm(page, { 'Email or username': 'nobody', Password: 'wrong' }, 'Sign in');
+  await page.getByRole('alert').waitFor();
+
+  await getTextbox(page, 'Password').fill('another');
+
+  await page.getByRole('alert').waitFor({ state: 'detached' });
+});
+
 test('an unreachable server offers a retry that keeps the form', async () => {
   const { username, password } = await app.server.signUp();
-  const page = await openSignInOnNewPhone();
+  const page = await openSignInOnNewPhone(app);
   await page.route('**/auth/login', (route) => route.abort(), { times: 1 });
 
   await submitForm(page, { 'Email or username': username, Password: password }, 'Sign in');
@@ -119,7 +108,7 @@ test('an unreachable server offers a retry that keeps the form', async () => {
 
 test('a password reset ends signed in', async () => {
   const { email, username } = await app.server.signUp();
-  const page = await openSignInOnNewPhone();
+  const page = await openSignInOnNewPhone(app);
   await pressButton(page, 'Forgot password?');
   await submitForm(page, { Email: email }, 'Send code');
   await waitForHeading(page, 'Check your email');
@@ -131,7 +120,7 @@ test('a password reset ends signed in', async () => {
 });
 
 test('the session survives a restart without a network', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
 
   await goOffline(page);
   await restartApp(page);
@@ -141,7 +130,7 @@ test('the session survives a restart without a network', async () => {
 });
 
 test('a launch with an expired session continues as a guest without a prompt', async () => {
-  const { page } = await openProfileOfNewUser();
+  const { page } = await openProfileOfNewUser(app);
   expireSessions();
 
   await restartApp(page);
@@ -152,7 +141,7 @@ test('a launch with an expired session continues as a guest without a prompt', a
 });
 
 test('an offline sign-out ends the server session after a restart and a reconnect', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
   const sessionCount = await countSessions(user);
   await goOffline(page);
   await signOut(page);
@@ -166,7 +155,7 @@ test('an offline sign-out ends the server session after a restart and a reconnec
 });
 
 test('a sign-out request that fails is retried', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
   const sessionCount = await countSessions(user);
   await page.route('**/auth/logout', (route) => route.abort(), { times: 1 });
 
@@ -176,7 +165,7 @@ test('a sign-out request that fails is retried', async () => {
 });
 
 test('Profile shows a saved home location', async () => {
-  const { page } = await openProfileOfNewUser();
+  const { page } = await openProfileOfNewUser(app);
 
   await pressButton(page, /^Home location/);
   await submitForm(page, { 'Postal code': '60614' }, 'Save');
@@ -185,7 +174,7 @@ test('Profile shows a saved home location', async () => {
 });
 
 test("another account that signs in after a 401 does not get the first one's form", async () => {
-  const { page } = await openProfileOfNewUser();
+  const { page } = await openProfileOfNewUser(app);
   await pressButton(page, /^Home location/);
   await getTextbox(page, 'Postal code').fill('60614');
   expireSessions();
@@ -199,7 +188,7 @@ test("another account that signs in after a 401 does not get the first one's for
 });
 
 test('Profile shows points that were earned since its last visit', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
   await openTab(page, 'Feed');
   await app.server.database.query(sql`UPDATE users SET points = 1250 WHERE id = ${user.id}`);
 
@@ -209,7 +198,7 @@ test('Profile shows points that were earned since its last visit', async () => {
 });
 
 test('deleting the account takes a confirmation and leaves a guest', async () => {
-  const { page, user } = await openProfileOfNewUser();
+  const { page, user } = await openProfileOfNewUser(app);
 
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete');

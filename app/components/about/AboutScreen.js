@@ -3,22 +3,19 @@ import { useConfig } from '../../context/ConfigContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import packageManifest from '../../package.json';
 import Logo from '../ui/Logo.js';
-import Notice from '../ui/Notice.js';
 import Screen from '../ui/Screen.js';
 import Text from '../ui/Text.js';
 import LinkSection from './LinkSection.js';
 import { DATA_CREDITS } from './credits.js';
+import { listLegalDocuments } from './legalDocuments.js';
 
-function getOperatorRows({ termsUrl, privacyUrl, contactUrl }) {
-  return [
-    { icon: 'document-text-outline', label: 'Terms of use', url: termsUrl },
-    { icon: 'shield-checkmark-outline', label: 'Privacy policy', url: privacyUrl },
-    { icon: 'help-buoy-outline', label: 'Contact us', url: contactUrl },
-  ].filter(({ url }) => url);
+function getOperatorRows(config) {
+  const contactRow = { icon: 'help-buoy-outline', label: 'Contact us', url: config?.contactUrl };
+  return [...listLegalDocuments(), contactRow].filter(({ url }) => url);
 }
 
-function getMarketplaceRows({ marketplaces }) {
-  return marketplaces.map(({ label, attribution }) => ({
+function getMarketplaceRows(config) {
+  return (config?.marketplaces ?? []).map(({ label, attribution }) => ({
     icon: 'storefront-outline',
     label,
     description: attribution,
@@ -43,17 +40,8 @@ const AboutScreen = () => {
           CRT televisions and retro monitors for sale, and the collectors who keep them running.
         </Text>
       </View>
-      {config ? (
-        <>
-          <LinkSection title="Help and legal" tone="accent" rows={getOperatorRows(config)} />
-          <LinkSection title="Marketplaces" tone="warning" rows={getMarketplaceRows(config)} />
-        </>
-      ) : (
-        <Notice
-          tone="neutral"
-          message="Our terms, privacy policy and marketplaces will appear once the app is connected."
-        />
-      )}
+      <LinkSection title="Help and legal" tone="accent" rows={getOperatorRows(config)} />
+      <LinkSection title="Marketplaces" tone="warning" rows={getMarketplaceRows(config)} />
       <LinkSection title="Credits" tone="success" rows={DATA_CREDITS} />
     </Screen>
   );

@@ -28,6 +28,11 @@ const DRAFTS_LINK = {
 const MODERATOR_LINKS = [
   { screen: 'ModerationQueue', label: 'Moderation Queue', icon: 'shield-outline', tone: 'purple' },
 ];
+const SIGN_IN_LINKS = [
+  { screen: 'Passkeys', label: 'Passkeys', icon: 'finger-print', tone: 'success' },
+  { screen: 'ChangePassword', label: 'Change password', icon: 'key-outline', tone: 'warning' },
+  { screen: 'ChangeEmail', label: 'Change email', icon: 'mail-outline', tone: 'accent' },
+];
 const APP_LINKS = [
   {
     screen: 'About',
@@ -48,7 +53,6 @@ function getAccountLinks({ homeCountry, homePostalCode }) {
       tone: 'accent',
       description,
     },
-    { screen: 'Passkeys', label: 'Passkeys', icon: 'finger-print', tone: 'success' },
     { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
   ];
 }
@@ -81,6 +85,11 @@ const ProfileScreen = () => {
       {user && (
         <Section title="Account">
           <ProfileLinks links={getAccountLinks(user)} />
+        </Section>
+      )}
+      {user && (
+        <Section title="Sign-in">
+          <ProfileLinks links={SIGN_IN_LINKS} />
         </Section>
       )}
       <Section title="App">

@@ -1,29 +1,31 @@
-import { useState } from 'react';
+import { requestResetCode } from '../../service/accounts.js';
 import AuthLayout from './AuthLayout.js';
-import NewPasswordForm from './NewPasswordForm.js';
-import ResetRequestForm from './ResetRequestForm.js';
-import { useCompleteSignIn } from './useCompleteSignIn.js';
+import CodeRequestForm from './CodeRequestForm.js';
+import { useCodeSender } from './useCodeSender.js';
 
-const ResetPasswordScreen = ({ route }) => {
-  const completeSignIn = useCompleteSignIn();
-  const [recipient, setRecipient] = useState(null);
+const ResetPasswordScreen = ({ navigation, route }) => {
+  const sendCode = useCodeSender(requestResetCode);
 
-  if (!recipient) {
-    return (
-      <AuthLayout
-        title="Reset your password"
-        subtitle="Enter your account's email and we'll send you a code."
-      >
-        <ResetRequestForm initialEmail={route.params.email} onCodeSent={setRecipient} />
-      </AuthLayout>
-    );
-  }
+  const openCodeScreen = (email) => navigation.navigate('NewPassword', { email });
+
+  const handleSendCode = async (email) => {
+    await sendCode(email);
+    // A response can arrive after the user has left.
+    if (navigation.isFocused()) {
+      openCodeScreen(email);
+    }
+  };
+
   return (
     <AuthLayout
-      title="Check your email"
-      subtitle={`If ${recipient} has an account, we've sent it a code.`}
+      title="Reset your password"
+      subtitle="Enter your account's email and we'll send you a code."
     >
-      <NewPasswordForm email={recipient} onSignedIn={completeSignIn} />
+      <CodeRequestForm
+        initialEmail={route.params.email}
+        onSendCode={handleSendCode}
+        onEnterCode={openCodeScreen}
+      />
     </AuthLayout>
   );
 };

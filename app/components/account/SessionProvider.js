@@ -4,7 +4,7 @@ import { SignInGateContext } from '../../hooks/useSignInGate.js';
 import { setUnauthorizedHandler } from '../../service/apiClient.js';
 import { createSignInGate } from '../../service/session/signInGate.js';
 import { useFavoritesPrefetch } from '../favorites/useFavoriteList.js';
-import { signInNavigator } from './signInNavigator.js';
+import { createSignInNavigator } from './signInNavigator.js';
 import { useProfileRefresh } from './useProfileRefresh.js';
 import {
   usePendingRevocations,
@@ -12,9 +12,11 @@ import {
   useSavedSession,
 } from './useSessionEffects.js';
 
-const RestoredSession = ({ children }) => {
+const RestoredSession = ({ accountScreenNames, children }) => {
   const store = useStore();
-  const [gate] = useState(() => createSignInGate({ store, navigator: signInNavigator }));
+  const [gate] = useState(() =>
+    createSignInGate({ store, navigator: createSignInNavigator(accountScreenNames) }),
+  );
   useProfileRefresh();
   usePrivateQuerySync();
   usePendingRevocations();
@@ -29,10 +31,10 @@ const RestoredSession = ({ children }) => {
 };
 
 /** Renders `children` once the saved session is known, so that no screen starts as a guest's. */
-const SessionProvider = ({ children }) => {
+const SessionProvider = (props) => {
   const isRestored = useSavedSession();
 
-  return isRestored ? <RestoredSession>{children}</RestoredSession> : null;
+  return isRestored ? <RestoredSession {...props} /> : null;
 };
 
 export default SessionProvider;

@@ -7,7 +7,11 @@ import { createSubmitHandler } from '../../utils/forms.js';
 import Button from '../ui/Button.js';
 import FormField from '../ui/FormField.js';
 import SubmitSection from './SubmitSection.js';
-import { VERBATIM_INPUT_PROPS, getNextFieldProps } from './inputProps.js';
+import {
+  CURRENT_PASSWORD_INPUT_PROPS,
+  VERBATIM_INPUT_PROPS,
+  getNextFieldProps,
+} from './inputProps.js';
 
 const SignInForm = ({ onSignedIn }) => {
   const { tw } = useTheme();
@@ -38,11 +42,9 @@ const SignInForm = ({ onSignedIn }) => {
         control={form.control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={handleSubmit}
-        {...VERBATIM_INPUT_PROPS}
+        {...CURRENT_PASSWORD_INPUT_PROPS}
       />
       <Button
         label="Forgot password?"

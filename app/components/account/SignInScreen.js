@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
-import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { selectSessionEnding } from '../../store/sessionSlice.js';
 import Button from '../ui/Button.js';
 import Text from '../ui/Text.js';
 import AuthLayout from './AuthLayout.js';
+import PasskeyReview from './PasskeyReview.js';
 import PasskeySignIn from './PasskeySignIn.js';
 import SignInForm from './SignInForm.js';
 import SignUpForm from './SignUpForm.js';
@@ -16,10 +18,6 @@ const SIGN_IN_TEXT = {
   togglePrompt: 'New to Scanline Scout?',
   toggleLabel: 'Sign up',
 };
-const EXPIRED_SESSION_TEXT = {
-  ...SIGN_IN_TEXT,
-  subtitle: "You've been signed out. Sign in again to pick up where you left off.",
-};
 const SIGN_UP_TEXT = {
   greeting: 'Join',
   subtitle: 'A free account keeps your favorites, finds and collection.',
@@ -27,13 +25,13 @@ const SIGN_UP_TEXT = {
   toggleLabel: 'Sign in',
 };
 
-const SignInScreen = () => {
+const SignInScreen = ({ route }) => {
   const { tw } = useTheme();
   const completeSignIn = useCompleteSignIn();
-  // The screen opens for a signed-in user only when the server has refused their token.
-  const [hasSessionExpired] = useState(useCurrentUser() !== null);
+  // A sign-in clears the ending while this screen is still closing.
+  const [ending] = useState(useSelector(selectSessionEnding));
   const [isSigningUp, setIsSigningUp] = useState(false);
-  const signInText = hasSessionExpired ? EXPIRED_SESSION_TEXT : SIGN_IN_TEXT;
+  const signInText = ending ? { ...SIGN_IN_TEXT, subtitle: ending.message } : SIGN_IN_TEXT;
   const { greeting, subtitle, togglePrompt, toggleLabel } = isSigningUp ? SIGN_UP_TEXT : signInText;
   const title = (
     <>
@@ -44,6 +42,9 @@ const SignInScreen = () => {
     </>
   );
 
+  if (route.params?.shouldReviewPasskeys) {
+    return <PasskeyReview />;
+  }
   return (
     <AuthLayout title={title} subtitle={subtitle} backIcon="close" backLabel="Close">
       {isSigningUp ? (

@@ -1,4 +1,8 @@
-import { MIN_PASSWORD_LENGTH } from '@scanline-scout/common/schemas/accounts.js';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  MIN_PASSWORD_LENGTH,
+} from '@scanline-scout/common/schemas/accounts.js';
 
 export const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -8,6 +12,21 @@ export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
   autoComplete: 'email',
 };
+
+export const CODE_INPUT_PROPS = {
+  label: 'Code',
+  hint: `${CODE_LENGTH} digits, valid for ${CODE_LIFETIME_MINUTES} minutes.`,
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+};
+
+export const CURRENT_PASSWORD_INPUT_PROPS = {
+  ...VERBATIM_INPUT_PROPS,
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+};
+
+export const FORGOTTEN_PASSWORD_HINT = 'Forgot it? Sign out, then reset it from Sign in.';
 
 export const NEW_PASSWORD_INPUT_PROPS = {
   ...VERBATIM_INPUT_PROPS,

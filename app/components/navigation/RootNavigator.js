@@ -3,7 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
+import { navigationRef } from '../../service/navigationRef.js';
 import { selectNavigationKey } from '../../store/sessionSlice.js';
+import SessionEndHandler from '../account/SessionEndHandler.js';
 import SessionProvider from '../account/SessionProvider.js';
 import FiltersProvider from '../filters/FiltersProvider.js';
 import DraftsProvider from '../finds/DraftsProvider.js';
@@ -11,8 +13,7 @@ import SocketProvider from '../messages/SocketProvider.js';
 import PushRegistration from '../savedSearches/PushRegistration.js';
 import TabNavigator from './TabNavigator.js';
 import { createLinking } from './linking.js';
-import { navigationRef } from './navigationRef.js';
-import { STACK_SCREENS } from './stackScreens.js';
+import { ACCOUNT_SCREEN_NAMES, STACK_SCREENS } from './stackScreens.js';
 
 const Stack = createStackNavigator();
 const LINKING = createLinking(STACK_SCREENS);
@@ -33,10 +34,11 @@ const RootNavigator = () => {
         backgroundColor="transparent"
         translucent
       />
-      <SessionProvider>
+      <SessionProvider accountScreenNames={ACCOUNT_SCREEN_NAMES}>
         <SocketProvider>
           <DraftsProvider>
             <FiltersProvider>
+              <SessionEndHandler />
               <PushRegistration />
               <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -9,7 +9,7 @@ import { moderationScreens } from '../moderation/screens.js';
 import { savedSearchesScreens } from '../savedSearches/screens.js';
 import SetDetailScreen from '../setDetail/SetDetailScreen.js';
 
-/** Every screen above the tabs: `{name, component, options?, path?, alias?}`. */
+/** Every screen above the tabs: `{name, component, options?, path?, alias?, requiresAccount?}`. */
 export const STACK_SCREENS = [
   { name: 'SetDetail', component: SetDetailScreen, path: 'sets/:setId', alias: ['s/:setId'] },
   { name: 'About', component: AboutScreen },
@@ -21,4 +21,14 @@ export const STACK_SCREENS = [
   ...messagesScreens,
   ...moderationScreens,
   ...savedSearchesScreens,
+];
+
+export const ACCOUNT_SCREEN_NAMES = [
+  ...STACK_SCREENS.filter(({ requiresAccount }) => requiresAccount).map(({ name }) => name),
+  'BlockedUsers',
+  'Collection',
+  'Favorites',
+  'ModerationQueue',
+  'SavedSearches',
+  'Thread',
 ];

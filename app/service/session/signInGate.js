@@ -1,4 +1,11 @@
-import { clearSession, closeStackScreens, setSignInOpen } from '../../store/sessionSlice.js';
+import {
+  clearSession,
+  closeStackScreens,
+  setSessionEnding,
+  setSignInOpen,
+} from '../../store/sessionSlice.js';
+
+const SIGNED_OUT_MESSAGE = "You've been signed out.";
 
 function readRequestToken(config) {
   return config.headers.get('Authorization')?.replace('Bearer ', '') ?? null;
@@ -58,12 +65,13 @@ export function createSignInGate({ store, navigator }) {
     return !config.isBackground && (config.method !== 'get' || navigator.isAccountScreenFocused());
   }
 
-  /** Resolves to true when the request described by `config` should be sent again. */
-  async function handleUnauthorized(config) {
+  /** Takes the request's `config` and the 401's body. Resolves to true to send the request again. */
+  async function handleUnauthorized(config, { reason, message = SIGNED_OUT_MESSAGE } = {}) {
     const requestToken = readRequestToken(config);
     const { token, user } = getSession();
     if (token && token === requestToken && token !== expiredSession.token) {
       expiredSession = { token, userId: user.id, screenKeys: navigator.getScreenKeys() };
+      store.dispatch(setSessionEnding({ reason, message }));
     }
     if (requestToken && requestToken !== expiredSession.token) {
       return false;
@@ -74,7 +82,11 @@ export function createSignInGate({ store, navigator }) {
     if (token && token !== requestToken) {
       return canRetryAs(user);
     }
-    if (isUserInitiated(config)) {
+    if (reason === 'account_deleted') {
+      // SessionEndHandler clears the session once it has removed the account's drafts.
+      return false;
+    }
+    if (isUserInitiated(config) && reason !== 'banned') {
       // The expired session stays in the store meanwhile, so open screens keep their input.
       const signedInUser = await promptSignIn();
       return signedInUser !== null && canRetryAs(signedInUser);

@@ -1,11 +1,11 @@
 import { deleteExpiredChallenges } from './passkeys/challengeQueries.js';
-import { deleteExpiredResetCodes } from './resetCodeQueries.js';
 import { deleteExpiredSessions } from './sessions.js';
+import { deleteExpiredCodes } from './verificationCodeQueries.js';
 
 async function deleteExpiredCredentials({ database, clock }) {
   const now = clock.now();
   await deleteExpiredSessions(database, now);
-  await deleteExpiredResetCodes(database, now);
+  await deleteExpiredCodes(database, now);
   await deleteExpiredChallenges(database, now);
 }
 

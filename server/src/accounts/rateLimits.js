@@ -12,7 +12,8 @@ export const ADDRESS_LIMITS = {
 /** Keyed by account. They also count for an unknown account, which must answer identically. */
 export const ACCOUNT_LIMITS = {
   signIn: { name: 'sign-in-account', limit: 10, windowMs: 15 * MINUTE_MS },
-  resetRequest: { name: 'reset-request-account', limit: 5, windowMs: HOUR_MS },
+  codeRequest: { name: 'code-request-account', limit: 5, windowMs: HOUR_MS },
+  emailChange: { name: 'email-change-account', limit: 10, windowMs: HOUR_MS },
 };
 
 /** An IPv6 client can use any address of its /64 network, so that network counts as one address. */

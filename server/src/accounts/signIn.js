@@ -10,6 +10,29 @@ const TAKEN_MESSAGES = {
   username: 'That username is taken.',
 };
 
+/** `field` is 'email' or 'username'. */
+export function createTakenError(field) {
+  const message = TAKEN_MESSAGES[field];
+  return new ApiError(409, `${field}_taken`, message, { [field]: message });
+}
+
+export function createInvalidCredentialsError() {
+  return new ApiError(401, 'invalid_credentials', 'Incorrect email, username or password.');
+}
+
+/** Returns the user with `login` and `password`, else null. Failures count against their limit. */
+export async function verifyPassword({ database, rateLimiter }, { login, password }) {
+  const user = await findUserByLogin(database, login);
+  const accountKey = user?.id ?? `unknown:${login}`;
+  // Counting before the verification also limits concurrent guesses.
+  await rateLimiter.countAttempt(ACCOUNT_LIMITS.signIn, accountKey);
+  if (!(await verifySecret(password, user?.passwordHash))) {
+    return null;
+  }
+  await rateLimiter.clearAttempts(ACCOUNT_LIMITS.signIn, accountKey);
+  return user;
+}
+
 /** Returns `{token, user}` for a user who has proved their identity. Throws a 401 after a ban. */
 export async function startSession({ database, clock }, userId) {
   const user = await readProfile(database, userId);
@@ -23,23 +46,23 @@ export async function signUp(services, { email, username, password }) {
   const { database, clock } = services;
   const passwordHash = await hashSecret(password);
   const userId = await insertUser(database, { email, username, passwordHash, now: clock.now() });
-  if (!userId) {
-    const field = (await findUserByLogin(database, email)) ? 'email' : 'username';
-    const message = TAKEN_MESSAGES[field];
-    throw new ApiError(409, `${field}_taken`, message, { [field]: message });
+  if (userId) {
+    return startSession(services, userId);
   }
-  return startSession(services, userId);
+  const existingUser = await findUserByLogin(database, email);
+  const isRetry =
+    existingUser?.username === username &&
+    (await verifyPassword(services, { login: email, password }));
+  if (!isRetry) {
+    throw createTakenError(existingUser ? 'email' : 'username');
+  }
+  return startSession(services, existingUser.id);
 }
 
-export async function signInWithPassword(services, { login, password }) {
-  const { database, rateLimiter } = services;
-  const user = await findUserByLogin(database, login);
-  const accountKey = user?.id ?? `unknown:${login}`;
-  // Counting before the verification also limits concurrent guesses.
-  await rateLimiter.countAttempt(ACCOUNT_LIMITS.signIn, accountKey);
-  if (!(await verifySecret(password, user?.passwordHash))) {
-    throw new ApiError(401, 'invalid_credentials', 'Incorrect email, username or password.');
+export async function signInWithPassword(services, credentials) {
+  const user = await verifyPassword(services, credentials);
+  if (!user) {
+    throw createInvalidCredentialsError();
   }
-  await rateLimiter.clearAttempts(ACCOUNT_LIMITS.signIn, accountKey);
   return startSession(services, user.id);
 }

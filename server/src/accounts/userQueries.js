@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
+import { endUserSessions } from './sessions.js';
 
 /** Returns the new user's id, or null when `email` or `username` is taken. */
 export async function insertUser(database, { email, username, passwordHash, now }) {
@@ -48,6 +49,15 @@ export async function updateHomeLocation(database, userId, home) {
     WHERE id = ${userId}`);
 }
 
+/** Serializes the changes of one user's credentials. */
+export async function lockUser(transaction, userId) {
+  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
+}
+
+export async function updateEmail(database, userId, email) {
+  await database.query(sql`UPDATE users SET email = ${email} WHERE id = ${userId}`);
+}
+
 export async function updatePasswordHash(database, userId, passwordHash) {
   await database.query(sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`);
 }
@@ -56,8 +66,14 @@ export async function updateRole(database, userId, role) {
   await database.query(sql`UPDATE users SET role = ${role} WHERE id = ${userId}`);
 }
 
+/** Also ends the user's sessions. */
 export async function banUser(database, userId, now) {
   await database.query(sql`UPDATE users SET banned_at = ${now} WHERE id = ${userId}`);
+  await endUserSessions(database, { userId, reason: 'banned', now });
+}
+
+export async function unbanUser(database, userId) {
+  await database.query(sql`UPDATE users SET banned_at = NULL WHERE id = ${userId}`);
 }
 
 /** Foreign keys delete the user's private rows and clear the author of their public ones. */

@@ -1,7 +1,9 @@
+import { registerBlockRoutes } from '../accounts/blockRoutes.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { readSet } from '../sets/setQueries.js';
 import { SEARCH_LINKS } from '../sites/searchSites.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
+import { registerLegalRoutes } from './legalRoutes.js';
 import { renderSharePage } from './sharePage.js';
 
 export function registerDeploymentRoutes(app, { database, clock, settings, adapters }) {
@@ -20,11 +22,14 @@ export function registerDeploymentRoutes(app, { database, clock, settings, adapt
     marketplaces: adapters.map(({ name, label, attribution }) => ({ name, label, attribution })),
     searchLinks: SEARCH_LINKS,
     publicUrl: settings.publicUrl,
-    termsUrl: settings.termsUrl ?? null,
-    privacyUrl: settings.privacyUrl ?? null,
+    termsUrl: settings.termsUrl ?? `${settings.publicUrl}/terms`,
+    privacyUrl: settings.privacyUrl ?? `${settings.publicUrl}/privacy`,
     contactUrl: settings.contactUrl ?? null,
     vapidPublicKey: settings.vapidPublicKey ?? null,
   }));
+
+  registerLegalRoutes(app, settings);
+  registerBlockRoutes(app, { database, clock });
 
   app.get('/.well-known/apple-app-site-association', { config }, async () =>
     buildAppleAssociation(settings),

@@ -1,4 +1,3 @@
-import { findSession } from '../accounts/sessions.js';
 import { createForbiddenError, createUnauthorizedError } from './apiError.js';
 
 function readBearerToken(request) {
@@ -8,8 +7,10 @@ function readBearerToken(request) {
 /**
  * Sets `request.user` and `request.sessionId`, and enforces each route's `config.access`: 'public',
  * 'moderator', or by default any signed-in user. `app.routeTable` lists what was registered.
+ * A route that ends its own session names the reason in `config.sessionEndReason`, and a retry of it
+ * answers 204. `authenticateToken(services, token)` resolves to `{session}` or `{ending}`.
  */
-export function registerAccessControl(app, { database, clock }) {
+export function registerAccessControl(app, services, authenticateToken) {
   app.decorateRequest('user', null);
   app.decorateRequest('sessionId', null);
   app.decorate('routeTable', []);
@@ -22,7 +23,7 @@ export function registerAccessControl(app, { database, clock }) {
 
   app.addHook('onRequest', async (request, reply) => {
     const token = readBearerToken(request);
-    const session = token ? await findSession(database, token, clock.now()) : null;
+    const { session, ending } = token ? await authenticateToken(services, token) : {};
     if (session) {
       request.user = session.user;
       request.sessionId = session.id;
@@ -30,9 +31,15 @@ export function registerAccessControl(app, { database, clock }) {
       reply.header('cache-control', 'no-store');
     }
 
-    const { access } = request.routeOptions.config;
+    const { access, sessionEndReason } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
+    }
+    if (ending) {
+      const { reason, message } = ending;
+      return reason === sessionEndReason
+        ? reply.code(204).send()
+        : reply.code(401).send({ error: 'unauthorized', message, reason });
     }
     if (!session) {
       throw createUnauthorizedError();

@@ -5,37 +5,11 @@ import { navigationRef } from '../../../app/components/navigation/navigationRef.
 import { STACK_SCREENS } from '../../../app/components/navigation/stackScreens.js';
 import { createFakeDevice, createSignedInDevice } from '../support/fakeDevice.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
+import { SCREEN_CASES } from '../support/screenCases.js';
 import { MODERATOR, SCREEN_ROUTES } from '../support/screenRoutes.js';
 
 const LARGEST_IOS_FONT_SCALE = 3.571;
 const COUNTRY_PICKER_WARNING = /^SafeAreaView has been deprecated/;
-
-// Each case is the route name, its params, and a text that appears once its data has loaded.
-const SCREEN_CASES = [
-  ['Tabs', { screen: 'Feed' }, 'Sony PVM-20M2U'],
-  ['Tabs', { screen: 'Inbox' }, 'Is it still there?'],
-  ['Tabs', { screen: 'Map' }, /^No sets here/],
-  ['Tabs', { screen: 'Profile' }, MODERATOR.email],
-  ['About', {}, 'Listing from eBay.'],
-  ['BlockedUsers', {}, 'rgb_ruth'],
-  ['Catalog', {}, 'Broadcast monitor · 20"'],
-  ['Collection', {}, 'Free · Mar 1, 2027'],
-  ['Drafts', {}, 'No drafts'],
-  ['Favorites', {}, 'Sony PVM-20M2U'],
-  ['HomeLocation', {}, 'United States'],
-  ['LogFind', {}, 'Save find'],
-  ['ModelDetail', { modelId: '1' }, 'No bids yet'],
-  ['ModelForm', {}, 'Add to catalog'],
-  ['ModelRevisions', { modelId: '1' }, 'Trinitron'],
-  ['ModerationQueue', {}, 'Bright tube.'],
-  ['Passkeys', {}, 'Synced passkey'],
-  ['ResetPassword', { email: '' }, 'Send code'],
-  ['SavedSearchLink', { searchId: '1' }, '“pvm”'],
-  ['SavedSearches', {}, 'PVMs near me'],
-  ['SetDetail', { setId: '1' }, 'Bright tube.'],
-  ['SignIn', {}, 'Forgot password?'],
-  ['Thread', { conversationId: '1' }, 'Is it still there?'],
-];
 
 // Each case is the label of a button, its route and params, and a text of the modal that it opens.
 const MODAL_CASES = [

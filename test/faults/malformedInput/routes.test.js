@@ -5,7 +5,6 @@ import { SMTPServer } from 'smtp-server';
 import { ebayFixture } from '../../marketplaces/fixtures/ebay.js';
 import { createJsonHandler, startLocalServer } from '../../marketplaces/support/localServer.js';
 import { signUpUser } from '../../support/httpClient.js';
-import { uploadPhoto } from '../../support/photos.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createDeployment } from '../support/deployment.js';
 import {
@@ -13,9 +12,10 @@ import {
   assertEveryJobSucceeds,
   listLoggedErrors,
 } from '../support/serverState.js';
-import { PUBLIC_URL, PUSH_HOST, createModelId, createSetId } from './requests/fixtures.js';
+import { PUBLIC_URL, PUSH_HOST } from './requests/fixtures.js';
 import { VALID_REQUESTS } from './requests/validRequests.js';
 import { ROLES, sendConcurrentCopies, sendMutations } from './sendMutations.js';
+import { createSharedRows } from './sharedRows.js';
 
 // Serves as both eBay's token and an empty search result.
 const EBAY_REPLY = { access_token: 'token', expires_in: 7200, total: 0 };
@@ -59,16 +59,6 @@ async function disableRateLimits(database) {
       FOR EACH ROW EXECUTE FUNCTION reset_points()`);
 }
 
-async function createSharedRows(server) {
-  const otherUser = await signUpUser(server.url);
-  const modelId = await createModelId(otherUser);
-  const photoKey = await uploadPhoto(otherUser);
-  const setId = await createSetId(otherUser, { modelId, photos: [photoKey] });
-  // A password reset ends its user's sessions.
-  const resetUser = await signUpUser(server.url);
-  return { otherUser, resetUser, modelId, photoKey, setId };
-}
-
 const routes = await listRoutes();
 const formatRoute = ({ method, url }) => `${method} ${url}`;
 
@@ -88,7 +78,7 @@ test('on a production server', { concurrency: 3 }, async (context) => {
       role === 'moderator' ? await signUpModerator(server) : await signUpUser(server.url);
     const scenario = { ...sharedRows, database, server, role, user };
     const failures = [];
-    for (const buildRequest of [VALID_REQUESTS[formatRoute(route)]].flat()) {
+    for (const buildRequest of VALID_REQUESTS[formatRoute(route)]) {
       failures.push(...(await sendRequests(scenario, route, buildRequest)));
     }
     return failures;

@@ -17,9 +17,11 @@ const CONCURRENT_COPY_COUNT = 4;
 const REPLY_TIMEOUT_MS = 60_000;
 const EARLY_REFUSAL_PATTERN =
   /^{"error":"(invalid_input|bad_request|not_found|unauthorized|forbidden)"/;
+// The API's error, or a web page's.
+const ERROR_SHAPE_PATTERN = /^{"error":"[a-z_]+","message":"|<p role="alert">/;
 const INTERNAL_DETAIL_PATTERN = /\.js:\d+|node_modules|FST_ERR|call stack|is not a function/;
 
-async function sendRequest({ server, user, role }, route, request, mutation) {
+export async function sendRequest({ server, user, role }, route, request, mutation) {
   const sessionHeaders =
     role === 'guest' ? {} : { authorization: `Bearer ${request.token ?? user.token}` };
   const { path, headers, body } = serializeRequest(
@@ -41,7 +43,7 @@ function isAcceptableReply({ ok, status, text }) {
   if (ok) {
     return true;
   }
-  const hasErrorShape = /^{"error":"[a-z_]+","message":"/.test(text);
+  const hasErrorShape = ERROR_SHAPE_PATTERN.test(text);
   return status < 500 && status !== 429 && hasErrorShape && !INTERNAL_DETAIL_PATTERN.test(text);
 }
 

@@ -15,6 +15,7 @@ const ANONYMIZED_COLUMNS = [
   'comments.user_id',
   'model_revisions.user_id',
   'models.updated_by',
+  'notifications.actor_id',
   'photos.uploaded_by',
   'reports.author_id',
   'reports.reporter_id',
@@ -128,7 +129,7 @@ describe('after an active collector has deleted their account', () => {
       'users',
     ]);
 
-    assert.equal((await user.delete('/me')).status, 204);
+    assert.equal((await user.delete('/me', { password: user.password })).status, 204);
   });
 
   test('no table holds their private data', async () => {
@@ -173,7 +174,7 @@ describe('after an active collector has deleted their account', () => {
 
 test("a deleted account's username and email can be used again", async () => {
   const user = await server.signUp();
-  await user.delete('/me');
+  await user.delete('/me', { password: user.password });
 
   const newUser = await server.signUp({ username: user.username });
 

@@ -7,6 +7,7 @@ const PUBLIC_ROUTES = [
   'GET /.well-known/assetlinks.json',
   'GET /brands',
   'GET /config',
+  'GET /delete-account',
   'GET /health',
   'GET /map',
   'GET /media/:key',
@@ -19,17 +20,21 @@ const PUBLIC_ROUTES = [
   'GET /places/nearest',
   'GET /places/postal-code',
   'GET /places/town',
+  'GET /privacy',
   'GET /s/:id',
   'GET /sets',
   'GET /sets/:id',
   'GET /sets/:id/comments',
   'GET /sets/:id/events',
+  'GET /terms',
   'GET /webhooks/:marketplace',
   'POST /auth/login',
   'POST /auth/passkey/options',
   'POST /auth/passkey/verify',
   'POST /auth/reset',
   'POST /auth/signup',
+  'POST /delete-account',
+  'POST /delete-account-code',
   'POST /webhooks/:marketplace',
 ];
 
@@ -61,12 +66,12 @@ test('every route outside the public list refuses a guest', async () => {
   assert.deepEqual(await findMismatchedRoutes(privateRoutes, 401), []);
 });
 
-test('every route outside the public list refuses a signed-out token', async () => {
+test('outside the public list, only a retried sign-out accepts a signed-out token', async () => {
   const user = await server.signUp();
   await user.post('/auth/logout');
   const headers = { authorization: `Bearer ${user.token}` };
 
-  assert.deepEqual(await findMismatchedRoutes(privateRoutes, 401, headers), []);
+  assert.deepEqual(await findMismatchedRoutes(privateRoutes, 401, headers), ['POST /auth/logout']);
 });
 
 test('every route in the public list is registered as public', () => {

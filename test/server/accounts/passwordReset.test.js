@@ -5,7 +5,7 @@ import { ACCOUNT_LIMITS } from '../../../server/src/accounts/rateLimits.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import { startTestServer } from '../../support/testServer.js';
 import { postLogin } from './support/postLogin.js';
-import { requestResetCode } from './support/resetCodes.js';
+import { readMailedCode, requestResetCode } from './support/resetCodes.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -51,12 +51,33 @@ test('a code is accepted with spaces in it', async () => {
   assert.equal(status, 200);
 });
 
-test('a code works once, also for concurrent requests', async () => {
+test('a code sets one password, also for concurrent requests', async () => {
   const { user, code } = await startReset();
 
-  const responses = await Promise.all([postReset(user, code), postReset(user, code)]);
+  const responses = await Promise.all([
+    postReset(user, code),
+    postReset(user, code, 'another password'),
+  ]);
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 401]);
+});
+
+test('a retried reset signs in', async () => {
+  const { user, code } = await startReset();
+  await postReset(user, code);
+
+  assert.equal((await postReset(user, code)).body.user.id, user.id);
+});
+
+test('a retried request keeps the code of the first one valid', async () => {
+  const user = await server.signUp();
+  const request = { email: user.email, clientId: 'attempt-1' };
+  await server.guest.post('/auth/reset', request);
+  const code = readMailedCode(server, user.email);
+
+  await server.guest.post('/auth/reset', request);
+
+  assert.equal((await postReset(user, code)).status, 200);
 });
 
 test('a code expires after 30 minutes', async () => {

@@ -54,7 +54,7 @@ test('successful sign-ins do not count against the account', async () => {
 test('reset requests for one email are limited', async () => {
   const { email } = await server.signUp();
   const requestReset = () => server.guest.post('/auth/reset', { email });
-  await repeatCall(ACCOUNT_LIMITS.resetRequest.limit, requestReset);
+  await repeatCall(ACCOUNT_LIMITS.codeRequest.limit, requestReset);
 
   const { status } = await requestReset();
 

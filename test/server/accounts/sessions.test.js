@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { queryFirstRow } from '../../../server/src/database/query.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import { connectClient } from '../../support/messaging.js';
+import { fileReport } from '../../support/moderation.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { requestResetCode } from './support/resetCodes.js';
@@ -19,7 +20,7 @@ function countCredentials(userId) {
     server.database,
     sql`
       SELECT (SELECT count(*)::integer FROM sessions WHERE user_id = ${userId}) AS sessions,
-        (SELECT count(*)::integer FROM reset_codes WHERE user_id = ${userId}) AS codes,
+        (SELECT count(*)::integer FROM verification_codes WHERE user_id = ${userId}) AS codes,
         (SELECT count(*)::integer FROM passkey_challenges WHERE user_id = ${userId}) AS challenges`,
   );
 }
@@ -72,23 +73,29 @@ test("sign-out keeps the account's other sessions", async () => {
 });
 
 const SESSION_ENDINGS = {
-  'sign-out': (user) => user.post('/auth/logout'),
-  'account deletion': (user) => user.delete('/me'),
-  'a password reset': async ({ email }) => {
+  signed_out: (user) => user.post('/auth/logout'),
+  account_deleted: (user) => user.delete('/me'),
+  banned: async (user) => {
+    const moderator = await server.signUpModerator();
+    const report = await fileReport(moderator, 'user', user.id);
+    await moderator.post(`/moderation/reports/${report.id}/actions`, { action: 'ban' });
+  },
+  password_changed: async ({ email }) => {
     const code = await requestResetCode(server, email);
     await server.guest.post('/auth/reset', { email, code, password: 'a new password' });
   },
 };
-for (const [cause, endSession] of Object.entries(SESSION_ENDINGS)) {
-  test(`${cause} invalidates the token`, async () => {
+for (const [reason, endSession] of Object.entries(SESSION_ENDINGS)) {
+  test(`the 401 of an ended session names the reason ${reason}`, async () => {
     const user = await server.signUp();
 
     await endSession(user);
 
-    assert.equal(await getProfileStatus(user), 401);
+    const { status, body } = await user.get('/me');
+    assert.deepEqual([status, body.error, body.reason], [401, 'unauthorized', reason]);
   });
 
-  test(`${cause} disconnects the session's socket`, async (context) => {
+  test(`the ending ${reason} disconnects the session's socket`, async (context) => {
     const user = await server.signUp();
     const { socket } = await connectClient(server.url, user.token);
     context.after(() => socket.close());

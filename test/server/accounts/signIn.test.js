@@ -150,3 +150,23 @@ test('arbitrary field values never cause a server error', async () => {
     { seed: 1, numRuns: 120 },
   );
 });
+
+test('a retried sign-up signs in to the account that the first one created', async () => {
+  const { id, email, username, password } = await server.signUp();
+
+  const { body } = await server.guest.post('/auth/signup', { email, username, password });
+
+  assert.equal(body.user.id, id);
+});
+
+test("a sign-up with an account's email and username but another password is refused", async () => {
+  const { email, username } = await server.signUp();
+
+  const { body } = await server.guest.post('/auth/signup', {
+    email,
+    username,
+    password: 'another password',
+  });
+
+  assert.equal(body.error, 'email_taken');
+});

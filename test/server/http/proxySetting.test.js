@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readSettings } from '../../../server/src/settings.js';
 
-function readTrustedProxies(value) {
-  return readSettings({ DATABASE_URL: 'postgres:///unused', TRUST_PROXY: value }).trustedProxies;
+function readTrustedProxies(value, host) {
+  return readSettings({ DATABASE_URL: 'postgres:///unused', TRUST_PROXY: value, HOST: host })
+    .trustedProxies;
 }
 
 test('TRUST_PROXY accepts addresses, CIDR ranges and range names', () => {
@@ -15,9 +16,17 @@ test('TRUST_PROXY accepts addresses, CIDR ranges and range names', () => {
   ]);
 });
 
-test('a blank TRUST_PROXY trusts no proxy', () => {
-  assert.deepEqual(readTrustedProxies(' '), []);
-});
+for (const host of [undefined, '127.0.0.1', '127.0.0.2', '::1', 'localhost']) {
+  test(`with HOST=${host ?? ''}, a blank TRUST_PROXY trusts a loopback proxy`, () => {
+    assert.deepEqual(readTrustedProxies(' ', host), ['loopback']);
+  });
+}
+
+for (const host of ['0.0.0.0', '::', '192.0.2.1', 'scout.example']) {
+  test(`with HOST=${host}, a blank TRUST_PROXY trusts no proxy`, () => {
+    assert.deepEqual(readTrustedProxies(' ', host), []);
+  });
+}
 
 for (const value of ['true', '1', '0.0.0.0/0', '10.0.0.0/33', 'loopback,proxy.example']) {
   test(`TRUST_PROXY=${value} is an operator error that names the variable`, () => {

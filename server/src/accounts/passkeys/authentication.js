@@ -9,11 +9,6 @@ import { findPasskey, recordPasskeyUse } from './passkeyQueries.js';
 import { getRelyingParty } from './relyingParty.js';
 import { runVerification } from './verification.js';
 
-function createInvalidPasskeyError() {
-  const message = "That passkey didn't work. Try again, or sign in with your password.";
-  return new ApiError(401, 'invalid_passkey', message);
-}
-
 export async function createAuthenticationOptions({ database, clock, settings }) {
   const options = await generateAuthenticationOptions({
     rpID: getRelyingParty(settings).id,
@@ -24,11 +19,12 @@ export async function createAuthenticationOptions({ database, clock, settings })
   return options;
 }
 
-export async function signInWithPasskey(services, response) {
+/** Returns the id of the user whose passkey signed `response`, or null for an invalid response. */
+export async function verifyPasskey(services, response) {
   const { database, clock } = services;
   const passkey = await findPasskey(database, response.id);
   if (!passkey) {
-    throw createInvalidPasskeyError();
+    return null;
   }
   const credential = {
     id: response.id,
@@ -39,12 +35,21 @@ export async function signInWithPasskey(services, response) {
     verifyAuthenticationResponse({ response, credential, ...expectations }),
   );
   if (!result) {
-    throw createInvalidPasskeyError();
+    return null;
   }
   await recordPasskeyUse(database, {
     passkeyId: passkey.id,
     signatureCount: result.authenticationInfo.newCounter,
     now: clock.now(),
   });
-  return startSession(services, passkey.userId);
+  return passkey.userId;
+}
+
+export async function signInWithPasskey(services, response) {
+  const userId = await verifyPasskey(services, response);
+  if (!userId) {
+    const message = "That passkey didn't work. Try again, or sign in with your password.";
+    throw new ApiError(401, 'invalid_passkey', message);
+  }
+  return startSession(services, userId);
 }

@@ -37,10 +37,10 @@ export async function recordPasskeyUse(database, { passkeyId, signatureCount, no
     WHERE id = ${passkeyId}`);
 }
 
-/** Returns false when `userId` has no such passkey. */
+/** Returns false when the passkey belongs to another user. An absent one counts as deleted. */
 export async function deletePasskey(database, { passkeyId, userId }) {
-  const { rowCount } = await database.query(
-    sql`DELETE FROM passkeys WHERE id = ${passkeyId} AND user_id = ${userId}`,
+  await database.query(sql`DELETE FROM passkeys WHERE id = ${passkeyId} AND user_id = ${userId}`);
+  return (
+    (await queryFirstRow(database, sql`SELECT FROM passkeys WHERE id = ${passkeyId}`)) === null
   );
-  return rowCount === 1;
 }

@@ -3,7 +3,7 @@ import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/he
 import { ApiError } from '../../http/apiError.js';
 import { findUserByLogin } from '../userQueries.js';
 import { CHALLENGE_LIFETIME_MS, insertChallenge } from './challengeQueries.js';
-import { insertPasskey, listPasskeys } from './passkeyQueries.js';
+import { findPasskey, insertPasskey, listPasskeys } from './passkeyQueries.js';
 import { getRelyingParty } from './relyingParty.js';
 import { runVerification } from './verification.js';
 
@@ -50,14 +50,20 @@ export async function createRegistrationOptions({ database, clock, settings }, {
 
 export async function registerPasskey(services, userId, response) {
   const { database, clock } = services;
-  assertBelowPasskeyLimit(await listPasskeys(database, userId));
+  const isRetry = (await findPasskey(database, response.id))?.userId === userId;
   const result = await runVerification(services, userId, (expectations) => {
     assertNoCertificateChain(response.response);
-    return verifyRegistrationResponse({ response, ...expectations });
+    // The first request has consumed the challenge, and a retry stores nothing.
+    const expectedChallenge = isRetry ? () => true : expectations.expectedChallenge;
+    return verifyRegistrationResponse({ response, ...expectations, expectedChallenge });
   });
   if (!result) {
     throw new ApiError(400, 'invalid_passkey', "We couldn't add that passkey. Try again.");
   }
+  if (isRetry) {
+    return;
+  }
+  assertBelowPasskeyLimit(await listPasskeys(database, userId));
   const { credential, credentialBackedUp: isSynced } = result.registrationInfo;
   if (!(await insertPasskey(database, { userId, credential, isSynced, now: clock.now() }))) {
     throw new ApiError(409, 'passkey_exists', 'That passkey has already been added.');

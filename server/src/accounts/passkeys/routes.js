@@ -1,8 +1,10 @@
+import { optionalPasswordSchema } from '@scanline-scout/common/schemas/accounts.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { createNotFoundError, createUnauthorizedError } from '../../http/apiError.js';
 import { createIdParamsSchema } from '../../http/validation.js';
 import { readProfile } from '../profile.js';
 import { ADDRESS_LIMITS, createAuthRouteOptions } from '../rateLimits.js';
+import { assertRecentSignIn } from '../reauthentication.js';
 import { createAuthenticationOptions, signInWithPasskey } from './authentication.js';
 import { deletePasskey, listPasskeys } from './passkeyQueries.js';
 import { createRegistrationOptions, registerPasskey } from './registration.js';
@@ -11,7 +13,7 @@ import { createRegistrationOptions, registerPasskey } from './registration.js';
 const MAX_CREDENTIAL_ID_LENGTH = 1364;
 
 // The verifier checks the contents of `response`. iOS omits WebAuthn's other top-level members.
-const credentialSchema = Joi.object({
+export const credentialSchema = Joi.object({
   id: Joi.string().max(MAX_CREDENTIAL_ID_LENGTH).required(),
   rawId: Joi.string().required(),
   type: Joi.string().required(),
@@ -31,12 +33,14 @@ export function registerPasskeyRoutes(app, services) {
 
   app.post(
     '/auth/passkey/options',
-    createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.passkey),
+    createAuthRouteOptions(rateLimiter, ADDRESS_LIMITS.passkey, { body: optionalPasswordSchema }),
     async (request) => {
       const user = getRegisteringUser(request);
-      return user
-        ? createRegistrationOptions(services, user)
-        : createAuthenticationOptions(services);
+      if (!user) {
+        return createAuthenticationOptions(services);
+      }
+      await assertRecentSignIn(services, request);
+      return createRegistrationOptions(services, user);
     },
   );
 

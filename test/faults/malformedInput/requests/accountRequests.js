@@ -1,14 +1,31 @@
 import { DAY_MS } from '@scanline-scout/common/durations.js';
-import { replaceResetCode } from '../../../../server/src/accounts/resetCodeQueries.js';
 import { hashSecret } from '../../../../server/src/accounts/secretHashing.js';
 import { createSession } from '../../../../server/src/accounts/sessions.js';
+import { replaceCode } from '../../../../server/src/accounts/verificationCodeQueries.js';
 import { createSoftwareAuthenticator } from '../../../server/accounts/support/softwareAuthenticator.js';
 import { signUpUser } from '../../../support/httpClient.js';
 import { FILTERS, PAGE_QUERY, PUBLIC_URL, PUSH_HOST, createUniqueName } from './fixtures.js';
 
-const RESET_CODE = '12345678';
-const resetCodeHash = await hashSecret(RESET_CODE);
+const CODE = '12345678';
+const codeHash = await hashSecret(CODE);
+// The token of a lost reply cannot be sent again, so a retry starts another session.
+const NEW_SESSION = { tablesChangedByRetry: ['sessions'] };
 const SAVED_SEARCH = { name: 'Nearby PVMs', filters: FILTERS, alertsOn: true };
+
+/** Returns a new user for whom `CODE` is valid, because the request changes or deletes its user. */
+async function createUserWithCode({ database, server }, purpose) {
+  const user = await signUpUser(server.url);
+  const now = new Date();
+  await replaceCode(database, {
+    userId: user.id,
+    purpose,
+    email: purpose === 'email_change' ? `new_${user.email}` : user.email,
+    codeHash,
+    expiresAt: new Date(now.getTime() + DAY_MS),
+    now,
+  });
+  return user;
+}
 
 async function fetchPasskeyOptions(client) {
   return (await client.post('/auth/passkey/options')).body;
@@ -40,31 +57,59 @@ async function createSearchParams(user) {
 export const ACCOUNT_REQUESTS = {
   'POST /auth/signup': () => {
     const username = createUniqueName();
-    return { body: { username, email: `${username}@example.com`, password: createUniqueName() } };
+    const body = { username, email: `${username}@example.com`, password: createUniqueName() };
+    return { body, ...NEW_SESSION };
   },
-  'POST /auth/login': ({ user }) => ({ body: { login: user.username, password: user.password } }),
+  'POST /auth/login': ({ user }) => ({
+    body: { login: user.username, password: user.password },
+    ...NEW_SESSION,
+  }),
   'POST /auth/reset': [
-    ({ user }) => ({ body: { email: user.email } }),
-    async ({ database, resetUser }) => {
-      const expiresAt = new Date(Date.now() + DAY_MS);
-      await replaceResetCode(database, {
-        userId: resetUser.id,
-        codeHash: resetCodeHash,
-        expiresAt,
-      });
-      return { body: { email: resetUser.email, code: RESET_CODE, password: createUniqueName() } };
+    ({ user }) => ({ body: { email: user.email, clientId: createUniqueName() } }),
+    async (scenario) => {
+      const { email } = await createUserWithCode(scenario, 'password_reset');
+      return {
+        body: { email, code: CODE, password: createUniqueName() },
+        tablesChangedByRetry: ['sessions', 'verification_codes'],
+      };
     },
   ],
   'POST /auth/logout': async ({ database, user }) => ({
     token: await createSession(database, user.id, new Date()),
   }),
-  'POST /auth/passkey/options': () => ({}),
+  'POST /auth/passkey/options': ({ user }) => ({
+    body: { password: user.password },
+    tablesChangedByRetry: ['passkey_challenges'],
+  }),
   'POST /auth/passkey/verify': async (scenario) => ({
     body: await buildPasskeyCredential(scenario),
   }),
   'GET /me': () => ({}),
   'PATCH /me': () => ({ body: { homeCountry: 'US', homePostalCode: '60614' } }),
-  'DELETE /me': async ({ server }) => ({ token: (await signUpUser(server.url)).token }),
+  'POST /me/reauthentication': ({ user }) => ({ body: { password: user.password } }),
+  'PUT /me/password': async ({ server }) => {
+    const { token, password } = await signUpUser(server.url);
+    return { token, body: { password, newPassword: createUniqueName() } };
+  },
+  'POST /me/email': ({ user }) => ({
+    body: { email: `new_${user.email}`, clientId: createUniqueName() },
+  }),
+  // Each request counts as an attempt at the code.
+  'PUT /me/email': async (scenario) => ({
+    token: (await createUserWithCode(scenario, 'email_change')).token,
+    body: { code: CODE },
+    tablesChangedByRetry: ['verification_codes'],
+  }),
+  'DELETE /me': async ({ server }) => {
+    const { token, password } = await signUpUser(server.url);
+    return { token, body: { password, deleteContent: true } };
+  },
+  'GET /delete-account': () => ({}),
+  'POST /delete-account': async (scenario) => {
+    const { email } = await createUserWithCode(scenario, 'account_deletion');
+    return { body: { login: email, code: CODE, deleteContent: true } };
+  },
+  'POST /delete-account-code': ({ user }) => ({ body: { email: user.email } }),
   'GET /blocks/ids': () => ({}),
   'GET /me/passkeys': () => ({}),
   'DELETE /me/passkeys/:id': async ({ user }) => {

@@ -1,6 +1,8 @@
 export const DEPLOYMENT_REQUESTS = {
   'GET /health': () => ({}),
   'GET /ping': () => ({}),
+  'GET /terms': () => ({}),
+  'GET /privacy': () => ({}),
   'GET /config': () => ({}),
   'GET /.well-known/apple-app-site-association': () => ({}),
   'GET /.well-known/assetlinks.json': () => ({}),

@@ -1,17 +1,7 @@
 import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../navigation/navigationRef.js';
+import { navigationRef } from '../../service/navigationRef.js';
 
 const SIGN_IN_SCREEN = 'SignIn';
-// Screens that have nothing to show to a guest.
-const ACCOUNT_SCREENS = [
-  'BlockedUsers',
-  'Collection',
-  'Favorites',
-  'ModerationQueue',
-  'Passkeys',
-  'SavedSearches',
-  'Thread',
-];
 
 function getRoutes() {
   return navigationRef.getRootState()?.routes ?? [];
@@ -21,7 +11,7 @@ function findSignInIndex() {
   return getRoutes().findIndex((route) => route.name === SIGN_IN_SCREEN);
 }
 
-function isSignInOpen() {
+export function isSignInOpen() {
   return findSignInIndex() !== -1;
 }
 
@@ -39,8 +29,13 @@ function showSignIn() {
 }
 
 /** Closes Sign-in and any screen that was opened from it. */
-function closeSignIn() {
+export function closeSignIn() {
   navigationRef.dispatch(StackActions.pop(getRoutes().length - findSignInIndex()));
+}
+
+/** The review replaces Sign-in's form, so that closing it resumes the action that opened Sign-in. */
+export function showPasskeyReview() {
+  navigationRef.dispatch(StackActions.popTo(SIGN_IN_SCREEN, { shouldReviewPasskeys: true }));
 }
 
 /** Returns the route keys of the screens above the tabs. */
@@ -50,21 +45,17 @@ function getScreenKeys() {
     .map((route) => route.key);
 }
 
-function isAccountScreenFocused() {
-  return ACCOUNT_SCREENS.includes(getRoutes().at(-1)?.name);
-}
-
-function closeAccountScreen() {
-  if (isAccountScreenFocused()) {
-    navigationRef.goBack();
+/** `accountScreenNames` are the screens that have nothing to show to a guest. */
+export function createSignInNavigator(accountScreenNames) {
+  function isAccountScreenFocused() {
+    return accountScreenNames.includes(getRoutes().at(-1)?.name);
   }
-}
 
-export const signInNavigator = {
-  isSignInOpen,
-  showSignIn,
-  closeSignIn,
-  getScreenKeys,
-  isAccountScreenFocused,
-  closeAccountScreen,
-};
+  function closeAccountScreen() {
+    if (isAccountScreenFocused()) {
+      navigationRef.goBack();
+    }
+  }
+
+  return { showSignIn, getScreenKeys, isAccountScreenFocused, closeAccountScreen };
+}

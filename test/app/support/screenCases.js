@@ -1,0 +1,32 @@
+import { MODERATOR } from './screenRoutes.js';
+
+// Each case is the route name, its params, and a text that appears once its data has loaded.
+export const SCREEN_CASES = [
+  ['Tabs', { screen: 'Feed' }, 'Sony PVM-20M2U'],
+  ['Tabs', { screen: 'Inbox' }, 'Is it still there?'],
+  ['Tabs', { screen: 'Map' }, /^No sets here/],
+  ['Tabs', { screen: 'Profile' }, MODERATOR.email],
+  ['About', {}, 'Listing from eBay.'],
+  ['BlockedUsers', {}, 'rgb_ruth'],
+  ['Catalog', {}, 'Broadcast monitor · 20"'],
+  ['ChangeEmail', {}, 'New email'],
+  ['ChangePassword', {}, 'Current password'],
+  ['Collection', {}, 'Free · Mar 1, 2027'],
+  ['ConfirmEmail', { email: MODERATOR.email }, 'Confirm email'],
+  ['Drafts', {}, 'No drafts'],
+  ['Favorites', {}, 'Sony PVM-20M2U'],
+  ['HomeLocation', {}, 'United States'],
+  ['LogFind', {}, 'Save find'],
+  ['ModelDetail', { modelId: '1' }, 'No bids yet'],
+  ['ModelForm', {}, 'Add to catalog'],
+  ['ModelRevisions', { modelId: '1' }, 'Trinitron'],
+  ['ModerationQueue', {}, 'Bright tube.'],
+  ['NewPassword', { email: MODERATOR.email }, 'Send a new code'],
+  ['Passkeys', {}, 'Synced passkey'],
+  ['ResetPassword', { email: '' }, 'Send code'],
+  ['SavedSearchLink', { searchId: '1' }, '“pvm”'],
+  ['SavedSearches', {}, 'PVMs near me'],
+  ['SetDetail', { setId: '1' }, 'Bright tube.'],
+  ['SignIn', {}, 'Forgot password?'],
+  ['Thread', { conversationId: '1' }, 'Is it still there?'],
+];
