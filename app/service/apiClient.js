@@ -46,7 +46,7 @@ export function configureApiClient({ baseUrl, getToken = () => null }) {
   overloadEndsAt = 0;
 }
 
-/** After a 401 outside /auth/, the request is retried once if `handler(config)` resolves true. */
+/** After a 401 outside /auth/, the request is retried once if `handler(config, body)` resolves true. */
 export function setUnauthorizedHandler(handler) {
   unauthorizedHandler = handler;
 }
@@ -108,7 +108,7 @@ async function handleFailure(error) {
   recordServerTime(response);
   const needsSignIn =
     response?.status === 401 && !config.url.startsWith('/auth/') && !config.isRetry;
-  if (needsSignIn && (await unauthorizedHandler?.(config))) {
+  if (needsSignIn && (await unauthorizedHandler?.(config, response.data))) {
     config.headers.delete('Authorization');
     return apiClient.request({ ...config, isRetry: true });
   }
