@@ -3,6 +3,7 @@ import { closeServices } from './compose.js';
 import { createServer } from './src/createServer.js';
 import { createPool } from './src/database/pool.js';
 import { prepareDatabase } from './src/database/prepareDatabase.js';
+import { assertNoSampleData } from './src/deployment/sampleDataCheck.js';
 import { closeServer } from './src/http/closeServer.js';
 import { JOBS } from './src/jobs/jobList.js';
 import { startScheduler } from './src/jobs/scheduler.js';
@@ -24,6 +25,7 @@ export async function runServer(
 ) {
   const { settings, logger } = services;
   await prepareDatabase(services);
+  await assertNoSampleData(services.database);
 
   const shutdownSignal = waitForShutdownSignal();
   // `services.database` has no query timeout, because a migration can take any length of time.
