@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import CrashScreen from './components/navigation/CrashScreen.js';
 import RootNavigator from './components/navigation/RootNavigator.js';
+import { SetPollingProvider } from './components/sets/SetPollingProvider.js';
 import { ConfigProvider } from './context/ConfigContext.js';
 import { ConfirmProvider } from './context/ConfirmContext.js';
 import { DeviceContext } from './context/DeviceContext.js';
@@ -37,7 +38,9 @@ const App = ({ apiUrl, device }) => {
                   <ConfigProvider>
                     <ToastProvider>
                       <ConfirmProvider>
-                        <RootNavigator />
+                        <SetPollingProvider>
+                          <RootNavigator />
+                        </SetPollingProvider>
                       </ConfirmProvider>
                     </ToastProvider>
                   </ConfigProvider>

@@ -2,6 +2,12 @@ import { onlineManager, useInfiniteQuery, useQueryClient } from '@tanstack/react
 import { useMemo } from 'react';
 import { keepFirstPages } from '../utils/pages.js';
 
+/** An item whose sort value changed between two requests can be on both pages. */
+function listUniqueItems(pages) {
+  const items = pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
 /** Builds infinite query options. `fetchPage({page, signal})` resolves to `{items, nextPage}`. */
 export function getPagedQueryOptions({ fetchPage, ...options }) {
   return {
@@ -16,7 +22,7 @@ export function getPagedQueryOptions({ fetchPage, ...options }) {
 export function usePagedQuery(options) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery(getPagedQueryOptions(options));
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = useMemo(() => listUniqueItems(query.data?.pages ?? []), [query.data]);
 
   const refresh = async () => {
     if (!onlineManager.isOnline()) {

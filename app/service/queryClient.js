@@ -13,6 +13,17 @@ export const POLL_INTERVAL_MS = MINUTE_MS;
 /** Saves a query for offline use. Garbage collection would also remove it from storage. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { persist: true }, gcTime: Infinity };
 
+/** For a poll that follows data which a screen has just loaded, and so first waits an interval. */
+export const POLLING_QUERY_OPTIONS = {
+  initialData: [],
+  staleTime: Infinity,
+  gcTime: 0,
+  retry: false,
+  refetchInterval: POLL_INTERVAL_MS,
+  refetchOnWindowFocus: 'always',
+  refetchOnReconnect: 'always',
+};
+
 function isTransientError(error) {
   return error?.status === 0 || error?.status >= 500;
 }
@@ -22,8 +33,13 @@ function shouldRetryQuery(failureCount, error) {
 }
 
 /** A `refetchInterval` that repeats a failed query until the server answers again. */
-export function getRecoveryInterval({ state: { error } }) {
-  return isTransientError(error) && Math.max(RECOVERY_INTERVAL_MS, error.retryAfterMs);
+export function getRecoveryInterval({ state: { error, fetchMeta } }) {
+  // Repeating a failed next page would refetch the loaded ones, and move their rows.
+  return (
+    isTransientError(error) &&
+    !fetchMeta?.fetchMore &&
+    Math.max(RECOVERY_INTERVAL_MS, error.retryAfterMs)
+  );
 }
 
 export function createQueryClient() {

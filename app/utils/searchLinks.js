@@ -1,7 +1,8 @@
 import { DEFAULT_COUNTRY, getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { convertUnitsToCents } from '@scanline-scout/common/money.js';
+import { getUnits } from './units.js';
 
-const KM_PER_MI = 1.609344;
+const KM_PER_MI = getUnits(null, 'metric').unitsPerMile;
 const DEFAULT_KEYWORD = 'crt';
 const PLACEHOLDER = /\{(\w+)\}/g;
 const EXCLUDED_WORD = /^-\D/;
@@ -9,7 +10,9 @@ const EXCLUDED_WORD = /^-\D/;
 const CRT_TERM = /crt|[pb]vm|trinitron|tube|r(?:ö|oe?)hre|beeldbuis|cathod|tjock|[a-z]-?\d/i;
 
 /** Other sites sell everything, so words such as "sony" get the `keyword` that the Feed implies. */
-function listQueryWords({ query = '', brands = [] }, keyword) {
+function listQueryWords(filters, keyword) {
+  const { brands = [] } = filters;
+  const query = [filters.modelName, filters.query].filter(Boolean).join(' ');
   const words = query.split(/[\s"“”″]+/).filter((word) => word && !EXCLUDED_WORD.test(word));
   if (brands.length === 1 && !query.toLowerCase().includes(brands[0].toLowerCase())) {
     words.unshift(brands[0]);
@@ -30,14 +33,14 @@ function getPriceValues({ priceMin, priceMax, currency }, localCurrency) {
   };
 }
 
-function getAreaValues({ postalCode, town, lat, lng, radiusMi }, { radiusStepsKm }) {
+function getAreaValues({ postalCode, locality, lat, lng, radiusMi }, { radiusStepsKm }) {
   if (typeof radiusMi !== 'number') {
     return {};
   }
   const radiusKm = Math.round(radiusMi * KM_PER_MI);
   return {
     postalCode: postalCode?.replaceAll(' ', ''),
-    place: postalCode ?? town?.split(',')[0],
+    place: postalCode ?? locality?.split(',')[0],
     lat,
     lng,
     radiusMi: Math.round(radiusMi),

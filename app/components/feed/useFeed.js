@@ -3,17 +3,13 @@ import { useMemo } from 'react';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
-import { fetchSets } from '../../service/sets.js';
+import { fetchSets, getFeedKey } from '../../service/sets.js';
 
 // A refetch requests every loaded page and shifts the cards, so a long list is not refetched.
 const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
 
 function canRefetchAutomatically(query) {
   return (query.state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
-}
-
-export function getFeedKey(filterParams) {
-  return ['sets', filterParams];
 }
 
 /** The paged query for `filterParams`. Its `items` drop ended sets on time, also while offline. */
@@ -23,7 +19,8 @@ export function useFeed(filterParams) {
     fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
     ...PERSISTED_QUERY_OPTIONS,
     refetchOnWindowFocus: canRefetchAutomatically,
-    refetchOnReconnect: canRefetchAutomatically,
+    // A reconnect can come in the middle of a scroll, so the polls cover it where they can.
+    refetchOnReconnect: ({ state }) => state.isInvalidated || !state.data,
   });
 
   // Joined into a string because useClockValue compares its result by identity.

@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getServerNow } from '../../service/serverClock.js';
-import { fetchSet, fetchSets } from '../../service/sets.js';
+import { fetchSet, fetchSets, getFeedKey } from '../../service/sets.js';
 import { applySetUpdates, countNewSets, selectAuctionsToRecheck } from './feedUpdates.js';
-import { getFeedKey } from './useFeed.js';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 

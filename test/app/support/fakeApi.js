@@ -13,9 +13,10 @@ export function createPage(items, nextPage = null) {
 
 /** Throw this from a route to answer with `status`. */
 export class HttpError extends Error {
-  constructor(status, message) {
+  constructor(status, message, headers) {
     super(message);
     this.status = status;
+    this.headers = headers;
   }
 }
 
@@ -34,11 +35,11 @@ export function installFakeApi(routes, serverClockOffsetMs = 0) {
     const headers = { 'x-server-time': new Date(Date.now() + serverClockOffsetMs).toISOString() };
     try {
       return { status: 200, data: await handleRequest(config), headers, config };
-    } catch ({ status = 500, message }) {
+    } catch ({ status = 500, message, headers: errorHeaders }) {
       throw new AxiosError(message, undefined, config, null, {
         status,
         data: { message },
-        headers,
+        headers: { ...headers, ...errorHeaders },
       });
     }
   };

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 
 export const NOW_MS = Date.parse('2027-03-10T18:00:00Z');
 
@@ -43,7 +43,41 @@ export function createSet(overrides) {
     lastSeenAt: createTimestamp(0),
     loggedBy: null,
     lastSighting: null,
+    shippingCents: null,
+    condition: null,
+    screenSizeIn: null,
+    inputs: null,
+    scanType: null,
+    weightKg: null,
+    isLot: false,
+    venue: null,
+    url: null,
+    urlSiteName: null,
+    lapsesAt: null,
+    availableUntil: null,
+    visibility: 'public',
+    isPrivate: false,
+    isSuspended: false,
+    version: 1,
     ...overrides,
+  };
+}
+
+/** The `createSet` overrides of a free set on the curb, last seen `ageMs` ago. */
+export function createCurbFindFields(ageMs) {
+  const lapsesAt = createTimestamp(3 * DAY_MS - ageMs);
+  return {
+    source: 'community',
+    marketplace: null,
+    externalUrl: null,
+    status: 'spotted',
+    venue: 'curb',
+    priceCents: 0,
+    lat: 43.66,
+    lng: -70.26,
+    lastSeenAt: createTimestamp(-ageMs),
+    lapsesAt,
+    availableUntil: lapsesAt,
   };
 }
 
