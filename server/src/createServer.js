@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import Fastify from 'fastify';
+import { registerAccountDeletionRoutes } from './accountDeletion/routes.js';
 import { authenticateToken } from './accounts/authenticateToken.js';
 import { registerAccountRoutes } from './accounts/routes.js';
 import { registerCollectionRoutes } from './collection/routes.js';
@@ -33,6 +34,7 @@ const MAX_JSON_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const ROUTE_REGISTRARS = [
+  registerAccountDeletionRoutes,
   registerAccountRoutes,
   registerCollectionRoutes,
   registerCommentRoutes,
