@@ -11,12 +11,12 @@ import { convertToNominalInches } from './screenSizes.js';
  *
  * - `patterns` match the start of a name key. Their named groups are `prefix` (a hyphen follows it
  *   in the usual spelling), `size` (inches, or a key of `sizes`), `sizeCm`, and `number` (what
- *   follows the product line `line`).
+ *   follows the scheme's `namePrefix` there).
  * - `type` and `scanType` hold for every match. An unknown scan type is left out.
  * - `nonCrt` marks other displays: `flatPanel`, `projection`, or `nonCrtHint` when not certain.
  * - `isExclusive`: no other maker numbers anything this way, so the number tells the brand.
  * - `isShared`: the brand numbers other products this way too. A Dell E520 is a computer.
- * - `isSeries`: the start of a number, such as "PVM-20", which names no single model.
+ * - `isSeries`: a part of a number, such as "PVM-20", which names no single model.
  */
 const SCHEMES_BY_BRAND = {
   Sony: SONY_SCHEMES,
@@ -41,9 +41,9 @@ const EXCLUSIVE_RULES = [...RULES_BY_BRAND_KEY.values()]
 
 export const SCHEME_BRAND_KEYS = [...RULES_BY_BRAND_KEY.keys()];
 
-function formatModelNumber(key, { line }, { prefix, number }) {
-  if (line) {
-    return `${line} ${number.toUpperCase()}`;
+function formatModelNumber(key, { namePrefix }, { prefix, number }) {
+  if (namePrefix) {
+    return namePrefix + number.toUpperCase();
   }
   return (prefix ? `${prefix}-${key.slice(prefix.length)}` : key).toUpperCase();
 }

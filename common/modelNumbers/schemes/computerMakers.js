@@ -19,7 +19,7 @@ export const COMPUTER_SCHEMES = {
   Acer: [
     {
       ...VGA_MONITOR,
-      line: 'AcerView',
+      namePrefix: 'AcerView ',
       sizes: { 3: 14, ...SIZES_BY_FIRST_DIGIT },
       patterns: [/^acerview(?<number>(?<size>[3579])\d[a-z]{0,2})$/],
     },
@@ -31,14 +31,21 @@ export const COMPUTER_SCHEMES = {
     {
       type: 'computer',
       isShared: true,
-      patterns: [/^(a[239]m\d{4}|g090[hs])$/, /^m(0[34]\d\d|1[0-9]\d\d)$/],
+      patterns: [/^(a9m\d{4}|g090[hs])$/, /^m(0[34]|1\d)\d\d$/],
     },
+    { type: 'computer', isShared: true, isExclusive: true, patterns: [/^a[23]m\d{4}$/] },
   ],
   Atari: [
     { type: 'computer', scanType: '15khz', patterns: [/^sc(?<size>1[24])\d\d$/] },
     { type: 'computer', patterns: [/^sm(?<size>1[249])\d$/] },
   ],
   Commodore: [
+    {
+      type: 'computer',
+      scanType: '15khz',
+      isExclusive: true,
+      patterns: [/^(?<prefix>1084s)[dp]\d?$/, /^1084s$/],
+    },
     {
       type: 'computer',
       scanType: '15khz',
@@ -90,7 +97,7 @@ export const COMPUTER_SCHEMES = {
     {
       type: 'computer',
       scanType: '31khz',
-      line: 'eView',
+      namePrefix: 'eView ',
       patterns: [/^eview(?<number>(?<size>1[57])[a-z]\d?)$/],
     },
   ],
@@ -110,15 +117,23 @@ export const COMPUTER_SCHEMES = {
   IBM: [
     { type: 'computer', patterns: [/^515[134]$/] },
     { ...VGA_MONITOR, patterns: [/^85(03|1[1-8])$/] },
-    { ...VGA_MONITOR, isShared: true, patterns: [/^[egp](?<size>\d)\d$/, /^[egp]2\d\d$/] },
+    {
+      ...VGA_MONITOR,
+      isShared: true,
+      patterns: [/^[egp](?<size>\d)\d$/, /^[egp]2\d\d$/, /^(63[12]|65[45]|95[12])\d$/],
+    },
   ],
   Iiyama: [
     {
       ...VGA_MONITOR,
-      line: 'Vision Master Pro',
+      namePrefix: 'Vision Master Pro ',
       patterns: [/^visionmasterpro(?<number>\d{2,4})$/],
     },
-    { ...VGA_MONITOR, line: 'Vision Master', patterns: [/^visionmaster(?<number>\d{2,4})$/] },
+    {
+      ...VGA_MONITOR,
+      namePrefix: 'Vision Master ',
+      patterns: [/^visionmaster(?<number>\d{2,4})$/],
+    },
     {
       ...VGA_MONITOR,
       isShared: true,

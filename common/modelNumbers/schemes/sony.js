@@ -1,3 +1,5 @@
+const MONITOR_SIZES = { 1: 15, 2: 17, 3: 20, 4: 19, 5: 21, 9: 24 };
+
 export const SONY_SCHEMES = [
   {
     nonCrt: 'flatPanel',
@@ -58,7 +60,7 @@ export const SONY_SCHEMES = [
     type: 'computer',
     scanType: '31khz',
     isExclusive: true,
-    sizes: { 1: 15, 2: 17, 3: 20, 4: 19, 5: 21, 9: 24 },
+    sizes: MONITOR_SIZES,
     patterns: [
       /^(?<prefix>gdm)f?w(?<size>9)0/,
       /^(?<prefix>gdm|cpd)[a-z]?(?<size>[1-5])[0-4]\d(?!\d)/,
@@ -77,6 +79,25 @@ export const SONY_SCHEMES = [
     patterns: [
       /^(?<prefix>gdm|cpd)(?<size>1[34679]|20)(\d\d|[a-z])/,
       /^(?<prefix>gdm|cpd)[a-z]{0,2}\d/,
+    ],
+  },
+  {
+    type: 'computer',
+    scanType: '31khz',
+    namePrefix: 'CPD-',
+    sizes: MONITOR_SIZES,
+    patterns: [
+      /^multiscan(?<number>[eg](?<size>[1-5])\d0)$/,
+      /^multiscan(?<number>(?<size>[1-5])\d0(es|gs|s[fx]))$/,
+    ],
+  },
+  {
+    type: 'computer',
+    isShared: true,
+    namePrefix: 'CPD-',
+    patterns: [
+      /^(multiscan)?(?<number>(?<size>1[36])0[24]s?)$/,
+      /^(multiscan)?(?<number>(?<size>1[57])sf\d?)$/,
     ],
   },
   { type: 'computer', patterns: [/^(?<prefix>hmd)[a-z]{0,2}\d/] },
@@ -127,5 +148,14 @@ export const SONY_SCHEMES = [
       /^(?<prefix>kd)(?<size>[23]\d)(fs|xs|xbr|dx)/,
       /^(?<prefix>k[wx])m?(?<size>[1-3]\d)/,
     ],
+  },
+
+  // Without its prefix, a number could be a KV or a KD, or a PVM or an SSM.
+  { type: 'tv', isSeries: true, patterns: [/^(?<size>[1-3]\d)(f[msvqx]|hs|xbr)\d/] },
+  {
+    type: 'broadcast',
+    isSeries: true,
+    isShared: true,
+    patterns: [/^(?<size>14|20)(l[1-5]|m[24]|n[1256])(md)?[aeju]?$/],
   },
 ];

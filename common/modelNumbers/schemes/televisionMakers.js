@@ -13,9 +13,15 @@ export const TELEVISION_SCHEMES = {
     {
       type: 'computer',
       scanType: '31khz',
-      line: 'SyncMaster',
+      namePrefix: 'SyncMaster ',
       sizes: { 5: 15, 7: 17, 9: 19, 11: 21, 12: 22 },
-      patterns: [/^(syncmaster)?(?<number>(?<size>\d{1,2})\d\d(df|mb|nf)x?)$/],
+      patterns: [/^(syncmaster)?(?<number>(?<size>\d{1,2})\d\d(df|mb|nf)[gix]?)$/],
+    },
+    {
+      type: 'computer',
+      scanType: '31khz',
+      namePrefix: 'SyncMaster ',
+      patterns: [/^(syncmaster)?(?<number>(?<size>1[457]|2[01])gl[a-z]{0,2})$/],
     },
     {
       type: 'tv',
@@ -40,7 +46,7 @@ export const TELEVISION_SCHEMES = {
     {
       type: 'computer',
       scanType: '31khz',
-      line: 'SyncMaster',
+      namePrefix: 'SyncMaster ',
       isShared: true,
       sizes: { 4: 14, 5: 15, 7: 17, 9: 19, 10: 21, 11: 21 },
       patterns: [/^(syncmaster)?(?<number>(?<size>[4-9]|1[01](?=00))[059]\d([bpsv]|ift|sl))$/],

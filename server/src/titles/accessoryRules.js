@@ -1,6 +1,6 @@
 import { getClauseNeighbor, hasRole, isConnector, isSetMention } from './terms.js';
 
-const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube']);
+const ITEM_ROLES = new Set(['equipment', 'part', 'partNumber', 'accessory', 'tube', 'literature']);
 const LISTABLE_ROLES = new Set(['partNumber', 'accessory', 'tube']);
 const INCLUSION_ROLES = new Set(['with', 'without', 'for', 'purpose', 'defect']);
 const MODIFIER_ROLES = new Set([
@@ -19,6 +19,7 @@ const MODIFIER_ROLES = new Set([
   'purpose',
 ]);
 const KEYWORD_ROLES = new Set(['descriptor', 'gaming', 'era', 'qualifier', 'size']);
+const OTHER_DEVICE_WORDS = new Set(['radio', 'dvd']);
 // "With original Sony RM-Y168 remote" has four terms between the connector and the item.
 const MAX_CONNECTOR_DISTANCE = 5;
 const MIN_DETACHED_DISTANCE = 2;
@@ -101,7 +102,7 @@ function followsConnector(terms, index, mentionIndex) {
   // In "PVM and BVM cable" or "TV & VCR remote", "and" joins the devices that the item fits.
   const joinsDevices = precedingTerms
     .slice(andIndex + 1)
-    .some((term) => isSetMention(term) || term.role === 'era');
+    .some((term) => isSetMention(term) || term.role === 'era' || OTHER_DEVICE_WORDS.has(term.text));
   return (
     precedingTerms.some((term) => INCLUSION_ROLES.has(term.role)) ||
     (andIndex !== -1 && !joinsDevices)
@@ -153,17 +154,41 @@ function isDetachedFromSet(terms, index) {
   return termsBetween.length >= MIN_DETACHED_DISTANCE && !hasNumber;
 }
 
+/** "Remote and power cable", "remote, manual". A spare is sold alone. */
+function startsAccessoryList(terms, index) {
+  const nextItemTerm = terms.slice(index + 1).find((term) => ITEM_ROLES.has(term.role));
+  const { role } = terms[index];
+  return ['accessory', 'partNumber'].includes(role) && nextItemTerm?.role === role;
+}
+
+/** "TV stand for tube TVs": the first display noun only modifies the item. */
+function isMadeForSets(terms, index) {
+  const followingTerms = terms.slice(index + 1);
+  const forIndex = followingTerms.findIndex((term) => term.role === 'for');
+  return (
+    forIndex !== -1 &&
+    !terms.slice(0, index).some((term) => term.isCrt) &&
+    followingTerms.slice(forIndex).some(isSetMention)
+  );
+}
+
 /** `13" CRT TV Retro Gaming Remote Tested` is a set, but `13" CRT TV Remote` is a remote. */
 function isListedAsKeyword(terms, index) {
   const precedingTerms = terms.slice(0, index);
-  if (hasRole(terms, 'spareMarker')) {
+  const isGamingSet = hasRole(precedingTerms, 'gaming') && hasRole(precedingTerms, 'size');
+  if ((hasRole(terms, 'spareMarker') && !isGamingSet) || terms[index].role === 'literature') {
     return false;
   }
   const clauseStartTerm = terms.find((term) => term.clauseIndex === terms[index].clauseIndex);
+  const isFullyNamed =
+    ['crt', 'size', 'modelNumber'].every((role) => hasRole(precedingTerms, role)) &&
+    !hasRole(terms, 'partNumber');
   const evidence = [
     hasRole(precedingTerms, 'size'),
     hasRole(terms, 'gaming'),
     isDetachedFromSet(terms, index),
+    startsAccessoryList(terms, index),
+    isFullyNamed && terms[index].role === 'accessory' && index < terms.length - 1,
     /[,.(]/.test(clauseStartTerm.separator),
   ];
   const followsDescription = ['display', 'crt', 'gaming'].some((role) =>
@@ -182,6 +207,9 @@ export function findOfferedItem(terms) {
   for (let index = 0; index < terms.length; index += 1) {
     if (!isItem(terms, index)) {
       continue;
+    }
+    if (isMadeForSets(terms, index)) {
+      return terms[index];
     }
     const followsSet = mentionIndex !== -1 && index > mentionIndex;
     if (

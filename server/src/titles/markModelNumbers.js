@@ -1,6 +1,6 @@
 import { matchScheme } from '@scanline-scout/common/modelNumbers/matchScheme.js';
 import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
-import { findEndIndex, joinTermTexts, listStartIndexes } from './numberSpans.js';
+import { findEndIndex, formatTerms, joinTermTexts, listStartIndexes } from './numberSpans.js';
 import { getClauseNeighbor, listBrands } from './terms.js';
 import {
   FLAT_PANEL_NUMBER_PATTERN,
@@ -34,7 +34,19 @@ function matchWholeNumber(terms, span) {
     nextTerm.separator === ' ' &&
     !MEASUREMENT_PATTERN.test(nextTerm.text);
   const lastIndex = findEndIndex(terms, continuesSeries ? endIndex + 1 : endIndex);
-  return (lastIndex > endIndex && matchSpan(terms, { ...span, endIndex: lastIndex })) || shortMatch;
+  if (lastIndex === endIndex) {
+    return shortMatch;
+  }
+  // A variant that no scheme knows keeps the meaning of its base number.
+  const suffixTerms = terms.slice(endIndex + 1, lastIndex + 1);
+  return (
+    matchSpan(terms, { ...span, endIndex: lastIndex }) ??
+    (shortMatch && {
+      ...shortMatch,
+      modelNumber: shortMatch.modelNumber + formatTerms(suffixTerms),
+      terms: [...shortMatch.terms, ...suffixTerms],
+    })
+  );
 }
 
 function findSchemeMatch(terms, index, brandKeys) {
@@ -112,7 +124,10 @@ function markCode(terms, index, brandKeys) {
 export function markModelNumbers(terms) {
   const brandKeys = [...listBrands(terms).map(getNameKey), null];
   terms.forEach((term, index) => {
-    if (term.role === 'code' || term.role === 'year') {
+    // A product line's models may have no digits: "MultiSync II".
+    const isModelName =
+      terms[index - 1]?.role === 'productLine' && ['unknown', 'and'].includes(term.role);
+    if (term.role === 'code' || term.role === 'year' || isModelName) {
       markCode(terms, index, brandKeys);
     }
   });

@@ -1,4 +1,4 @@
-import { getClauseNeighbor } from './terms.js';
+import { getClauseNeighbor, isSetMention } from './terms.js';
 
 // "KV X 2581" has two terms before its digits, and "38-V20101-60" has two after its first.
 const MAX_AFFIX_TERM_COUNT = 2;
@@ -7,9 +7,18 @@ const PREFIX_PATTERN = /^\d{0,2}[a-z]{1,4}$/;
 // The "PN" of "TM-1010 PN".
 const SPACED_SUFFIX_PATTERN = /^([a-z]{1,2}|md[a-z])$/;
 const HYPHENATED_SUFFIX_PATTERN = /^([a-z]{1,3}|[a-z]{0,3}\d[a-z\d]{0,5})$/;
+export const SET_DESCRIPTION_ROLES = new Set(['display', 'crt', 'size', 'qualifier']);
 
 export function joinTermTexts(terms) {
   return terms.map((term) => term.text).join('');
+}
+
+/** Returns `terms` in capitals, with the hyphen or space that precedes each. */
+export function formatTerms(terms) {
+  return terms
+    .map((term) => term.separator.slice(-1) + term.text.toUpperCase())
+    .join('')
+    .replace(/ PLUS$/, ' Plus');
 }
 
 function isPrefix(term, nextTerm) {
@@ -21,7 +30,7 @@ function isPrefix(term, nextTerm) {
   );
 }
 
-/** Lists the indexes where a number with digits at `index` can start, from the nearest. */
+/** Lists the indexes where a number with digits at `index` can start, longest number first. */
 export function listStartIndexes(terms, index) {
   const startIndexes = [index];
   for (let offset = 1; offset <= MAX_AFFIX_TERM_COUNT; offset += 1) {
@@ -29,28 +38,38 @@ export function listStartIndexes(terms, index) {
     if (!term || !isPrefix(term, terms[index - offset + 1])) {
       break;
     }
-    startIndexes.push(index - offset);
+    startIndexes.unshift(index - offset);
   }
   return startIndexes;
 }
 
+/** "XM29 Plus monitor", but not "XM29 plus remote". */
+function isPlusVariant(terms, index) {
+  const nextTerm = getClauseNeighbor(terms, index, 1);
+  if (terms[index].text === '+') {
+    return terms[index].separator === '' && nextTerm?.separator !== '';
+  }
+  return terms[index].text === 'plus' && (!nextTerm || SET_DESCRIPTION_ROLES.has(nextTerm.role));
+}
+
 function isFollowedBySuffix(terms, index) {
   const term = getClauseNeighbor(terms, index, 1);
-  if (term?.text === '+') {
-    return term.separator === '' && terms[index + 2]?.separator !== '';
+  if (!term || term.role === 'size' || isSetMention(term)) {
+    return false;
   }
-  if (term?.separator === '-') {
-    const isWord = !['unknown', 'code', 'year'].includes(term.role) && term.text.length > 1;
+  if (term.separator === '-') {
+    const isWord = !['unknown', 'code', 'year'].includes(term.role) && term.text.length > 2;
     return !isWord && HYPHENATED_SUFFIX_PATTERN.test(term.text);
   }
-  return (
-    term?.separator === ' ' &&
+  const isSpacedSuffix =
+    term.separator === ' ' &&
     term.role === 'unknown' &&
     SPACED_SUFFIX_PATTERN.test(term.text) &&
-    /\d$/.test(terms[index].text) &&
-    // In "KV-1442 RM-694", the letters start another number.
-    terms[index + 2]?.separator !== '-'
-  );
+    (term.text.length === 1 || /\d$/.test(terms[index].text)) &&
+    // In "KV-1442 RM-694" and "KV-1442 P/R", the letters start something else.
+    !['-', '/'].includes(terms[index + 2]?.separator) &&
+    getClauseNeighbor(terms, index, 2)?.role !== 'code';
+  return isSpacedSuffix || isPlusVariant(terms, index + 1);
 }
 
 /** Returns the index of the last suffix of the number at `index`: "1084S-D2", "TM-1010 PN". */

@@ -86,7 +86,11 @@ function readScanType(text, type) {
 
 function offersSeveralSets(terms, text) {
   const firstMention = terms.find((term) => term.role === 'display') ?? terms.find(isSetMention);
-  return LOT_PATTERN.test(text) || PLURAL_SET_PATTERN.test(firstMention?.text ?? '');
+  const startsWithCount =
+    terms[0]?.role === 'code' && /^[2-6]$/.test(terms[0].text) && terms[1]?.separator === ' ';
+  return (
+    startsWithCount || LOT_PATTERN.test(text) || PLURAL_SET_PATTERN.test(firstMention?.text ?? '')
+  );
 }
 
 /**

@@ -2,6 +2,7 @@ import { getClauseNeighbor, hasRole, isSetMention } from './terms.js';
 
 const NAME_ROLES = new Set(['brand', 'productLine', 'modelNumber', 'code', 'article']);
 const TECHNOLOGY_ROLES = new Set(['crt', 'tube', 'flatPanel', 'nonCrtHint', 'projection']);
+const SET_CONTEXT_ROLES = new Set(['display', 'crt', 'gaming']);
 const MAX_MODEL_PREFIX_LENGTH = 3;
 
 function isTechnology(term) {
@@ -69,8 +70,24 @@ function listLocationTerms(terms) {
     .flat();
 }
 
-/** Removes what does not describe the item for sale: comparisons, exclusions and a location. */
+/** Lists product lines in their everyday sense: "Night Watchman nutcracker", "BVM rosary". */
+function listEverydayTerms(terms) {
+  if (!hasRole(terms, 'unknown')) {
+    return [];
+  }
+  const isSupportedBy = (term, other) =>
+    SET_CONTEXT_ROLES.has(other.role) || (other.brand === term.brand && other.text !== term.text);
+  return terms.filter(
+    (term) => term.isEverydayWord && !terms.some((other) => isSupportedBy(term, other)),
+  );
+}
+
+/** Removes the terms that do not describe the item for sale. */
 export function removeAsides(terms) {
-  const asideTerms = [...listExcludedTerms(terms), ...listLocationTerms(terms)];
-  return asideTerms.length === 0 ? terms : terms.filter((term) => !asideTerms.includes(term));
+  const asideTerms = [
+    ...listExcludedTerms(terms),
+    ...listLocationTerms(terms),
+    ...listEverydayTerms(terms),
+  ];
+  return terms.filter((term) => !asideTerms.includes(term));
 }

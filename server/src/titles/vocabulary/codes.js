@@ -9,7 +9,7 @@ export const PART_NUMBER_PATTERN =
 export const SPARE_NUMBER_PATTERNS = [
   /^[a1-9x]-\d{3,4}-\d{3}(-?[a-z]|-\d{1,2})?$/, // Sony
   /^a-?1\d{6}-?[a-z]$/, // Sony, as parts dealers write it
-  /^(tnp[a-z]?\d{3,}|txn[a-z]+\d|tlf\d{5})/, // Panasonic
+  /^(tnp[a-z\d]{0,3}\d{3}|txn[a-z]+\d|tlf\d{5})/, // Panasonic
   /^(aa|bh|bn)\d\d-?\d{5}/, // Samsung
   /^(duntk|rtrnf)/, // Sharp
   /^(s[a-z]{2}-\d{4}a|fx-\d{4}[a-z]|qqh\d{4})/, // JVC

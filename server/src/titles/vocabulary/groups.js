@@ -46,6 +46,8 @@ export const PHRASE_GROUPS = {
   // The item for sale, unless the title says that it comes with a set.
   equipment: { role: 'equipment', isNoun: true },
   part: { role: 'part', isNoun: true },
+  // Like a part, but never a keyword in the title of a set.
+  literature: { role: 'literature', isNoun: true },
   // Like a part, but sellers also list it after a set without a connecting word.
   accessory: { role: 'accessory', isNoun: true },
   spareMarker: { role: 'spareMarker' },

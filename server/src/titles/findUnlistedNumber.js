@@ -1,0 +1,84 @@
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
+import { SET_DESCRIPTION_ROLES, findEndIndex, formatTerms } from './numberSpans.js';
+import { getClauseNeighbor, isConnector } from './terms.js';
+import { NUMBERED_LINES } from './vocabulary/brands.js';
+import { MEASUREMENT_PATTERN } from './vocabulary/codes.js';
+
+const MIXED_NUMBER_PATTERN = /^(?=.*[A-Z])(?=.*\d.*\d|.*-).{3,16}$/;
+const DIGITS_ONLY_PATTERN = /^\d[\d-]{2,11}$/;
+// Four digits that are no year.
+const FOUR_DIGIT_PATTERN = /^(?!19[3-9]|20[0-3])\d{4}$/;
+const MAX_PREFIX_LENGTH = 3;
+
+const LINE_NAMES_BY_KEY = new Map(
+  NUMBERED_LINES.split(',').map((name) => [getNameKey(name), name.trim()]),
+);
+
+/** "CT 362" and "F-75", but not "Art 25", which gives a size. */
+function hasLetterPrefix(terms, index) {
+  const previousTerm = getClauseNeighbor(terms, index, -1);
+  if (!previousTerm || previousTerm.brand || previousTerm.text.length > MAX_PREFIX_LENGTH) {
+    return false;
+  }
+  const { separator, text } = terms[index];
+  return separator === '-' || (previousTerm.role === 'unknown' && text.length > 2);
+}
+
+/** True directly after the brand, or one describing term later: "Loewe Profi P115". */
+function followsBrand(terms, index, brand) {
+  const previousTerm = getClauseNeighbor(terms, index, -1);
+  const brandTerm = SET_DESCRIPTION_ROLES.has(previousTerm?.role)
+    ? getClauseNeighbor(terms, index, -2)
+    : previousTerm;
+  return brandTerm?.brand === brand && !brandTerm.makesComputers;
+}
+
+function readNumber(terms, index, brand) {
+  const startIndex = hasLetterPrefix(terms, index) ? index - 1 : index;
+  const endIndex = findEndIndex(terms, index);
+  const number =
+    terms[startIndex].text.toUpperCase() + formatTerms(terms.slice(startIndex + 1, endIndex + 1));
+  const previousTerm = terms[startIndex - 1];
+  const lineName = LINE_NAMES_BY_KEY.get(previousTerm?.text);
+  const isMixed = MIXED_NUMBER_PATTERN.test(number);
+  if (lineName || previousTerm?.role === 'modelLabel') {
+    const name = lineName ? `${lineName} ${number}` : number;
+    return isMixed || DIGITS_ONLY_PATTERN.test(number) ? name : null;
+  }
+  if (isMixed) {
+    const containsSize = terms.some((term) => term.sizeIn >= 10 && number.includes(term.sizeIn));
+    return followsBrand(terms, startIndex, brand) || containsSize ? number : null;
+  }
+  // "IBM 6317 monitor", but not "IBM 5150 computer".
+  const nextRole = terms[endIndex + 1]?.role ?? 'display';
+  const isBetweenBrandAndSet =
+    previousTerm?.role === 'brand' &&
+    followsBrand(terms, startIndex, brand) &&
+    ['size', 'display', 'crt'].includes(nextRole);
+  return isBetweenBrandAndSet && FOUR_DIGIT_PATTERN.test(number) ? number : null;
+}
+
+function isCandidate(term, previousTerm) {
+  const isSuffix = term.separator === '-' && previousTerm?.role === 'code';
+  const isStockNumber = term.separator.endsWith('#') && previousTerm?.role !== 'modelLabel';
+  return (
+    term.role === 'code' && !isSuffix && !isStockNumber && !MEASUREMENT_PATTERN.test(term.text)
+  );
+}
+
+/**
+ * Returns the one number of `brand` that follows no known scheme, or null. Such a number counts
+ * only after the brand, a product line or "model", or when it repeats the size.
+ */
+export function findUnlistedNumber(terms, brand) {
+  const brandIndex = terms.findIndex((term) => term.brand === brand);
+  // What follows "with" or "and" is another item.
+  const connectorIndex = terms.findIndex((term, index) => index > brandIndex && isConnector(term));
+  const numbers = terms
+    .slice(0, connectorIndex === -1 ? undefined : connectorIndex)
+    .map((term, index) =>
+      isCandidate(term, terms[index - 1]) ? readNumber(terms, index, brand) : null,
+    )
+    .filter((number) => number !== null);
+  return new Set(numbers).size === 1 ? numbers[0] : null;
+}
