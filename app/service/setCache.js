@@ -9,8 +9,11 @@ const CARD_PHOTO_COUNT = 2;
 const SET_LISTS = [
   { queryKey: ['sets'], isPublic: true },
   { queryKey: ['me', 'favorites'], isPublic: true },
-  { queryKey: ['me', 'finds'] },
-  { queryKey: ['me', 'collection'], ownFields: ['photos', 'thumbnailUrl', 'isPrivate', 'notes'] },
+  { queryKey: ['me', 'finds'], ownFields: ['title', 'photos', 'thumbnailUrl'] },
+  {
+    queryKey: ['me', 'collection'],
+    ownFields: ['title', 'photos', 'thumbnailUrl', 'isPrivate', 'notes'],
+  },
 ];
 
 const SET_DETAILS = { queryKey: ['set'], predicate: ({ queryKey }) => queryKey[2] === 'detail' };

@@ -22,8 +22,12 @@ function getColumnCount(windowWidth, fontScale) {
   return BREAKPOINTS.find(({ minWidth }) => effectiveWidth >= minWidth).columnCount;
 }
 
+function renderSetCard(set, style) {
+  return <SetCard set={set} style={style} />;
+}
+
 /** A virtualized grid of set cards. It takes the props of `PagedList`. */
-const SetGrid = (listProps) => {
+const SetGrid = ({ renderCard = renderSetCard, ...listProps }) => {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = getColumnCount(width, fontScale);
@@ -31,9 +35,9 @@ const SetGrid = (listProps) => {
   // The gap is a margin, because FlatList throws on a columnWrapperStyle with a single column.
   const cardStyle = useMemo(() => ({ width: cardWidth, marginLeft: GRID_GAP }), [cardWidth]);
 
-  const renderCard = useCallback(
-    ({ item }) => <SetCard set={item} style={cardStyle} />,
-    [cardStyle],
+  const renderItem = useCallback(
+    ({ item }) => renderCard(item, cardStyle),
+    [renderCard, cardStyle],
   );
 
   return (
@@ -42,7 +46,7 @@ const SetGrid = (listProps) => {
       key={columnCount}
       testID="set-grid"
       numColumns={columnCount}
-      renderItem={renderCard}
+      renderItem={renderItem}
       loading={<SetGridSkeleton cardCount={columnCount * ROWS_PER_BATCH} cardStyle={cardStyle} />}
       initialNumToRender={ROWS_PER_BATCH}
       maxToRenderPerBatch={ROWS_PER_BATCH}
