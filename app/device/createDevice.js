@@ -5,6 +5,7 @@ import Share from 'react-native-share';
 import { clipboard } from './clipboard.js';
 import { createConnectivity } from './connectivity.js';
 import { createCrashReports } from './crashReports.js';
+import { documents } from './documents.js';
 import { files } from './files.js';
 import { location } from './location.js';
 import MapView from './MapView.js';
@@ -31,6 +32,7 @@ export function createDevice(apiUrl) {
     clipboard,
     photos,
     files,
+    documents,
     location,
     passkeys,
     share: { shareLink },

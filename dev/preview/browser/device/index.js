@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clipboard } from './clipboard.js';
 import { connectivity } from './connectivity.js';
+import { documents } from './documents.js';
 import { files } from './files.js';
 import { location } from './location.js';
 import MapView from './map/MapView.js';
@@ -17,6 +18,7 @@ export const device = {
   clipboard,
   photos,
   files,
+  documents,
   location,
   passkeys,
   push,
