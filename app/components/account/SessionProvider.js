@@ -4,7 +4,6 @@ import { SignInGateContext } from '../../hooks/useSignInGate.js';
 import { setUnauthorizedHandler } from '../../service/apiClient.js';
 import { createSignInGate } from '../../service/session/signInGate.js';
 import { useFavoritesPrefetch } from '../favorites/useFavoriteList.js';
-import { createSignInNavigator } from './signInNavigator.js';
 import { useProfileRefresh } from './useProfileRefresh.js';
 import {
   usePendingRevocations,
@@ -12,11 +11,9 @@ import {
   useSavedSession,
 } from './useSessionEffects.js';
 
-const RestoredSession = ({ accountScreenNames, children }) => {
+const RestoredSession = ({ navigator, children }) => {
   const store = useStore();
-  const [gate] = useState(() =>
-    createSignInGate({ store, navigator: createSignInNavigator(accountScreenNames) }),
-  );
+  const [gate] = useState(() => createSignInGate({ store, navigator }));
   useProfileRefresh();
   usePrivateQuerySync();
   usePendingRevocations();

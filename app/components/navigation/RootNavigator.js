@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
-import { navigationRef } from '../../service/navigationRef.js';
 import { selectNavigationKey } from '../../store/sessionSlice.js';
 import SessionEndHandler from '../account/SessionEndHandler.js';
 import SessionProvider from '../account/SessionProvider.js';
@@ -13,7 +12,9 @@ import SocketProvider from '../messages/SocketProvider.js';
 import PushRegistration from '../savedSearches/PushRegistration.js';
 import TabNavigator from './TabNavigator.js';
 import { createLinking } from './linking.js';
-import { ACCOUNT_SCREEN_NAMES, STACK_SCREENS } from './stackScreens.js';
+import { navigationRef } from './navigationRef.js';
+import { signInNavigator } from './signInNavigator.js';
+import { STACK_SCREENS } from './stackScreens.js';
 
 const Stack = createStackNavigator();
 const LINKING = createLinking(STACK_SCREENS);
@@ -34,7 +35,7 @@ const RootNavigator = () => {
         backgroundColor="transparent"
         translucent
       />
-      <SessionProvider accountScreenNames={ACCOUNT_SCREEN_NAMES}>
+      <SessionProvider navigator={signInNavigator}>
         <SocketProvider>
           <DraftsProvider>
             <FiltersProvider>

@@ -1,5 +1,5 @@
-import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../../service/navigationRef.js';
+import { navigationRef } from './navigationRef.js';
+import { ACCOUNT_SCREEN_NAMES } from './stackScreens.js';
 
 const SIGN_IN_SCREEN = 'SignIn';
 
@@ -7,12 +7,8 @@ function getRoutes() {
   return navigationRef.getRootState()?.routes ?? [];
 }
 
-function findSignInIndex() {
-  return getRoutes().findIndex((route) => route.name === SIGN_IN_SCREEN);
-}
-
-export function isSignInOpen() {
-  return findSignInIndex() !== -1;
+function isSignInOpen() {
+  return getRoutes().some((route) => route.name === SIGN_IN_SCREEN);
 }
 
 /** Opens Sign-in and resolves when it has closed, whether by success, a button or a gesture. */
@@ -28,16 +24,6 @@ function showSignIn() {
   });
 }
 
-/** Closes Sign-in and any screen that was opened from it. */
-export function closeSignIn() {
-  navigationRef.dispatch(StackActions.pop(getRoutes().length - findSignInIndex()));
-}
-
-/** The review replaces Sign-in's form, so that closing it resumes the action that opened Sign-in. */
-export function showPasskeyReview() {
-  navigationRef.dispatch(StackActions.popTo(SIGN_IN_SCREEN, { shouldReviewPasskeys: true }));
-}
-
 /** Returns the route keys of the screens above the tabs. */
 function getScreenKeys() {
   return getRoutes()
@@ -45,17 +31,19 @@ function getScreenKeys() {
     .map((route) => route.key);
 }
 
-/** `accountScreenNames` are the screens that have nothing to show to a guest. */
-export function createSignInNavigator(accountScreenNames) {
-  function isAccountScreenFocused() {
-    return accountScreenNames.includes(getRoutes().at(-1)?.name);
-  }
-
-  function closeAccountScreen() {
-    if (isAccountScreenFocused()) {
-      navigationRef.goBack();
-    }
-  }
-
-  return { showSignIn, getScreenKeys, isAccountScreenFocused, closeAccountScreen };
+function isAccountScreenFocused() {
+  return ACCOUNT_SCREEN_NAMES.includes(getRoutes().at(-1)?.name);
 }
+
+function closeAccountScreen() {
+  if (isAccountScreenFocused()) {
+    navigationRef.goBack();
+  }
+}
+
+export const signInNavigator = {
+  showSignIn,
+  getScreenKeys,
+  isAccountScreenFocused,
+  closeAccountScreen,
+};

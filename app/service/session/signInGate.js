@@ -13,7 +13,7 @@ function readRequestToken(config) {
 
 /**
  * Opens Sign-in for gated actions and for 401 responses. Concurrent callers share one prompt.
- * `navigator` is the navigation adapter in components/account/signInNavigator.js.
+ * `navigator` is the navigation adapter in components/navigation/signInNavigator.js.
  */
 export function createSignInGate({ store, navigator }) {
   let pendingPrompt = null;

@@ -11,7 +11,6 @@ import {
 } from '@scanline-scout/common/schemas/accounts.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { homeChangesSchema } from '@scanline-scout/common/schemas/home.js';
-import { registerAccountDeletionRoutes } from '../accountDeletion/routes.js';
 import { confirmEmailChange, requestEmailChange } from './emailChange.js';
 import { credentialSchema, registerPasskeyRoutes } from './passkeys/routes.js';
 import { changePassword, resetPassword } from './passwords.js';
@@ -108,12 +107,9 @@ function registerCredentialRoutes(app, services) {
   );
 }
 
-export async function registerAccountRoutes(app, services) {
+export function registerAccountRoutes(app, services) {
   registerSessionRoutes(app, services);
   registerProfileRoutes(app, services);
   registerCredentialRoutes(app, services);
   registerPasskeyRoutes(app, services);
-  if (!app.hasRoute({ method: 'DELETE', url: '/me' })) {
-    await registerAccountDeletionRoutes(app, services);
-  }
 }
