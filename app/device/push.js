@@ -19,4 +19,10 @@ function registerDevice(options) {
   });
 }
 
-export const push = { hasPermission, requestPermission, registerDevice, unregisterDevice };
+export const push = {
+  platform: Platform.OS,
+  hasPermission,
+  requestPermission,
+  registerDevice,
+  unregisterDevice,
+};

@@ -28,7 +28,10 @@ export function useAppServices(apiUrl, device) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      focusManager.setFocused(state === 'active');
+      // 'inactive' is Face ID, Control Center or a system prompt over a visible app.
+      if (state !== 'inactive') {
+        focusManager.setFocused(state === 'active');
+      }
     });
     return () => subscription.remove();
   }, []);

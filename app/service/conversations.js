@@ -1,18 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { usePagedQuery } from '../hooks/usePagedQuery.js';
+import { selectIsSignedIn } from '../store/sessionSlice.js';
 import { apiClient } from './apiClient.js';
+import { INBOX_KEY, UNREAD_COUNT_KEY, getConversationKey } from './messageCache.js';
 
-export async function fetchConversations({ page, signal }) {
+async function fetchConversations({ page, signal }) {
   const { data } = await apiClient.get('/conversations', { params: { page }, signal });
   return data;
 }
 
-export async function fetchUnreadCount({ signal }) {
+export function useConversations() {
+  return usePagedQuery({ queryKey: INBOX_KEY, fetchPage: fetchConversations });
+}
+
+async function fetchUnreadCount({ signal }) {
   const { data } = await apiClient.get('/conversations/unread', { signal, isBackground: true });
   return data.unreadCount;
 }
 
-export async function fetchConversation(conversationId, { signal }) {
-  const { data } = await apiClient.get(`/conversations/${conversationId}`, { signal });
-  return data;
+export function useUnreadMessageCount() {
+  const enabled = useSelector(selectIsSignedIn);
+  const { data = 0 } = useQuery({ queryKey: UNREAD_COUNT_KEY, queryFn: fetchUnreadCount, enabled });
+  return enabled ? data : 0;
+}
+
+export function getConversationQueryOptions(conversationId) {
+  return {
+    queryKey: getConversationKey(conversationId),
+    async queryFn({ signal }) {
+      const { data } = await apiClient.get(`/conversations/${conversationId}`, { signal });
+      return data;
+    },
+    // The copy from the Inbox lacks `unsentSpotSet`.
+    staleTime: 0,
+  };
 }
 
 /** Returns the conversation with `userId`, which the server creates if necessary. */
@@ -30,17 +52,4 @@ export async function fetchMessages(conversationId, { page, signal }) {
 export async function postReadReceipt({ conversationId, lastMessageId }) {
   const path = `/conversations/${conversationId}/read`;
   await apiClient.post(path, { lastMessageId }, { isBackground: true });
-}
-
-export async function fetchBlockedUsers({ page, signal }) {
-  const { data } = await apiClient.get('/blocks', { params: { page }, signal });
-  return data;
-}
-
-export async function putBlock(userId) {
-  await apiClient.put(`/blocks/${userId}`, {});
-}
-
-export async function deleteBlock(userId) {
-  await apiClient.delete(`/blocks/${userId}`);
 }

@@ -38,7 +38,7 @@ async function typeAndSend(page, text) {
 
 async function blockFromThread(page) {
   await pressButton(page, 'Conversation options');
-  await pressButton(page, 'Block user');
+  await pressButton(page, `Block ${user.username}`);
   await pressButton(page, 'Block');
   await page.getByText('You blocked').waitFor();
 }

@@ -2,7 +2,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
-import ConversationList from './ConversationList.js';
+import InboxSections from './InboxSections.js';
 
 const InboxScreen = () => {
   const currentUser = useCurrentUser();
@@ -11,12 +11,12 @@ const InboxScreen = () => {
   return (
     <Screen title="Inbox" isTab isGrouped isScrollable={!currentUser}>
       {currentUser ? (
-        <ConversationList />
+        <InboxSections />
       ) : (
         <EmptyState
           icon="chatbubbles-outline"
           title="Talk to other collectors"
-          hint="Ask about a find, arrange a pickup or trade repair tips."
+          hint="Ask about a find, arrange a pickup, and hear about new matches and price drops."
           actionLabel="Sign in to see messages"
           onAction={runSignedIn}
         />

@@ -1,10 +1,10 @@
 import { FlatList } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { isCoveredByReceipt } from '../../utils/threadState.js';
 import Notice from '../ui/Notice.js';
 import Spinner from '../ui/Spinner.js';
 import MessageRow from './MessageRow.js';
 import UnsentMessages from './UnsentMessages.js';
-import { isCoveredByReceipt } from './threadState.js';
 
 // A new message scrolls into view only when the newest ones are already visible.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };

@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import ReportMenu from '../moderation/ReportMenu.js';
+import { usePersonActions } from '../people/usePersonActions.js';
 import IconButton from '../ui/IconButton.js';
-import { useBlocking } from './useBlocking.js';
 
-const ThreadMenu = ({ conversation }) => {
-  const { otherUser, isOtherUserBlocked } = conversation;
-  const { blockUser, unblockUser } = useBlocking(otherUser);
+const ThreadMenu = ({ otherUser }) => {
+  const personActions = usePersonActions(otherUser);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  const blockAction = isOtherUserBlocked
-    ? { label: 'Unblock user', icon: 'lock-open-outline', onPress: unblockUser }
-    : { label: 'Block user', icon: 'ban-outline', isDestructive: true, onPress: blockUser };
 
   return (
     <>
@@ -23,7 +18,7 @@ const ThreadMenu = ({ conversation }) => {
         title={otherUser.username}
         targetType="user"
         targetId={otherUser.id}
-        otherActions={[blockAction]}
+        otherActions={personActions}
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
       />

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Button from '../ui/Button.js';
 import Text from '../ui/Text.js';
+import MessageAttachments from './MessageAttachments.js';
 import MessageBubble from './MessageBubble.js';
 
 /** The messages of `outbox` that are still sending or have failed. */
@@ -36,7 +37,9 @@ const UnsentMessages = ({ outbox }) => {
     const status = message.errorMessage ? 'Not sent' : 'Sending';
     return (
       <View key={message.clientId} style={tw`py-0.75`}>
-        <MessageBubble body={message.body} caption={status} status={status} isOutgoing />
+        <MessageAttachments message={message} isOutgoing>
+          <MessageBubble body={message.body} caption={status} status={status} isOutgoing />
+        </MessageAttachments>
         {message.errorMessage && renderFailure(message)}
       </View>
     );

@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getErrorMessage } from '../../service/apiClient.js';
+import { cacheNewMessage, getConversationKey } from '../../service/messageCache.js';
 import { emitMessage } from '../../service/socket.js';
 import { createRandomId } from '../../utils/randomId.js';
 import { useConnectedSocket } from './SocketContext.js';
-import { cacheNewMessage } from './messageCache.js';
 
 /**
- * Sends messages, and holds each as `{clientId, body, errorMessage}` until it is among
+ * Sends messages, and holds each with a `clientId` and an `errorMessage` until it is among
  * `storedMessages`. A resend keeps its `clientId`, so the server stores it once.
  */
 export function useOutbox(conversationId, storedMessages) {
@@ -25,18 +25,21 @@ export function useOutbox(conversationId, storedMessages) {
     );
   };
 
-  const transmitMessage = async ({ clientId, body }) => {
+  const transmitMessage = async ({ clientId, body, setId, isExactSpot }) => {
+    const payload = { conversationId, clientId, body, setId, isExactSpot };
     setErrorMessage(clientId, null);
     try {
-      cacheNewMessage(queryClient, await emitMessage(socket, { conversationId, body, clientId }));
+      cacheNewMessage(queryClient, await emitMessage(socket, payload));
       discardMessage({ clientId });
     } catch (error) {
       setErrorMessage(clientId, getErrorMessage(error));
+      // The other member may have left.
+      queryClient.invalidateQueries({ queryKey: getConversationKey(conversationId) });
     }
   };
 
-  const sendMessage = (body) => {
-    const entry = { clientId: createRandomId(), body, errorMessage: null };
+  const sendMessage = (message) => {
+    const entry = { ...message, clientId: createRandomId(), errorMessage: null };
     setEntries((current) => [...current, entry]);
     transmitMessage(entry);
   };

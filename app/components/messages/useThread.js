@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchMessages } from '../../service/conversations.js';
-import { getThreadKey } from './messageCache.js';
-import { mergeNewestPage, mergeOlderPage } from './threadState.js';
+import { getThreadKey } from '../../service/messageCache.js';
+import { mergeNewestPage, mergeOlderPage } from '../../utils/threadState.js';
 
 const NO_MESSAGES = [];
 

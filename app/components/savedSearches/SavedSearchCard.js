@@ -1,21 +1,22 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
-import { updateSavedSearch } from '../../service/savedSearches.js';
+import { updateSavedSearch, useSavedSearchMutation } from '../../service/savedSearches.js';
+import { useEnablePush } from '../notifications/usePushStatus.js';
 import IconTile from '../ui/IconTile.js';
 import SwitchRow from '../ui/SwitchRow.js';
 import Tag from '../ui/Tag.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
+import MatchThumbnail from './MatchThumbnail.js';
 import SavedSearchMenu from './SavedSearchMenu.js';
 import { useFilterSummary } from './useFilterSummary.js';
-import { useEnablePush } from './usePushStatus.js';
-import { useRunSearch, useSavedSearchMutation } from './useSavedSearches.js';
+import { useRunSavedSearch } from './useRunSavedSearch.js';
 
 const SavedSearchCard = ({ search }) => {
   const { tw } = useTheme();
   const showErrorToast = useErrorToast();
-  const runSearch = useRunSearch();
+  const runSearch = useRunSavedSearch();
   const enablePush = useEnablePush();
   const summary = useFilterSummary(search.filters);
   const alertMutation = useSavedSearchMutation(
@@ -54,6 +55,13 @@ const SavedSearchCard = ({ search }) => {
         </Touchable>
         <SavedSearchMenu search={search} />
       </View>
+      {search.newMatches?.length > 0 && (
+        <View style={tw`flex-row px-2 pb-3`}>
+          {search.newMatches.map((set) => (
+            <MatchThumbnail key={set.id} set={set} />
+          ))}
+        </View>
+      )}
       <SwitchRow
         label="Alert me about new matches"
         accessibilityLabel={`Alerts for ${search.name}`}

@@ -2,26 +2,20 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { fetchSavedSearch } from '../../service/savedSearches.js';
+import { getSavedSearchQueryOptions } from '../../service/savedSearches.js';
 import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import EmptyState from '../ui/EmptyState.js';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
-import { useRunSearch } from './useSavedSearches.js';
+import { useRunSavedSearch } from './useRunSavedSearch.js';
 
 /** The target of an alert's link. It loads the search and applies its filters to the Feed. */
 const SavedSearchLinkScreen = ({ route }) => {
   const { searchId } = route.params;
   const isSignedIn = useSelector(selectIsSignedIn);
   const runSignedIn = useSignInGate();
-  const runSearch = useRunSearch();
-  const query = useQuery({
-    queryKey: ['me', 'savedSearch', searchId],
-    queryFn: ({ signal }) => fetchSavedSearch(searchId, { signal }),
-    enabled: isSignedIn,
-    // A cached copy could hold filters that have since been edited.
-    gcTime: 0,
-  });
+  const runSearch = useRunSavedSearch();
+  const query = useQuery({ ...getSavedSearchQueryOptions(searchId), enabled: isSignedIn });
 
   useEffect(() => {
     if (query.data) {

@@ -1,19 +1,27 @@
 import { useState } from 'react';
 import { useConfirm } from '../../context/ConfirmContext.js';
+import { useFiltersSheet } from '../../context/FiltersSheetContext.js';
+import { useTheme } from '../../context/ThemeContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
-import { deleteSavedSearch, updateSavedSearch } from '../../service/savedSearches.js';
-import { useFiltersSheet } from '../filters/useFiltersSheet.js';
+import {
+  deleteSavedSearch,
+  updateSavedSearch,
+  useSavedSearchMutation,
+} from '../../service/savedSearches.js';
+import SearchAlsoOn from '../sets/SearchAlsoOn.js';
 import ActionSheet from '../ui/ActionSheet.js';
 import IconButton from '../ui/IconButton.js';
+import Sheet from '../ui/Sheet.js';
 import SearchNameDialog from './SearchNameDialog.js';
-import { useSavedSearchMutation } from './useSavedSearches.js';
 
 const SavedSearchMenu = ({ search }) => {
+  const { tw } = useTheme();
   const confirm = useConfirm();
   const showErrorToast = useErrorToast();
   const { openFilters } = useFiltersSheet();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isSiteListOpen, setIsSiteListOpen] = useState(false);
   const filtersMutation = useSavedSearchMutation((filters) =>
     updateSavedSearch(search.id, { filters }),
   );
@@ -57,6 +65,11 @@ const SavedSearchMenu = ({ search }) => {
           { label: 'Edit filters', icon: 'options-outline', onPress: handleEditFilters },
           { label: 'Rename', icon: 'pencil-outline', onPress: () => setIsRenaming(true) },
           {
+            label: 'Search also on…',
+            icon: 'open-outline',
+            onPress: () => setIsSiteListOpen(true),
+          },
+          {
             label: 'Delete search',
             icon: 'trash-outline',
             isDestructive: true,
@@ -64,6 +77,20 @@ const SavedSearchMenu = ({ search }) => {
           },
         ]}
       />
+      <Sheet
+        title={search.name}
+        isVisible={isSiteListOpen}
+        onClose={() => setIsSiteListOpen(false)}
+      >
+        <SearchAlsoOn
+          filters={{
+            query: search.filters.modelName,
+            town: search.filters.locality,
+            ...search.filters,
+          }}
+          style={tw`mx-5 mb-4`}
+        />
+      </Sheet>
       {isRenaming && (
         <SearchNameDialog
           isVisible

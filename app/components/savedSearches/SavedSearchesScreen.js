@@ -1,10 +1,10 @@
-import { useFiltersSheet } from '../filters/useFiltersSheet.js';
+import { useFiltersSheet } from '../../context/FiltersSheetContext.js';
+import { useSavedSearches } from '../../service/savedSearches.js';
+import PushNotice from '../notifications/PushNotice.js';
 import EmptyState from '../ui/EmptyState.js';
 import PagedList from '../ui/PagedList.js';
 import Screen from '../ui/Screen.js';
-import PushNotice from './PushNotice.js';
 import SavedSearchCard from './SavedSearchCard.js';
-import { useSavedSearches } from './useSavedSearches.js';
 
 const SavedSearchesScreen = ({ navigation }) => {
   const query = useSavedSearches();

@@ -4,13 +4,13 @@ import {
 } from '@scanline-scout/common/schemas/savedSearches.js';
 import { useController } from 'react-hook-form';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
+import { useSavedSearchMutation } from '../../service/savedSearches.js';
 import { applyServerError } from '../../utils/forms.js';
+import { useEnablePush } from '../notifications/usePushStatus.js';
 import Dialog from '../ui/Dialog.js';
 import FormField from '../ui/FormField.js';
 import Notice from '../ui/Notice.js';
 import SwitchRow from '../ui/SwitchRow.js';
-import { useEnablePush } from './usePushStatus.js';
-import { useSavedSearchMutation } from './useSavedSearches.js';
 
 /** Asks for a search's name and alert setting, and passes `{name, alertsOn}` to `onSave`. */
 const SearchNameDialog = ({ title, message, defaultValues, onSave, isVisible, onClose }) => {

@@ -1,7 +1,6 @@
-import { useConfig } from '../../context/ConfigContext.js';
-import { describeFilters } from '../filters/describeFilters.js';
+import { useFilterDescriptions } from '../../hooks/useFilterDescriptions.js';
 
 export function useFilterSummary(filters) {
-  const labels = describeFilters(filters, useConfig()?.marketplaces).map(({ label }) => label);
+  const labels = useFilterDescriptions(filters).map(({ label }) => label);
   return labels.join(' · ') || 'All sets, anywhere';
 }

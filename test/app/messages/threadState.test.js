@@ -7,7 +7,7 @@ import {
   mergeNewestPage,
   mergeOlderPage,
   updateMessage,
-} from '../../../app/components/messages/threadState.js';
+} from '../../../app/utils/threadState.js';
 
 function buildMessage(id, overrides) {
   return { id: String(id), body: `Message ${id}`, readAt: null, ...overrides };

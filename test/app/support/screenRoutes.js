@@ -69,6 +69,8 @@ const MESSAGE = {
   senderId: OTHER_USER.id,
   recipientId: MODERATOR.id,
   body: 'Is it still there?',
+  set: SET,
+  spot: { lat: 0, lng: 0 },
   createdAt: CREATED_AT,
   readAt: CREATED_AT,
 };
@@ -85,7 +87,18 @@ const SAVED_SEARCH = {
   name: 'PVMs near me',
   filters: { query: 'pvm' },
   alertsOn: true,
-  newMatchCount: 0,
+  newMatchCount: 1,
+  newMatches: [SET],
+};
+const NOTIFICATION = {
+  id: '1',
+  kind: 'price_drop',
+  title: 'Price drop on a favorite',
+  body: '',
+  url: 'scanlinescout://s/1',
+  set: SET,
+  createdAt: CREATED_AT,
+  readAt: null,
 };
 const REPORT = {
   id: '1',
@@ -118,6 +131,9 @@ export const SCREEN_ROUTES = {
   'GET /models/1/revisions': () => createPage([REVISION]),
   'GET /models/1/sets': () => createPage([SET]),
   'GET /moderation/reports': () => createPage([REPORT]),
+  'GET /notifications': () => createPage([NOTIFICATION]),
+  'GET /notifications/settings': () => ({ switches: { message: true }, pushPlatforms: ['ios'] }),
+  'GET /notifications/unread': () => ({ unreadCount: 0 }),
   'GET /saved-searches': () => createPage([SAVED_SEARCH]),
   'GET /saved-searches/1': () => SAVED_SEARCH,
   'GET /sets': () => createPage([SET]),

@@ -9,6 +9,7 @@ function createDeviceToken() {
 
 /** Registers as an iPhone. Its pushes arrive in the dev outbox. */
 export const push = {
+  platform: 'ios',
   hasPermission: async () => localStorage.getItem(PERMISSION_KEY) === 'granted',
 
   async requestPermission() {

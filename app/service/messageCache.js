@@ -1,10 +1,9 @@
-import { mergeMessages, updateMessage } from './threadState.js';
+import { mergeMessages, updateMessage } from '../utils/threadState.js';
 
 export const INBOX_KEY = ['me', 'inbox'];
 export const UNREAD_COUNT_KEY = ['me', 'unreadCount'];
-export const BLOCKED_USERS_KEY = ['me', 'blockedUsers'];
-export const CONVERSATIONS_KEY = ['me', 'conversation'];
 
+const CONVERSATIONS_KEY = ['me', 'conversation'];
 const THREADS_KEY = ['me', 'thread'];
 
 export function getConversationKey(conversationId) {
@@ -33,6 +32,17 @@ function updateThread(queryClient, conversationId, getNextThread) {
 
 export function cacheNewMessage(queryClient, message) {
   updateThread(queryClient, message.conversationId, (thread) => mergeMessages(thread, [message]));
+  if (message.setId) {
+    // The conversation says which exact spot the user can send.
+    restartQueries(queryClient, getConversationKey(message.conversationId));
+  }
+}
+
+/** Reloads what shows a conversation that was deleted. */
+export function syncDeletedConversation(queryClient, conversationId) {
+  for (const queryKey of [getConversationKey(conversationId), INBOX_KEY, UNREAD_COUNT_KEY]) {
+    restartQueries(queryClient, queryKey);
+  }
 }
 
 export function cacheUpdatedMessage(queryClient, message) {
@@ -48,7 +58,7 @@ export async function cacheUnreadCount(queryClient, unreadCount) {
 export function syncMissedMessages(queryClient) {
   // New events would otherwise be merged into a closed thread on top of a gap.
   queryClient.removeQueries({ queryKey: THREADS_KEY, type: 'inactive' });
-  for (const queryKey of [THREADS_KEY, INBOX_KEY, UNREAD_COUNT_KEY]) {
+  for (const queryKey of [THREADS_KEY, CONVERSATIONS_KEY, INBOX_KEY, UNREAD_COUNT_KEY]) {
     restartQueries(queryClient, queryKey);
   }
 }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useConfig } from '../../context/ConfigContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { registerForPush } from '../../service/devices.js';
+import { NOTIFICATION_SETTINGS_QUERY } from '../../service/notifications.js';
 import { selectToken } from '../../store/sessionSlice.js';
 
 const PUSH_STATUS_KEY = ['me', 'pushStatus'];
@@ -15,7 +16,10 @@ export function usePushStatus() {
 
   return useQuery({
     queryKey: [...PUSH_STATUS_KEY, token],
-    queryFn: () => registerForPush(push, config.vapidPublicKey),
+    async queryFn({ client }) {
+      const { pushPlatforms } = await client.fetchQuery(NOTIFICATION_SETTINGS_QUERY);
+      return registerForPush(push, { pushPlatforms, vapidPublicKey: config.vapidPublicKey });
+    },
     enabled: Boolean(token && config),
     staleTime: (query) => (query.state.data === 'registered' ? Infinity : 0),
   }).data;

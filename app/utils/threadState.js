@@ -7,10 +7,13 @@ function compareNewestFirst(firstMessage, secondMessage) {
 
 /** Reading and hiding are permanent, so an outdated copy of a message cannot undo either. */
 function combineCopies(cachedMessage, message) {
+  const isHidden = cachedMessage.body === null || message.body === null;
   return {
+    // An update event has no `set`.
+    ...cachedMessage,
     ...message,
     readAt: cachedMessage.readAt ?? message.readAt,
-    body: cachedMessage.body === null ? null : message.body,
+    ...(isHidden && { body: null, set: null, spot: null }),
   };
 }
 

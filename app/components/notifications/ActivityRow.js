@@ -1,0 +1,72 @@
+import { useLinkTo } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import SetThumbnail from '../sets/SetThumbnail.js';
+import { useOpenSet } from '../sets/useOpenSet.js';
+import Age from '../ui/Age.js';
+import IconTile from '../ui/IconTile.js';
+import Text from '../ui/Text.js';
+import Touchable from '../ui/Touchable.js';
+import { NOTIFICATION_KINDS } from './notificationKinds.js';
+
+const ActivityRow = ({ notification, isUnread }) => {
+  const { tw } = useTheme();
+  const { id, kind, title, body, url, set, createdAt } = notification;
+  const { icon, tone } = NOTIFICATION_KINDS[kind];
+  const linkTo = useLinkTo();
+  const openSet = useOpenSet(set);
+  const path = url.replace(/^\w+:\//, '');
+  // A notification with nothing else to open links to Activity itself.
+  const isLink = path !== `/notifications/${id}`;
+  const Container = isLink ? Touchable : View;
+
+  return (
+    <Container
+      testID="activity-row"
+      {...(isLink && { onPress: set ? openSet : () => linkTo(path) })}
+      style={tw`flex-row items-center gap-3 rounded-xl bg-card p-3 shadow-card`}
+    >
+      {set ? (
+        <View aria-hidden>
+          <SetThumbnail set={set} style={tw`h-13 w-13 rounded-2xl`} />
+          <IconTile
+            icon={icon}
+            tone={tone}
+            size={24}
+            isRound
+            style={tw`absolute -bottom-1 -right-1 border-2 border-card`}
+          />
+        </View>
+      ) : (
+        <IconTile icon={icon} tone={tone} size={52} style={tw`rounded-2xl`} />
+      )}
+      <View style={tw`flex-1 gap-1`}>
+        <View style={tw`flex-row items-baseline gap-2`}>
+          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={2} style={tw`flex-1`}>
+            {title}
+          </Text>
+          <Age time={createdAt} color={isUnread ? 'accent' : 'secondary'} />
+        </View>
+        <View style={tw`flex-row items-center gap-2`}>
+          <Text
+            variant="small"
+            color={isUnread ? 'primary' : 'secondary'}
+            numberOfLines={2}
+            style={tw`flex-1`}
+          >
+            {body}
+          </Text>
+          {isUnread && (
+            <View
+              role="img"
+              aria-label="Unread"
+              style={tw`h-2.5 w-2.5 rounded-full bg-accent-fill`}
+            />
+          )}
+        </View>
+      </View>
+    </Container>
+  );
+};
+
+export default ActivityRow;
