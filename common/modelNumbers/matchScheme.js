@@ -1,4 +1,3 @@
-import { getNameKey } from './nameKey.js';
 import { COMPUTER_SCHEMES } from './schemes/computerMakers.js';
 import { JAPANESE_SCHEMES } from './schemes/japaneseMakers.js';
 import { PROFESSIONAL_SCHEMES } from './schemes/professionalMakers.js';
@@ -29,23 +28,33 @@ const SCHEMES_BY_BRAND = {
 // What may follow a pattern's match: the rest of a number, but no word.
 const REMAINDER_PATTERN = /^(?!.*[a-z]{5})[a-z\d+]{0,9}$/;
 
-const RULES_BY_BRAND_KEY = new Map(
-  Object.entries(SCHEMES_BY_BRAND).map(([brand, schemes]) => [
-    getNameKey(brand),
-    schemes.flatMap((scheme) => scheme.patterns.map((pattern) => ({ brand, scheme, pattern }))),
-  ]),
-);
-const EXCLUSIVE_RULES = [...RULES_BY_BRAND_KEY.values()]
-  .flat()
-  .filter((rule) => rule.scheme.isExclusive);
+export const SCHEME_BRANDS = Object.keys(SCHEMES_BY_BRAND);
 
-export const SCHEME_BRAND_KEYS = [...RULES_BY_BRAND_KEY.keys()];
+const RULES = SCHEME_BRANDS.flatMap((brand) =>
+  SCHEMES_BY_BRAND[brand].flatMap((scheme) =>
+    scheme.patterns.map((pattern) => ({ brand, scheme, pattern })),
+  ),
+);
+
+/** Most codes in titles follow no scheme, and `anyPattern` rules them out in one test. */
+function createRuleSet(predicate) {
+  const rules = RULES.filter(predicate);
+  const sources = rules.map(({ pattern }) => pattern.source.replace(/\(\?<\w+>/g, '('));
+  return { rules, anyPattern: new RegExp(`^(${sources.join('|')})`) };
+}
+
+const RULE_SETS_BY_BRAND = new Map([
+  ...SCHEME_BRANDS.map((brand) => [brand, createRuleSet((rule) => rule.brand === brand)]),
+  [null, createRuleSet((rule) => rule.scheme.isExclusive)],
+]);
 
 function formatModelNumber(key, { namePrefix }, { prefix, number }) {
   if (namePrefix) {
     return namePrefix + number.toUpperCase();
   }
-  return (prefix ? `${prefix}-${key.slice(prefix.length)}` : key).toUpperCase();
+  return (prefix ? `${prefix}-${key.slice(prefix.length)}` : key)
+    .toUpperCase()
+    .replace(/PLUS$/, ' Plus');
 }
 
 function decodeSize({ sizes }, { size, sizeCm }) {
@@ -60,11 +69,14 @@ function decodeSize({ sizes }, { size, sizeCm }) {
 
 /**
  * Returns `{brand, scheme, modelNumber, screenSizeIn}` for the name key of a number, or null.
- * With a null `brandKey`, only exclusive schemes match.
+ * With a null `knownBrand`, only exclusive schemes match.
  */
-export function matchScheme(brandKey, numberKey) {
-  const rules = brandKey === null ? EXCLUSIVE_RULES : (RULES_BY_BRAND_KEY.get(brandKey) ?? []);
-  for (const { brand, scheme, pattern } of rules) {
+export function matchScheme(knownBrand, numberKey) {
+  const ruleSet = RULE_SETS_BY_BRAND.get(knownBrand);
+  if (!ruleSet?.anyPattern.test(numberKey)) {
+    return null;
+  }
+  for (const { brand, scheme, pattern } of ruleSet.rules) {
     const match = pattern.exec(numberKey);
     if (match && (scheme.nonCrt || REMAINDER_PATTERN.test(numberKey.slice(match[0].length)))) {
       const groups = match.groups ?? {};

@@ -1,5 +1,4 @@
 import { matchScheme } from '@scanline-scout/common/modelNumbers/matchScheme.js';
-import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import { findEndIndex, formatTerms, joinTermTexts, listStartIndexes } from './numberSpans.js';
 import { getClauseNeighbor, listBrands } from './terms.js';
 import {
@@ -11,11 +10,11 @@ import {
 } from './vocabulary/codes.js';
 
 /** Returns the scheme match for `terms` from `startIndex` to `endIndex`, with those terms. */
-function matchSpan(terms, { startIndex, endIndex, brandKeys }) {
+function matchSpan(terms, { startIndex, endIndex, brands }) {
   const spanTerms = terms.slice(startIndex, endIndex + 1);
   const numberKey = joinTermTexts(spanTerms);
-  for (const brandKey of brandKeys) {
-    const match = matchScheme(brandKey, numberKey);
+  for (const brand of brands) {
+    const match = matchScheme(brand, numberKey);
     if (match) {
       return { ...match, terms: spanTerms };
     }
@@ -49,9 +48,9 @@ function matchWholeNumber(terms, span) {
   );
 }
 
-function findSchemeMatch(terms, index, brandKeys) {
+function findSchemeMatch(terms, index, brands) {
   for (const startIndex of listStartIndexes(terms, index)) {
-    const match = matchWholeNumber(terms, { startIndex, endIndex: index, brandKeys });
+    const match = matchWholeNumber(terms, { startIndex, endIndex: index, brands });
     if (match) {
       return match;
     }
@@ -102,13 +101,13 @@ function isPartNumber(terms, index) {
 }
 
 /** A model number wins over a part number: "20TP4" is a picture tube, but "AV-20TP4" is a TV. */
-function markCode(terms, index, brandKeys) {
+function markCode(terms, index, brands) {
   const term = terms[index];
   if (FLAT_PANEL_NUMBER_PATTERN.test(term.text)) {
     term.role = 'flatPanel';
     return;
   }
-  const match = findSchemeMatch(terms, index, brandKeys);
+  const match = findSchemeMatch(terms, index, brands);
   if (match) {
     for (const numberTerm of match.terms.slice(match.terms.indexOf(term))) {
       Object.assign(numberTerm, getSchemeMeaning(match));
@@ -122,13 +121,14 @@ function markCode(terms, index, brandKeys) {
 
 /** Gives a meaning, in place, to each code of `terms` that follows a known numbering scheme. */
 export function markModelNumbers(terms) {
-  const brandKeys = [...listBrands(terms).map(getNameKey), null];
+  // Null stands for the schemes that tell the brand.
+  const brands = [...listBrands(terms), null];
   terms.forEach((term, index) => {
     // A product line's models may have no digits: "MultiSync II".
     const isModelName =
       terms[index - 1]?.role === 'productLine' && ['unknown', 'and'].includes(term.role);
     if (term.role === 'code' || term.role === 'year' || isModelName) {
-      markCode(terms, index, brandKeys);
+      markCode(terms, index, brands);
     }
   });
 }

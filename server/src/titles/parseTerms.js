@@ -1,6 +1,6 @@
 import { convertToNominalInches } from '@scanline-scout/common/modelNumbers/screenSizes.js';
 import { findCompoundMeaning, findPhrase } from './phraseIndex.js';
-import { createMeaning } from './terms.js';
+import { createTerm } from './terms.js';
 
 const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|pulgadas|pulg|cm)$/;
 const SIZE_UNITS = ['"', 'inch', 'inches', 'zoll', 'pulgadas', 'pulg', 'cm'];
@@ -9,11 +9,11 @@ const SIZE_BEFORE_IN_PATTERN = /^([5-9]|[1-3]\d)$/;
 export const YEAR_PATTERN = /^(19[4-9]\d|200[0-3]|(19)?[4-9]0(s|er))$/;
 const PRICE_PREFIX_PATTERN = /[$£€]$/;
 
-const UNKNOWN = createMeaning({ role: 'unknown' });
-const SIZE = createMeaning({ role: 'size' });
-const PRICE = createMeaning({ role: 'price' });
-const YEAR = createMeaning({ role: 'year' });
-const CODE = createMeaning({ role: 'code' });
+const UNKNOWN = { role: 'unknown' };
+const SIZE = { role: 'size' };
+const PRICE = { role: 'price' };
+const YEAR = { role: 'year' };
+const CODE = { role: 'code' };
 
 function findSize(tokens, index) {
   const { text } = tokens[index];
@@ -61,7 +61,7 @@ export function parseTerms(tokens, phraseIndex) {
     if (isClauseStart) {
       clauseIndex += 1;
     }
-    terms.push({ text, separator, clauseIndex, sizeIn, schemeMatch: null, ...match.meaning });
+    terms.push(createTerm(match.meaning, { text, separator, clauseIndex, sizeIn }));
     index += match.tokenCount;
   }
   return terms;

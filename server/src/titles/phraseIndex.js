@@ -1,6 +1,5 @@
 import { foldText } from '@scanline-scout/common/text.js';
 import { KNOWN_BRANDS } from './brands.js';
-import { createMeaning } from './terms.js';
 import { tokenizeTitle } from './tokenizeTitle.js';
 import { PRODUCT_LINES } from './vocabulary/brands.js';
 import { ENGLISH_PHRASES } from './vocabulary/english.js';
@@ -48,7 +47,7 @@ const VOCABULARY_ENTRIES = [
 
 const MEANINGS_BY_COMPOUND_HEAD = new Map(
   listEntries(GERMAN_COMPOUND_HEADS).flatMap(({ phrase, meaning }) =>
-    listSpellings(phrase).map((spelling) => [foldText(spelling), createMeaning(meaning)]),
+    listSpellings(phrase).map((spelling) => [foldText(spelling), meaning]),
   ),
 );
 const COMPOUND_HEAD_PATTERN = new RegExp(`(${[...MEANINGS_BY_COMPOUND_HEAD.keys()].join('|')})$`);
@@ -67,7 +66,7 @@ function insertPhrase(root, phrase, meaning) {
     node = node.children.get(word);
   }
   node.match ??= {
-    meaning: createMeaning(meaning),
+    meaning,
     tokenCount: words.length,
     text: words.join(''),
   };

@@ -1,15 +1,20 @@
-/** Fills in the defaults of a vocabulary entry. */
-export function createMeaning({
-  role,
-  brand = null,
-  type = null,
-  defaultType = null,
-  isCrt = false,
-  isEra = false,
-  isEverydayWord = false,
-  makesComputers = false,
-}) {
-  return { role, brand, type, defaultType, isCrt, isEra, isEverydayWord, makesComputers };
+/** Joins a vocabulary `meaning` with a position in a title. `markModelNumbers` sets `schemeMatch`. */
+export function createTerm(meaning, { text, separator, clauseIndex, sizeIn }) {
+  return {
+    text,
+    separator,
+    clauseIndex,
+    sizeIn,
+    role: meaning.role,
+    brand: meaning.brand ?? null,
+    type: meaning.type ?? null,
+    defaultType: meaning.defaultType ?? null,
+    isCrt: meaning.isCrt ?? false,
+    isEra: meaning.isEra ?? false,
+    isEverydayWord: meaning.isEverydayWord ?? false,
+    makesComputers: meaning.makesComputers ?? false,
+    schemeMatch: null,
+  };
 }
 
 export function hasRole(terms, role) {

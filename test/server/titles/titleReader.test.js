@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SET_TYPES } from '@scanline-scout/common/enums.js';
+import { newModelSchema } from '@scanline-scout/common/schemas/models.js';
 import fc from 'fast-check';
 import { createTitleReader } from '../../../server/src/titles/titleReader.js';
 import { STARTER_MODELS, readFixtureRows } from './support.js';
@@ -81,9 +82,13 @@ test('any sequence of words and characters gives a well-formed reading', () => {
     { arbitrary: fc.string({ unit: 'binary' }), weight: 1 },
   );
   const property = fc.property(fc.array(word), (titleWords) => {
-    const { isSet, reason, type } = readTitle(titleWords.join(' '));
+    const { isSet, reason, brand, type, modelNumber, facts } = readTitle(titleWords.join(' '));
     assert.equal(isSet, reason === null);
     assert.ok(SET_TYPES.includes(type));
+    if (modelNumber !== null) {
+      const { screenSizeIn } = facts;
+      assert.ifError(newModelSchema.validate({ brand, modelNumber, type, screenSizeIn }).error);
+    }
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
