@@ -1,14 +1,21 @@
+import {
+  SCAN_TYPE_LABELS,
+  formatFactsLine,
+  formatScreenSize,
+} from '@scanline-scout/common/setFacts.js';
 import { SET_TYPE_DETAILS } from '../constants/setTypes.js';
 
 const FORMATTERS_BY_FIELD = {
   type: (type) => SET_TYPE_DETAILS[type].label,
-  screenSizeIn: (size) => `${size}"`,
+  screenSizeIn: formatScreenSize,
+  scanType: (scanType) => SCAN_TYPE_LABELS[scanType].label,
   inputs: (inputs) => inputs.join(', '),
+  weightKg: (weightKg, units) => units.formatWeight(weightKg),
 };
 
-/** Returns a model field's value as text, which is empty when the field has no value. */
-export function formatFieldValue(field, value) {
-  return value === null ? '' : (FORMATTERS_BY_FIELD[field] ?? String)(value);
+/** Returns a model field's value as text, which is empty when unknown. A weight needs `units`. */
+export function formatFieldValue(field, value, units) {
+  return value == null ? '' : (FORMATTERS_BY_FIELD[field] ?? String)(value, units);
 }
 
 export function formatModelName({ brand, modelNumber }) {
@@ -26,11 +33,5 @@ export function formatYears({ yearFrom, yearTo }) {
 }
 
 export function formatModelSummary(model) {
-  return [
-    formatFieldValue('type', model.type),
-    formatFieldValue('screenSizeIn', model.screenSizeIn),
-    formatYears(model),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return [formatFieldValue('type', model.type), formatFactsLine(model)].filter(Boolean).join(' · ');
 }

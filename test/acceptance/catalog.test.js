@@ -79,7 +79,7 @@ test('an author reverts their edit', async () => {
   await pressButton(page, 'Revert edit');
 
   await page.getByText('Reverted', { exact: true }).waitFor();
-  await waitForSpec(page, '20"');
+  await waitForSpec(page, '20″');
 });
 
 test('a duplicate model number is refused beside the field, and the typed text stays', async () => {

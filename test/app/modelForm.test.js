@@ -4,14 +4,18 @@ import {
   buildEdit,
   buildFormValues,
   convertFormToFields,
-  modelFormSchema,
-} from '../../app/components/catalog/modelForm.js';
+  createModelFormSchema,
+} from '../../app/components/catalog/modelFormValues.js';
+import { getUnits } from '../../app/utils/units.js';
 
 const MODEL = {
   brand: 'Sony',
   modelNumber: 'PVM-20M2U',
   type: 'broadcast',
   screenSizeIn: 20,
+  scanType: '15khz',
+  weightKg: 30.5,
+  tvLines: null,
   tubeType: null,
   inputs: ['RGB'],
   yearFrom: 1996,
@@ -19,10 +23,12 @@ const MODEL = {
   notes: '',
 };
 
-function submitForm(typedValues) {
-  const { value, error } = modelFormSchema.validate({ ...buildFormValues(MODEL), ...typedValues });
+function submitForm(typedValues, units = getUnits('US')) {
+  const values = { ...buildFormValues(MODEL, units), ...typedValues };
+  const { value, error } = createModelFormSchema(units).validate(values);
   assert.ifError(error);
-  return buildEdit(convertFormToFields(value), { originalModel: MODEL, latestModel: MODEL });
+  const fields = convertFormToFields(value, { originalModel: MODEL, units });
+  return buildEdit(fields, { originalModel: MODEL, latestModel: MODEL });
 }
 
 test('an untouched form gives no edit', () => {
@@ -39,4 +45,16 @@ test('a decimal comma is read as a decimal point', () => {
 
 test('typed inputs are added to the selected ones', () => {
   assert.deepEqual(submitForm({ otherInputs: ' VTR,, RGBI ' }).inputs, ['RGB', 'VTR', 'RGBI']);
+});
+
+test('a weight typed in pounds is sent in kilograms', () => {
+  assert.equal(Math.round(submitForm({ weightKg: '304' }).weightKg), 138);
+});
+
+test('a weight typed in kilograms is sent as it is', () => {
+  assert.equal(submitForm({ weightKg: '31,5' }, getUnits('DE')).weightKg, 31.5);
+});
+
+test('"Not sure" clears the scan type', () => {
+  assert.equal(submitForm({ scanType: '' }).scanType, null);
 });

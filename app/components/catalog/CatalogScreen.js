@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
@@ -6,22 +7,37 @@ import IconButton from '../ui/IconButton.js';
 import PagedList from '../ui/PagedList.js';
 import Screen from '../ui/Screen.js';
 import SearchField from '../ui/SearchField.js';
-import ModelRow from './ModelRow.js';
+import CatalogFilters from './CatalogFilters.js';
+import CatalogRow from './CatalogRow.js';
+import ModelsToFillIn from './ModelsToFillIn.js';
+import NoCatalogMatch from './NoCatalogMatch.js';
 import { useModelSearch } from './useModelSearch.js';
+
+function renderModel({ item: model }) {
+  return <CatalogRow model={model} />;
+}
 
 const CatalogScreen = ({ navigation }) => {
   const { tw } = useTheme();
   const runSignedIn = useSignInGate();
-  const { searchText, setSearchText, query } = useModelSearch();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({});
+  const { query, nearMatches, guess, typedFields } = useModelSearch({ text, filters });
+  const isFiltered = Object.values(filters).some((value) => value !== null);
 
-  const openForm = () => runSignedIn(() => navigation.navigate('ModelForm'));
+  const updateFilters = (changes) => setFilters({ ...filters, ...changes });
+  const openForm = () => runSignedIn(() => navigation.navigate('ModelForm', typedFields));
 
-  const renderModel = ({ item: model }) => (
-    <ModelRow
-      model={model}
-      onPress={() => navigation.navigate('ModelDetail', { modelId: model.id })}
-      style={tw`rounded-xl bg-card p-3 shadow-card`}
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="book-outline"
+      title="No models match"
+      hint="It may be under another brand or type."
+      actionLabel="Clear filters"
+      onAction={() => setFilters({})}
     />
+  ) : (
+    <NoCatalogMatch guess={guess} nearMatches={nearMatches} onAdd={openForm} />
   );
 
   return (
@@ -39,27 +55,26 @@ const CatalogScreen = ({ navigation }) => {
       }
     >
       <View style={tw`border-b border-border bg-card`}>
-        <View style={tw`column px-4 py-2`}>
+        <View style={tw`column gap-1 pb-1 pt-2`}>
           <SearchField
             label="Search the catalog"
             placeholder="Brand or model number"
-            value={searchText}
-            onChangeText={setSearchText}
+            value={text}
+            onChangeText={setText}
+            style={tw`mx-4`}
           />
+          <CatalogFilters filters={filters} onChange={updateFilters} />
         </View>
       </View>
       <PagedList
         query={query}
         renderItem={renderModel}
-        empty={
-          <EmptyState
-            icon="book-outline"
-            title="Not in the catalog yet"
-            hint="Check the label on the back of the set, or add the model for other collectors."
-            actionLabel="Add this model"
-            onAction={openForm}
-          />
+        header={
+          text || isFiltered ? null : (
+            <ModelsToFillIn onSeeAll={() => updateFilters({ isConfirmed: false })} />
+          )
         }
+        empty={emptyState}
       />
     </Screen>
   );

@@ -1,36 +1,39 @@
+import { MODEL_FIELDS, MODEL_FIELD_NAMES } from '@scanline-scout/common/modelFields.js';
 import { View, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../../constants/layout.js';
-import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useUnits } from '../../hooks/useUnits.js';
 import { formatFieldValue, formatYears } from '../../utils/modelText.js';
 import Icon from '../ui/Icon.js';
 import Text from '../ui/Text.js';
 
 const MIN_TILE_WIDTH = 108;
+const FIELDS_WITHOUT_TILE = ['brand', 'modelNumber', 'yearFrom', 'yearTo', 'notes'];
 
-function listAttributes(model) {
-  const formatField = (field) => formatFieldValue(field, model[field]);
+function listKnownAttributes(model, units) {
   return [
-    { label: 'Type', icon: SET_TYPE_DETAILS[model.type].icon, value: formatField('type') },
-    { label: 'Screen size', icon: 'resize-outline', value: formatField('screenSizeIn') },
-    { label: 'Tube type', icon: 'aperture-outline', value: formatField('tubeType') },
-    { label: 'Made', icon: 'calendar-outline', value: formatYears(model) },
-    { label: 'Inputs', icon: 'video-input-component', value: formatField('inputs') },
-  ];
+    ...MODEL_FIELD_NAMES.filter((field) => !FIELDS_WITHOUT_TILE.includes(field)).map((field) => ({
+      ...MODEL_FIELDS[field],
+      value: formatFieldValue(field, model[field], units),
+      isDecoded: model.decodedFields?.includes(field),
+    })),
+    { ...MODEL_FIELDS.yearFrom, label: 'Made', value: formatYears(model) },
+  ].filter(({ value }) => value);
 }
 
-/** A model's specs as tiles in two columns, or in one when large text needs the width. */
+/** A model's known specs as tiles in two columns, or in one when large text needs the width. */
 const ModelAttributes = ({ model }) => {
   const { tw } = useTheme();
+  const units = useUnits();
   const { fontScale } = useWindowDimensions();
   const tileStyle = [
-    tw`grow basis-2/5 gap-1 rounded-xl bg-inset p-3`,
+    tw`grow basis-2/5 gap-0.5 rounded-xl bg-inset px-3 py-2.5`,
     { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
   ];
 
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
-      {listAttributes(model).map(({ label, icon, value }) => (
+      {listKnownAttributes(model, units).map(({ label, icon, value, isDecoded }) => (
         <View key={label} accessible style={tileStyle}>
           <View style={tw`flex-row items-center gap-1.5`}>
             <Icon name={icon} size={14} color="accent" />
@@ -38,9 +41,12 @@ const ModelAttributes = ({ model }) => {
               {label}
             </Text>
           </View>
-          <Text weight={value ? 'semibold' : 'regular'} color={value ? 'primary' : 'secondary'}>
-            {value || 'Not known yet'}
-          </Text>
+          <Text weight="semibold">{value}</Text>
+          {isDecoded && (
+            <Text variant="caption" color="secondary">
+              From the model number
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -1,49 +1,52 @@
 import { useQuery } from '@tanstack/react-query';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { fetchModelSets } from '../../service/models.js';
+import { getModelQueryOptions, invalidateModel } from '../../service/models.js';
+import { getLocalModelOptions } from '../../service/savedCatalog/catalogQueries.js';
 import { formatModelName } from '../../utils/modelText.js';
-import SetRow from '../sets/SetRow.js';
 import Button from '../ui/Button.js';
-import PagedList from '../ui/PagedList.js';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
-import Text from '../ui/Text.js';
-import { getModelQueryOptions } from './catalogCache.js';
+import StaleDataBanner from '../ui/StaleDataBanner.js';
 import ModelOverview from './ModelOverview.js';
+import ModelSetsSection from './ModelSetsSection.js';
+import PricePlot from './PricePlot.js';
 import RecentRevisions from './RecentRevisions.js';
-
-function renderSet({ item: set }) {
-  return <SetRow set={set} />;
-}
+import { useIsUnanswered } from './useIsUnanswered.js';
+import { useSavedCatalog } from './useSavedCatalog.js';
 
 const ModelDetailScreen = ({ navigation, route }) => {
   const { modelId } = route.params;
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const runSignedIn = useSignInGate();
-  const modelQuery = useQuery(getModelQueryOptions(modelId));
-  const setsQuery = usePagedQuery({
-    queryKey: ['sets', 'model', modelId],
-    fetchPage: (request) => fetchModelSets(modelId, request),
+  const savedCatalog = useSavedCatalog();
+  const query = useQuery(getModelQueryOptions(modelId));
+  const isUnanswered = useIsUnanswered(query);
+  const localQuery = useQuery({
+    ...getLocalModelOptions(savedCatalog, modelId),
+    enabled: isUnanswered && Boolean(savedCatalog.manifest),
   });
-  const model = modelQuery.data;
+  const model = query.data ?? localQuery.data;
 
-  if (!model || modelQuery.error?.status === 404) {
+  if (!model || query.error?.status === 404) {
     return (
       <Screen isGrouped title="Model">
-        <QueryFallback query={modelQuery} />
+        <QueryFallback query={query} />
       </Screen>
     );
   }
 
   const openForm = () => runSignedIn(() => navigation.navigate('ModelForm', { modelId }));
 
-  const refreshScreen = () => {
-    // Not awaited: offline, a refetch stays pending until the connection returns.
-    modelQuery.refetch();
-    return setsQuery.refresh();
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    await invalidateModel(savedCatalog.queryClient, model.id);
+    setIsRefreshing(false);
   };
 
   return (
@@ -54,24 +57,28 @@ const ModelDetailScreen = ({ navigation, route }) => {
         <Button label="Edit" icon="create-outline" variant="text" isCompact onPress={openForm} />
       }
     >
-      <PagedList
-        query={{ ...setsQuery, refresh: refreshScreen }}
-        renderItem={renderSet}
-        header={
-          <View style={tw`gap-3`}>
-            <ModelOverview model={model} />
-            <RecentRevisions model={model} />
-            <Text role="heading" variant="subheading" style={tw`mt-2`}>
-              Sets of this model
-            </Text>
-          </View>
+      <StaleDataBanner query={query} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[tw`column gap-3 px-4 pt-3`, { paddingBottom: bottomInset + 16 }]}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            colors={[colors.accent]}
+            tintColor={colors.accent}
+            progressBackgroundColor={colors.card}
+          />
         }
-        empty={
-          <Text color="secondary">
-            None has been listed or logged yet. Live and past sets will show up here.
-          </Text>
-        }
-      />
+      >
+        <ModelOverview model={model} />
+        <ModelSetsSection model={model} group="for_sale" />
+        <ModelSetsSection model={model} group="past">
+          <PricePlot modelId={model.id} />
+        </ModelSetsSection>
+        <ModelSetsSection model={model} group="owned" />
+        {model.revisions && <RecentRevisions model={model} />}
+      </ScrollView>
     </Screen>
   );
 };

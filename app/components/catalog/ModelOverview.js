@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { SET_TYPE_DETAILS } from '../../constants/setTypes.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { formatDate } from '../../utils/dates.js';
+import { formatModelName } from '../../utils/modelText.js';
 import Card from '../ui/Card.js';
 import IconTile from '../ui/IconTile.js';
+import Notice from '../ui/Notice.js';
+import Photo from '../ui/Photo.js';
 import Text from '../ui/Text.js';
 import ModelAttributes from './ModelAttributes.js';
 
@@ -13,8 +15,16 @@ const ModelOverview = ({ model }) => {
 
   return (
     <Card testID="model-overview">
+      {model.photo && (
+        <Photo
+          photo={model.photo}
+          thumbnail={model.thumbnailUrl ?? model.photo}
+          label={formatModelName(model)}
+          style={[tw`-mx-4 -mt-4 rounded-t-xl`, { aspectRatio: 3 / 2 }]}
+        />
+      )}
       <View style={tw`flex-row items-center gap-3`}>
-        <IconTile icon={icon} tone={tone} size={52} />
+        {!model.photo && <IconTile icon={icon} tone={tone} size={52} />}
         <View style={tw`flex-1`}>
           <Text weight="medium" color="secondary">
             {model.brand}
@@ -25,15 +35,13 @@ const ModelOverview = ({ model }) => {
         </View>
       </View>
       <ModelAttributes model={model} />
-      <View style={tw`gap-1`}>
-        <Text variant="label">Notes</Text>
-        <Text selectable color={model.notes ? 'primary' : 'secondary'}>
-          {model.notes || 'No notes yet.'}
-        </Text>
-      </View>
-      <Text variant="caption" color="secondary">
-        Updated {formatDate(model.updatedAt)}
-      </Text>
+      {Boolean(model.notes) && <Text selectable>{model.notes}</Text>}
+      {model.isConfirmed === false && (
+        <Notice
+          tone="warning"
+          message="Unconfirmed: this model comes from a set's title. Edit it to confirm it and earn 5 points."
+        />
+      )}
     </Card>
   );
 };

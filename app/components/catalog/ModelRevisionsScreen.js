@@ -1,5 +1,5 @@
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchModelRevisions } from '../../service/models.js';
+import { getModelRevisionsOptions } from '../../service/models.js';
 import Card from '../ui/Card.js';
 import EmptyState from '../ui/EmptyState.js';
 import PagedList from '../ui/PagedList.js';
@@ -16,10 +16,7 @@ function renderRevision({ item: revision }) {
 
 const ModelRevisionsScreen = ({ route }) => {
   const { modelId } = route.params;
-  const query = usePagedQuery({
-    queryKey: ['model', modelId, 'revisions'],
-    fetchPage: (request) => fetchModelRevisions(modelId, request),
-  });
+  const query = usePagedQuery(getModelRevisionsOptions(modelId));
 
   return (
     <Screen isGrouped title="Revision history">

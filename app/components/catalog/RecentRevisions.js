@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Text from '../ui/Text.js';
+import ModelModeration from './ModelModeration.js';
 import RevisionRow from './RevisionRow.js';
 
 const MAX_ROW_COUNT = 3;
 
 const RecentRevisions = ({ model }) => {
   const navigation = useNavigation();
+  const currentUser = useCurrentUser();
 
   return (
     <Card title="Revision history">
@@ -27,6 +30,7 @@ const RecentRevisions = ({ model }) => {
           onPress={() => navigation.navigate('ModelRevisions', { modelId: model.id })}
         />
       )}
+      {currentUser?.role === 'moderator' && <ModelModeration model={model} />}
     </Card>
   );
 };

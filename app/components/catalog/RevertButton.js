@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useErrorToast, useToast } from '../../context/ToastContext.js';
-import { revertRevision } from '../../service/models.js';
+import { invalidateCatalog, revertRevision } from '../../service/models.js';
+import { useOfferEdit } from '../revisions/useOfferEdit.js';
 import Button from '../ui/Button.js';
-import { invalidateCatalog } from './catalogCache.js';
 
 const TEXT_BY_KIND = {
   edit: {
@@ -12,6 +12,12 @@ const TEXT_BY_KIND = {
       'The earlier values come back, unless a later edit replaced them. The edit earns no points.',
     confirmLabel: 'Revert edit',
     successMessage: 'Edit reverted.',
+  },
+  merge: {
+    title: 'Undo this merge?',
+    message: 'The other model returns to the catalog with its sets.',
+    confirmLabel: 'Undo merge',
+    successMessage: 'Merge undone.',
   },
   create: {
     title: 'Remove this model?',
@@ -25,6 +31,7 @@ const RevertButton = ({ revision }) => {
   const confirm = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
+  const offerEdit = useOfferEdit();
   const queryClient = useQueryClient();
   const { successMessage, ...prompt } = TEXT_BY_KIND[revision.kind];
   const mutation = useMutation({
@@ -33,7 +40,7 @@ const RevertButton = ({ revision }) => {
       await invalidateCatalog(queryClient);
       showToast(successMessage);
     },
-    onError: showErrorToast,
+    onError: (error) => offerEdit(error, revision) || showErrorToast(error),
   });
 
   const handlePress = async () => {

@@ -8,12 +8,16 @@ import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { formatAge } from '../../utils/dates.js';
 import { formatUsername } from '../../utils/username.js';
 import ReportDialog from '../moderation/ReportDialog.js';
+import PersonMenu from '../people/PersonMenu.js';
+import RevisionDiff from '../revisions/RevisionDiff.js';
 import Avatar from '../ui/Avatar.js';
-import IconButton from '../ui/IconButton.js';
 import Tag from '../ui/Tag.js';
 import Text from '../ui/Text.js';
 import RevertButton from './RevertButton.js';
-import RevisionDiff from './RevisionDiff.js';
+
+function describeRevision({ kind, mergedModelName }) {
+  return { create: 'Added the model', edit: 'Edited', merge: `Merged in ${mergedModelName}` }[kind];
+}
 
 const RevisionRow = ({ revision }) => {
   const { tw } = useTheme();
@@ -23,6 +27,11 @@ const RevisionRow = ({ revision }) => {
   const [isReporting, setIsReporting] = useState(false);
   const isLive = revision.status === 'live';
   const canRevert = isLive && currentUser !== null && canRevertRevision(currentUser, revision);
+  const reportAction = {
+    label: 'Report this edit',
+    icon: 'flag-outline',
+    onPress: () => runSignedIn(() => setIsReporting(true)),
+  };
 
   return (
     <View testID="revision-row" style={tw`gap-2`}>
@@ -33,19 +42,13 @@ const RevisionRow = ({ revision }) => {
             {formatUsername(revision.user)}
           </Text>
           <Text variant="caption" color="secondary">
-            {revision.kind === 'create' ? 'Added the model' : 'Edited'} {age}
+            {describeRevision(revision)} {age}
           </Text>
         </View>
         {!isLive && <Tag label="Reverted" tone="warning" style={tw`self-center`} />}
         {canRevert && <RevertButton revision={revision} />}
         {revision.userId !== currentUser?.id && (
-          <IconButton
-            icon="flag-outline"
-            label="Report this edit"
-            color="secondary"
-            iconSize={18}
-            onPress={() => runSignedIn(() => setIsReporting(true))}
-          />
+          <PersonMenu user={revision.user} otherActions={[reportAction]} />
         )}
       </View>
       <RevisionDiff diff={revision.diff} />

@@ -2,13 +2,19 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
+import { formatYears } from '../../utils/modelText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Text from '../ui/Text.js';
-import ModelAttributes from './ModelAttributes.js';
 import ModelPicker from './ModelPicker.js';
 import ModelRow from './ModelRow.js';
 import { useLinkModel } from './useLinkModel.js';
+
+/** Gives the specs that the set's own facts do not show. */
+function describeModel(model) {
+  const specs = [model.tubeType, model.tvLines && `${model.tvLines} TV lines`, formatYears(model)];
+  return specs.filter(Boolean).join(' · ') || 'Specs, prices and other sets';
+}
 
 /** The model card of Set Detail. `set.model` is undefined until the set's details have loaded. */
 const SetModelSection = ({ set }) => {
@@ -18,6 +24,7 @@ const SetModelSection = ({ set }) => {
   const linkModel = useLinkModel(set.id);
   const [isPicking, setIsPicking] = useState(false);
 
+  const model = set.model ?? set;
   const pickerButtonProps = {
     isCompact: true,
     isLoading: linkModel.isPending,
@@ -27,9 +34,14 @@ const SetModelSection = ({ set }) => {
   const openModel = () =>
     navigation.dispatch(StackActions.push('ModelDetail', { modelId: set.modelId }));
 
-  const openForm = () => {
+  const openForm = (typedFields) => {
     setIsPicking(false);
-    navigation.navigate('ModelForm', { setId: set.id, brand: set.brand, type: set.type });
+    navigation.navigate('ModelForm', {
+      setId: set.id,
+      type: set.type,
+      ...typedFields,
+      brand: typedFields.brand ?? set.brand,
+    });
   };
 
   const removeLink = () => {
@@ -43,7 +55,7 @@ const SetModelSection = ({ set }) => {
       action={set.modelId && <Button label="Wrong model?" variant="text" {...pickerButtonProps} />}
     >
       {set.modelId ? (
-        <ModelRow model={set} description="Specs, notes and other sets" onPress={openModel} />
+        <ModelRow model={model} description={describeModel(model)} onPress={openModel} />
       ) : (
         <>
           <Text color="secondary">
@@ -52,13 +64,12 @@ const SetModelSection = ({ set }) => {
           <Button label="Link a model" icon="link" variant="soft" {...pickerButtonProps} />
         </>
       )}
-      {set.model && <ModelAttributes model={set.model} />}
       <ModelPicker
         isVisible={isPicking}
         initialText={set.brand ? `${set.brand} ` : ''}
         onSelect={linkModel.mutate}
         onClose={() => setIsPicking(false)}
-        footer={
+        renderFooter={(typedFields) => (
           <>
             {set.modelId && (
               <Button
@@ -74,11 +85,11 @@ const SetModelSection = ({ set }) => {
               icon="add"
               variant="soft"
               isCompact
-              onPress={openForm}
+              onPress={() => openForm(typedFields)}
               style={tw`grow`}
             />
           </>
-        }
+        )}
       />
     </Card>
   );

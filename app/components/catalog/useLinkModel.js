@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useErrorToast, useToast } from '../../context/ToastContext.js';
-import { linkSetToModel } from '../../service/models.js';
+import { invalidateCatalog, linkSetToModel } from '../../service/models.js';
 import { formatModelName } from '../../utils/modelText.js';
-import { invalidateCatalog } from './catalogCache.js';
 
 /** A mutation that links the set `setId` to a model, or unlinks it when given null. */
 export function useLinkModel(setId) {

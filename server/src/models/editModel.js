@@ -1,24 +1,16 @@
-import { YEAR_ORDER_MESSAGE } from '@scanline-scout/common/schemas/models.js';
-import { ApiError, createFieldError } from '../http/apiError.js';
+import { isDeepStrictEqual } from 'node:util';
+import { EMPTY_MODEL, isFieldEmpty, isSameFieldValue } from '@scanline-scout/common/modelFields.js';
+import { ApiError } from '../http/apiError.js';
 import { normalizeBrand } from '../titles/brands.js';
+import { findBrandSpelling, insertModels, lockCatalog, readModel } from './modelQueries.js';
+import { affectsSets, buildDiff, getBrandKey, omitFields } from './modelRules.js';
+import { insertRevision, listRevisionHistory } from './revisionQueries.js';
 import {
-  findBrandSpelling,
-  findModelByName,
-  insertModels,
-  lockCatalog,
-  readModel,
-  updateModels,
-} from './modelQueries.js';
-import {
-  EMPTY_MODEL,
-  affectsSets,
-  buildDiff,
-  getBrandKey,
-  hasOrderedYears,
-  listConflictingFields,
-} from './modelRules.js';
-import { insertRevision } from './revisionQueries.js';
-import { propagateModelChanges } from './setLinks.js';
+  createNameTakenError,
+  findNameHolder,
+  refreshModel,
+  saveModelChanges,
+} from './saveModel.js';
 
 /** Gives `fields.brand` the catalog's spelling, so that "sony" does not become a second brand. */
 async function applyBrandSpelling(transaction, fields, excludedModelId) {
@@ -30,19 +22,10 @@ async function applyBrandSpelling(transaction, fields, excludedModelId) {
   return { ...fields, brand: spelling ?? normalizeBrand(fields.brand) };
 }
 
-async function assertValidModel(transaction, model) {
-  if (!hasOrderedYears(model)) {
-    throw createFieldError('yearTo', YEAR_ORDER_MESSAGE);
-  }
-  const duplicate = await findModelByName(transaction, model);
-  if (duplicate && duplicate.id !== model.id) {
-    const message = `${duplicate.brand} ${duplicate.modelNumber} is already in the catalog.`;
-    throw new ApiError(409, 'model_exists', message, { modelNumber: message });
-  }
-}
-
 function assertNoConflict(diff, expected) {
-  const conflictingFields = listConflictingFields(diff, expected);
+  const conflictingFields = Object.keys(diff).filter(
+    (field) => field in expected && !isSameFieldValue(expected[field], diff[field].from),
+  );
   if (conflictingFields.length > 0) {
     const message = 'Someone else changed this while you were editing.';
     const fields = Object.fromEntries(conflictingFields.map((field) => [field, message]));
@@ -50,41 +33,70 @@ function assertNoConflict(diff, expected) {
   }
 }
 
-/** Validates and stores `changes` to `model`. The caller holds the catalog lock. */
-export async function applyModelChanges(transaction, { model, changes, userId, now }) {
-  const changedModel = { ...model, ...changes };
-  await assertValidModel(transaction, changedModel);
-  await updateModels(transaction, [changedModel], { userId, now });
-  if (affectsSets(buildDiff(model, changes))) {
-    await propagateModelChanges(transaction, [model.id], now);
-  }
+async function isRepeatedCreation({ transaction, user }, modelId, diff) {
+  const history = await listRevisionHistory(transaction, modelId);
+  return history.some(
+    ({ kind, userId, originalDiff }) =>
+      kind === 'create' && userId === user.id && isDeepStrictEqual(originalDiff, diff),
+  );
 }
 
-/** Adds a model with its first revision, links the sets that name it, and returns its id. */
-export async function createModel(transaction, { fields, userId, now }) {
-  await lockCatalog(transaction);
-  const model = { ...EMPTY_MODEL, ...(await applyBrandSpelling(transaction, fields)) };
-  await assertValidModel(transaction, model);
-  const [modelId] = await insertModels(transaction, [model], { userId, now });
-  const diff = buildDiff(EMPTY_MODEL, model);
-  await insertRevision(transaction, { modelId, userId, kind: 'create', diff, now });
-  await propagateModelChanges(transaction, [modelId], now);
+/** Stores `model` in the row of `unconfirmedModel`, or else in a new one. Returns the row's id. */
+async function storeNewModel(context, model, unconfirmedModel) {
+  if (unconfirmedModel) {
+    const keptFields = unconfirmedModel.decodedFields.filter((field) => isFieldEmpty(model, field));
+    await saveModelChanges(context, unconfirmedModel, omitFields(model, keptFields));
+    return unconfirmedModel.id;
+  }
+  const [modelId] = await insertModels(context.transaction, [
+    { ...model, updatedAt: context.now, updatedBy: context.user.id },
+  ]);
   return modelId;
 }
 
 /**
- * Applies `fields` as one revision, or does nothing when they change nothing. Throws a 409 when a
- * changed field no longer has the value in `expected`.
+ * Adds a model with its first revision, links the sets that name it, and returns its id. A retry by
+ * the same user returns the same id.
  */
-export async function editModel(transaction, { modelId, fields, expected, userId, now }) {
+export async function createModel(transaction, { fields, user, now }) {
+  const context = { transaction, user, now };
+  await lockCatalog(transaction);
+  const model = { ...EMPTY_MODEL, ...(await applyBrandSpelling(transaction, fields)) };
+  const diff = buildDiff(EMPTY_MODEL, model);
+  const holder = await findNameHolder(transaction, model);
+  if (holder && !holder.isReplaceable) {
+    if (await isRepeatedCreation(context, holder.id, diff)) {
+      return holder.id;
+    }
+    throw await createNameTakenError(transaction, holder);
+  }
+  const modelId = await storeNewModel(context, model, holder);
+  await insertRevision(transaction, { modelId, userId: user.id, kind: 'create', diff, now });
+  await refreshModel(context, modelId);
+  return modelId;
+}
+
+/**
+ * Applies `fields` as one revision, which confirms the model, or does nothing when they change
+ * nothing. Throws a 409 when a changed field no longer has the value in `expected`.
+ */
+export async function editModel(transaction, { modelId, fields, expected, user, now }) {
+  const context = { transaction, user, now };
   await lockCatalog(transaction);
   const model = await readModel(transaction, modelId);
-  const changes = await applyBrandSpelling(transaction, fields, modelId);
+  const changes = await applyBrandSpelling(transaction, fields, model.id);
   const diff = buildDiff(model, changes);
   if (Object.keys(diff).length === 0) {
     return;
   }
   assertNoConflict(diff, expected);
-  await applyModelChanges(transaction, { model, changes, userId, now });
-  await insertRevision(transaction, { modelId, userId, kind: 'edit', diff, now });
+  await saveModelChanges(context, model, changes);
+  await insertRevision(transaction, {
+    modelId: model.id,
+    userId: user.id,
+    kind: 'edit',
+    diff,
+    now,
+  });
+  await refreshModel(context, model.id, { isSetDataChanged: affectsSets(diff) });
 }

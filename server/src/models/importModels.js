@@ -1,30 +1,52 @@
+import { EMPTY_MODEL, isFieldEmpty } from '@scanline-scout/common/modelFields.js';
 import { normalizeBrand } from '../titles/brands.js';
 import { insertModels, listModelsForImport, lockCatalog, updateModels } from './modelQueries.js';
-import { EMPTY_MODEL, buildDiff, getBrandKey, getModelKey, hasOrderedYears } from './modelRules.js';
+import {
+  NAME_FIELDS,
+  affectsSets,
+  buildDiff,
+  getBrandKey,
+  getModelKey,
+  omitFields,
+  omitUnorderedYears,
+} from './modelRules.js';
 import { propagateModelChanges } from './setLinks.js';
 
-const NAME_FIELDS = ['brand', 'modelNumber'];
+const ORIGIN_NAMES = ['importedNameKey', 'isConfirmed', 'decodedFields'];
 
-/** Returns `storedModel` with the values of `row`, except where a collector has set the field. */
-function mergeRow(storedModel, row) {
+/** Returns the values of `row` that may replace those of `storedModel`. */
+function selectImportedValues(storedModel, row, { shouldOverwrite }) {
+  if (!storedModel.isConfirmed) {
+    return omitFields(row, ['brand']);
+  }
   const keptFields = [...NAME_FIELDS, ...storedModel.editedFields];
   // Many tables list only a set's best input, which must not shorten a fuller list.
   if (row.inputs?.every((input) => storedModel.inputs.includes(input))) {
     keptFields.push('inputs');
   }
-  const entries = Object.entries(row).filter(([field]) => !keptFields.includes(field));
-  const mergedModel = { ...storedModel, ...Object.fromEntries(entries) };
-  const { yearFrom, yearTo } = hasOrderedYears(mergedModel) ? mergedModel : storedModel;
-  return { ...mergedModel, yearFrom, yearTo };
+  if (!shouldOverwrite) {
+    keptFields.push(...Object.keys(row).filter((field) => !isFieldEmpty(storedModel, field)));
+  }
+  return omitUnorderedYears(storedModel, omitFields(row, keptFields));
 }
 
-function planImport(storedModels, rows) {
-  const rowKeys = new Set(rows.map(getModelKey));
+/** Returns a function that finds the stored model for a row, by its current or a former name. */
+function createModelFinder(storedModels) {
+  const modelsById = new Map(storedModels.map((model) => [model.id, model]));
   // A current name comes last, so that it wins over another model's former name.
   const modelsByKey = new Map([
     ...storedModels.map((model) => [model.importedNameKey, model]),
     ...storedModels.map((model) => [model.nameKey, model]),
   ]);
+  return (row) => {
+    const model = modelsByKey.get(getModelKey(row));
+    return model && modelsById.get(model.mergedInto ?? model.id);
+  };
+}
+
+function planImport(storedModels, rows, { now, shouldOverwrite }) {
+  const rowKeys = new Set(rows.map(getModelKey));
+  const findStoredModel = createModelFinder(storedModels);
   const brandsByKey = new Map(
     [...rows.toReversed(), ...storedModels].map(({ brand }) => [
       getBrandKey(brand),
@@ -32,42 +54,53 @@ function planImport(storedModels, rows) {
     ]),
   );
 
-  const plan = { newModels: [], changedModels: [], retypedModelIds: [] };
+  const plan = { newModels: [], changedModels: [], relinkedModelIds: [], confirmedCount: 0 };
   for (const row of rows) {
-    const storedModel = modelsByKey.get(getModelKey(row));
+    const storedModel = findStoredModel(row);
+    const origin = {
+      importedNameKey: storedModel?.importedNameKey ?? getModelKey(row),
+      isConfirmed: true,
+      decodedFields: storedModel?.decodedFields.filter((field) => !(field in row)) ?? [],
+    };
     if (!storedModel) {
       const brand = brandsByKey.get(getBrandKey(row.brand));
-      plan.newModels.push({ ...EMPTY_MODEL, ...row, brand });
+      plan.newModels.push({ ...EMPTY_MODEL, ...row, ...origin, brand, updatedAt: now });
       continue;
     }
     // A file may hold both names of a renamed model. The row with the current name applies.
     if (storedModel.nameKey !== getModelKey(row) && rowKeys.has(storedModel.nameKey)) {
       continue;
     }
-    const mergedModel = mergeRow(storedModel, row);
-    const diff = buildDiff(storedModel, mergedModel);
-    if (Object.keys(diff).length > 0) {
-      plan.changedModels.push(mergedModel);
+    const values = selectImportedValues(storedModel, row, { shouldOverwrite });
+    const diff = buildDiff(storedModel, values);
+    if (storedModel.isConfirmed && Object.keys(diff).length === 0) {
+      continue;
     }
-    if (diff.type) {
-      plan.retypedModelIds.push(storedModel.id);
+    const attribution = shouldOverwrite && { updatedAt: now, updatedBy: null };
+    plan.changedModels.push({ ...storedModel, ...values, ...origin, ...attribution });
+    plan.confirmedCount += storedModel.isConfirmed ? 0 : 1;
+    if (!storedModel.isConfirmed || affectsSets(diff)) {
+      plan.relinkedModelIds.push(storedModel.id);
     }
   }
   return plan;
 }
 
-/** Adds or updates a model per entry of `rows`, and links the sets that name the new ones. */
-export async function importModels(transaction, rows, now) {
+/**
+ * Adds or updates a model per entry of `rows`, and links the sets that name the new ones. With
+ * `shouldOverwrite: false`, it only fills an existing model's empty fields, and keeps its editor.
+ */
+export async function importModels(transaction, rows, now, { shouldOverwrite = true } = {}) {
   await lockCatalog(transaction);
   const storedModels = await listModelsForImport(transaction);
-  const { newModels, changedModels, retypedModelIds } = planImport(storedModels, rows);
+  const plan = planImport(storedModels, rows, { now, shouldOverwrite });
 
-  const newModelIds = await insertModels(transaction, newModels, { userId: null, now });
-  await updateModels(transaction, changedModels, { userId: null, now });
-  await propagateModelChanges(transaction, [...newModelIds, ...retypedModelIds], now);
+  const newModelIds = await insertModels(transaction, plan.newModels, ORIGIN_NAMES);
+  await updateModels(transaction, plan.changedModels, ORIGIN_NAMES);
+  await propagateModelChanges(transaction, [...newModelIds, ...plan.relinkedModelIds], now);
   return {
-    addedCount: newModels.length,
-    updatedCount: changedModels.length,
-    unchangedCount: rows.length - newModels.length - changedModels.length,
+    addedCount: plan.newModels.length + plan.confirmedCount,
+    updatedCount: plan.changedModels.length - plan.confirmedCount,
+    unchangedCount: rows.length - plan.newModels.length - plan.changedModels.length,
   };
 }

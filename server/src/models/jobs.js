@@ -1,16 +1,19 @@
 import { runInTransaction } from '../database/transaction.js';
-import { awardPoints } from '../points/ledger.js';
+import { reconcileEditPoints } from './editPoints.js';
 import { listModelIdsDueForRelink } from './linkQueries.js';
 import { lockCatalog } from './modelQueries.js';
-import { claimDueAwards } from './revisionQueries.js';
+import { clearDuePoints, listModelIdsWithDuePoints } from './revisionQueries.js';
 import { relinkSets } from './setLinks.js';
 
 async function awardEditPoints({ database, clock }) {
   const now = clock.now();
-  await runInTransaction(database, async (transaction) => {
-    const awards = await claimDueAwards(transaction, now);
-    await awardPoints(transaction, { reason: 'model_edit', awards, now });
-  });
+  for (const modelId of await listModelIdsWithDuePoints(database, now)) {
+    await runInTransaction(database, async (transaction) => {
+      await lockCatalog(transaction);
+      await clearDuePoints(transaction, modelId, now);
+      await reconcileEditPoints(transaction, modelId, now);
+    });
+  }
 }
 
 /** The second pass after a catalog change, for sets that were being written during the first. */

@@ -1,17 +1,15 @@
-import { getNameKey } from '../titles/nameKey.js';
+import { MODEL_FIELDS } from '@scanline-scout/common/modelFields.js';
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
+
+const KILOGRAMS_PER_POUND = 0.45359237;
 
 // Keys of `getNameKey`, so "Model Number" and "model_number" are both "modelnumber".
-const HEADERS_BY_FIELD = {
-  brand: ['brand', 'make', 'manufacturer'],
-  modelNumber: ['modelnumber', 'model', 'modelno'],
-  type: ['type', 'category'],
-  screenSizeIn: ['screensizein', 'screensizeinches', 'screensize', 'sizein', 'size'],
-  tubeType: ['tubetype', 'tube'],
-  inputs: ['inputs', 'input'],
-  yearFrom: ['yearfrom', 'firstyear', 'year'],
-  yearTo: ['yearto', 'lastyear'],
-  notes: ['notes', 'note'],
-};
+const HEADERS_BY_FIELD = Object.fromEntries(
+  Object.entries(MODEL_FIELDS).map(([name, { label, csvHeaders }]) => [
+    name,
+    [getNameKey(name), getNameKey(label), ...csvHeaders],
+  ]),
+);
 
 const LABELS_BY_TYPE = {
   tv: ['television'],
@@ -29,17 +27,28 @@ function findKeyByAlias(aliasesByKey, text) {
   return Object.keys(aliasesByKey).find((key) => aliasesByKey[key].includes(alias));
 }
 
-/** Removes the thousands separator that a number format adds to a year: "1,996". */
-function parseYear(text) {
+/** A number format adds the separator even to a year: "1,996". */
+function removeThousandsSeparator(text) {
   return text.replace(/^([12])[,.'’\s](?=\d{3})/, '$1');
 }
 
+/** Reads "31", "31 kg" or "68,5 lbs" as kilograms. */
+function parseWeight(text) {
+  const pounds = /^(\d+(?:[.,]\d+)?)\s*(?:lbs?\.?|pounds?)$/i.exec(text)?.[1];
+  return pounds
+    ? Number(pounds.replace(',', '.')) * KILOGRAMS_PER_POUND
+    : text.replace(/(?<=\d)\s*kgs?\.?$/i, '');
+}
+
 const PARSERS_BY_FIELD = {
+  scanType: getNameKey,
+  weightKg: parseWeight,
+  tvLines: (text) => removeThousandsSeparator(text).replace(/(?<=\d)\s*(tvl|(tv )?lines)$/i, ''),
   type: (text) => findKeyByAlias(LABELS_BY_TYPE, text) ?? text,
   screenSizeIn: (text) => text.replace(/(?<=\d)[\s-]*(["”″]|in\.?|inch|inches)$/i, ''),
   inputs: (text) => text.split(/[|;,\n]/).filter((input) => input.trim() !== ''),
-  yearFrom: parseYear,
-  yearTo: parseYear,
+  yearFrom: removeThousandsSeparator,
+  yearTo: removeThousandsSeparator,
 };
 
 /** Returns the model field that a header cell names, or undefined. */

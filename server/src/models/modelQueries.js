@@ -1,21 +1,38 @@
-import sql from 'sql-template-tag';
+import { MODEL_FIELD_NAMES } from '@scanline-scout/common/modelFields.js';
+import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { getModelKey } from './modelRules.js';
 
-export const MODEL_COLUMNS = sql`
-  id, brand, model_number AS "modelNumber", type, screen_size_in AS "screenSizeIn",
-  tube_type AS "tubeType", inputs, year_from AS "yearFrom", year_to AS "yearTo", notes,
-  updated_at AS "updatedAt", updated_by AS "updatedBy"`;
+const WRITTEN_NAMES = [...MODEL_FIELD_NAMES, 'nameKey', 'updatedAt', 'updatedBy'];
 
-function buildInputRelation(models) {
-  const records = models.map((model) => ({ ...model, nameKey: getModelKey(model) }));
-  return sql`
-    json_to_recordset(${JSON.stringify(records)}) AS input(
-      id bigint, brand text, "modelNumber" text, "nameKey" text, type set_type,
-      "screenSizeIn" double precision, "tubeType" text, inputs text[], "yearFrom" integer,
-      "yearTo" integer, notes text
-    )`;
+function getColumnName(name) {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function buildColumnList(names, prefix = '') {
+  return raw(names.map((name) => prefix + getColumnName(name)).join(', '));
+}
+
+const EDITED_FIELDS_QUERY = sql`
+  SELECT jsonb_object_keys(diff) FROM model_revisions
+  WHERE model_id = models.id AND status = 'live'`;
+
+export const MODEL_COLUMNS = sql`
+  models.id,
+  ${raw(MODEL_FIELD_NAMES.map((name) => `models.${getColumnName(name)} AS "${name}"`).join(', '))},
+  updated_at AS "updatedAt", updated_by AS "updatedBy", is_confirmed AS "isConfirmed",
+  ARRAY(
+    SELECT field FROM unnest(decoded_fields) AS field WHERE field NOT IN (${EDITED_FIELDS_QUERY})
+  ) AS "decodedFields"`;
+
+function buildInputRelation(models, names) {
+  const columns = names.map((name) => [name, getColumnName(name)]);
+  const records = models.map((model) => {
+    const values = { ...model, nameKey: getModelKey(model) };
+    return Object.fromEntries(columns.map(([name, column]) => [column, values[name]]));
+  });
+  return sql`json_populate_recordset(NULL::models, ${JSON.stringify(records)}) AS input`;
 }
 
 /** Serializes catalog writes, so that each one sees the final result of the one before. */
@@ -28,10 +45,14 @@ export async function lockCatalogForReading(transaction) {
   await transaction.query(sql`SELECT FROM catalog_state FOR SHARE`);
 }
 
+/** Returns the model, or its survivor after a merge. Returns null for a removed model. */
 export function findModel(database, modelId) {
   return queryFirstRow(
     database,
-    sql`SELECT ${MODEL_COLUMNS} FROM models WHERE id = ${modelId} AND removed_at IS NULL`,
+    sql`
+      SELECT ${MODEL_COLUMNS} FROM models
+      WHERE id = (SELECT coalesce(merged_into, id) FROM models WHERE id = ${modelId})
+        AND removed_at IS NULL`,
   );
 }
 
@@ -44,12 +65,23 @@ export async function readModel(database, modelId) {
   return model;
 }
 
-export function findModelByName(database, { brand, modelNumber }) {
+/** Returns the row `modelId` itself, also when merged or removed. Adds `mergedInto`, `isRemoved`. */
+export function readModelRow(database, modelId) {
   return queryFirstRow(
     database,
     sql`
-      SELECT ${MODEL_COLUMNS} FROM models
-      WHERE name_key = ${getModelKey({ brand, modelNumber })} AND removed_at IS NULL`,
+      SELECT ${MODEL_COLUMNS}, merged_into AS "mergedInto", removed_at IS NOT NULL AS "isRemoved"
+      FROM models WHERE id = ${modelId}`,
+  );
+}
+
+/** Lists the models, merged ones included, that hold the name of one of `namedModels`. */
+export function listModelsByName(database, namedModels) {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${MODEL_COLUMNS}, name_key AS "nameKey", merged_into AS "mergedInto" FROM models
+      WHERE name_key = ANY(${namedModels.map(getModelKey)}) AND removed_at IS NULL`,
   );
 }
 
@@ -66,39 +98,50 @@ export async function findBrandSpelling(database, { brandKey, excludedModelId = 
   return row?.brand;
 }
 
-/** Inserts complete `models` and returns their ids. A null `userId` marks an import. */
-export async function insertModels(transaction, models, { userId, now }) {
-  const importedNameKey = userId === null ? sql`"nameKey"` : sql`NULL`;
+/**
+ * Inserts the fields, `updatedAt`, `updatedBy` and `extraNames` of each of `models`, and returns
+ * the new ids. A model whose name is taken is skipped.
+ */
+export async function insertModels(transaction, models, extraNames = []) {
+  const names = [...WRITTEN_NAMES, ...extraNames];
+  // In one order, so that concurrent inserts of the same names cannot deadlock.
   const rows = await queryRows(
     transaction,
     sql`
-      INSERT INTO models (brand, model_number, name_key, imported_name_key, type, screen_size_in,
-        tube_type, inputs, year_from, year_to, notes, updated_at, updated_by)
-      SELECT brand, "modelNumber", "nameKey", ${importedNameKey}, type, "screenSizeIn",
-        "tubeType", inputs, "yearFrom", "yearTo", notes, ${now}, ${userId}
-      FROM ${buildInputRelation(models)}
+      INSERT INTO models (${buildColumnList(names)})
+      SELECT ${buildColumnList(names)} FROM ${buildInputRelation(models, names)} ORDER BY name_key
+      ON CONFLICT DO NOTHING
       RETURNING id`,
   );
   return rows.map((row) => row.id);
 }
 
-/** Writes every field of the complete `models`. */
-export async function updateModels(transaction, models, { userId, now }) {
+/** Writes the same properties as `insertModels`. */
+export async function updateModels(transaction, models, extraNames = []) {
+  const names = [...WRITTEN_NAMES, ...extraNames];
   await transaction.query(sql`
-    UPDATE models SET brand = input.brand, model_number = "modelNumber", name_key = "nameKey",
-      type = input.type, screen_size_in = "screenSizeIn", tube_type = "tubeType",
-      inputs = input.inputs, year_from = "yearFrom", year_to = "yearTo", notes = input.notes,
-      updated_at = ${now}, updated_by = ${userId}
-    FROM ${buildInputRelation(models)}
+    UPDATE models SET (${buildColumnList(names)}) = (${buildColumnList(names, 'input.')})
+    FROM ${buildInputRelation(models, ['id', ...names])}
     WHERE models.id = input.id`);
 }
 
-/** Removes a model and releases the links that people made to it. */
-export async function markModelRemoved(transaction, modelId, now) {
-  await transaction.query(sql`UPDATE models SET removed_at = ${now} WHERE id = ${modelId}`);
+/** Removes a model, or restores it when `removedAt` is null. */
+export async function updateRemovalTime(transaction, modelId, removedAt) {
+  await transaction.query(sql`UPDATE models SET removed_at = ${removedAt} WHERE id = ${modelId}`);
   await transaction.query(
     sql`UPDATE sets SET is_linked_by_user = false WHERE model_id = ${modelId}`,
   );
+}
+
+/** A model is confirmed by an import or a live revision. Returns true when that changed. */
+export async function updateConfirmation(transaction, modelId) {
+  const { rowCount } = await transaction.query(sql`
+    UPDATE models SET is_confirmed = NOT is_confirmed
+    WHERE id = ${modelId} AND is_confirmed <> (
+      imported_name_key IS NOT NULL
+      OR EXISTS (SELECT FROM model_revisions WHERE model_id = models.id AND status = 'live')
+    )`);
+  return rowCount === 1;
 }
 
 /** Lists every model with `editedFields`, the fields that a collector's live revision set. */
@@ -107,10 +150,7 @@ export function listModelsForImport(database) {
     database,
     sql`
       SELECT ${MODEL_COLUMNS}, name_key AS "nameKey", imported_name_key AS "importedNameKey",
-        ARRAY(
-          SELECT DISTINCT jsonb_object_keys(diff) FROM model_revisions
-          WHERE model_id = models.id AND status = 'live'
-        ) AS "editedFields"
+        merged_into AS "mergedInto", ARRAY(${EDITED_FIELDS_QUERY}) AS "editedFields"
       FROM models WHERE removed_at IS NULL`,
   );
 }

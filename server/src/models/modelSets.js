@@ -3,15 +3,79 @@ import { queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
 import { IS_SET_VISIBLE, readSetPage } from '../sets/setQueries.js';
 
-/** Returns one page of a model's sets, live and past. */
-export async function readModelSetsPage(database, { modelId, cursor, now }) {
+// `readContext` is `{viewerId, now}`.
+
+const MAX_PRICE_COUNT = 200;
+
+/** An unconfirmed model is in the catalog only while a public set refers to it. */
+export const IS_MODEL_LISTED = sql`
+  models.removed_at IS NULL AND models.merged_into IS NULL AND (
+    is_confirmed OR EXISTS (SELECT FROM sets WHERE model_id = models.id AND ${IS_SET_VISIBLE})
+  )`;
+
+/** Every set is in exactly one group. */
+const GROUP_CONDITIONS = {
+  for_sale: (now) => sql`ends_at > ${now} AND sets.status <> 'owned'`,
+  past: (now) => sql`ends_at <= ${now} AND sets.status <> 'owned'`,
+  owned: () => sql`sets.status = 'owned'`,
+};
+export const SET_GROUPS = Object.keys(GROUP_CONDITIONS);
+
+/** `modelId` is a value or a column. */
+function buildSetCondition(modelId, { group, now }) {
+  return sql`
+    sets.model_id = ${modelId} AND ${IS_SET_VISIBLE} AND ${GROUP_CONDITIONS[group]?.(now) ?? true}`;
+}
+
+export function buildForSaleCount(modelId, readContext) {
+  const condition = buildSetCondition(modelId, { ...readContext, group: 'for_sale' });
+  return sql`(SELECT count(*)::integer FROM sets WHERE ${condition})`;
+}
+
+/** Adds `forSaleCount`, and the `photo` and `thumbnailUrl` of its newest set, to each of `models`. */
+export async function addSetSummaries(database, models, readContext) {
+  const summaries = await queryRows(
+    database,
+    sql`
+      SELECT ${buildForSaleCount(sql`input.id`, readContext)} AS "forSaleCount", cover.*
+      FROM unnest(${models.map((model) => model.id)}::bigint[]) WITH ORDINALITY AS input(id)
+      LEFT JOIN LATERAL (
+        SELECT (coalesce(listings.photos, sets.photos))[1] AS photo, thumbnail_url AS "thumbnailUrl"
+        FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
+        WHERE ${buildSetCondition(sql`input.id`, readContext)}
+          AND coalesce(listings.photos, sets.photos) <> '{}'
+        ORDER BY sets.listed_at DESC, sets.id DESC LIMIT 1
+      ) AS cover ON true
+      ORDER BY ordinality`,
+  );
+  return models.map((model, index) => ({ ...model, ...summaries[index] }));
+}
+
+/** Returns one page of a model's sets: those of `group`, or else all. */
+export async function readModelSetsPage(database, { modelId, group, cursor }, readContext) {
   const rows = await queryRows(
     database,
     sql`
       SELECT id, listed_at AS "listedAt" FROM sets
-      WHERE model_id = ${modelId} AND ${IS_SET_VISIBLE}
+      WHERE ${buildSetCondition(modelId, { ...readContext, group })}
         ${buildCursorClause(cursor, sql`listed_at`, sql`id`)}
       ORDER BY listed_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return readSetPage(database, rows, { timeKey: 'listedAt', now });
+  return readSetPage(database, rows, { timeKey: 'listedAt', ...readContext });
+}
+
+/** Lists the last price of each sold or ended set of a model, newest first. */
+export function listModelPrices(database, modelId, readContext) {
+  // A bid that did not end in a sale is neither a sale nor an asking price.
+  return queryRows(
+    database,
+    sql`
+      SELECT sets.id AS "setId", sets.price_cents AS "priceCents", sets.currency, ends_at AS at,
+        listings.status IS NOT DISTINCT FROM 'sold' AS "isSale"
+      FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
+      WHERE ${buildSetCondition(modelId, { ...readContext, group: 'past' })}
+        AND sets.price_cents IS NOT NULL
+        AND (listings.status = 'sold' OR coalesce(bid_count, 0) = 0)
+      ORDER BY at DESC, sets.id DESC LIMIT ${MAX_PRICE_COUNT}`,
+  );
 }

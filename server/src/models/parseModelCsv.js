@@ -1,12 +1,12 @@
+import { MODEL_FIELDS, REQUIRED_FIELD_NAMES } from '@scanline-scout/common/modelFields.js';
 import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
-import { MODEL_FIELD_LABELS, newModelSchema } from '@scanline-scout/common/schemas/models.js';
+import { newModelSchema } from '@scanline-scout/common/schemas/models.js';
 import { CsvError, parse } from 'csv-parse/sync';
 import { OperatorError } from '../operatorError.js';
 import { findColumnField, parseCell } from './modelCsvCells.js';
 import { getModelKey } from './modelRules.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const REQUIRED_FIELDS = ['brand', 'modelNumber', 'type'];
 // A sheet may have a title and notes above its header.
 const MAX_HEADER_LINE = 30;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -30,7 +30,7 @@ const rowSchema = newModelSchema.prefs(VALIDATION_OPTIONS);
 
 function isHeader(cells) {
   const fields = cells.map(findColumnField);
-  return REQUIRED_FIELDS.every((field) => fields.includes(field));
+  return REQUIRED_FIELD_NAMES.every((field) => fields.includes(field));
 }
 
 function findDelimiter(text) {
@@ -40,7 +40,7 @@ function findDelimiter(text) {
   );
   if (!delimiter) {
     throw new OperatorError(
-      `No header row has the columns ${REQUIRED_FIELDS.join(', ')}. The file must be UTF-8 CSV.`,
+      `No header row has the columns ${REQUIRED_FIELD_NAMES.join(', ')}. The file must be UTF-8 CSV.`,
     );
   }
   return delimiter;
@@ -60,7 +60,7 @@ function readColumnFields(headerCells) {
   const fields = headerCells.map(findColumnField);
   const repeatedField = fields.find((field, index) => field && fields.indexOf(field) !== index);
   if (repeatedField) {
-    throw new OperatorError(`Two columns hold "${MODEL_FIELD_LABELS[repeatedField]}". Remove one.`);
+    throw new OperatorError(`Two columns hold "${MODEL_FIELDS[repeatedField].label}". Remove one.`);
   }
   return fields;
 }

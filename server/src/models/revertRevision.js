@@ -1,60 +1,70 @@
+import { YEAR_ORDER_MESSAGE } from '@scanline-scout/common/schemas/modelValues.js';
 import { canRevertRevision } from '@scanline-scout/common/schemas/models.js';
-import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
-import { revokePoints } from '../points/ledger.js';
-import { applyModelChanges } from './editModel.js';
-import { findModel, lockCatalog, markModelRemoved } from './modelQueries.js';
-import { buildRevertChanges, redactLaterRevisions } from './modelRules.js';
-import {
-  cancelPendingPoints,
-  findRevision,
-  listRevisionHistory,
-  markRevisionHidden,
-  markRevisionReverted,
-  updateRevisionDiffs,
-} from './revisionQueries.js';
-import { propagateModelChanges } from './setLinks.js';
+import { ApiError, createForbiddenError } from '../http/apiError.js';
+import { markModelUnmerged } from './mergeQueries.js';
+import { lockCatalog, readModelRow, updateRemovalTime } from './modelQueries.js';
+import { hasOrderedYears } from './modelRules.js';
+import { listRevisionHistory, readRevision, updateRevisionStatus } from './revisionQueries.js';
+import { buildRevertChanges } from './revisionRules.js';
+import { omitConflictingChanges, refreshModel, saveModelChanges } from './saveModel.js';
 
-async function removeModel(transaction, { revision: { modelId }, now }) {
-  await markModelRemoved(transaction, modelId, now);
-  await cancelPendingPoints(transaction, modelId);
-  await propagateModelChanges(transaction, [modelId], now);
-}
-
-async function restoreFields(transaction, { revision, user, now }) {
-  const model = await findModel(transaction, revision.modelId);
-  const history = await listRevisionHistory(transaction, revision.modelId);
-  const changes = buildRevertChanges(history, revision.id);
-  if (model && Object.keys(changes).length > 0) {
-    await applyModelChanges(transaction, { model, changes, userId: user.id, now });
+/** Stores values from a model's history. Throws a 409 when they no longer fit its other values. */
+export async function restoreValues(context, model, values) {
+  if (!hasOrderedYears({ ...model, ...values })) {
+    throw new ApiError(409, 'years_out_of_order', YEAR_ORDER_MESSAGE);
   }
+  await saveModelChanges(context, model, values);
 }
 
-async function hideRevision(transaction, { revision, now }) {
+/**
+ * Undoes a live `revision`. The caller holds the catalog lock, and then calls `refreshModel`.
+ * With `shouldSkipConflicts`, a value that no longer fits is left alone instead of causing a 409.
+ */
+export async function undoRevision(context, revision, { shouldSkipConflicts }) {
+  const { transaction, now } = context;
   const history = await listRevisionHistory(transaction, revision.modelId);
-  await markRevisionHidden(transaction, revision.id, now);
-  await updateRevisionDiffs(transaction, redactLaterRevisions(history, revision.id));
+  if (revision.kind === 'create') {
+    // The models that were merged into this one must not disappear with it.
+    for (const merge of history.filter(
+      ({ kind, status }) => kind === 'merge' && status === 'live',
+    )) {
+      await undoRevision(context, merge, { shouldSkipConflicts: true });
+    }
+    await updateRemovalTime(transaction, revision.modelId, now);
+  } else {
+    const model = await readModelRow(transaction, revision.modelId);
+    const values = buildRevertChanges(history, revision.id);
+    await restoreValues(
+      context,
+      model,
+      shouldSkipConflicts ? await omitConflictingChanges(transaction, model, values) : values,
+    );
+  }
+  if (revision.kind === 'merge') {
+    await markModelUnmerged(transaction, revision.mergedModelId);
+    await refreshModel(context, revision.mergedModelId);
+  }
+  await updateRevisionStatus(transaction, revision.id, 'reverted');
 }
 
 /**
  * Undoes a revision and takes back its points; a second call changes nothing. Reverting the
- * revision that added a model removes the model. `shouldHide` also drops it from public history.
+ * revision that added a model removes the model.
  */
-export async function revertRevision(transaction, { revisionId, user, now, shouldHide = false }) {
-  await lockCatalog(transaction);
-  const revision = await findRevision(transaction, revisionId);
-  if (!revision) {
-    throw createNotFoundError('edit');
+export async function revertRevision(transaction, { revisionId, user, now, shouldHide }) {
+  if (shouldHide) {
+    const { hideRevision } = await import('./hideRevision.js');
+    await hideRevision(transaction, { revisionId, user, now });
+    return;
   }
+  const context = { transaction, user, now };
+  await lockCatalog(transaction);
+  const revision = await readRevision(transaction, revisionId);
   if (!canRevertRevision(user, revision)) {
     throw createForbiddenError();
   }
   if (revision.status === 'live') {
-    const undoRevision = revision.kind === 'create' ? removeModel : restoreFields;
-    await undoRevision(transaction, { revision, user, now });
-    await markRevisionReverted(transaction, revisionId);
-    await revokePoints(transaction, { reason: 'model_edit', refId: revisionId });
-  }
-  if (shouldHide) {
-    await hideRevision(transaction, { revision, now });
+    await undoRevision(context, revision, { shouldSkipConflicts: false });
+    await refreshModel(context, revision.modelId);
   }
 }

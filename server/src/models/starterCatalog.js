@@ -8,7 +8,8 @@ export async function readStarterCatalog() {
   return parseModelCsv(await readFile(STARTER_CATALOG_URL, 'utf8'));
 }
 
+/** In an existing database, it replaces nothing that a collector or an operator's import has set. */
 export async function loadStarterCatalog(transaction, now) {
   const { models } = await readStarterCatalog();
-  await importModels(transaction, models, now);
+  await importModels(transaction, models, now, { shouldOverwrite: false });
 }

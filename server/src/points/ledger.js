@@ -32,3 +32,11 @@ export async function revokePoints(database, { reason, refId, userId }) {
     )
     UPDATE users SET points = points - entry.amount FROM entry WHERE users.id = entry.user_id`);
 }
+
+/** Returns those of `refIds` that have been credited for `reason`. */
+export async function listAwardedRefIds(database, { reason, refIds }) {
+  const { rows } = await database.query(sql`
+    SELECT ref_id AS "refId" FROM point_entries
+    WHERE reason = ${reason} AND ref_id = ANY(${refIds}::bigint[])`);
+  return rows.map((row) => row.refId);
+}

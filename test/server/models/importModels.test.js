@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { runInTransaction } from '../../../server/src/database/transaction.js';
-import { importModels } from '../../../server/src/models/importModels.js';
 import { readSet } from '../../support/finds.js';
 import { runAdminCommand } from '../../support/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
-import { editModel, findModelByNumber, readModel } from './support.js';
+import { editModel, findModelByNumber, importModelRows, readModel } from './support.js';
 
 let server;
 let collector;
@@ -18,15 +16,8 @@ before(async () => {
 });
 after(() => server.close());
 
-function importRows(partialRows) {
-  const rows = partialRows.map((fields) => ({ brand: 'Zenith', type: 'tv', ...fields }));
-  return runInTransaction(server.database, (transaction) =>
-    importModels(transaction, rows, server.clock.now()),
-  );
-}
-
 function importRow(fields) {
-  return importRows([fields]);
+  return importModelRows(server, [fields]);
 }
 
 async function importNewModel(fields) {
@@ -83,7 +74,7 @@ test('of two rows for a renamed model, the one with its current name applies', a
   const model = await importNewModel({ modelNumber: 'IMP-OLD' });
   await editModel(collector, model, { modelNumber: 'IMP-NEW' });
 
-  await importRows([
+  await importModelRows(server, [
     { modelNumber: 'IMP-OLD', screenSizeIn: 13 },
     { modelNumber: 'IMP-NEW', screenSizeIn: 14 },
   ]);
@@ -95,4 +86,15 @@ test('a partial list of inputs does not shorten the stored one', async () => {
   const model = await importNewModel({ modelNumber: 'IMP-24', inputs: ['RF', 'RGB'] });
   await importRow({ modelNumber: 'IMP-24', inputs: ['RGB'] });
   assert.deepEqual((await readModel(server, model)).inputs, ['RF', 'RGB']);
+});
+
+test('without overwriting, an import fills only the empty fields that no collector cleared', async () => {
+  const model = await importNewModel({ modelNumber: 'IMP-25', screenSizeIn: 25, tvLines: 500 });
+  await editModel(collector, model, { tvLines: null });
+
+  const row = { modelNumber: 'IMP-25', screenSizeIn: 27, tvLines: 600, weightKg: 35 };
+  await importModelRows(server, [row], { shouldOverwrite: false });
+
+  const { screenSizeIn, tvLines, weightKg } = await readModel(server, model);
+  assert.deepEqual([screenSizeIn, tvLines, weightKg], [25, null, 35]);
 });

@@ -97,3 +97,16 @@ test('the starter catalog has no invalid row and covers every type', async () =>
   assert.deepEqual(errors, []);
   assert.deepEqual(new Set(models.map((model) => model.type)), new Set(SET_TYPES));
 });
+
+for (const [header, cell, field, expectedValue] of [
+  ['Scan type', '15 kHz', 'scanType', '15khz'],
+  ['TVL', '"1,000 lines"', 'tvLines', 1000],
+  ['Weight (kg)', '31', 'weightKg', 31],
+  ['Weight', '31 kg', 'weightKg', 31],
+  ['Weight', '100 lbs', 'weightKg', 45.36],
+]) {
+  test(`${cell} under "${header}" is read as ${field} ${expectedValue}`, () => {
+    const { models } = parseModelCsv(`brand,model,type,${header}\nSony,PVM-20M2U,pvm,${cell}\n`);
+    assert.equal(models[0][field], expectedValue);
+  });
+}

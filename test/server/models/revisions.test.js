@@ -49,6 +49,51 @@ test('repeating the same edit earns nothing more', async () => {
   assert.equal(await readPoints(editor), 5);
 });
 
+test('an edit that another user changes back earns nothing, and the correction earns 5', async () => {
+  const corrector = await server.signUp();
+  await editModel(editor, model, { tubeType: 'Edited' });
+  await editModel(corrector, model, { tubeType: 'Original' });
+  await server.advanceClock(POINTS_DELAY_MS);
+  assert.deepEqual([await readPoints(editor), await readPoints(corrector)], [0, 5]);
+});
+
+test("changing one's own edit back earns nothing", async () => {
+  await editModel(editor, model, { tubeType: 'Edited' });
+  await editModel(editor, model, { tubeType: 'Original' });
+  await server.advanceClock(POINTS_DELAY_MS);
+  assert.equal(await readPoints(editor), 0);
+});
+
+test('a paid edit that is changed back loses its points', async () => {
+  await editModel(editor, model, { tubeType: 'Edited' });
+  await server.advanceClock(POINTS_DELAY_MS);
+  await editModel(moderator, model, { tubeType: 'Original' });
+  assert.equal(await readPoints(editor), 0);
+});
+
+test('an edit regains its points when the change that undid it is reverted', async () => {
+  await editModel(editor, model, { tubeType: 'Edited' });
+  const revision = await editModel(moderator, model, { tubeType: 'Original' });
+  await server.advanceClock(POINTS_DELAY_MS);
+  await revertAs(moderator, revision);
+  assert.equal(await readPoints(editor), 5);
+});
+
+test('of several values for one field, only the one that stands earns points', async () => {
+  for (const yearFrom of [1990, 1991, 1992]) {
+    await editModel(editor, model, { yearFrom });
+  }
+  await server.advanceClock(POINTS_DELAY_MS);
+  assert.equal(await readPoints(editor), 5);
+});
+
+test('a note that another user extends keeps its points', async () => {
+  await editModel(editor, model, { notes: 'Made in Mexico.' });
+  await editModel(moderator, model, { notes: 'Made in Mexico. It has one speaker.' });
+  await server.advanceClock(POINTS_DELAY_MS);
+  assert.equal(await readPoints(editor), 5);
+});
+
 test('an edit reverted within 48 h never pays', async () => {
   await revertAs(editor, await editModel(editor, model, { tubeType: 'Edited' }));
   await server.advanceClock(POINTS_DELAY_MS);
@@ -86,6 +131,14 @@ test('reverting a rename is refused when the old name has been taken', async () 
   const revision = await editModel(editor, model, { modelNumber: 'RENAMED-1' });
   await addModel(editor, { modelNumber: model.modelNumber });
   assert.equal((await revertAs(editor, revision)).body.error, 'model_exists');
+});
+
+test('reverting a year is refused when it would follow the last year', async () => {
+  await editModel(moderator, model, { yearFrom: 1995 });
+  const revision = await editModel(editor, model, { yearFrom: 1980 });
+  await editModel(moderator, model, { yearTo: 1985 });
+  const { status, body } = await revertAs(editor, revision);
+  assert.deepEqual([status, body.error], [409, 'years_out_of_order']);
 });
 
 test('reverting the first revision removes the model and unlinks its sets', async () => {

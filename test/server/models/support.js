@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { runInTransaction } from '../../../server/src/database/transaction.js';
+import { importModels } from '../../../server/src/models/importModels.js';
 
 let modelCount = 0;
 
@@ -26,4 +28,21 @@ export async function editModel(user, model, changes) {
 
 export async function readModel(server, model) {
   return (await server.guest.get(`/models/${model.id}`)).body;
+}
+
+export async function searchModelNumbers(server, search) {
+  const { body } = await server.guest.get('/models', search);
+  return body.items.map((model) => model.modelNumber);
+}
+
+export async function readModelId(server, setId) {
+  return (await server.guest.get(`/sets/${setId}`)).body.modelId;
+}
+
+/** Imports a Zenith television per entry of `partialRows`, and returns the counts. */
+export function importModelRows(server, partialRows, options) {
+  const rows = partialRows.map((fields) => ({ brand: 'Zenith', type: 'tv', ...fields }));
+  return runInTransaction(server.database, (transaction) =>
+    importModels(transaction, rows, server.clock.now(), options),
+  );
 }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildDiff, buildRevertChanges } from '../../../server/src/models/modelRules.js';
+import { buildDiff } from '../../../server/src/models/modelRules.js';
+import { buildRevertChanges } from '../../../server/src/models/revisionRules.js';
 
 const INITIAL_NOTES = 'a';
 

@@ -1,0 +1,48 @@
+import { packModels } from '@scanline-scout/common/modelSnapshot.js';
+import sql from 'sql-template-tag';
+import { queryRows } from '../database/query.js';
+import { KNOWN_BRANDS } from '../titles/brands.js';
+import { MODEL_COLUMNS } from './modelQueries.js';
+import { IS_MODEL_LISTED } from './modelSets.js';
+
+// A part is a range of ids. At the limits of every field, it fits one async-storage value of 2 MB.
+const PART_ID_COUNT = 500;
+
+/** Lists `{name, spellings, types}` for every known brand. `types` are those of its models. */
+async function listBrands(database) {
+  const catalogBrands = await queryRows(
+    database,
+    sql`
+      SELECT brand AS name, array_agg(DISTINCT type::text) AS types FROM models
+      WHERE ${IS_MODEL_LISTED} GROUP BY brand`,
+  );
+  const brandsByName = new Map(
+    KNOWN_BRANDS.map(({ name, spellings }) => [name, { name, spellings, types: [] }]),
+  );
+  for (const brand of catalogBrands) {
+    const spellings = brandsByName.get(brand.name)?.spellings ?? [brand.name];
+    brandsByName.set(brand.name, { ...brand, spellings });
+  }
+  return [...brandsByName.values()].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+/** Returns `{brands, parts}`. A part is `{id, hash}`, and its hash changes with its content. */
+export async function readSnapshotManifest(database) {
+  const parts = await queryRows(
+    database,
+    sql`
+      SELECT id / ${PART_ID_COUNT} + 1 AS id, md5(string_agg(models::text, '' ORDER BY id)) AS hash
+      FROM models WHERE ${IS_MODEL_LISTED} GROUP BY 1 ORDER BY 1`,
+  );
+  return { brands: await listBrands(database), parts };
+}
+
+export async function readSnapshotPart(database, partId) {
+  const models = await queryRows(
+    database,
+    sql`
+      SELECT ${MODEL_COLUMNS} FROM models
+      WHERE id / ${PART_ID_COUNT} + 1 = ${partId} AND ${IS_MODEL_LISTED} ORDER BY id`,
+  );
+  return packModels(models);
+}
