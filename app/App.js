@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import CatalogSync from './components/catalog/CatalogSync.js';
 import CrashScreen from './components/navigation/CrashScreen.js';
 import RootNavigator from './components/navigation/RootNavigator.js';
 import { SetPollingProvider } from './components/sets/SetPollingProvider.js';
@@ -40,6 +41,7 @@ const App = ({ apiUrl, device }) => {
                       <ConfirmProvider>
                         <SetPollingProvider>
                           <RootNavigator />
+                          <CatalogSync />
                         </SetPollingProvider>
                       </ConfirmProvider>
                     </ToastProvider>
