@@ -1,7 +1,7 @@
+import { detectCurrency } from '@scanline-scout/common/currencies.js';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import { detectCurrency } from '../../utils/priceInput.js';
 import CurrencyButton from '../ui/CurrencyButton.js';
 import FormField from '../ui/FormField.js';
 import StepSlider from './StepSlider.js';
