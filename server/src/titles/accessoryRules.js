@@ -172,6 +172,17 @@ function isMadeForSets(terms, index) {
   );
 }
 
+/** "Electronics lot Sony Walkman Realistic TV Kodak camera" lists unrelated devices. */
+function isInMixedLot(terms, index) {
+  const hasWord = (word) => terms.some((term) => term.text === word);
+  return (
+    terms[index].role === 'equipment' &&
+    !isSetMention(terms[index - 1]) &&
+    hasWord('electronics') &&
+    hasWord('lot')
+  );
+}
+
 /** `13" CRT TV Retro Gaming Remote Tested` is a set, but `13" CRT TV Remote` is a remote. */
 function isListedAsKeyword(terms, index) {
   const precedingTerms = terms.slice(0, index);
@@ -214,7 +225,9 @@ export function findOfferedItem(terms) {
     const followsSet = mentionIndex !== -1 && index > mentionIndex;
     if (
       followsSet &&
-      (isIncludedAfterSet(terms, index, mentionIndex) || isListedAsKeyword(terms, index))
+      (isIncludedAfterSet(terms, index, mentionIndex) ||
+        isListedAsKeyword(terms, index) ||
+        isInMixedLot(terms, index))
     ) {
       return null;
     }

@@ -4,20 +4,31 @@ import { createTitleReader } from './titleReader.js';
 
 let cache = { version: null, reader: null };
 
+/** An unconfirmed model came from a title, so it is no evidence about another title. */
+function listConfirmedModels(database) {
+  return queryRows(
+    database,
+    sql`
+      SELECT id, brand, model_number AS "modelNumber", type, merged.aliases
+      FROM models LEFT JOIN (
+        SELECT merged_into AS id,
+          json_agg(json_build_object('brand', brand, 'modelNumber', model_number)) AS aliases
+        FROM models WHERE merged_into IS NOT NULL GROUP BY merged_into
+      ) AS merged USING (id)
+      WHERE is_confirmed AND merged_into IS NULL AND removed_at IS NULL`,
+  );
+}
+
 /** Returns a title reader for the current catalog. It is rebuilt only after the catalog changed. */
 export async function loadTitleReader(database) {
   const { version } = await queryFirstRow(database, sql`SELECT version FROM catalog_state`);
   if (cache.version !== version) {
-    const models = await queryRows(
-      database,
-      sql`SELECT id, brand, model_number AS "modelNumber", type FROM models WHERE removed_at IS NULL`,
-    );
-    cache = { version, reader: createTitleReader(models) };
+    cache = { version, reader: createTitleReader(await listConfirmedModels(database)) };
   }
   return cache.reader;
 }
 
-/** Call in every transaction that changes a model's brand, number, type or existence. */
+/** Call in every transaction that changes a confirmed model's name, type or existence. */
 export async function invalidateTitleReader(transaction) {
   await transaction.query(sql`UPDATE catalog_state SET version = DEFAULT`);
 }
