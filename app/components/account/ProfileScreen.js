@@ -53,6 +53,12 @@ function getAccountLinks({ homeCountry, homePostalCode }) {
       tone: 'accent',
       description,
     },
+    {
+      screen: 'NotificationSettings',
+      label: 'Notifications',
+      icon: 'notifications-outline',
+      tone: 'warning',
+    },
     { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
   ];
 }

@@ -9,7 +9,7 @@ import SessionProvider from '../account/SessionProvider.js';
 import FiltersProvider from '../filters/FiltersProvider.js';
 import DraftsProvider from '../finds/DraftsProvider.js';
 import SocketProvider from '../messages/SocketProvider.js';
-import PushRegistration from '../savedSearches/PushRegistration.js';
+import PushRegistration from '../notifications/PushRegistration.js';
 import TabNavigator from './TabNavigator.js';
 import { createLinking } from './linking.js';
 import { navigationRef } from './navigationRef.js';

@@ -41,6 +41,7 @@ export function createFakeDevice(overrides) {
     share: { shareLink: jest.fn() },
     haptics: { triggerImpact: jest.fn() },
     push: {
+      platform: 'ios',
       hasPermission: async () => false,
       requestPermission: jest.fn(async () => false),
       registerDevice: jest.fn(async () => null),

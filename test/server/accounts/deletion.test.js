@@ -16,6 +16,7 @@ const ANONYMIZED_COLUMNS = [
   'model_revisions.user_id',
   'models.updated_by',
   'notifications.actor_id',
+  'notifications.actor_id',
   'photos.uploaded_by',
   'reports.author_id',
   'reports.reporter_id',
