@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatUsername } from '../../utils/username.js';
 import ActionSheet from '../ui/ActionSheet.js';
 import IconButton from '../ui/IconButton.js';
 import { usePersonActions } from './usePersonActions.js';
@@ -8,21 +9,21 @@ const PersonMenu = ({ user, otherActions = [], style }) => {
   const [isOpen, setIsOpen] = useState(false);
   const actions = [...otherActions, ...usePersonActions(user)];
 
-  if (!user || actions.length === 0) {
+  if (actions.length === 0) {
     return null;
   }
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={`Options for ${user.username}`}
+        label={`Options for ${formatUsername(user)}`}
         color="secondary"
         iconSize={18}
         onPress={() => setIsOpen(true)}
         style={style}
       />
       <ActionSheet
-        title={user.username}
+        title={formatUsername(user)}
         actions={actions}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}

@@ -18,7 +18,7 @@ const MODAL_CASES = [
   ['Currency: USD', 'LogFind', { kind: 'bought' }, 'Euro area'],
   ['Country: United States', 'HomeLocation', {}, 'Afghanistan'],
   ['Open photo 1 of 2', 'SetDetail', { setId: '1' }, '1 of 2'],
-  ['Wrong model?', 'SetDetail', { setId: '1' }, 'Broadcast monitor · 20"'],
+  ['Wrong model?', 'SetDetail', { setId: '1' }, 'Broadcast monitor · 20″ · RGB'],
   ['Report this set', 'SetDetail', { setId: '1' }, 'Send report'],
   ['Options for PVMs near me', 'SavedSearches', {}, 'Rename'],
 ];

@@ -20,6 +20,7 @@ export const SCREEN_CASES = [
   ['LogFind', {}, 'Save find'],
   ['ModelDetail', { modelId: '1' }, 'No bids yet'],
   ['ModelForm', {}, 'Add to catalog'],
+  ['ModelSets', { modelId: '1', modelName: 'PVM-20M2U', group: 'past' }, 'Sold and ended'],
   ['ModelRevisions', { modelId: '1' }, 'Trinitron'],
   ['ModerationQueue', {}, 'Bright tube.'],
   ['NewPassword', { email: MODERATOR.email }, 'Send a new code'],
