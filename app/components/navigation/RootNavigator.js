@@ -44,8 +44,14 @@ const RootNavigator = () => {
               <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Group navigationKey={navigationKey}>
-                  {STACK_SCREENS.map(({ name, component, options }) => (
-                    <Stack.Screen key={name} name={name} component={component} options={options} />
+                  {STACK_SCREENS.map(({ name, component, options, getId }) => (
+                    <Stack.Screen
+                      key={name}
+                      name={name}
+                      component={component}
+                      options={options}
+                      getId={getId}
+                    />
                   ))}
                 </Stack.Group>
               </Stack.Navigator>

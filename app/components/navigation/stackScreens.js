@@ -9,7 +9,7 @@ import { moderationScreens } from '../moderation/screens.js';
 import { savedSearchesScreens } from '../savedSearches/screens.js';
 import SetDetailScreen from '../setDetail/SetDetailScreen.js';
 
-/** Every screen above the tabs: `{name, component, options?, path?, alias?, requiresAccount?}`. */
+/** Every screen above the tabs: `{name, component, options?, getId?, path?, alias?, requiresAccount?}`. */
 export const STACK_SCREENS = [
   { name: 'SetDetail', component: SetDetailScreen, path: 'sets/:setId', alias: ['s/:setId'] },
   { name: 'About', component: AboutScreen },
