@@ -7,6 +7,8 @@ export const messagesScreens = [
     name: 'Thread',
     component: ThreadScreen,
     path: 'conversations/:conversationId',
+    // A link to another conversation opens above this one, which keeps its typed text.
+    getId: ({ params }) => params.conversationId,
     requiresAccount: true,
   },
   { name: 'BlockedUsers', component: BlockedUsersScreen, requiresAccount: true },
