@@ -10,6 +10,10 @@ import Text from '../ui/Text.js';
 const MIN_TILE_WIDTH = 108;
 const FIELDS_WITHOUT_TILE = ['brand', 'modelNumber', 'yearFrom', 'yearTo', 'notes'];
 
+function isWideTile({ kind }) {
+  return kind === 'list';
+}
+
 function listKnownAttributes(model, units) {
   return [
     ...MODEL_FIELD_NAMES.filter((field) => !FIELDS_WITHOUT_TILE.includes(field)).map((field) => ({
@@ -18,7 +22,9 @@ function listKnownAttributes(model, units) {
       isDecoded: model.decodedFields?.includes(field),
     })),
     { ...MODEL_FIELDS.yearFrom, label: 'Made', value: formatYears(model) },
-  ].filter(({ value }) => value);
+  ]
+    .filter(({ value }) => value)
+    .sort((first, second) => isWideTile(first) - isWideTile(second));
 }
 
 /** A model's known specs as tiles in two columns, or in one when large text needs the width. */
@@ -33,8 +39,8 @@ const ModelAttributes = ({ model }) => {
 
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
-      {listKnownAttributes(model, units).map(({ label, icon, value, isDecoded }) => (
-        <View key={label} accessible style={tileStyle}>
+      {listKnownAttributes(model, units).map(({ kind, label, icon, value, isDecoded }) => (
+        <View key={label} accessible style={[tileStyle, isWideTile({ kind }) && tw`basis-full`]}>
           <View style={tw`flex-row items-center gap-1.5`}>
             <Icon name={icon} size={14} color="accent" />
             <Text variant="caption" color="secondary" style={tw`shrink`}>

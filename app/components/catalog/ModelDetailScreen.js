@@ -17,6 +17,7 @@ import PricePlot from './PricePlot.js';
 import RecentRevisions from './RecentRevisions.js';
 import { useIsUnanswered } from './useIsUnanswered.js';
 import { useSavedCatalog } from './useSavedCatalog.js';
+import WantButton from './WantButton.js';
 
 const ModelDetailScreen = ({ navigation, route }) => {
   const { modelId } = route.params;
@@ -53,6 +54,7 @@ const ModelDetailScreen = ({ navigation, route }) => {
     <Screen
       isGrouped
       title={formatModelName(model)}
+      footer={<WantButton model={model} />}
       actions={
         <Button label="Edit" icon="create-outline" variant="text" isCompact onPress={openForm} />
       }

@@ -20,7 +20,7 @@ const ModelOverview = ({ model }) => {
           photo={model.photo}
           thumbnail={model.thumbnailUrl ?? model.photo}
           label={formatModelName(model)}
-          style={[tw`-mx-4 -mt-4 rounded-t-xl`, { aspectRatio: 3 / 2 }]}
+          style={[tw`-mx-4 -mt-4 rounded-t-xl`, { aspectRatio: 5 / 3 }]}
         />
       )}
       <View style={tw`flex-row items-center gap-3`}>
