@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { Marker } from 'react-native-maps';
 import { PIN_SIZE } from '../constants/map.js';
 
@@ -9,10 +9,10 @@ const MapMarker = ({ pin, renderPin, onPress }) => {
   const markerRef = useRef(null);
 
   // Android draws the children into a bitmap, which a loaded photo or a new color does not update.
+  // Each redraw makes a new bitmap on the main thread, so the pin asks for one when it has changed.
   const redrawMarker = useCallback(() => {
     markerRef.current?.redraw();
   }, []);
-  useEffect(redrawMarker);
 
   return (
     <Marker
@@ -25,7 +25,7 @@ const MapMarker = ({ pin, renderPin, onPress }) => {
       onPress={() => onPress(pin)}
       style={MARKER_STYLE}
     >
-      {renderPin(pin, { onImageLoad: redrawMarker })}
+      {renderPin(pin, { redrawMarker })}
     </Marker>
   );
 };

@@ -1,6 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { apiClient } from './apiClient.js';
+import { PERSISTED_QUERY_OPTIONS } from './queryClient.js';
 
-export async function fetchBrands({ signal } = {}) {
+async function fetchBrands({ signal }) {
   const { data } = await apiClient.get('/brands', { signal });
   return data.items;
+}
+
+export function useBrands() {
+  return useQuery({ queryKey: ['brands'], queryFn: fetchBrands, ...PERSISTED_QUERY_OPTIONS });
 }

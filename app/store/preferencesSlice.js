@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const preferencesSlice = createSlice({
   name: 'preferences',
   // `unitSystem` is 'metric' or 'imperial', or null to follow the country.
-  initialState: { theme: 'system', unitSystem: null },
+  initialState: { theme: 'system', unitSystem: null, isHomePromptDismissed: false },
   reducers: {
     setTheme(state, action) {
       state.theme = action.payload;
@@ -11,13 +11,18 @@ const preferencesSlice = createSlice({
     setUnitSystem(state, action) {
       state.unitSystem = action.payload;
     },
+    dismissHomePrompt(state) {
+      state.isHomePromptDismissed = true;
+    },
   },
   selectors: {
+    selectIsHomePromptDismissed: (preferences) => preferences.isHomePromptDismissed,
     selectTheme: (preferences) => preferences.theme,
     selectUnitSystem: (preferences) => preferences.unitSystem,
   },
 });
 
 export const preferencesReducer = preferencesSlice.reducer;
-export const { setTheme, setUnitSystem } = preferencesSlice.actions;
-export const { selectTheme, selectUnitSystem } = preferencesSlice.selectors;
+export const { setTheme, setUnitSystem, dismissHomePrompt } = preferencesSlice.actions;
+export const { selectTheme, selectUnitSystem, selectIsHomePromptDismissed } =
+  preferencesSlice.selectors;

@@ -1,6 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { readCachedJson, writeCachedJson } from '../utils/cachedJson.js';
-import { filtersReducer } from './filtersSlice.js';
+import { filtersReducer, upgradeStoredFilters } from './filtersSlice.js';
 import { preferencesReducer } from './preferencesSlice.js';
 import { sessionReducer } from './sessionSlice.js';
 
@@ -26,7 +26,11 @@ export function createStore(partialState = {}) {
 
 /** Creates a store whose filters and preferences are loaded from and saved to `storage`. */
 export async function loadPersistedStore(storage) {
-  const store = createStore((await readCachedJson(storage, STORAGE_KEY)) ?? {});
+  const storedState = await readCachedJson(storage, STORAGE_KEY);
+  const store = createStore({
+    ...storedState,
+    filters: upgradeStoredFilters(storedState?.filters),
+  });
   let savedState = store.getState();
   store.subscribe(() => {
     const { filters, preferences } = store.getState();

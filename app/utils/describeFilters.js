@@ -75,7 +75,7 @@ const DESCRIBERS_BY_KIND = {
 };
 
 /**
- * Returns `{key, label, removal}` per active filter. `removal` is the update that turns it off.
+ * Returns `{name, key, label, removal}` per active filter. `removal` is the update that ends it.
  * A `shortLabel` leaves out the place, for a screen that already names it.
  */
 export function describeFilters(rawFilters, marketplaces, viewerUnits) {
@@ -84,6 +84,8 @@ export function describeFilters(rawFilters, marketplaces, viewerUnits) {
   return Object.entries(FILTERS)
     .filter(([, { fields }]) => Object.keys(fields).some((parameter) => parameter in filters))
     .flatMap(([name, filter]) =>
-      DESCRIBERS_BY_KIND[filter.kind]({ ...filter, name }, filters, { marketplaces, units }),
+      DESCRIBERS_BY_KIND[filter.kind]({ ...filter, name }, filters, { marketplaces, units }).map(
+        (description) => ({ ...description, name }),
+      ),
     );
 }

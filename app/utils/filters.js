@@ -29,7 +29,7 @@ export function isSameOrigin(first, second) {
 }
 
 export function getOriginName({ postalCode, locality }) {
-  return locality ?? postalCode ?? 'your location';
+  return locality ?? postalCode ?? 'the chosen point';
 }
 
 /** Returns `filters` with the place of `origin` instead of their own. */
@@ -66,6 +66,13 @@ export function getClearedFilters(origin) {
 
 export function hasRadius(filters) {
   return typeof filters.radiusMi === 'number';
+}
+
+/** Returns a key that is equal for searches that differ only in where distances are measured from. */
+export function getResultsKey(filters) {
+  const { country, postalCode, lat, lng, locality, radiusMi, shipsToMe, ...otherFilters } = filters;
+  const doesOriginMatter = hasRadius(filters) || SORTS[filters.sort]?.needsOrigin;
+  return JSON.stringify(Object.entries(doesOriginMatter ? filters : otherFilters).sort());
 }
 
 /** Converts a `radius` in the distance unit of `units` to a value of `radiusMi`. */

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
+import { FiltersSheetContext } from '../../context/FiltersSheetContext.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { applyFilters, selectFilterParams } from '../../store/filtersSlice.js';
+import { selectFilterParams, submitFilters } from '../../store/filtersSlice.js';
 import SaveSearchDialog from '../savedSearches/SaveSearchDialog.js';
 import FiltersSheet from './FiltersSheet.js';
-import { FiltersSheetContext } from './useFiltersSheet.js';
-import { useOriginPrefill } from './useOriginPrefill.js';
+import { useAccountSync, useDeviceOriginPrefill } from './useOriginSync.js';
 
 const FiltersProvider = ({ children }) => {
   const store = useStore();
@@ -14,7 +14,8 @@ const FiltersProvider = ({ children }) => {
   const [sheet, setSheet] = useState({ key: 0, props: null, isVisible: false, onClosed: null });
   const [filtersToSave, setFiltersToSave] = useState(null);
 
-  useOriginPrefill();
+  useAccountSync();
+  useDeviceOriginPrefill();
 
   const closeSheet = useCallback(
     () => setSheet((current) => ({ ...current, isVisible: false })),
@@ -26,10 +27,10 @@ const FiltersProvider = ({ children }) => {
 
     const getFeedSheetProps = () => ({
       filters: selectFilterParams(store.getState()),
-      hasQueryField: false,
-      onSubmit: (filters) => store.dispatch(applyFilters(filters)),
+      isForFeed: true,
+      onSubmit: (filters) => store.dispatch(submitFilters(filters)),
       onSaveSearch: (filters) => {
-        store.dispatch(applyFilters(filters));
+        store.dispatch(submitFilters(filters));
         setSheet((current) => ({
           ...current,
           isVisible: false,

@@ -1,28 +1,34 @@
+import { ANY_RADIUS, hasOrigin } from '@scanline-scout/common/schemas/filters.js';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext.js';
+import { selectHome } from '../../store/filtersSlice.js';
 import { getClearedFilters } from '../../utils/filters.js';
 import Button from '../ui/Button.js';
-import FormField from '../ui/FormField.js';
-import FormScrollView from '../ui/FormScrollView.js';
 import Notice from '../ui/Notice.js';
-import BrandsField from './BrandsField.js';
-import DistanceFields from './DistanceFields.js';
 import DraggableSheet from './DraggableSheet.js';
-import OriginFields from './OriginFields.js';
-import PriceFields from './PriceFields.js';
-import SourceFields from './SourceFields.js';
-import TypeField from './TypeField.js';
+import FilterFields from './FilterFields.js';
 import { convertFiltersToFormValues } from './filterFormValues.js';
 import { useFiltersForm } from './useFiltersForm.js';
+
+/** Returns form values that pass every set, at `home` or else at the place in `values`. */
+function getClearedValues({ country, postalCode, place, lat, lng }, home) {
+  if (hasOrigin(home ?? {})) {
+    return convertFiltersToFormValues(getClearedFilters(home));
+  }
+  const values = { ...convertFiltersToFormValues({ country }), postalCode, place, lat, lng };
+  return postalCode || place ? { ...values, radiusMi: ANY_RADIUS } : values;
+}
 
 /** A form over `filters`. "Save search" is offered when `onSaveSearch` is given. */
 const FiltersSheet = ({
   filters,
   title = 'Filters',
   submitLabel = 'Apply',
-  hasQueryField = true,
+  isForFeed = false,
   onSubmit,
   onSaveSearch,
   onClose,
@@ -30,8 +36,11 @@ const FiltersSheet = ({
 }) => {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const home = useSelector(selectHome);
   const { form, createActionHandler } = useFiltersForm(filters);
   const { errors, isSubmitting } = form.formState;
+  // Clearing remounts the fields, which resets their own state and the scroll position.
+  const [clearCount, setClearCount] = useState(0);
 
   const handleSubmit = createActionHandler(async (nextFilters) => {
     await onSubmit(nextFilters);
@@ -39,33 +48,14 @@ const FiltersSheet = ({
   });
 
   const handleClear = () => {
-    form.reset(convertFiltersToFormValues(getClearedFilters(form.getValues())));
+    form.reset(getClearedValues(form.getValues(), home));
+    setClearCount(clearCount + 1);
   };
 
   return (
     <DraggableSheet title={title} onClose={onClose} {...sheetProps}>
       <FormProvider {...form}>
-        <FormScrollView style={tw`flex-1`}>
-          <View style={tw`gap-4 px-5 py-4`}>
-            {hasQueryField && (
-              <FormField
-                control={form.control}
-                name="query"
-                label="Search words"
-                icon="search"
-                placeholder="Any"
-                autoCapitalize="none"
-                autoCorrect={false}
-              />
-            )}
-            <OriginFields />
-            <DistanceFields />
-            <TypeField />
-            <BrandsField />
-            <PriceFields />
-            <SourceFields />
-          </View>
-        </FormScrollView>
+        <FilterFields key={clearCount} isForFeed={isForFeed} />
       </FormProvider>
       <View style={[tw`gap-2 border-t border-border px-4 pt-3`, { paddingBottom: bottom + 12 }]}>
         <Notice message={errors.root?.message} />

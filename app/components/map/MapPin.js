@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { getPhotoUri } from '../../utils/photoUri.js';
@@ -10,14 +10,17 @@ function formatPinCount(count) {
 }
 
 /** A marker's children. Android loads only an image that is the marker's direct child. */
-const MapPin = ({ pin, isSelected, onImageLoad }) => {
+const MapPin = ({ photo, count, isSelected, onAppearanceChange }) => {
   const { tw } = useTheme();
   const [failedUri, setFailedUri] = useState(null);
-  const uri = getPhotoUri(pin.photo, 'pin');
+  const uri = getPhotoUri(photo, 'pin');
   const frameStyle = tw.style(
     'absolute left-0.5 top-1 h-12.5 w-12.5 rounded-2xl border-[2.5px] bg-neutral-fill',
     isSelected ? 'border-pink-fill' : 'border-white',
   );
+
+  // The component is memoized, so it renders only when its appearance changes.
+  useEffect(onAppearanceChange);
 
   const handleError = useCallback(() => setFailedUri(uri), [uri]);
 
@@ -29,7 +32,7 @@ const MapPin = ({ pin, isSelected, onImageLoad }) => {
           source={{ uri }}
           resizeMethod="resize"
           fadeDuration={0}
-          onLoad={onImageLoad}
+          onLoad={onAppearanceChange}
           onError={handleError}
           style={frameStyle}
         />
@@ -38,12 +41,12 @@ const MapPin = ({ pin, isSelected, onImageLoad }) => {
           <Icon name="television-classic" size={24} color="white" />
         </View>
       )}
-      {pin.count > 1 && (
+      {count > 1 && (
         <View
           style={tw`absolute right-0 top-0 h-5.5 min-w-5.5 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill px-1`}
         >
           <Text variant="micro" color="white" allowFontScaling={false}>
-            {formatPinCount(pin.count)}
+            {formatPinCount(count)}
           </Text>
         </View>
       )}
@@ -51,4 +54,4 @@ const MapPin = ({ pin, isSelected, onImageLoad }) => {
   );
 };
 
-export default MapPin;
+export default memo(MapPin);

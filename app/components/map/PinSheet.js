@@ -3,31 +3,13 @@ import { useCallback } from 'react';
 import { BackHandler, View } from 'react-native';
 import { View as AnimatableView } from 'react-native-animatable';
 import { useTheme } from '../../context/ThemeContext.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchSet, fetchSets } from '../../service/sets.js';
+import { usePinSets } from '../../service/map.js';
 import { formatCount } from '../../utils/plural.js';
 import SetRow from '../sets/SetRow.js';
 import IconButton from '../ui/IconButton.js';
 import PagedList from '../ui/PagedList.js';
 import Skeleton from '../ui/Skeleton.js';
 import Text from '../ui/Text.js';
-import { isInBounds } from './pins.js';
-
-async function fetchPinSets(pin, filters, { page, signal }) {
-  if (pin.count === 1) {
-    const { postalCode, country } = filters;
-    const detail = await fetchSet(pin.setId, { postalCode, country }, { signal });
-    // This query survives a sign-out, so it must not hold the viewer's private fields.
-    const { ownFind, collectionItem, ...publicFields } = detail;
-    return { items: [publicFields], nextPage: null };
-  }
-  const { items, nextPage } = await fetchSets(
-    { ...filters, cluster: pin.clusterId, page },
-    { signal },
-  );
-  // A cell at the edge of the map also holds sets that are out of view and not part of the pin.
-  return { items: items.filter((set) => isInBounds(set, pin.bounds)), nextPage };
-}
 
 function renderSet({ item }) {
   return <SetRow set={item} />;
@@ -36,10 +18,7 @@ function renderSet({ item }) {
 /** The sets of one pin. It is not modal, so that the map can still be moved and tapped. */
 const PinSheet = ({ pin, filters, onClose }) => {
   const { tw } = useTheme();
-  const query = usePagedQuery({
-    queryKey: ['map', 'pin', pin, filters],
-    fetchPage: (request) => fetchPinSets(pin, filters, request),
-  });
+  const query = usePinSets(pin, filters);
 
   useFocusEffect(
     useCallback(() => {

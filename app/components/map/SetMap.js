@@ -1,29 +1,42 @@
 import { useIsFocused } from '@react-navigation/native';
+import { hasOrigin } from '@scanline-scout/common/schemas/filters.js';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { BOTTOM_BAR_OVERHANG } from '../../constants/layout.js';
 import { useDevice } from '../../context/DeviceContext.js';
+import { useFiltersSheet } from '../../context/FiltersSheetContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
-import LocationPrompt from './LocationPrompt.js';
+import LocationPrompt from '../filters/LocationPrompt.js';
 import MapControls from './MapControls.js';
 import MapPin from './MapPin.js';
 import MapStatus from './MapStatus.js';
 import PinSheet from './PinSheet.js';
-import { getClusterRegion, getRegionAround, normalizeRegion, scaleRegion } from './regions.js';
+import {
+  getClusterRegion,
+  getOverviewRegion,
+  getRegionAround,
+  normalizeRegion,
+  scaleRegion,
+} from './regions.js';
+import { useOriginRegion } from './useOriginRegion.js';
 import { usePins } from './usePins.js';
 
-const SetMap = ({ filters, origin, initialCenter }) => {
+const SetMap = ({ filters }) => {
   const { tw, isDark } = useTheme();
   const { MapView } = useDevice().map;
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
+  const { openFilters } = useFiltersSheet();
+  const origin = useOriginRegion(filters);
+  const searchedRegion = origin.region ?? getOverviewRegion(filters.country);
   const mapRef = useRef(null);
-  const shownOriginRef = useRef(origin.region);
-  const [region, setRegion] = useState(initialCenter.region);
+  const shownRegionRef = useRef(searchedRegion);
+  const [initialRegion] = useState(searchedRegion);
+  const [region, setRegion] = useState(initialRegion);
   const [selection, setSelection] = useState(null);
-  const [isPromptAnswered, setIsPromptAnswered] = useState(initialCenter.isDevicePosition);
+  const [isPromptAnswered, setIsPromptAnswered] = useState(false);
   const { pins, query } = usePins(filters, region);
   const selectedPin = selection?.filters === filters ? selection.pin : null;
 
@@ -32,15 +45,15 @@ const SetMap = ({ filters, origin, initialCenter }) => {
     mapRef.current?.animateToRegion(getRegionAround(position, origin.radiusMi));
   });
   const isPromptVisible =
-    Boolean(locator.notice.message) || (!filters.postalCode && !isPromptAnswered);
+    Boolean(locator.notice.message) || (!hasOrigin(filters) && !isPromptAnswered);
 
-  // A hidden map cannot animate, so it follows a new postal code or radius once it is shown.
+  // A hidden map cannot animate, so it follows a new origin or radius once it is shown.
   useEffect(() => {
-    if (isFocused && origin.region && origin.region !== shownOriginRef.current) {
-      shownOriginRef.current = origin.region;
-      mapRef.current?.animateToRegion(origin.region);
+    if (isFocused && searchedRegion !== shownRegionRef.current) {
+      shownRegionRef.current = searchedRegion;
+      mapRef.current?.animateToRegion(searchedRegion);
     }
-  }, [isFocused, origin.region]);
+  }, [isFocused, searchedRegion]);
 
   const clearSelection = useCallback(() => setSelection(null), []);
 
@@ -59,15 +72,20 @@ const SetMap = ({ filters, origin, initialCenter }) => {
     setIsPromptAnswered(true);
   };
 
-  const renderPin = (pin, { onImageLoad }) => (
-    <MapPin pin={pin} isSelected={pin.id === selectedPin?.id} onImageLoad={onImageLoad} />
+  const renderPin = (pin, { redrawMarker }) => (
+    <MapPin
+      photo={pin.photo}
+      count={pin.count}
+      isSelected={pin.id === selectedPin?.id}
+      onAppearanceChange={redrawMarker}
+    />
   );
 
   return (
     <View style={tw`flex-1 overflow-hidden`}>
       <MapView
         ref={mapRef}
-        initialRegion={initialCenter.region}
+        initialRegion={initialRegion}
         onRegionChangeComplete={(nextRegion) => setRegion(normalizeRegion(nextRegion))}
         pins={pins}
         renderPin={renderPin}
@@ -84,7 +102,15 @@ const SetMap = ({ filters, origin, initialCenter }) => {
           locator={locator}
           onScale={(factor) => mapRef.current.animateToRegion(scaleRegion(region, factor))}
         >
-          {isPromptVisible && <LocationPrompt locator={locator} onDismiss={handleDismissPrompt} />}
+          {isPromptVisible && (
+            <LocationPrompt
+              title="See sets near you"
+              locator={locator}
+              onEnterPlace={() => openFilters()}
+              onDismiss={handleDismissPrompt}
+              style={tw`column shadow-floating`}
+            />
+          )}
         </MapControls>
       )}
     </View>

@@ -52,7 +52,3 @@ export function createPins(clusters, pinWidthDegrees) {
     };
   });
 }
-
-export function isInBounds({ lat, lng }, { west, south, east, north }) {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}

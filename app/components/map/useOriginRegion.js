@@ -1,16 +1,16 @@
 import { DEFAULT_RADIUS_MI } from '@scanline-scout/common/limits.js';
 import { useMemo } from 'react';
+import { useOriginPlace } from '../../service/places.js';
 import { hasRadius } from '../../utils/filters.js';
-import { usePlace } from '../filters/usePlace.js';
 import { getRegionAround } from './regions.js';
 
-/** Returns the `region` that the filters' postal code and radius cover, or null without them. */
+/** Returns the `region` that the filters' origin and radius cover, or null while it is unknown. */
 export function useOriginRegion(filters) {
-  const { data: place, isLoading } = usePlace(filters);
+  const { lat, lng } = useOriginPlace(filters);
   const radiusMi = hasRadius(filters) ? filters.radiusMi : DEFAULT_RADIUS_MI;
   const region = useMemo(
-    () => (place ? getRegionAround(place, radiusMi) : null),
-    [place, radiusMi],
+    () => (lat === undefined ? null : getRegionAround({ lat, lng }, radiusMi)),
+    [lat, lng, radiusMi],
   );
-  return { region, radiusMi, isLoading };
+  return { region, radiusMi };
 }

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PIN_SIZE } from '../../constants/map.js';
-import { fetchClusters } from '../../service/map.js';
+import { useClusters } from '../../service/map.js';
 import { createPins } from './pins.js';
 import { convertRegionToViewport } from './regions.js';
 
@@ -11,12 +10,7 @@ import { convertRegionToViewport } from './regions.js';
 export function usePins(filters, region) {
   const { width } = useWindowDimensions();
   const params = { ...filters, ...convertRegionToViewport(region) };
-  const query = useQuery({
-    queryKey: ['map', params],
-    queryFn: ({ signal }) => fetchClusters(params, { signal }),
-    placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
-  });
+  const query = useClusters(params, useIsFocused());
   const pinWidthDegrees = (region.longitudeDelta * PIN_SIZE) / width;
   const pins = useMemo(
     () => createPins(query.data ?? [], pinWidthDegrees),

@@ -1,4 +1,8 @@
-import { COUNTRY_CODES, getCountryName } from '@scanline-scout/common/countries.js';
+import {
+  COUNTRY_CODES,
+  findCountryByAlias,
+  getCountryName,
+} from '@scanline-scout/common/countries.js';
 import { useState } from 'react';
 import CountryPicker from 'react-native-country-picker-modal';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -9,6 +13,12 @@ import Sheet from './Sheet.js';
 const CountryField = ({ value, onChange, ...fieldProps }) => {
   const { tw, colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+
+  const handleOpen = () => {
+    setSearchText('');
+    setIsOpen(true);
+  };
 
   const handleSelect = (country) => {
     setIsOpen(false);
@@ -18,8 +28,13 @@ const CountryField = ({ value, onChange, ...fieldProps }) => {
   const renderSearchField = (filter) => (
     <SearchField
       label="Search countries"
-      value={filter.value}
-      onChangeText={filter.onChangeText}
+      value={searchText}
+      onChangeText={(text) => {
+        setSearchText(text);
+        // The picker searches only English names.
+        const country = findCountryByAlias(text);
+        filter.onChangeText(country ? getCountryName(country) : text);
+      }}
       style={tw`mx-4 mb-2 flex-1`}
     />
   );
@@ -29,7 +44,7 @@ const CountryField = ({ value, onChange, ...fieldProps }) => {
       <SelectField
         label="Country"
         value={getCountryName(value)}
-        onPress={() => setIsOpen(true)}
+        onPress={handleOpen}
         {...fieldProps}
       />
       <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title="Choose a country" isTall>

@@ -16,8 +16,8 @@ const MAP_OPTIONS = {
   trackResize: false,
   worldCopyJump: true,
 };
-// Only Android's bitmap markers need a redraw once their image has loaded.
-const PIN_CALLBACKS = { onImageLoad() {} };
+// Only Android's bitmap markers have to be redrawn.
+const PIN_CALLBACKS = { redrawMarker() {} };
 
 function convertRegionToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return [

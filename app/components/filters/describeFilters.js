@@ -1,3 +1,0 @@
-export { describeFilters } from '../../utils/describeFilters.js';
-
-export const SOURCE_LABELS = { marketplace: 'Listings', community: 'Community finds' };

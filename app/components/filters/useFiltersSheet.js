@@ -1,1 +1,0 @@
-export { FiltersSheetContext, useFiltersSheet } from '../../context/FiltersSheetContext.js';
