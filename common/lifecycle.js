@@ -4,20 +4,32 @@ import { DAY_MS, HOUR_MS } from './durations.js';
 // `now` is a Date or epoch milliseconds. A set's timestamps are Dates or ISO strings.
 
 const ENDED_RETENTION_MS = DAY_MS;
-const UNCONFIRMED_AFTER_MS = 6 * HOUR_MS;
+export const UNCONFIRMED_AFTER_MS = 6 * HOUR_MS;
 export const MISS_COUNT_TO_END = 2;
+const OPEN_STATUSES = ['active', 'spotted'];
 
 function getEpochMs(time) {
   return new Date(time).getTime();
 }
 
-/** Returns when `set` ended, or null while it is live. An auction ends by the clock alone. */
+function isPast(time, now) {
+  return Boolean(time) && getEpochMs(time) <= getEpochMs(now);
+}
+
+/** How long a spotted find counts as available after it was last seen. */
+export function getFindLifetimeMs(venue) {
+  return (venue === 'curb' ? 3 : 14) * DAY_MS;
+}
+
+/** True for a find that ended because nobody confirmed it, which does not mean that it is gone. */
+export function hasLapsed(set, now) {
+  return isPast(set.lapsesAt, now);
+}
+
+/** Returns when `set` ended, or null while it is live. Auctions end and finds lapse by the clock. */
 export function getEndedAt(set, now) {
-  if (set.endedAt) {
-    return set.endedAt;
-  }
-  const isAuctionOver = set.auctionEndsAt && getEpochMs(set.auctionEndsAt) <= getEpochMs(now);
-  return isAuctionOver ? set.auctionEndsAt : null;
+  const scheduledEnd = set.auctionEndsAt ?? set.lapsesAt;
+  return set.endedAt ?? (isPast(scheduledEnd, now) ? scheduledEnd : null);
 }
 
 export function hasEnded(set, now) {
@@ -25,7 +37,16 @@ export function hasEnded(set, now) {
 }
 
 export function getCurrentStatus(set, now) {
-  return set.status === 'active' && hasEnded(set, now) ? 'ended' : set.status;
+  return OPEN_STATUSES.includes(set.status) && hasEnded(set, now) ? 'ended' : set.status;
+}
+
+/** True when a collector can expect to buy or fetch `set`. */
+export function isAvailable(set, now) {
+  return (
+    OPEN_STATUSES.includes(getCurrentStatus(set, now)) &&
+    !set.isSuspended &&
+    !isPast(set.availableUntil, now)
+  );
 }
 
 /** Sets that ended at or before the returned time are no longer in the Feed or on the Map. */

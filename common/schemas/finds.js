@@ -1,4 +1,5 @@
 import { DEFAULT_COUNTRY } from '../countries.js';
+import { VENUES } from '../enums.js';
 import { MAX_BODY_LENGTH, MAX_PHOTO_COUNT, MAX_QUERY_LENGTH, MAX_TITLE_LENGTH } from '../limits.js';
 import {
   Joi,
@@ -17,10 +18,12 @@ export const EARLIEST_YEAR = 1930;
 
 export const FUTURE_DATE_MESSAGE = "The date can't be in the future.";
 export const PRICE_RANGE_MESSAGE = 'Price must be between 0 and 1,000,000.';
-export const TITLE_MESSAGE = 'Choose a model, or describe the set in a few words.';
-const LOCATION_MESSAGE = 'Say where you found it: your location, a postal code or a town.';
+export const TITLE_MESSAGE = 'Add a photo, choose a model, or describe the set in a few words.';
+export const LOCATION_MESSAGE = 'Say where you found it: your location, a postal code or a town.';
 
 const MAX_REVISION = 1_000_000;
+const MAX_DETAIL_LENGTH = 200;
+const MAX_HOURS = 1_000_000;
 
 function isCalendarDate(date) {
   // Date accepts February 30 and rolls it over, so the round trip is the real check.
@@ -61,6 +64,7 @@ const locationField = Joi.object({
     .empty(['', null])
     .when('country', { not: Joi.exist(), then: Joi.strip() }),
   place: townField.empty(['', null]),
+  precision: keywordField.valid('town').empty(['', null]).label('Precision'),
 })
   .and('lat', 'lng')
   .or('lat', 'postalCode', 'place')
@@ -92,45 +96,98 @@ const entryKeys = {
 };
 
 // The upper limit depends on the currency, which the server may have to look up.
-const priceKeys = {
-  pricePaidCents: Joi.number()
-    .integer()
-    .min(0)
-    .allow(null)
-    .label('Price paid')
-    .messages({ 'number.min': PRICE_RANGE_MESSAGE, 'number.unsafe': PRICE_RANGE_MESSAGE }),
+const centsField = Joi.number()
+  .integer()
+  .min(0)
+  .allow(null)
+  .messages({ 'number.min': PRICE_RANGE_MESSAGE, 'number.unsafe': PRICE_RANGE_MESSAGE });
+
+/** What an owner notes about a set. Nobody else sees these. */
+export const itemDetailKeys = {
+  serialNumber: singleLineTextField.max(MAX_DETAIL_LENGTH).allow('', null).label('Serial number'),
+  manufacturedOn: Joi.string()
+    .trim()
+    .pattern(/^(19[3-9]|20[0-2])\d(-(0[1-9]|1[0-2]))?$/)
+    .allow('', null)
+    .label('Month of manufacture')
+    .messages({ 'string.pattern.base': 'Month of manufacture must be like 1998-03, or a year.' }),
+  itemCondition: singleLineTextField.max(MAX_DETAIL_LENGTH).allow('', null).label('Condition'),
+  hours: Joi.number().integer().min(0).max(MAX_HOURS).allow(null).label('Hours'),
+  repairNotes: notesField.label('Repair notes'),
+};
+export const ITEM_DETAIL_FIELDS = Object.keys(itemDetailKeys);
+
+const purchaseKeys = {
+  ...entryKeys,
+  ...itemDetailKeys,
+  pricePaidCents: centsField.label('Price paid'),
   currency: currencyField.empty(['', null]),
+  isPrivate: Joi.boolean().label('Only me'),
 };
 
-/** The body of `PATCH /sets/:id`. An omitted field keeps its value. */
-export const findChangesSchema = Joi.object({
+const findKeys = {
+  ...purchaseKeys,
   kind: kindField,
   modelId: idField.allow(null).label('Model'),
   title: titleField.allow('', null),
-  location: locationField,
-  ...entryKeys,
-  ...priceKeys,
+  location: locationField.empty(null),
+  venue: keywordField
+    .valid(...VENUES)
+    .allow(null)
+    .label('Venue'),
+  priceCents: centsField.label('Price'),
+  // Shared text is often a sentence around the link. The server extracts it.
+  url: singleLineTextField.max(MAX_BODY_LENGTH).allow('', null).label('Link'),
+};
+
+const loggedAtField = Joi.date()
+  .iso()
+  .min(`${EARLIEST_YEAR}-01-01`)
+  .empty(null)
+  .label('Logging time');
+
+/** An omitted field keeps its value. `expected` holds the values that the form started from. */
+function createChangesSchema(keys) {
+  const expectedKeys = Object.entries(keys).map(([name, field]) => [
+    name,
+    field.empty().allow(null),
+  ]);
+  return Joi.object({
+    ...submissionKeys,
+    ...keys,
+    expected: Joi.object(Object.fromEntries(expectedKeys)).label('Expected values'),
+  });
+}
+
+export const findChangesSchema = createChangesSchema(findKeys).keys({
+  deletePurchase: Joi.boolean(),
 });
 
-export const newFindSchema = findChangesSchema.keys({
+export const newFindSchema = Joi.object({
   ...submissionKeys,
+  ...findKeys,
   kind: kindField.default('spotted'),
-  location: locationField.required(),
+  location: findKeys.location.when('isPrivate', { is: true, otherwise: Joi.required() }),
+  loggedAt: loggedAtField,
 });
 
 export const sightingSchema = Joi.object({
   ...submissionKeys,
   ...entryKeys,
   sighting: sightingField,
-  loggedAt: Joi.date().iso().empty(null).label('Logging time'),
+  loggedAt: loggedAtField,
   location: locationField.empty(null),
 });
 
-export const acquisitionSchema = Joi.object({
-  ...submissionKeys,
-  ...entryKeys,
-  ...priceKeys,
+export const acquisitionSchema = createChangesSchema(purchaseKeys).keys({
   onlyIfAbsent: Joi.boolean(),
 });
 
-export const saleSchema = Joi.object({ date: entryKeys.date });
+/** The body of `PATCH /entries/:eventId`. A field that the entry does not have is ignored. */
+export const entryChangesSchema = createChangesSchema({
+  ...purchaseKeys,
+  sighting: sightingField.empty().allow(null),
+  location: locationField.allow(null),
+});
+
+export const saleSchema = Joi.object({ ...submissionKeys, date: entryKeys.date });

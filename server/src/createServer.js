@@ -5,7 +5,6 @@ import Fastify from 'fastify';
 import { registerAccountDeletionRoutes } from './accountDeletion/routes.js';
 import { authenticateToken } from './accounts/authenticateToken.js';
 import { registerAccountRoutes } from './accounts/routes.js';
-import { registerCollectionRoutes } from './collection/routes.js';
 import { registerCommentRoutes } from './comments/routes.js';
 import { registerConversationRoutes } from './conversations/routes.js';
 import { registerDeploymentRoutes } from './deployment/routes.js';
@@ -28,6 +27,7 @@ import { createRealtime } from './realtime/createRealtime.js';
 import { registerReportRoutes } from './reports/routes.js';
 import { registerSavedSearchRoutes } from './savedSearches/routes.js';
 import { registerSetDetailRoutes } from './setDetail/routes.js';
+import { readSetDetail } from './setDetail/setDetail.js';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 // Long enough to receive a photo over a weak mobile connection.
@@ -36,7 +36,6 @@ const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 const ROUTE_REGISTRARS = [
   registerAccountDeletionRoutes,
   registerAccountRoutes,
-  registerCollectionRoutes,
   registerCommentRoutes,
   registerConversationRoutes,
   registerDeploymentRoutes,
@@ -57,7 +56,8 @@ const ROUTE_REGISTRARS = [
 
 /**
  * Builds the HTTP and socket server from `services`: `{settings, logger, database, clock, adapters,
- * mailer, pushSender}`. Routes also receive `rateLimiter` and `realtime`.
+ * mailer, pushSender}`. Routes also receive `rateLimiter`, `realtime` and `readSetDetail`, which
+ * lower layers answer their writes with.
  */
 export async function createServer(services) {
   const { settings, logger, clock } = services;
@@ -84,6 +84,7 @@ export async function createServer(services) {
     ...services,
     rateLimiter: createRateLimiter(services.database),
     realtime: createRealtime(app, services),
+    readSetDetail,
   };
   for (const registerRoutes of ROUTE_REGISTRARS) {
     // A scope per feature keeps its plugins and body parsers away from other routes.

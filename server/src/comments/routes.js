@@ -4,7 +4,8 @@ import { runInTransaction } from '../database/transaction.js';
 import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { lockSet, resolveSetId } from '../sets/setQueries.js';
+import { lockSet } from '../sets/setLocks.js';
+import { resolveSetId } from '../sets/setQueries.js';
 import { deleteComment, insertComment, readCommentPage, readComments } from './commentQueries.js';
 
 export const COMMENT_RATE_LIMIT = { name: 'comments', limit: 40, windowMs: 10 * MINUTE_MS };

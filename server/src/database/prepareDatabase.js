@@ -1,16 +1,18 @@
 import { fileURLToPath } from 'node:url';
 import { runner as runMigrations } from 'node-pg-migrate';
 import sql from 'sql-template-tag';
+import { refreshOutdatedSets } from '../sets/refreshOutdatedSets.js';
 import { loadStarterCatalog } from '../models/starterCatalog.js';
 import { OperatorError } from '../operatorError.js';
 import { loadBundledPlaces } from '../places/loadBundledPlaces.js';
 import { runInTransaction } from './transaction.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const START_UP_REFRESH_MS = 15_000;
 
 const BUNDLED_DATASETS = [
   { name: 'places', load: loadBundledPlaces },
-  { name: 'starter-catalog', load: loadStarterCatalog },
+  { name: 'starter-catalog-2', load: loadStarterCatalog },
 ];
 
 async function migrateSchema({ database, logger }) {
@@ -52,4 +54,6 @@ export async function prepareDatabase(services) {
   for (const dataset of BUNDLED_DATASETS) {
     await loadDatasetOnce(services, dataset);
   }
+  // A job continues with the older sets of a large database.
+  await refreshOutdatedSets(services, { signal: AbortSignal.timeout(START_UP_REFRESH_MS) });
 }

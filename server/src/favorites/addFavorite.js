@@ -1,6 +1,7 @@
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/apiError.js';
-import { lockSet, readSetPage } from '../sets/setQueries.js';
+import { lockSet } from '../sets/setLocks.js';
+import { readSetPage } from '../sets/setQueries.js';
 import { countFavorites, upsertFavorite } from './favoriteQueries.js';
 
 // Bounds GET /favorites/ids, which is not paged.

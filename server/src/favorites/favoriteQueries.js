@@ -1,7 +1,15 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
-import { IS_SET_VISIBLE, readSetPage } from '../sets/setQueries.js';
+import { IS_SET_VISIBLE, buildMemberSetIds, readSetPage } from '../sets/setQueries.js';
+
+/** A favorite keeps the id that it was made with. This follows merges, with one row per set. */
+function buildFavoritesRelation(userId) {
+  return sql`(
+    SELECT coalesce(merged_into, id) AS set_id, min(created_at) AS created_at
+    FROM favorites JOIN sets ON sets.id = set_id WHERE user_id = ${userId} GROUP BY 1
+  ) AS favorites`;
+}
 
 /** Reads a page of the user's favorites, newest first. Ended and sold sets stay in it. */
 export async function readFavoritePage(database, { userId, cursor, now, origin }) {
@@ -9,8 +17,8 @@ export async function readFavoritePage(database, { userId, cursor, now, origin }
     database,
     sql`
       SELECT set_id AS id, favorites.created_at AS "favoritedAt"
-      FROM favorites JOIN sets ON sets.id = favorites.set_id
-      WHERE user_id = ${userId} AND ${IS_SET_VISIBLE}
+      FROM ${buildFavoritesRelation(userId)} JOIN sets ON sets.id = favorites.set_id
+      WHERE ${IS_SET_VISIBLE}
         ${buildCursorClause(cursor, sql`favorites.created_at`, sql`set_id`)}
       ORDER BY favorites.created_at DESC, set_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
@@ -20,7 +28,7 @@ export async function readFavoritePage(database, { userId, cursor, now, origin }
 export async function listFavoriteIds(database, userId) {
   const rows = await queryRows(
     database,
-    sql`SELECT set_id AS "setId" FROM favorites WHERE user_id = ${userId} ORDER BY set_id`,
+    sql`SELECT set_id AS "setId" FROM ${buildFavoritesRelation(userId)} ORDER BY set_id`,
   );
   return rows.map((row) => row.setId);
 }
@@ -46,16 +54,9 @@ export function upsertFavorite(database, { userId, setId, now }) {
 
 /** Follows merges like `lockSet`, but a hidden or deleted set is no error. */
 export async function deleteFavorite(database, { userId, setId }) {
+  const survivorId = sql`(SELECT coalesce(merged_into, id) FROM sets WHERE id = ${setId})`;
   await database.query(sql`
     DELETE FROM favorites
     WHERE user_id = ${userId}
-      AND set_id IN (${setId}, (SELECT merged_into FROM sets WHERE id = ${setId}))`);
-}
-
-export async function moveFavorites(transaction, { fromSetId, toSetId }) {
-  await transaction.query(sql`
-    WITH moved AS (DELETE FROM favorites WHERE set_id = ${fromSetId} RETURNING user_id, created_at)
-    INSERT INTO favorites (user_id, set_id, created_at)
-    SELECT user_id, ${toSetId}, created_at FROM moved
-    ON CONFLICT DO NOTHING`);
+      AND set_id = ANY(${buildMemberSetIds(survivorId)})`);
 }

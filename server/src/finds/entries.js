@@ -1,85 +1,109 @@
-import sql from 'sql-template-tag';
-import { buildUserSummary } from '../accounts/userSummary.js';
-import { queryFirstRow, queryRows } from '../database/query.js';
-import { attachPhotos } from '../media/attachments.js';
-import { releasePhotos } from '../media/photoQueries.js';
-import { insertSetEvent } from '../sets/eventQueries.js';
+import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
+import { refreshSets } from '../sets/refreshSets.js';
+import { lockSets } from '../sets/setLocks.js';
+import { editPurchase } from './collectionWrites.js';
+import { getEntryPermissions, listClaimedPurchases } from './entryPermissions.js';
+import { listEntries, listEntrySetIds } from './entryQueries.js';
+import { resolveEntryDate } from './entryValues.js';
+import { updateFindVisibility } from './findRecords.js';
+import { isLeadingFind } from './ownRecords.js';
+import {
+  deletePurchases,
+  deleteSale,
+  savePurchases,
+  updatePurchaseVisibility,
+  updateSaleDate,
+  updateSaleVisibility,
+} from './purchaseRecords.js';
+import { resolveChanges } from './resolveChanges.js';
+import { updateSightingVisibility } from './sightingRecords.js';
+import { deleteSighting, editSighting } from './sightings.js';
+import { lockRecords } from './userWrite.js';
 
-// An entry is a `logged`, `acquired` or `sold` event that a collector wrote. No other event has
-// `data.date`. An entry owns the photos in its `data.photos`.
-
-function omitEmptyValues(data) {
-  return Object.fromEntries(Object.entries(data).filter(([, value]) => value?.length > 0));
+async function editSale({ transaction, now }, sale, input) {
+  const { date = sale.date } = resolveChanges({ date: sale.date }, input);
+  await updateSaleDate(transaction, sale.id, resolveEntryDate(date, now));
 }
 
-/** Attaches the `keys` that are not among `previousKeys`, and releases those that were dropped. */
-export async function replacePhotos({ transaction, user }, { previousKeys = [], keys = [] }) {
-  await attachPhotos(transaction, { keys, previousKeys, userId: user.id });
-  await releasePhotos(
-    transaction,
-    previousKeys.filter((key) => !keys.includes(key)),
-  );
+const ENTRY_TYPES = {
+  find: { updateVisibility: updateFindVisibility },
+  sighting: {
+    edit: (context, { entry }, input) => editSighting(context, entry, input),
+    delete: deleteSighting,
+    updateVisibility: updateSightingVisibility,
+  },
+  purchase: {
+    edit: (context, { records, entry }, input) => editPurchase(context, records, entry, input),
+    delete: ({ transaction }, entry) => deletePurchases(transaction, [entry]),
+    updateVisibility: updatePurchaseVisibility,
+  },
+  sale: {
+    edit: (context, { entry }, input) => editSale(context, entry, input),
+    delete: ({ transaction }, entry) => deleteSale(transaction, entry.id),
+    updateVisibility: updateSaleVisibility,
+  },
+};
+
+/**
+ * Runs `operation({records, entry})` under the set's lock, refreshes the set and returns its id.
+ * Returns null when there is no such entry.
+ */
+async function changeEntry(context, eventId, operation) {
+  const { transaction, now } = context;
+  // After an undone merge, one sale can belong to two sets.
+  const setIds = await listEntrySetIds(transaction, [eventId]);
+  await lockSets(transaction, setIds);
+  const records = setIds.length > 0 && (await lockRecords(context, setIds[0]));
+  const entry = records && listEntries(records).find(({ id }) => id === eventId);
+  if (!entry) {
+    return null;
+  }
+  await operation({ records, entry });
+  await refreshSets(transaction, setIds, { now });
+  return records.setId;
 }
 
-/** Returns the new event's id. */
-export async function insertEntry(context, { setId, kind, data, at = context.now }) {
-  await replacePhotos(context, { keys: data.photos });
-  return insertSetEvent(context.transaction, {
-    setId,
-    kind,
-    data: omitEmptyValues(data),
-    userId: context.user.id,
-    at,
+/** Edits the user's sighting, purchase or sale. Returns `{setId}`. */
+export async function editEntry(context, { eventId, ...input }) {
+  const setId = await changeEntry(context, eventId, async ({ records, entry }) => {
+    if (!getEntryPermissions(records, entry, context.user.id).canEdit) {
+      throw createForbiddenError();
+    }
+    await ENTRY_TYPES[entry.entryType].edit(context, { records, entry }, input);
+  });
+  if (!setId) {
+    throw createNotFoundError('entry');
+  }
+  return { setId };
+}
+
+/** Deletes the user's entry, or rejects another's claim on their find. Repeating it changes nothing. */
+export async function deleteEntry(context, eventId) {
+  await changeEntry(context, eventId, async ({ records, entry }) => {
+    const { canDelete, canReject } = getEntryPermissions(records, entry, context.user.id);
+    if (canDelete) {
+      await ENTRY_TYPES[entry.entryType].delete(context, entry);
+    } else if (canReject) {
+      const purchases = listClaimedPurchases(records, entry);
+      await savePurchases(
+        context.transaction,
+        purchases.map((purchase) => ({ ...purchase, isRejected: true })),
+      );
+    } else {
+      throw createForbiddenError();
+    }
   });
 }
 
-/** Applies `changes` to an entry's data. Undefined keeps a value, and an empty value removes it. */
-export async function updateEntry(context, eventId, changes) {
-  const { transaction } = context;
-  const event = await queryFirstRow(
-    transaction,
-    sql`SELECT data FROM set_events WHERE id = ${eventId}`,
-  );
-  const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
-  const data = omitEmptyValues({ ...event.data, ...Object.fromEntries(definedChanges) });
-  await replacePhotos(context, { previousKeys: event.data.photos, keys: data.photos });
-  await transaction.query(sql`UPDATE set_events SET data = ${data} WHERE id = ${eventId}`);
-}
-
-/** Deletes the events that match the SQL `condition`, with their photos and dependent rows. */
-export async function deleteEntries(transaction, condition) {
-  const events = await queryRows(
-    transaction,
-    sql`DELETE FROM set_events WHERE ${condition} RETURNING data -> 'photos' AS photos`,
-  );
-  await releasePhotos(
-    transaction,
-    events.flatMap((event) => event.photos ?? []),
-  );
-}
-
-export function deleteEntry(transaction, eventId) {
-  return deleteEntries(transaction, sql`id = ${eventId}`);
-}
-
-/** Reads the publicly visible entries among `eventIds`, in no particular order. */
-export function readEntries(database, eventIds) {
-  return queryRows(
-    database,
-    sql`
-      SELECT events.id, set_id AS "setId", kind, data, at, user_id AS "userId",
-        ${buildUserSummary(sql`events.user_id`)} AS "user"
-      FROM set_events AS events JOIN sets ON sets.id = events.set_id
-      WHERE events.id = ANY(${eventIds}::bigint[]) AND data ->> 'date' IS NOT NULL
-        AND events.hidden_at IS NULL AND sets.hidden_at IS NULL`,
-  );
-}
-
-/** Hides an entry and releases its photos. The row stays, because private rows cascade from it. */
-export async function hideEntry(transaction, { eventId, now }) {
-  const [entry] = await readEntries(transaction, [eventId]);
-  await releasePhotos(transaction, entry?.data.photos ?? []);
-  await transaction.query(
-    sql`UPDATE set_events SET hidden_at = ${now}, data = data - 'photos' WHERE id = ${eventId}`,
+/**
+ * Hides an entry, or shows it again. A find that describes its set loses only its row in the
+ * history. Any other find is shown only there, so its title, photos and place go with that row.
+ */
+export function updateEntryVisibility(context, eventId, { isHidden }) {
+  return changeEntry(context, eventId, ({ records, entry }) =>
+    ENTRY_TYPES[entry.entryType].updateVisibility(context.transaction, eventId, {
+      hiddenAt: isHidden ? context.now : null,
+      isContentHidden: isHidden && !isLeadingFind(records, entry),
+    }),
   );
 }

@@ -9,8 +9,7 @@ async function resolvePosition(database, location) {
   return { ...point, locality: town?.locality ?? null, country: town?.country ?? null };
 }
 
-/** Returns the only form of `location` that may be published: `{lat, lng, locality, country}`. */
-export async function resolvePublicPlace(database, location) {
+async function resolveRoundedPlace(database, location) {
   if (location.lat !== undefined) {
     return resolvePosition(database, location);
   }
@@ -18,4 +17,16 @@ export async function resolvePublicPlace(database, location) {
     ? await resolvePostalCode(database, location)
     : await resolveTown(database, location);
   return { ...roundCoordinates(place), locality: place.locality, country: place.country };
+}
+
+/** Returns the only form of `location` that may be published: `{lat, lng, locality, country}`. */
+export async function resolvePublicPlace(database, location) {
+  const place = await resolveRoundedPlace(database, location);
+  if (location.precision !== 'town') {
+    return place;
+  }
+  const town = await findNearestPlace(database, place);
+  // Far from every town, whole degrees reveal as little.
+  const center = town ?? { lat: Math.round(place.lat), lng: Math.round(place.lng) };
+  return { ...place, ...roundCoordinates(center) };
 }

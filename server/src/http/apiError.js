@@ -26,3 +26,10 @@ export function createForbiddenError() {
 export function createNotFoundError(noun) {
   return new ApiError(404, 'not_found', `We couldn't find that ${noun}.`);
 }
+
+/** `conflicts` maps each field that someone else changed to its stored value. */
+export function createEditConflictError(conflicts) {
+  const message = 'Someone else changed this while you were editing.';
+  const fields = Object.fromEntries(Object.keys(conflicts).map((field) => [field, message]));
+  return Object.assign(new ApiError(409, 'edit_conflict', message, fields), { conflicts });
+}

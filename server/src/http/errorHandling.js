@@ -23,13 +23,13 @@ export function convertToApiError(error) {
 }
 
 export function sendError(error, request, reply) {
-  const { statusCode, headers, code, message, fields } = convertToApiError(error);
+  const { statusCode, headers, code, message, fields, conflicts } = convertToApiError(error);
   if (statusCode >= 500) {
     // An ApiError's own message is written for users. Its cause is what the operator needs.
     const loggedError = error instanceof ApiError ? (error.cause ?? error) : error;
     request.log.error({ err: loggedError }, 'Request failed');
   }
-  return reply.code(statusCode).headers(headers).send({ error: code, message, fields });
+  return reply.code(statusCode).headers(headers).send({ error: code, message, fields, conflicts });
 }
 
 export function registerErrorHandlers(app) {

@@ -22,9 +22,9 @@ async function ingestMarketplace(services, adapter, signal) {
 
 /** Applies the marketplaces in settings, then runs those that are due, concurrently. */
 async function ingestMarketplaces(services, { signal } = {}) {
-  const { database, adapters } = services;
-  await enableMarketplaces(database, adapters);
-  await disableOtherMarketplaces(database, adapters);
+  const { adapters } = services;
+  await enableMarketplaces(services);
+  await disableOtherMarketplaces(services);
   await Promise.all(adapters.map((adapter) => ingestMarketplace(services, adapter, signal)));
 }
 

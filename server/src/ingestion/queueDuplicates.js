@@ -29,7 +29,7 @@ export async function queueDuplicates(transaction, setIds, now) {
           AND NOT other.marketplaces && sets.marketplaces
         ORDER BY other.first_seen_at, other.id LIMIT 1
       ) AS counterpart
-      WHERE sets.id = ANY(${batch}::bigint[]) AND sets.ended_at IS NULL AND sets.hidden_at IS NULL
+      WHERE sets.id = ANY(${batch}::bigint[]) AND sets.ended_at IS NULL AND sets.visibility = 'public'
       ON CONFLICT DO NOTHING`);
   }
 }

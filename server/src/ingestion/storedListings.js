@@ -1,18 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { visitInTimeSlices } from '../listings/batches.js';
-import { hasPriceChanged } from '../listings/listingContent.js';
-import {
-  buildChangeEvents,
-  deleteEndingEvents,
-  insertListingEvents,
-  isEnding,
-  isEndingAmended,
-  isRevival,
-} from '../listings/listingEvents.js';
+import { insertPriceChanges, isEnding, isRevival } from '../listings/listingEvents.js';
 import { lockListings, updateListings } from '../listings/listingQueries.js';
 import { reconcileListing } from '../listings/reconcileListing.js';
-import { syncSetsWithListings } from '../listings/syncSets.js';
-import { queueAlertCandidates, updateSetPlaces, updateSetTitles } from './setWrites.js';
+import { refreshSets } from '../sets/refreshSets.js';
 
 const VISIBLE_FIELD_NAMES = [
   'title',
@@ -25,7 +16,7 @@ const VISIBLE_FIELD_NAMES = [
   'auctionEndsAt',
 ];
 
-/** Locks the listings, and returns `{before, after, location, place, titleReading}` for each. */
+/** Locks the listings, and returns `{before, after}` for each. */
 async function buildChanges(run, observations) {
   const listings = await lockListings(
     run.transaction,
@@ -36,19 +27,22 @@ async function buildChanges(run, observations) {
   await visitInTimeSlices(observations, (observation) => {
     const before = listingsById.get(observation.key.id);
     const { fields, location } = reconcileListing(before, observation, run);
-    const { titleReading } = observation;
-    changes.push({ before, after: { ...before, ...fields }, location, titleReading });
+    changes.push({ before, after: { ...before, ...fields }, location });
   });
   const places = await run.geocodeLocations(changes.map((change) => change.location));
-  return changes.map((change, index) => ({ place: places[index], ...change }));
+  return changes.map(({ before, after, location }, index) => {
+    // A position is never removed.
+    const isMoved = location && (before.lat === null || places[index].lat !== null);
+    return { before, after: isMoved ? { ...after, ...places[index] } : after };
+  });
 }
 
 function hasFieldChanged({ before, after }, name) {
   return !isDeepStrictEqual(before[name], after[name]);
 }
 
-function hasGainedPlace({ before, place }) {
-  return !before.isPlaced && place.lat !== null;
+function hasGainedPlace({ before, after }) {
+  return before.lat === null && after.lat !== null;
 }
 
 function hasVisibleChange(change) {
@@ -61,52 +55,6 @@ function isFirstMiss({ before, after }) {
   return before.missCount === 0 && after.missCount === 1 && after.status === 'active';
 }
 
-function listAlertCandidates(change) {
-  const { before, after } = change;
-  if (before.status !== 'active' || after.status !== 'active') {
-    return [];
-  }
-  const candidates = [];
-  const hasGainedShipping =
-    !before.detailFields.includes('shipsTo') &&
-    after.detailFields.includes('shipsTo') &&
-    hasFieldChanged(change, 'shipsTo');
-  // Until now the set failed every distance filter, so for those searches it is new.
-  if (hasGainedPlace(change) || hasGainedShipping) {
-    candidates.push({ listingId: after.id, setId: after.setId, previousPriceCents: null });
-  }
-  if (hasPriceChanged(before, after) && after.previousPriceCents !== null) {
-    candidates.push({
-      listingId: after.id,
-      setId: after.setId,
-      previousPriceCents: before.priceCents,
-    });
-  }
-  return candidates;
-}
-
-async function updateSets({ transaction }, changes) {
-  const changedSetIds = changes
-    .filter((change) => hasVisibleChange(change) || hasFieldChanged(change, 'status'))
-    .map(({ after }) => after.setId);
-  await syncSetsWithListings(transaction, changedSetIds);
-  const places = changes
-    .filter((change) => change.location)
-    .map(({ after, place }) => ({ setId: after.setId, listingId: after.id, ...place }));
-  await updateSetPlaces(transaction, places);
-  const titles = changes
-    .filter((change) => hasFieldChanged(change, 'title'))
-    .map(({ after, titleReading: { brand, type, model } }) => ({
-      setId: after.setId,
-      listingId: after.id,
-      title: after.title,
-      brand,
-      type,
-      modelId: model?.id,
-    }));
-  await updateSetTitles(transaction, titles);
-}
-
 /** Applies `observations` to stored listings. Returns the ids of the sets to check for duplicates. */
 export async function updateStoredListings(run, observations) {
   if (observations.length === 0) {
@@ -115,21 +63,16 @@ export async function updateStoredListings(run, observations) {
   const { transaction, summary, now } = run;
   const changes = await buildChanges(run, observations);
 
-  // The events are found by the stored end times, so this precedes the update.
-  await deleteEndingEvents(
-    transaction,
-    changes.filter(isEndingAmended).map(({ after }) => after.id),
-  );
   await updateListings(
     transaction,
     changes.map((change) => change.after),
   );
-  await insertListingEvents(
+  await insertPriceChanges(transaction, changes, now);
+  await refreshSets(
     transaction,
-    changes.flatMap((change) => buildChangeEvents(change, now)),
+    changes.map(({ after }) => after.setId),
+    { now },
   );
-  await updateSets(run, changes);
-  await queueAlertCandidates(transaction, changes.flatMap(listAlertCandidates), now);
 
   const visibleChanges = changes.filter(hasVisibleChange);
   const revivals = changes.filter(isRevival);

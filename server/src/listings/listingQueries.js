@@ -1,13 +1,17 @@
 import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
-import { lockSets, syncSetsWithListings } from './syncSets.js';
+import { lockSets } from '../sets/setLocks.js';
 
 // Each entry is `[property, column, type]`.
 const KEY_COLUMNS = [
-  ['id', 'id', 'bigint'],
   ['setId', 'set_id', 'bigint'],
   ['marketplace', 'marketplace', 'text'],
   ['externalId', 'external_id', 'text'],
+  ['listedAt', 'listed_at', 'timestamptz'],
+  ['firstSeenAt', 'first_seen_at', 'timestamptz'],
+  ['initialPriceCents', 'initial_price_cents', 'integer'],
+  ['initialCurrency', 'initial_currency', 'text'],
+  ['initialIsBid', 'initial_is_bid', 'boolean'],
 ];
 const VALUE_COLUMNS = [
   ['externalUrl', 'external_url', 'text'],
@@ -20,6 +24,12 @@ const VALUE_COLUMNS = [
   ['sellerCurrency', 'seller_currency', 'text'],
   ['bidCount', 'bid_count', 'integer'],
   ['shipsTo', 'ships_to', 'text[]'],
+  ['lat', 'lat', 'float8'],
+  ['lng', 'lng', 'float8'],
+  ['locality', 'locality', 'text'],
+  ['postalCode', 'postal_code', 'text'],
+  ['country', 'country', 'text'],
+  ['isApproximate', 'is_location_approximate', 'boolean'],
   ['status', 'status', 'text'],
   ['auctionEndsAt', 'auction_ends_at', 'timestamptz'],
   ['endsOnDateOnly', 'ends_on_date_only', 'boolean'],
@@ -68,19 +78,8 @@ export async function findListingKeys(database, marketplace, externalIds) {
   return new Map(rows.map((row) => [row.externalId, row]));
 }
 
-/** Reserves `count` pairs of `{id, setId}`, since a new listing and its set refer to each other. */
-export function allocateListingKeys(database, count) {
-  return queryRows(
-    database,
-    sql`
-      SELECT nextval('listings_id_seq') AS id, nextval('sets_id_seq') AS "setId"
-      FROM generate_series(1, ${count})`,
-  );
-}
-
-/** Locks and reads the listings of `keys`, each with its set's `listedAt` and `isPlaced`. */
+/** Locks and reads the listings of `keys`. */
 export async function lockListings(transaction, keys) {
-  // Sets are locked before listings, as in a merge.
   await lockSets(
     transaction,
     keys.map((key) => key.setId),
@@ -88,12 +87,7 @@ export async function lockListings(transaction, keys) {
   const listingIds = keys.map((key) => key.id);
   return queryRows(
     transaction,
-    sql`
-      WITH listings AS MATERIALIZED (
-        SELECT * FROM listings WHERE id = ANY(${listingIds}::bigint[]) FOR NO KEY UPDATE
-      )
-      SELECT ${SELECT_LIST}, sets.listed_at AS "listedAt", sets.lat IS NOT NULL AS "isPlaced"
-      FROM listings JOIN sets ON sets.id = listings.set_id`,
+    sql`SELECT id, ${SELECT_LIST} FROM listings WHERE id = ANY(${listingIds}::bigint[])`,
   );
 }
 
@@ -106,7 +100,7 @@ export function buildListingsInsert(listings) {
 export async function updateListings(transaction, listings) {
   await transaction.query(sql`
     UPDATE listings SET ${ASSIGNMENTS}
-    FROM jsonb_to_recordset(${JSON.stringify(listings)}) AS input(${RECORD_DEFINITION})
+    FROM jsonb_to_recordset(${JSON.stringify(listings)}) AS input(id bigint, ${RECORD_DEFINITION})
     WHERE listings.id = input.id`);
 }
 
@@ -117,9 +111,4 @@ export function countLiveListings(database, marketplace) {
       SELECT count(*) AS "liveCount", count(*) FILTER (WHERE needs_lookup) AS "backlogCount"
       FROM listings WHERE marketplace = ${marketplace} AND status = 'active'`,
   );
-}
-
-export async function moveListings(transaction, { fromSetId, toSetId }) {
-  await transaction.query(sql`UPDATE listings SET set_id = ${toSetId} WHERE set_id = ${fromSetId}`);
-  await syncSetsWithListings(transaction, [toSetId]);
 }

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
+import { refreshSets } from '../sets/refreshSets.js';
 import { splitIntoBatches } from './batches.js';
-import { syncSetsWithListings } from './syncSets.js';
 
 /** Takes the marketplace's run lock until `transaction` ends. Returns false if another holds it. */
 export async function acquireRunLock(transaction, marketplace) {
@@ -15,7 +15,7 @@ export async function acquireRunLock(transaction, marketplace) {
   return isAcquired;
 }
 
-async function setMarketplaceEnabled(transaction, name, isEnabled) {
+async function setMarketplaceEnabled(transaction, name, { isEnabled, now }) {
   await transaction.query(
     sql`UPDATE marketplaces SET is_enabled = ${isEnabled} WHERE name = ${name}`,
   );
@@ -28,9 +28,10 @@ async function setMarketplaceEnabled(transaction, name, isEnabled) {
       ORDER BY id`,
   );
   for (const batch of splitIntoBatches(rows)) {
-    await syncSetsWithListings(
+    await refreshSets(
       transaction,
       batch.map((row) => row.id),
+      { now, isSilent: true },
     );
   }
 }
@@ -43,7 +44,7 @@ export function listMarketplaces(database) {
 }
 
 /** Stores the marketplaces of `adapters`, and returns their suspended sets to the Feed. */
-export async function enableMarketplaces(database, adapters) {
+export async function enableMarketplaces({ database, adapters, clock }) {
   const marketplaces = await listMarketplaces(database);
   for (const { name, label, attribution } of adapters) {
     const stored = marketplaces.find((marketplace) => marketplace.name === name);
@@ -54,20 +55,20 @@ export async function enableMarketplaces(database, adapters) {
     }
     if (stored && !stored.isEnabled) {
       await runInTransaction(database, (transaction) =>
-        setMarketplaceEnabled(transaction, name, true),
+        setMarketplaceEnabled(transaction, name, { isEnabled: true, now: clock.now() }),
       );
     }
   }
 }
 
 /** Suspends the sets of every marketplace that is not among `adapters`. Nothing is ended. */
-export async function disableOtherMarketplaces(database, adapters) {
+export async function disableOtherMarketplaces({ database, adapters, clock }) {
   for (const { name, isEnabled } of await listMarketplaces(database)) {
     if (isEnabled && !adapters.some((adapter) => adapter.name === name)) {
       await runInTransaction(database, async (transaction) => {
         // A server with the old settings may be inserting sets. The next tick suspends those too.
         if (await acquireRunLock(transaction, name)) {
-          await setMarketplaceEnabled(transaction, name, false);
+          await setMarketplaceEnabled(transaction, name, { isEnabled: false, now: clock.now() });
         }
       });
     }

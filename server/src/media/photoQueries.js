@@ -47,16 +47,18 @@ export async function releaseUnattachedPhotos(database, cutoff) {
     WHERE status = 'unattached' AND uploaded_at <= ${cutoff}`);
 }
 
-/** Stops serving the photos of a set, of the sets merged into it, and of its timeline. */
-export async function hideSetPhotos(transaction, setId) {
+/** Applies each `{key, isHidden}` of `photoStates` to an attached or hidden photo. */
+export async function updatePhotoVisibility(transaction, photoStates) {
+  if (photoStates.length === 0) {
+    return;
+  }
+  const keys = photoStates.map((photo) => photo.key);
+  const statuses = photoStates.map((photo) => (photo.isHidden ? 'hidden' : 'attached'));
   await transaction.query(sql`
-    UPDATE photos SET status = 'hidden'
-    WHERE status = 'attached' AND key = ANY(ARRAY(
-      SELECT unnest(sets.photos) FROM sets WHERE id = ${setId} OR merged_into = ${setId}
-      UNION
-      SELECT jsonb_array_elements_text(data -> 'photos') FROM set_events
-      WHERE set_id = ${setId} AND jsonb_typeof(data -> 'photos') = 'array'
-    ))`);
+    UPDATE photos SET status = input.status
+    FROM unnest(${keys}::text[], ${statuses}::text[]) AS input(key, status)
+    WHERE photos.key = input.key AND photos.status IN ('attached', 'hidden')
+      AND photos.status <> input.status`);
 }
 
 export async function listReleasedKeys(database, limit) {

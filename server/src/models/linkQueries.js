@@ -1,50 +1,35 @@
 import sql from 'sql-template-tag';
-import { queryFirstRow, queryRows } from '../database/query.js';
-import { refreshSearchTokens } from '../sets/refreshSearchTokens.js';
+import { defineColumns } from '../database/columns.js';
+import { queryRows } from '../database/query.js';
 
-const LINK_COLUMNS = sql`
-  id, source, title, brand, type, model_id AS "modelId", is_linked_by_user AS "isLinkedByUser",
-  logged_by AS "loggedBy"`;
+const LINK_COLUMNS = defineColumns({
+  setId: 'bigint',
+  modelId: 'bigint',
+  userId: 'bigint',
+  linkedAt: 'timestamptz',
+});
 
-export function readSetLink(database, setId) {
-  return queryFirstRow(database, sql`SELECT ${LINK_COLUMNS} FROM sets WHERE id = ${setId}`);
+/** Stores each `{setId, modelId, userId}` of `links`. A null `modelId` records a removal. */
+export async function saveModelLinks(transaction, links, now) {
+  const rows = links.map((link) => ({ ...link, linkedAt: now }));
+  await transaction.query(sql`
+    INSERT INTO model_links (${LINK_COLUMNS.names}) ${LINK_COLUMNS.selectRows(rows)}
+    ON CONFLICT (set_id) DO UPDATE SET ${LINK_COLUMNS.conflictAssignments}`);
 }
 
-/**
- * Locks and returns the sets that are linked to `modelIds` or match one of `searchQueries`.
- * Sets that another transaction holds are skipped, so this never deadlocks with ingestion.
- */
-export function lockLinkCandidates(transaction, { modelIds, searchQueries }) {
+/** Returns the ids of the sets that are linked to `modelIds` or match one of `searchQueries`. */
+export async function listLinkCandidateIds(database, { modelIds, searchQueries }) {
   // Each branch has its own partial index.
-  return queryRows(
-    transaction,
+  const rows = await queryRows(
+    database,
     sql`
       WITH queries AS (SELECT unnest(${searchQueries}::tsquery[]) AS query)
-      SELECT ${LINK_COLUMNS} FROM sets
-      WHERE id = ANY(ARRAY(
-        SELECT id FROM sets WHERE model_id = ANY(${modelIds}::bigint[])
-        UNION SELECT id FROM queries JOIN sets ON in_feed AND search_tokens @@ query
-        UNION SELECT id FROM queries JOIN sets ON NOT in_feed AND search_tokens @@ query
-      ))
-      FOR NO KEY UPDATE SKIP LOCKED`,
+      SELECT id FROM sets WHERE model_id = ANY(${modelIds}::bigint[])
+      UNION SELECT set_id FROM model_links WHERE model_id = ANY(${modelIds}::bigint[])
+      UNION SELECT id FROM queries JOIN sets ON in_feed AND search_tokens @@ query
+      UNION SELECT id FROM queries JOIN sets ON NOT in_feed AND search_tokens @@ query`,
   );
-}
-
-/** Writes the `modelId`, `brand`, `type` and `isLinkedByUser` of `sets`, and their search tokens. */
-export async function updateSetLinks(transaction, sets) {
-  await transaction.query(sql`
-    UPDATE sets
-    SET (model_id, brand, type, is_linked_by_user) =
-      ("modelId", input.brand, input.type, "isLinkedByUser")
-    FROM json_to_recordset(${JSON.stringify(sets)})
-      AS input(id bigint, "modelId" bigint, brand text, type set_type, "isLinkedByUser" boolean)
-    WHERE sets.id = input.id
-      AND (model_id, sets.brand, sets.type, is_linked_by_user)
-        IS DISTINCT FROM ("modelId", input.brand, input.type, "isLinkedByUser")`);
-  await refreshSearchTokens(
-    transaction,
-    sets.map((set) => set.id),
-  );
+  return rows.map((row) => row.id);
 }
 
 /** Sets `relink_at` of `modelIds`, and returns their `{id, brand, modelNumber, type}`. */

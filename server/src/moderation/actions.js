@@ -1,73 +1,36 @@
-import sql from 'sql-template-tag';
-import { deleteUserSessions } from '../accounts/sessions.js';
-import { banUser } from '../accounts/userQueries.js';
-import { hideComment } from '../comments/commentQueries.js';
-import { hideMessage } from '../conversations/messageQueries.js';
-import { hideEntry } from '../finds/entries.js';
-import { refreshSetStatus } from '../finds/setStatus.js';
-import { hideSetPhotos } from '../media/photoQueries.js';
+import { banUser, unbanUser } from '../accounts/userQueries.js';
+import { mergeSets, unmergeSets } from '../merges/mergeSets.js';
 import { revertRevision } from '../models/revertRevision.js';
-import { awardPoints } from '../points/ledger.js';
+import { awardPoints, revokePoints } from '../points/ledger.js';
 import {
   closeConfirmedDuplicateReports,
   closeReport,
   closeSetReports,
   closeTargetReports,
 } from '../reports/reportQueries.js';
-import { lockSet } from '../sets/setQueries.js';
-import { mergeSets } from './mergeSets.js';
+import { updateTargetVisibility } from './targetVisibility.js';
 
-// An action takes a `context`, `{transaction, moderator, now}`, and a queue item. It also closes
-// the other reports that it resolves. It may return `{hiddenMessage, bannedUserId}`, which the
-// caller publishes to sockets after the commit.
+// `context` is `{transaction, moderator, actionId, now}`. `apply` takes a queue item, and also closes
+// the other reports that it resolves. `undo` takes a log item and the reports that it closed. Either
+// may return `{changedMessage, bannedUserId}`, which are published to sockets after the commit.
 
-async function hideReportedComment(context, comment) {
-  await hideComment(context.transaction, { commentId: comment.id, now: context.now });
-  await closeTargetReports(context, 'comment', comment.id);
+const MERGE_POINTS_REASON = 'duplicate_flag_confirmed';
+
+async function hideTarget(context, { targetType, target }) {
+  await (targetType === 'set'
+    ? closeSetReports(context, target.id)
+    : closeTargetReports(context, targetType, target.id));
+  return updateTargetVisibility(context, { targetType, targetId: target.id, isHidden: true });
 }
 
-async function hideReportedMessage(context, message) {
-  const { transaction, now } = context;
-  const hiddenMessage = await hideMessage(transaction, { messageId: message.id, now });
-  await closeTargetReports(context, 'message', message.id);
-  return { hiddenMessage };
+function unhideTarget(context, { targetType, targetId }) {
+  return updateTargetVisibility(context, { targetType, targetId, isHidden: false });
 }
 
-async function hideReportedSet(context, set) {
-  const { transaction, now } = context;
-  await transaction.query(sql`UPDATE sets SET hidden_at = ${now} WHERE id = ${set.id}`);
-  await hideSetPhotos(transaction, set.id);
-  await closeSetReports(context, set.id);
-}
-
-async function hideReportedEntry(context, entry) {
-  const { transaction, now } = context;
-  const setId = await lockSet(transaction, entry.setId);
-  await hideEntry(transaction, { eventId: entry.id, now });
-  await refreshSetStatus(context, setId);
-  await closeTargetReports(context, 'entry', entry.id);
-}
-
-async function revertReportedRevision(context, revision, { shouldHide }) {
+async function revertTarget(context, { target }) {
   const { transaction, moderator, now } = context;
-  await revertRevision(transaction, { revisionId: revision.id, user: moderator, now, shouldHide });
-  await closeTargetReports(context, 'revision', revision.id);
-}
-
-const HIDE_HANDLERS = {
-  comment: hideReportedComment,
-  message: hideReportedMessage,
-  set: hideReportedSet,
-  entry: hideReportedEntry,
-  revision: (context, revision) => revertReportedRevision(context, revision, { shouldHide: true }),
-};
-
-function hideTarget(context, { targetType, target }) {
-  return HIDE_HANDLERS[targetType](context, target);
-}
-
-function revertTarget(context, { target }) {
-  return revertReportedRevision(context, target, { shouldHide: false });
+  await revertRevision(transaction, { revisionId: target.id, user: moderator, now });
+  await closeTargetReports(context, 'revision', target.id);
 }
 
 async function dismissReport(context, report) {
@@ -80,15 +43,21 @@ async function banAuthor(context, report) {
   const bannedUserId = report.author.id;
   const hideResult = report.actions.includes('hide') ? await hideTarget(context, report) : null;
   await banUser(transaction, bannedUserId, now);
-  await deleteUserSessions(transaction, bannedUserId);
   await closeReport(context, report.id, 'actioned');
   await closeTargetReports(context, 'user', bannedUserId);
   return { ...hideResult, bannedUserId };
 }
 
+async function unbanAuthor(context, logItem) {
+  if (logItem.author) {
+    await unbanUser(context.transaction, logItem.author.id);
+  }
+  return logItem.hidesTarget ? unhideTarget(context, logItem) : null;
+}
+
 async function mergeReportedSets(context, { target, duplicateOf }) {
   const { transaction, now } = context;
-  const setId = await mergeSets(transaction, { duplicate: target, original: duplicateOf, now });
+  const setId = await mergeSets(context, { duplicate: target, original: duplicateOf });
   const confirmedReports = await closeConfirmedDuplicateReports(context, setId);
 
   // Keyed by reporter: flagging the pair from both of its sets is rewarded once.
@@ -98,13 +67,20 @@ async function mergeReportedSets(context, { target, duplicateOf }) {
       .map(({ id, reporterId }) => [reporterId, { userId: reporterId, refId: id }]),
   );
   const awards = [...awardsByReporter.values()];
-  await awardPoints(transaction, { reason: 'duplicate_flag_confirmed', awards, now });
+  await awardPoints(transaction, { reason: MERGE_POINTS_REASON, awards, now });
 }
 
-export const ACTION_HANDLERS = {
-  dismiss: dismissReport,
-  hide: hideTarget,
-  revert: revertTarget,
-  ban: banAuthor,
-  merge: mergeReportedSets,
+async function undoMerge(context, _logItem, reports) {
+  await unmergeSets(context);
+  for (const report of reports) {
+    await revokePoints(context.transaction, { reason: MERGE_POINTS_REASON, refId: report.id });
+  }
+}
+
+export const ACTIONS = {
+  dismiss: { apply: dismissReport },
+  hide: { apply: hideTarget, undo: unhideTarget },
+  revert: { apply: revertTarget },
+  ban: { apply: banAuthor, undo: unbanAuthor },
+  merge: { apply: mergeReportedSets, undo: undoMerge },
 };

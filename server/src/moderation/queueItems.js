@@ -1,5 +1,5 @@
-import { groupByKey } from '../groupByKey.js';
-import { readReportTargets } from '../reports/reportTargets.js';
+import { previewMerge } from '../merges/mergeSets.js';
+import { loadTargets } from '../reports/reportTargets.js';
 
 function listAvailableActions({ targetType, target, duplicateOfSetId, duplicateOf, canBanAuthor }) {
   if (duplicateOfSetId) {
@@ -18,28 +18,28 @@ function listAvailableActions({ targetType, target, duplicateOfSetId, duplicateO
   return actions;
 }
 
-/** Returns a Map of targets for each target type in `reports`. Sets include the other sets. */
-async function readTargetsByType(database, reports, now) {
-  const targetsByType = {};
-  for (const [targetType, group] of groupByKey(reports, (report) => report.targetType)) {
-    const targetIds = group
-      .flatMap((report) => [report.targetId, report.duplicateOfSetId])
-      .filter(Boolean);
-    targetsByType[targetType] = await readReportTargets(database, { targetType, targetIds, now });
-  }
-  return targetsByType;
-}
-
 /** Adds `target`, `duplicateOf` and the available `actions` to each of `reports`. */
 export async function buildQueueItems(database, reports, now) {
-  const targetsByType = await readTargetsByType(database, reports, now);
+  const getTarget = await loadTargets(database, reports, { now });
   return reports.map((report) => {
-    const targets = targetsByType[report.targetType];
     const item = {
       ...report,
-      target: targets.get(report.targetId) ?? null,
-      duplicateOf: targets.get(report.duplicateOfSetId) ?? null,
+      target: getTarget(report.targetType, report.targetId),
+      duplicateOf: getTarget(report.targetType, report.duplicateOfSetId),
     };
     return { ...item, actions: listAvailableActions(item) };
   });
+}
+
+/** Adds `mergePreview` to each of `items`, which is null unless the item can be merged. */
+export async function addMergePreviews(database, items, now) {
+  const previewedItems = [];
+  for (const item of items) {
+    const sets = { duplicate: item.target, original: item.duplicateOf };
+    const mergePreview = item.actions.includes('merge')
+      ? await previewMerge(database, { ...sets, now })
+      : null;
+    previewedItems.push({ ...item, mergePreview });
+  }
+  return previewedItems;
 }

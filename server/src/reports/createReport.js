@@ -1,12 +1,13 @@
 import { createFieldError, createNotFoundError } from '../http/apiError.js';
 import { resolveSetId } from '../sets/setQueries.js';
 import { upsertReport } from './reportQueries.js';
-import { findReportTarget, getTargetAuthorId } from './reportTargets.js';
+import { getTargetAuthorId, getTargetText, loadTargets } from './reportTargets.js';
 
 /** Files the validated report `input`. Only its recipient can report a message. */
 export async function createReport(database, input, { reporterId, now }) {
   const { targetType, targetId } = input;
-  const target = await findReportTarget(database, { targetType, targetId, now });
+  const getTarget = await loadTargets(database, [{ targetType, targetId }], { now });
+  const target = getTarget(targetType, targetId);
   if (!target || (targetType === 'message' && target.recipientId !== reporterId)) {
     throw createNotFoundError(targetType);
   }
@@ -22,6 +23,7 @@ export async function createReport(database, input, { reporterId, now }) {
     targetId: target.id,
     duplicateOfSetId,
     authorId: getTargetAuthorId(targetType, target),
+    reportedText: getTargetText(targetType, target),
     reporterId,
     now,
   });

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { buildUserSummary } from '../accounts/userSummary.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
+import { buildMemberSetIds } from '../sets/setQueries.js';
 
 const REPORT_COLUMNS = sql`
   id, target_type AS "targetType", target_id AS "targetId",
@@ -9,7 +10,8 @@ const REPORT_COLUMNS = sql`
   created_at AS "createdAt"`;
 
 const MODERATOR_COLUMNS = sql`
-  ${REPORT_COLUMNS}, is_automatic AS "isAutomatic",
+  ${REPORT_COLUMNS}, is_automatic AS "isAutomatic", reported_text AS "reportedText",
+  action_id AS "actionId",
   ${buildUserSummary(sql`reporter_id`)} AS reporter, ${buildUserSummary(sql`author_id`)} AS author,
   EXISTS (
     SELECT FROM users WHERE users.id = author_id AND role = 'user' AND banned_at IS NULL
@@ -18,20 +20,23 @@ const MODERATOR_COLUMNS = sql`
 /** Inserts a report, or updates the text of the reporter's open report on the same target. */
 export function upsertReport(
   database,
-  { targetType, targetId, duplicateOfSetId, authorId, reporterId, reason, note, now },
+  { targetType, targetId, duplicateOfSetId, authorId, reporterId, reason, note, reportedText, now },
 ) {
   return queryFirstRow(
     database,
     sql`
       INSERT INTO reports (
-        target_type, target_id, duplicate_of_set_id, author_id, reporter_id, reason, note, created_at
+        target_type, target_id, duplicate_of_set_id, author_id, reporter_id, reason, note,
+        reported_text, created_at
       ) VALUES (
         ${targetType}, ${targetId}, ${duplicateOfSetId}, ${authorId}, ${reporterId}, ${reason},
-        ${note}, ${now}
+        ${note}, ${reportedText}, ${now}
       )
       ON CONFLICT (target_type, target_id, reporter_id, coalesce(duplicate_of_set_id, 0))
         WHERE status = 'open'
-        DO UPDATE SET reason = excluded.reason, note = coalesce(nullif(excluded.note, ''), reports.note)
+        DO UPDATE SET reason = excluded.reason,
+          reported_text = coalesce(excluded.reported_text, reports.reported_text),
+          note = coalesce(nullif(excluded.note, ''), reports.note)
       RETURNING ${REPORT_COLUMNS}`,
   );
 }
@@ -55,17 +60,13 @@ export async function readOpenReportPage(database, cursor) {
   return buildPage(reports, 'createdAt');
 }
 
-/** The ids of the set `setId` and of every set that was merged into it. */
-function buildMergedSetIds(setId) {
-  return sql`ARRAY(SELECT id FROM sets WHERE id = ${setId} OR merged_into = ${setId})`;
-}
-
 /** Closes the open reports that match `condition`, and returns their `{id, reporterId}`. */
-function closeReports({ transaction, moderator, now }, condition, status = 'actioned') {
+function closeReports({ transaction, moderator, actionId, now }, condition, status = 'actioned') {
   return queryRows(
     transaction,
     sql`
-      UPDATE reports SET status = ${status}, resolved_by = ${moderator.id}, resolved_at = ${now}
+      UPDATE reports SET status = ${status}, resolved_by = ${moderator.id}, resolved_at = ${now},
+        action_id = ${actionId}, reported_text = NULL
       WHERE status = 'open' AND (${condition})
       RETURNING id, reporter_id AS "reporterId"`,
   );
@@ -81,7 +82,7 @@ export function closeTargetReports(context, targetType, targetId) {
 
 /** Closes the reports that name the set `setId`, as their target or as the other set. */
 export function closeSetReports(context, setId) {
-  const setIds = buildMergedSetIds(setId);
+  const setIds = buildMemberSetIds(setId);
   return closeReports(
     context,
     sql`(target_type = 'set' AND target_id = ANY(${setIds})) OR duplicate_of_set_id = ANY(${setIds})`,
@@ -90,9 +91,17 @@ export function closeSetReports(context, setId) {
 
 /** Closes the duplicate reports whose two sets are now both part of the set `setId`. */
 export function closeConfirmedDuplicateReports(context, setId) {
-  const setIds = buildMergedSetIds(setId);
+  const setIds = buildMemberSetIds(setId);
   return closeReports(
     context,
     sql`target_id = ANY(${setIds}) AND duplicate_of_set_id = ANY(${setIds})`,
+  );
+}
+
+/** Marks the reports that the undone action `actionId` closed as dismissed, and returns their `{id}`. */
+export function dismissActionReports({ transaction, actionId }) {
+  return queryRows(
+    transaction,
+    sql`UPDATE reports SET status = 'dismissed' WHERE action_id = ${actionId} RETURNING id`,
   );
 }

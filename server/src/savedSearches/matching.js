@@ -10,8 +10,8 @@ const MATCH_RETENTION_MS = 30 * DAY_MS;
 
 const MATCHING_LOCK_KEY = sql`hashtext('saved-search-matching')`;
 const CANDIDATE_SETS = sql`
-  SELECT sets.*, candidates.previous_price_cents
-  FROM alert_candidates AS candidates JOIN sets ON sets.id = candidates.set_id`;
+  SELECT sets.*, (previous ->> 'price_cents')::integer AS previous_price_cents
+  FROM set_changes AS candidates JOIN sets ON sets.id = candidates.set_id`;
 
 /** A price drop is a new match only when the earlier price was above the search's maximum. */
 function buildMatchSelect({ id, filters, origin }, candidateSets) {
@@ -55,7 +55,7 @@ async function matchCandidateBatch(transaction, now) {
   await transaction.query(sql`SELECT pg_advisory_xact_lock(${MATCHING_LOCK_KEY})`);
   const candidates = await queryRows(
     transaction,
-    sql`SELECT id FROM alert_candidates ORDER BY id LIMIT ${CANDIDATE_BATCH_SIZE}`,
+    sql`SELECT id FROM set_changes ORDER BY id LIMIT ${CANDIDATE_BATCH_SIZE}`,
   );
   if (candidates.length === 0) {
     return false;
@@ -74,9 +74,7 @@ async function matchCandidateBatch(transaction, now) {
     });
     searches = await readAlertSearches(transaction, searches.at(-1).id);
   }
-  await transaction.query(
-    sql`DELETE FROM alert_candidates WHERE id = ANY(${candidateIds}::bigint[])`,
-  );
+  await transaction.query(sql`DELETE FROM set_changes WHERE id = ANY(${candidateIds}::bigint[])`);
   return true;
 }
 

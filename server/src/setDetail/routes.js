@@ -2,9 +2,7 @@ import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
-import { readEventPage } from '../sets/eventQueries.js';
-import { resolveSetId } from '../sets/setQueries.js';
-import { readSetDetail } from './setDetail.js';
+import { readSetDetail, readSetHistory } from './setDetail.js';
 
 export function registerSetDetailRoutes(app, { database, clock }) {
   const config = { access: 'public' };
@@ -24,8 +22,7 @@ export function registerSetDetailRoutes(app, { database, clock }) {
 
   const pagedOptions = { config, schema: { params, querystring: pageQuerySchema } };
 
-  app.get('/sets/:id/events', pagedOptions, async (request) => {
-    const setId = await resolveSetId(database, request.params.id);
-    return readEventPage(database, { setId, cursor: request.query.page });
-  });
+  app.get('/sets/:id/events', pagedOptions, ({ user, params, query }) =>
+    readSetHistory(database, { setId: params.id, viewerId: user?.id, cursor: query.page }),
+  );
 }

@@ -1,44 +1,71 @@
 import { getCurrentStatus } from '@scanline-scout/common/lifecycle.js';
-import sql from 'sql-template-tag';
-import { buildUserSummary } from '../accounts/userSummary.js';
-import { findCollectionItem } from '../collection/collectionQueries.js';
-import { queryFirstRow, queryRows } from '../database/query.js';
-import { findOwnFind } from '../finds/ownFind.js';
+import { runInSnapshot } from '../database/transaction.js';
+import { pickFields } from '../finds/entryValues.js';
 import { findModel } from '../models/modelQueries.js';
-import { readEventPage } from '../sets/eventQueries.js';
-import { readSet } from '../sets/setQueries.js';
+import { deriveState } from '../sets/deriveState.js';
+import { readSetRecords } from '../sets/recordQueries.js';
+import { isOpenToAll, readSet, resolveSetId } from '../sets/setQueries.js';
+import { sortByKeys } from '../sortByKeys.js';
+import { readHistoryPage } from './history.js';
+import { readAuthors } from './historyQueries.js';
+import { readOwnFields } from './ownFields.js';
 
-async function readListings(database, setId, now) {
-  const listings = await queryRows(
-    database,
-    sql`
-      SELECT marketplace, external_url AS "externalUrl", price_cents AS "priceCents", currency,
-        status, auction_ends_at AS "auctionEndsAt", ended_at AS "endedAt"
-      FROM listings WHERE set_id = ${setId}
-      ORDER BY status = 'active' DESC, price_cents, id`,
-  );
-  return listings.map((listing) => ({ ...listing, status: getCurrentStatus(listing, now) }));
+const LISTING_FIELDS = [
+  'id',
+  'marketplace',
+  'externalUrl',
+  'title',
+  'locality',
+  'priceCents',
+  'currency',
+  'shipsTo',
+  'shippingCents',
+  'auctionEndsAt',
+  'endedAt',
+  'isSuspended',
+];
+
+function listPublicListings({ listings }, now) {
+  return sortByKeys(listings, ({ status, priceCents }) => [
+    status !== 'active',
+    priceCents ?? Infinity,
+  ]).map((listing) => ({
+    ...pickFields(listing, LISTING_FIELDS),
+    status: getCurrentStatus(listing, now),
+  }));
 }
 
-async function readUserSummary(database, userId) {
-  const row = await queryFirstRow(database, sql`SELECT ${buildUserSummary(userId)} AS summary`);
-  return row.summary;
+/** The notes of the find that describes the set, for those who may read its entry. */
+function getShownNotes(set, records, viewerId) {
+  const [{ notes = null, isHidden, userId }] = deriveState(records).origins;
+  return !isHidden && (isOpenToAll(set) || userId === viewerId) ? notes : null;
 }
 
 /** Returns the reply of `GET /sets/:id`. `viewerId` selects the private fields to add. */
-export async function readSetDetail(database, { setId: requestedId, viewerId, origin, now }) {
-  const set = await readSet(database, requestedId, { now, origin });
-  const setId = set.id;
-  const eventPage = await readEventPage(database, { setId });
-  const ownership = { setId, userId: viewerId };
-  return {
-    ...set,
-    model: set.modelId && (await findModel(database, set.modelId)),
-    logger: set.loggedBy && (await readUserSummary(database, set.loggedBy)),
-    listings: await readListings(database, setId, now),
-    events: eventPage.items,
-    eventsNextPage: eventPage.nextPage,
-    collectionItem: viewerId ? await findCollectionItem(database, ownership) : null,
-    ownFind: viewerId ? await findOwnFind(database, ownership) : null,
-  };
+export function readSetDetail(database, { setId, viewerId, origin, now }) {
+  return runInSnapshot(database, async (snapshot) => {
+    const set = await readSet(snapshot, setId, { now, origin, viewerId });
+    const { modelId, loggedBy } = set;
+    const [records] = await readSetRecords(snapshot, [set.id]);
+    const history = await readHistoryPage(snapshot, records, { viewerId });
+    return {
+      ...set,
+      notes: getShownNotes(set, records, viewerId),
+      model: modelId && (await findModel(snapshot, modelId)),
+      logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),
+      listings: isOpenToAll(set) ? listPublicListings(records, now) : [],
+      events: history.items,
+      eventsNextPage: history.nextPage,
+      ...(await readOwnFields(snapshot, { records, modelId, userId: viewerId })),
+    };
+  });
+}
+
+export function readSetHistory(database, { setId, viewerId, cursor }) {
+  return runInSnapshot(database, async (snapshot) => {
+    const [records] = await readSetRecords(snapshot, [
+      await resolveSetId(snapshot, setId, { viewerId }),
+    ]);
+    return readHistoryPage(snapshot, records, { viewerId, cursor });
+  });
 }

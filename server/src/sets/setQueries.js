@@ -7,74 +7,130 @@ import { createNotFoundError } from '../http/apiError.js';
 import { buildPage } from '../http/pagination.js';
 
 // The cover, and one more so that the carousel can be swiped before the detail has loaded.
-const LIST_PHOTO_COUNT = 2;
+export const LIST_PHOTO_COUNT = 2;
 
-/** Excludes hidden sets, and those that a merge has replaced. */
-export const IS_SET_VISIBLE = sql`sets.hidden_at IS NULL AND sets.merged_into IS NULL`;
+/** The sets that lists and counts may show. */
+export const IS_SET_VISIBLE = sql`sets.visibility = 'public' AND sets.merged_into IS NULL`;
+
+// What a set that is no longer public withholds from everyone but its logger.
+const REDACTED_FIELDS = {
+  photos: [],
+  thumbnailUrl: null,
+  externalId: null,
+  externalUrl: null,
+  url: null,
+  urlSiteName: null,
+  lat: null,
+  lng: null,
+  locality: null,
+  postalCode: null,
+  country: null,
+  distanceMi: null,
+  loggedBy: null,
+};
+
+/** True when anyone who has the set's id may open it. */
+export function isOpenToAll({ visibility }) {
+  return visibility === 'public' || visibility === 'unlisted';
+}
+
+/** The SQL array of the surviving set `setId` and of every set that was merged into it. */
+export function buildMemberSetIds(setId) {
+  return sql`ARRAY(
+    SELECT members.id FROM sets AS members WHERE members.id = ${setId} OR members.merged_into = ${setId}
+  )`;
+}
+
+/** A private or hidden set opens only for those who logged or bought it. */
+function buildReadableCondition(viewerId) {
+  const isOpen = sql`sets.visibility IN ('public', 'unlisted')`;
+  if (!viewerId) {
+    return sql`sets.merged_into IS NULL AND ${isOpen}`;
+  }
+  const isViewersRecord = sql`user_id = ${viewerId} AND set_id = ANY(${buildMemberSetIds(sql`sets.id`)})`;
+  return sql`sets.merged_into IS NULL AND (
+    ${isOpen}
+    OR EXISTS (SELECT FROM finds WHERE ${isViewersRecord} AND deleted_at IS NULL)
+    OR EXISTS (SELECT FROM purchases WHERE ${isViewersRecord})
+  )`;
+}
 
 function getDistanceMi(set, origin) {
   return origin && set.lat !== null ? Math.round(calculateDistanceMi(origin, set) * 10) / 10 : null;
 }
 
-/** Reads the public form of the visible sets among `setIds`, in no particular order. */
-export async function readSets(database, setIds, { now, origin, photoCount = MAX_PHOTO_COUNT }) {
+/** Reads the sets among `setIds` that `viewerId` may open, in no particular order. */
+export async function readSets(
+  database,
+  setIds,
+  { now, origin, viewerId, photoCount = MAX_PHOTO_COUNT },
+) {
   const sets = await queryRows(
     database,
     sql`
-      SELECT sets.id, sets.source, listings.marketplace, listings.external_id AS "externalId",
-        listings.external_url AS "externalUrl", sets.title, sets.model_id AS "modelId",
+      SELECT sets.id, sets.version, sets.visibility, sets.source, listings.marketplace,
+        listings.external_id AS "externalId", listings.external_url AS "externalUrl", sets.title,
+        sets.model_id AS "modelId",
         (SELECT model_number FROM models WHERE models.id = sets.model_id) AS "modelNumber",
-        sets.brand, sets.type, sets.price_cents AS "priceCents", sets.currency,
+        sets.brand, sets.type, sets.screen_size_in AS "screenSizeIn", to_json(sets.inputs) AS inputs,
+        sets.scan_type AS "scanType", sets.weight_kg AS "weightKg", sets.condition,
+        sets.is_lot AS "isLot", sets.price_cents AS "priceCents", sets.currency,
+        sets.shipping_cents AS "shippingCents",
         listings.previous_price_cents AS "previousPriceCents", listings.bid_count AS "bidCount",
-        to_json((coalesce(listings.photos, sets.photos))[1:${photoCount}]) AS photos,
+        to_json((listings.photos || sets.photos)[1:${photoCount}]) AS photos,
         listings.thumbnail_url AS "thumbnailUrl", sets.lat, sets.lng, sets.locality,
         sets.postal_code AS "postalCode", sets.country,
         sets.is_location_approximate AS "isLocationApproximate", to_json(sets.ships_to) AS "shipsTo",
-        sets.status, sets.auction_ends_at AS "auctionEndsAt",
+        sets.status, sets.is_suspended AS "isSuspended", sets.auction_ends_at AS "auctionEndsAt",
         listings.ends_on_date_only IS TRUE AS "endsOnDateOnly", sets.ended_at AS "endedAt",
         sets.listed_at AS "listedAt", sets.first_seen_at AS "firstSeenAt",
         coalesce(
           listings.last_seen_at,
           (SELECT last_success_at FROM marketplaces WHERE name = listings.marketplace),
+          sets.last_seen_at,
           sets.first_seen_at
         ) AS "lastSeenAt",
-        sets.logged_by AS "loggedBy", sets.last_sighting AS "lastSighting"
+        sets.logged_by AS "loggedBy", sets.last_sighting AS "lastSighting", sets.venue, sets.url,
+        sets.url_site_name AS "urlSiteName", sets.lapses_at AS "lapsesAt",
+        CASE WHEN sets.status = 'spotted' THEN nullif(sets.available_until, 'infinity') END
+          AS "availableUntil"
       FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
-      WHERE sets.id = ANY(${setIds}::bigint[]) AND ${IS_SET_VISIBLE}`,
+      WHERE sets.id = ANY(${setIds}::bigint[]) AND ${buildReadableCondition(viewerId)}`,
   );
   return sets.map((set) => ({
     ...set,
+    isPrivate: set.visibility === 'private',
     status: getCurrentStatus(set, now),
     endedAt: getEndedAt(set, now),
     distanceMi: getDistanceMi(set, origin),
+    ...(!isOpenToAll(set) && set.loggedBy !== viewerId && REDACTED_FIELDS),
   }));
 }
 
-/**
- * Turns `rows`, each with a set's `id` and the sort column `timeKey`, into `{items, nextPage}` of
- * sets. A row's other columns are added to its set.
- */
-export async function readSetPage(database, rows, { timeKey, now, origin }) {
-  const { items, nextPage } = buildPage(rows, timeKey);
-  const setIds = items.map((row) => row.id);
-  const sets = await readSets(database, setIds, { now, origin, photoCount: LIST_PHOTO_COUNT });
+/** Returns the list form of the set of each of `rows`, with the row's other columns added. */
+export async function readListedSets(database, rows, options) {
+  const setIds = rows.map((row) => row.id);
+  const sets = await readSets(database, setIds, { ...options, photoCount: LIST_PHOTO_COUNT });
   const setsById = new Map(sets.map((set) => [set.id, set]));
-  return {
-    items: items
-      .filter((row) => setsById.has(row.id))
-      .map((row) => ({ ...setsById.get(row.id), ...row })),
-    nextPage,
-  };
+  return rows
+    .filter((row) => setsById.has(row.id))
+    .map((row) => ({ ...setsById.get(row.id), ...row }));
 }
 
-/** Returns the id that `setId` has after any merges. Throws a 404 for a missing or hidden set. */
-export async function resolveSetId(database, setId) {
+/** `readListedSets` for `rows` that are sorted by their `timeKey` column. Returns `{items, nextPage}`. */
+export async function readSetPage(database, rows, { timeKey, ...options }) {
+  const { items, nextPage } = buildPage(rows, timeKey);
+  return { items: await readListedSets(database, items, options), nextPage };
+}
+
+/** Returns the id that `setId` has after any merges. Throws a 404 unless `viewerId` may open it. */
+export async function resolveSetId(database, setId, { viewerId } = {}) {
   const set = await queryFirstRow(
     database,
     sql`
       SELECT id FROM sets
       WHERE id = (SELECT coalesce(merged_into, id) FROM sets WHERE id = ${setId})
-        AND ${IS_SET_VISIBLE}`,
+        AND ${buildReadableCondition(viewerId)}`,
   );
   if (!set) {
     throw createNotFoundError('set');
@@ -82,25 +138,12 @@ export async function resolveSetId(database, setId) {
   return set.id;
 }
 
-/** Reads the public form of one set after any merges. Throws a 404 for a missing or hidden set. */
-export async function readSet(database, requestedId, { now, origin }) {
-  const setId = await resolveSetId(database, requestedId);
-  const [set] = await readSets(database, [setId], { now, origin });
+/** Reads one set after any merges. Throws a 404 unless `options.viewerId` may open it. */
+export async function readSet(database, requestedId, options) {
+  const setId = await resolveSetId(database, requestedId, options);
+  const [set] = await readSets(database, [setId], options);
   if (!set) {
     throw createNotFoundError('set');
   }
   return set;
-}
-
-/**
- * `resolveSetId` for a write: the set cannot be merged or deleted until `transaction` ends. It locks
- * only the surviving set, because locking the merged one first would deadlock with a merge.
- */
-export async function lockSet(transaction, requestedId) {
-  const setId = await resolveSetId(transaction, requestedId);
-  const { rowCount } = await transaction.query(
-    sql`SELECT FROM sets WHERE id = ${setId} AND ${IS_SET_VISIBLE} FOR NO KEY UPDATE`,
-  );
-  // No row matches when the set was merged, hidden or deleted since it was resolved.
-  return rowCount === 1 ? setId : lockSet(transaction, setId);
 }
