@@ -1,9 +1,11 @@
 import { isInFeed } from '@scanline-scout/common/lifecycle.js';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { fetchSets, getFeedKey } from '../../service/sets.js';
+import { getResultsKey } from '../../utils/filters.js';
 
 // A refetch requests every loaded page and shifts the cards, so a long list is not refetched.
 const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
@@ -12,12 +14,23 @@ function canRefetchAutomatically(query) {
   return (query.state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
 }
 
+/** Returns the pages on screen if `filterParams` changes only their distances, as a sign-in does. */
+function findEquivalentPages(queryClient, filterParams) {
+  const isEquivalent = ({ queryKey: [, params] }) =>
+    typeof params === 'object' && getResultsKey(params) === getResultsKey(filterParams);
+  const queries = { queryKey: ['sets'], type: 'active', predicate: isEquivalent };
+  return queryClient.getQueriesData(queries)[0]?.[1];
+}
+
 /** The paged query for `filterParams`. Its `items` drop ended sets on time, also while offline. */
 export function useFeed(filterParams) {
+  const queryClient = useQueryClient();
   const query = usePagedQuery({
     queryKey: getFeedKey(filterParams),
     fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
     ...PERSISTED_QUERY_OPTIONS,
+    initialData: () => findEquivalentPages(queryClient, filterParams),
+    initialDataUpdatedAt: 0,
     refetchOnWindowFocus: canRefetchAutomatically,
     // A reconnect can come in the middle of a scroll, so the polls cover it where they can.
     refetchOnReconnect: ({ state }) => state.isInvalidated || !state.data,
