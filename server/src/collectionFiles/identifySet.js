@@ -1,0 +1,29 @@
+import { MAX_TITLE_LENGTH } from '@scanline-scout/common/limits.js';
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
+
+function joinNames(...names) {
+  return names.filter(Boolean).join(' ');
+}
+
+function containsName(text, name) {
+  return getNameKey(text).includes(getNameKey(name));
+}
+
+/**
+ * Returns `{title, model}` for a row's Name, Brand and Model cells. Without a catalog model, the
+ * title takes in the brand and number, so that they are kept and link when the catalog gains them.
+ */
+export function identifySet({ title = '', brand: brandText = '', modelNumber = '' }, readTitle) {
+  const titleReading = readTitle(title);
+  // The Brand cell may be "Apple Computer, Inc.", or the factory that built another brand's set.
+  const brand = readTitle(brandText).brand ?? titleReading.brand ?? brandText;
+  const model = modelNumber
+    ? readTitle(joinNames(brand, modelNumber)).model
+    : (titleReading.model ?? readTitle(joinNames(brand, title)).model);
+  if (model && title) {
+    return { title, model };
+  }
+  const name = containsName(title, modelNumber) ? title : joinNames(title, modelNumber);
+  const fullName = titleReading.brand || containsName(name, brand) ? name : joinNames(brand, name);
+  return { title: fullName.length > MAX_TITLE_LENGTH && title ? title : fullName, model };
+}
