@@ -34,11 +34,6 @@ export async function fetchProfile({ signal }) {
   return data;
 }
 
-export async function saveHomeLocation(homeLocation) {
-  const { data } = await apiClient.patch('/me', homeLocation);
-  return data;
-}
-
 /** `proof` is `{password}` or a passkey's `{credential}`. */
 export async function reauthenticate(proof) {
   await apiClient.post('/me/reauthentication', proof);

@@ -1,4 +1,4 @@
-import { Joi, countryField, createPostalCodeField } from './fields.js';
+import { Joi } from './fields.js';
 import { clientIdField } from './finds.js';
 
 const MIN_USERNAME_LENGTH = 3;
@@ -80,8 +80,3 @@ export const accountDeletionSchema = optionalPasswordSchema.keys({
 export const webAccountDeletionSchema = accountDeletionSchema
   .keys({ login: loginField.required(), code: codeField, clientId: clientIdField })
   .or('password', 'code');
-
-export const homeLocationSchema = Joi.object({
-  homeCountry: countryField.required(),
-  homePostalCode: createPostalCodeField('homeCountry').allow(null).empty('').default(null),
-});

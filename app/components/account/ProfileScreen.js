@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { getCountryName } from '@scanline-scout/common/countries.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import AppearanceRow from '../about/AppearanceRow.js';
+import LocationSettings from '../filters/LocationSettings.js';
 import { useQueueItems } from '../finds/DraftQueueContext.js';
 import Screen from '../ui/Screen.js';
 import Section from '../ui/Section.js';
@@ -28,6 +28,15 @@ const DRAFTS_LINK = {
 const MODERATOR_LINKS = [
   { screen: 'ModerationQueue', label: 'Moderation Queue', icon: 'shield-outline', tone: 'purple' },
 ];
+const ACCOUNT_LINKS = [
+  {
+    screen: 'NotificationSettings',
+    label: 'Notifications',
+    icon: 'notifications-outline',
+    tone: 'warning',
+  },
+  { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
+];
 const SIGN_IN_LINKS = [
   { screen: 'Passkeys', label: 'Passkeys', icon: 'finger-print', tone: 'success' },
   { screen: 'ChangePassword', label: 'Change password', icon: 'key-outline', tone: 'warning' },
@@ -42,26 +51,6 @@ const APP_LINKS = [
     isPublic: true,
   },
 ];
-
-function getAccountLinks({ homeCountry, homePostalCode }) {
-  const description = [homePostalCode, getCountryName(homeCountry)].filter(Boolean).join(', ');
-  return [
-    {
-      screen: 'HomeLocation',
-      label: 'Home location',
-      icon: 'home-outline',
-      tone: 'accent',
-      description,
-    },
-    {
-      screen: 'NotificationSettings',
-      label: 'Notifications',
-      icon: 'notifications-outline',
-      tone: 'warning',
-    },
-    { screen: 'BlockedUsers', label: 'Blocked users', icon: 'ban-outline', tone: 'danger' },
-  ];
-}
 
 const ProfileScreen = () => {
   const queryClient = useQueryClient();
@@ -90,7 +79,7 @@ const ProfileScreen = () => {
       )}
       {user && (
         <Section title="Account">
-          <ProfileLinks links={getAccountLinks(user)} />
+          <ProfileLinks links={ACCOUNT_LINKS} />
         </Section>
       )}
       {user && (
@@ -99,6 +88,7 @@ const ProfileScreen = () => {
         </Section>
       )}
       <Section title="App">
+        <LocationSettings />
         <AppearanceRow />
         <ProfileLinks links={APP_LINKS} />
       </Section>
