@@ -1,12 +1,11 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { commentSchema } from '@scanline-scout/common/schemas/comments.js';
-import { runInTransaction } from '../database/transaction.js';
-import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
+import { createForbiddenError } from '../http/apiError.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { lockSet } from '../sets/setLocks.js';
 import { resolveSetId } from '../sets/setQueries.js';
-import { deleteComment, insertComment, readCommentPage, readComments } from './commentQueries.js';
+import { deleteComment, readCommentPage, readComments } from './commentQueries.js';
+import { postComment } from './postComment.js';
 
 export const COMMENT_RATE_LIMIT = { name: 'comments', limit: 40, windowMs: 10 * MINUTE_MS };
 
@@ -18,7 +17,11 @@ export function registerCommentRoutes(app, { database, clock, rateLimiter }) {
     { config: { access: 'public' }, schema: { params, querystring: pageQuerySchema } },
     async (request) => {
       const setId = await resolveSetId(database, request.params.id);
-      return readCommentPage(database, { setId, cursor: request.query.page });
+      return readCommentPage(database, {
+        setId,
+        viewerId: request.user?.id ?? null,
+        cursor: request.query.page,
+      });
     },
   );
 
@@ -27,27 +30,23 @@ export function registerCommentRoutes(app, { database, clock, rateLimiter }) {
     { schema: { params, body: commentSchema } },
     async (request, reply) => {
       await rateLimiter.countAttempt(COMMENT_RATE_LIMIT, request.user.id);
-      const comment = await runInTransaction(database, async (transaction) =>
-        insertComment(transaction, {
-          setId: await lockSet(transaction, request.params.id),
-          userId: request.user.id,
-          body: request.body.body,
-          now: clock.now(),
-        }),
-      );
+      const comment = await postComment(database, {
+        ...request.body,
+        setId: request.params.id,
+        userId: request.user.id,
+        now: clock.now(),
+      });
       return reply.code(201).send(comment);
     },
   );
 
   app.delete('/comments/:id', { schema: { params } }, async (request, reply) => {
     const [comment] = await readComments(database, [request.params.id]);
-    if (!comment) {
-      throw createNotFoundError('comment');
-    }
-    if (comment.userId !== request.user.id) {
+    if (comment && comment.userId !== request.user.id) {
       throw createForbiddenError();
     }
-    await deleteComment(database, comment.id);
+    // Not finding it is no error: it may be hidden, or deleted by an earlier attempt.
+    await deleteComment(database, { commentId: request.params.id, userId: request.user.id });
     return reply.code(204).send();
   });
 }

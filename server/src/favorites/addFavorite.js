@@ -1,7 +1,7 @@
 import { runInTransaction } from '../database/transaction.js';
-import { ApiError } from '../http/apiError.js';
+import { ApiError, createNotFoundError } from '../http/apiError.js';
 import { lockSet } from '../sets/setLocks.js';
-import { readSetPage } from '../sets/setQueries.js';
+import { readListedSets } from '../sets/setQueries.js';
 import { countFavorites, upsertFavorite } from './favoriteQueries.js';
 
 // Bounds GET /favorites/ids, which is not paged.
@@ -17,7 +17,10 @@ export function addFavorite(database, { userId, setId, now, origin }) {
       const message = `You can keep up to ${limit} favorites. Remove one first.`;
       throw new ApiError(409, 'too_many_favorites', message);
     }
-    const page = await readSetPage(transaction, [row], { timeKey: 'favoritedAt', now, origin });
-    return page.items[0];
+    const [set] = await readListedSets(transaction, [row], { now, origin });
+    if (set.visibility !== 'public') {
+      throw createNotFoundError('set');
+    }
+    return set;
   });
 }

@@ -1,28 +1,54 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
-import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
-import { IS_SET_VISIBLE, buildMemberSetIds, readSetPage } from '../sets/setQueries.js';
+import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
+import { IS_SET_VISIBLE, buildMemberSetIds, readListedSets } from '../sets/setQueries.js';
+
+// The same for a hidden, a private and a deleted set.
+const REMOVED_SET = { isRemoved: true, status: 'hidden', title: 'Removed set', photos: [] };
+
+// Pages run from the latest time to the earliest. Subtracting an ending from this epoch second, in
+// the year 2255, puts the soonest ending first and every ending ahead of the other favorites.
+const ENDING_SORT_BASE = 9_000_000_000;
+
+/** Each order's sort time, given `now`. */
+export const FAVORITE_SORTS = {
+  newest: () => sql`favorites.created_at`,
+  ending: (now) => sql`
+    CASE WHEN ${IS_SET_VISIBLE} AND sets.available_until > ${now} AND isfinite(sets.ends_at)
+      THEN to_timestamp(${ENDING_SORT_BASE} - extract(epoch FROM sets.ends_at))::timestamptz(3)
+      ELSE favorites.created_at END`,
+};
 
 /** A favorite keeps the id that it was made with. This follows merges, with one row per set. */
 function buildFavoritesRelation(userId) {
   return sql`(
-    SELECT coalesce(merged_into, id) AS set_id, min(created_at) AS created_at
-    FROM favorites JOIN sets ON sets.id = set_id WHERE user_id = ${userId} GROUP BY 1
+    SELECT coalesce(merged_into, set_id) AS set_id, min(created_at) AS created_at
+    FROM favorites LEFT JOIN sets ON sets.id = set_id AND merged_into IS NOT NULL
+    WHERE user_id = ${userId} GROUP BY 1
   ) AS favorites`;
 }
 
-/** Reads a page of the user's favorites, newest first. Ended and sold sets stay in it. */
-export async function readFavoritePage(database, { userId, cursor, now, origin }) {
+/** Reads a page of the user's favorites. Ended, sold and removed sets stay in it. */
+export async function readFavoritePage(database, { userId, sort, cursor, now, origin }) {
+  const sortTime = FAVORITE_SORTS[sort](now);
   const rows = await queryRows(
     database,
     sql`
-      SELECT set_id AS id, favorites.created_at AS "favoritedAt"
-      FROM ${buildFavoritesRelation(userId)} JOIN sets ON sets.id = favorites.set_id
-      WHERE ${IS_SET_VISIBLE}
-        ${buildCursorClause(cursor, sql`favorites.created_at`, sql`set_id`)}
-      ORDER BY favorites.created_at DESC, set_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+      SELECT set_id AS id, favorites.created_at AS "favoritedAt", ${sortTime} AS "sortTime"
+      FROM ${buildFavoritesRelation(userId)} LEFT JOIN sets ON sets.id = favorites.set_id
+      WHERE TRUE ${buildCursorClause(cursor, sortTime, sql`set_id`)}
+      ORDER BY "sortTime" DESC, set_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return readSetPage(database, rows, { timeKey: 'favoritedAt', now, origin });
+  const { items, nextPage } = buildPage(rows, 'sortTime');
+  const favorites = items.map(({ id, favoritedAt }) => ({ id, favoritedAt }));
+  const sets = await readListedSets(database, favorites, { now, origin });
+  const findPublicSet = (id) => sets.find((set) => set.id === id && set.visibility === 'public');
+  return {
+    items: favorites.map(
+      (favorite) => findPublicSet(favorite.id) ?? { ...favorite, ...REMOVED_SET },
+    ),
+    nextPage,
+  };
 }
 
 export async function listFavoriteIds(database, userId) {
@@ -41,14 +67,19 @@ export async function countFavorites(database, userId) {
   return count;
 }
 
-/** Returns `{id, favoritedAt}`. An existing favorite keeps its time, and so its list position. */
-export function upsertFavorite(database, { userId, setId, now }) {
+/** Returns `{id, favoritedAt}`. A favorite of the set, or of one merged into it, stays as it is. */
+export function upsertFavorite(transaction, { userId, setId, now }) {
   return queryFirstRow(
-    database,
+    transaction,
     sql`
-      INSERT INTO favorites (user_id, set_id, created_at) VALUES (${userId}, ${setId}, ${now})
-      ON CONFLICT (user_id, set_id) DO UPDATE SET created_at = favorites.created_at
-      RETURNING set_id AS id, created_at AS "favoritedAt"`,
+      WITH existing AS (
+        SELECT min(created_at) AS created_at FROM favorites
+        WHERE user_id = ${userId} AND set_id = ANY(${buildMemberSetIds(setId)})
+      ), inserted AS (
+        INSERT INTO favorites (user_id, set_id, created_at)
+        SELECT ${userId}, ${setId}, ${now} FROM existing WHERE created_at IS NULL
+      )
+      SELECT ${setId}::bigint AS id, coalesce(created_at, ${now}) AS "favoritedAt" FROM existing`,
   );
 }
 
@@ -57,6 +88,5 @@ export async function deleteFavorite(database, { userId, setId }) {
   const survivorId = sql`(SELECT coalesce(merged_into, id) FROM sets WHERE id = ${setId})`;
   await database.query(sql`
     DELETE FROM favorites
-    WHERE user_id = ${userId}
-      AND set_id = ANY(${buildMemberSetIds(survivorId)})`);
+    WHERE user_id = ${userId} AND set_id = ANY(${buildMemberSetIds(survivorId)} || ${setId}::bigint)`);
 }

@@ -1,13 +1,26 @@
+import { keywordField } from '@scanline-scout/common/schemas/fields.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { cursorField } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { addFavorite } from './addFavorite.js';
-import { deleteFavorite, listFavoriteIds, readFavoritePage } from './favoriteQueries.js';
+import {
+  FAVORITE_SORTS,
+  deleteFavorite,
+  listFavoriteIds,
+  readFavoritePage,
+} from './favoriteQueries.js';
 
 export function registerFavoriteRoutes(app, { database, clock }) {
   const params = createIdParamsSchema('setId');
-  const querystring = filtersSchema.keys({ page: cursorField });
+  const querystring = filtersSchema.keys({
+    page: cursorField,
+    sort: keywordField
+      .valid(...Object.keys(FAVORITE_SORTS))
+      .empty('')
+      .default('newest')
+      .label('Sort'),
+  });
 
   async function resolveViewer({ user, query }) {
     const origin = await resolveFilterOrigin(database, query);
@@ -15,7 +28,11 @@ export function registerFavoriteRoutes(app, { database, clock }) {
   }
 
   app.get('/favorites', { schema: { querystring } }, async (request) =>
-    readFavoritePage(database, { ...(await resolveViewer(request)), cursor: request.query.page }),
+    readFavoritePage(database, {
+      ...(await resolveViewer(request)),
+      sort: request.query.sort,
+      cursor: request.query.page,
+    }),
   );
 
   app.get('/favorites/ids', async (request) => ({

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { MAX_BODY_LENGTH, PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { COMMENT_RATE_LIMIT } from '../../../server/src/comments/routes.js';
+import { logFind } from '../../support/finds.js';
+import { mergeSets } from '../../support/merges.js';
 import { listComments, postComment } from '../../support/moderation.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -98,10 +100,97 @@ test("a user cannot delete another user's comment", async () => {
 test('deleting an account leaves its comments with no author', async () => {
   const comment = await postComment(author, setId);
 
-  await author.delete('/me');
+  await author.delete('/me', { password: author.password });
 
   assert.deepEqual(await listComments(server.guest, setId), [
     { ...comment, userId: null, user: null },
   ]);
   assert.equal((await listCommentEvents())[0].user, null);
+});
+
+test('simultaneous attempts with one clientId store one comment', async () => {
+  const sendComment = () => author.post(`/sets/${setId}/comments`, { body: 'Hi', clientId: 'a' });
+
+  const replies = await Promise.all([sendComment(), sendComment(), sendComment()]);
+
+  const comments = await listComments(server.guest, setId);
+  assert.deepEqual(
+    replies.map(({ body }) => [body]),
+    [comments, comments, comments],
+  );
+});
+
+test("another user's clientId is no repeat", async () => {
+  for (const user of [author, await server.signUp()]) {
+    await user.post(`/sets/${setId}/comments`, { body: 'Hi', clientId: 'a' });
+  }
+
+  assert.equal((await listComments(server.guest, setId)).length, 2);
+});
+
+test('a clientId that was used on another set is refused', async () => {
+  const [otherSetId] = await server.addListings([{}]);
+  await author.post(`/sets/${setId}/comments`, { body: 'Hi', clientId: 'a' });
+
+  const { body } = await author.post(`/sets/${otherSetId}/comments`, { body: 'Hi', clientId: 'a' });
+
+  assert.equal(body.error, 'client_id_in_use');
+});
+
+test("a blocked person's comments are hidden from the blocker only", async () => {
+  const comment = await postComment(author, setId);
+  const blocker = await server.signUp();
+
+  await blocker.put(`/blocks/${author.id}`);
+
+  assert.deepEqual(await listComments(blocker, setId), []);
+  assert.deepEqual(await listComments(server.guest, setId), [comment]);
+});
+
+test('a comment on a find notifies its logger once, also when it is repeated', async () => {
+  const logger = await server.signUp();
+  const find = await logFind(logger);
+  const sendComment = () => author.post(`/sets/${find.id}/comments`, { body: 'Hi', clientId: 'a' });
+
+  await sendComment();
+  await sendComment();
+
+  const { items } = (await logger.get('/notifications')).body;
+  assert.deepEqual(
+    items.map((item) => [item.kind, item.setId]),
+    [['comment', find.id]],
+  );
+});
+
+test("a comment on one's own find notifies nobody", async () => {
+  await postComment(author, (await logFind(author)).id);
+
+  assert.deepEqual((await author.get('/notifications')).body.items, []);
+});
+
+async function listBodies(id) {
+  return (await listComments(server.guest, id)).map(({ body }) => body).sort();
+}
+
+/** Merges two sets that each have a comment whose body is the set's id. */
+async function mergeCommentedSets() {
+  const setIds = await server.addListings([{}, {}]);
+  await Promise.all(setIds.map((id) => postComment(author, id, id)));
+  return mergeSets(server, setIds);
+}
+
+test('a merged set lists the comments of both sets', async () => {
+  const { mergedId, survivingId } = await mergeCommentedSets();
+
+  assert.deepEqual(await listBodies(mergedId), [mergedId, survivingId].sort());
+});
+
+test('undoing a merge returns the comments, and leaves later ones with the survivor', async () => {
+  const { mergedId, survivingId, undoMerge } = await mergeCommentedSets();
+  await postComment(author, mergedId, 'Later');
+
+  await undoMerge();
+
+  assert.deepEqual(await listBodies(mergedId), [mergedId]);
+  assert.deepEqual(await listBodies(survivingId), [survivingId, 'Later']);
 });

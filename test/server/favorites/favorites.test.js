@@ -4,6 +4,9 @@ import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import sql from 'sql-template-tag';
 import { MAX_FAVORITE_COUNT } from '../../../server/src/favorites/addFavorite.js';
+import { logFind } from '../../support/finds.js';
+import { mergeSets } from '../../support/merges.js';
+import { fileReport, resolveReport } from '../../support/moderation.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer({ frozenAt: '2027-03-01T12:00:00Z' });
@@ -24,11 +27,7 @@ async function signUpWithFavorites(listingOverrides = [{}]) {
 }
 
 async function addMergedSets() {
-  const [mergedId, survivingId] = await server.addListings([{}, {}]);
-  await server.database.query(
-    sql`UPDATE sets SET merged_into = ${survivingId} WHERE id = ${mergedId}`,
-  );
-  return { mergedId, survivingId };
+  return mergeSets(server, await server.addListings([{}, {}]));
 }
 
 test('adding a favorite answers with the set as the list shows it', async () => {
@@ -101,12 +100,118 @@ test('an ended auction stays in the list after it has left the Feed', async () =
   assert.deepEqual([set.id, set.status], [setIds[0], 'ended']);
 });
 
-test('a hidden set leaves the list', async () => {
-  const { user, setIds } = await signUpWithFavorites();
+const REMOVALS = {
+  async hidden(find) {
+    const moderator = await server.signUpModerator();
+    await resolveReport(moderator, await fileReport(moderator, 'set', find.id), 'hide');
+  },
+  'made private': (find, owner) => owner.put(`/collection/${find.id}`, { isPrivate: true }),
+  deleted: (find, owner) => owner.delete(`/sets/${find.id}`),
+  async 'deleted after another person bought it'(find, owner) {
+    await (await server.signUp()).put(`/collection/${find.id}`, { isPrivate: true });
+    await owner.delete(`/sets/${find.id}`);
+  },
+};
 
-  await server.database.query(sql`UPDATE sets SET hidden_at = now() WHERE id = ${setIds[0]}`);
+async function favoriteBoughtFind() {
+  const [user, owner] = [await server.signUp(), await server.signUp()];
+  const find = await logFind(owner, { kind: 'bought' });
+  const { favoritedAt } = (await user.put(`/favorites/${find.id}`)).body;
+  return { user, owner, find, favoritedAt };
+}
 
-  assert.deepEqual(await listFavorites(user), []);
+for (const [name, removeSet] of Object.entries(REMOVALS)) {
+  test(`a favorite of a set that was ${name} says only that it was removed`, async () => {
+    const { user, owner, find, favoritedAt } = await favoriteBoughtFind();
+
+    await removeSet(find, owner);
+
+    assert.deepEqual(await listFavorites(user, { postalCode: '60614' }), [
+      {
+        id: find.id,
+        favoritedAt,
+        isRemoved: true,
+        status: 'hidden',
+        title: 'Removed set',
+        photos: [],
+      },
+    ]);
+  });
+
+  test(`a favorite of a set that was ${name} can be dropped, and not added again`, async () => {
+    const { user, owner, find } = await favoriteBoughtFind();
+    await removeSet(find, owner);
+
+    await user.delete(`/favorites/${find.id}`);
+
+    assert.equal((await user.put(`/favorites/${find.id}`)).status, 404);
+    assert.deepEqual(await listFavoriteIds(user), []);
+  });
+}
+
+test('a favorite reads in full once its set is public again', async () => {
+  const { user, owner, find } = await favoriteBoughtFind();
+  await owner.put(`/collection/${find.id}`, { isPrivate: true });
+
+  await owner.put(`/collection/${find.id}`, { isPrivate: false });
+
+  assert.equal((await listFavorites(user))[0].title, find.title);
+});
+
+test('favorites of two merged sets show as one', async () => {
+  const { user, setIds } = await signUpWithFavorites([{}, {}]);
+
+  const { survivingId } = await mergeSets(server, setIds);
+
+  assert.deepEqual(getIds(await listFavorites(user)), [survivingId]);
+});
+
+test('removing a merged favorite removes it from both sets', async () => {
+  const { user, setIds } = await signUpWithFavorites([{}, {}]);
+  const { survivingId, undoMerge } = await mergeSets(server, setIds);
+
+  await user.delete(`/favorites/${survivingId}`);
+  await undoMerge();
+
+  assert.deepEqual(await listFavoriteIds(user), []);
+});
+
+test('undoing a merge returns each favorite to its set, also one that was added again', async () => {
+  const [first, second] = [await signUpWithFavorites(), await signUpWithFavorites()];
+  const { survivingId, undoMerge } = await mergeSets(server, [...first.setIds, ...second.setIds]);
+  await Promise.all([first, second].map(({ user }) => user.put(`/favorites/${survivingId}`)));
+
+  await undoMerge();
+
+  assert.deepEqual(await listFavoriteIds(first.user), first.setIds);
+  assert.deepEqual(await listFavoriteIds(second.user), second.setIds);
+});
+
+test('a favorite of a merged find follows the set after that find is deleted', async () => {
+  const [listingSetId] = await server.addListings([{}]);
+  const { user, owner, find } = await favoriteBoughtFind();
+  const { survivingId } = await mergeSets(server, [find.id, listingSetId]);
+
+  await owner.delete(`/sets/${survivingId}`);
+
+  const [set] = await listFavorites(user);
+  assert.deepEqual([set.id, set.status], [survivingId, 'active']);
+});
+
+test('sort=ending pages through live auctions by their end, then the rest', async () => {
+  const getEnd = (hours) =>
+    new Date(server.clock.now().getTime() + hours * HOUR_MS + 1).toISOString();
+  const auctions = Array.from({ length: PAGE_SIZE + 2 }, (_, index) => ({
+    auctionEndsAt: getEnd(index + 1),
+  }));
+  const { user, setIds } = await signUpWithFavorites([...auctions, {}]);
+  server.clock.advanceBy(HOUR_MS);
+
+  const firstPage = (await user.get('/favorites', { sort: 'ending' })).body;
+  const remainingSets = await listFavorites(user, { sort: 'ending', page: firstPage.nextPage });
+
+  const [endedId, ...otherIds] = setIds;
+  assert.deepEqual(getIds([...firstPage.items, ...remainingSets]), [...otherIds, endedId]);
 });
 
 test('adding a merged set favorites the surviving set', async () => {
@@ -149,13 +254,8 @@ test('a favorite past the limit is refused', async () => {
   const user = await server.signUp();
   const [setId] = await server.addListings([{}]);
   await server.database.query(sql`
-    WITH new_sets AS (
-      INSERT INTO sets (source, title, type, search_tokens, status, listed_at, first_seen_at)
-      SELECT 'community', 'CRT TV', 'tv', '', 'owned', now(), now()
-      FROM generate_series(1, ${MAX_FAVORITE_COUNT})
-      RETURNING id
-    )
-    INSERT INTO favorites (user_id, set_id, created_at) SELECT ${user.id}, id, now() FROM new_sets`);
+    INSERT INTO favorites (user_id, set_id, created_at)
+    SELECT ${user.id}, 1000000 + index, now() FROM generate_series(1, ${MAX_FAVORITE_COUNT}) AS index`);
 
   const { body } = await user.put(`/favorites/${setId}`);
 
