@@ -1,3 +1,5 @@
+import { getCurrentStatus, hasLapsed } from './lifecycle.js';
+
 // What a collector asks first about a set, worded once for the app and the share page.
 
 export const SCAN_TYPE_LABELS = {
@@ -39,4 +41,17 @@ export function formatFactsLine(set) {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Returns why `set` is not on offer, in a word or two, or null while it is live. */
+export function getEndedLabel(set, now) {
+  if (hasLapsed(set, now)) {
+    return 'Lapsed';
+  }
+  const labels = {
+    active: set.isSuspended ? 'Not checked' : null,
+    ended: set.source === 'community' ? 'Gone' : 'Ended',
+    sold: 'Sold',
+  };
+  return labels[getCurrentStatus(set, now)] ?? null;
 }

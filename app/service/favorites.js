@@ -5,19 +5,26 @@ export const FAVORITE_IDS_KEY = ['me', 'favoriteIds'];
 /** The number of list pages that are loaded ahead of time and saved for offline use. */
 export const OFFLINE_PAGE_COUNT = 5;
 
-export const FAVORITE_LIST_OPTIONS = {
-  queryKey: ['me', 'favorites'],
-  meta: { persist: true, persistedPageCount: OFFLINE_PAGE_COUNT },
-  gcTime: Infinity,
-  // The key omits the origin so that the list survives a change of location while offline. Each
-  // visit therefore refetches the distances.
-  staleTime: 0,
-};
+export function getFavoriteListKey(sort) {
+  return sort === 'ending' ? ['me', 'favorites', sort] : ['me', 'favorites'];
+}
 
-/** `origin` is `{postalCode, country}`; with it, each set includes `distanceMi`. */
-export async function fetchFavorites(origin, { page, signal }) {
-  const { data } = await apiClient.get('/favorites', { params: { ...origin, page }, signal });
+async function fetchFavorites(params, { page, signal }) {
+  const { data } = await apiClient.get('/favorites', { params: { ...params, page }, signal });
   return data;
+}
+
+/** Options for `usePagedQuery`. `sort` is 'newest' or 'ending', and `origin` adds distances. */
+export function getFavoriteListOptions(origin, sort = 'newest') {
+  return {
+    queryKey: getFavoriteListKey(sort),
+    fetchPage: (request) => fetchFavorites({ ...origin, sort }, request),
+    meta: { persist: true, persistedPageCount: OFFLINE_PAGE_COUNT },
+    gcTime: Infinity,
+    // The key omits the origin so that the list survives a change of location while offline. Each
+    // visit therefore refetches the distances.
+    staleTime: 0,
+  };
 }
 
 export async function fetchFavoriteIds({ signal }) {
@@ -35,9 +42,9 @@ export async function removeFavorite(setId) {
   await apiClient.delete(`/favorites/${setId}`);
 }
 
-/** Applies `updateData` to a cached query. A fetch in flight may predate the change, so it restarts. */
+/** Applies `updateData` to the queries under `queryKey`. A fetch in flight may predate the change, so it restarts. */
 async function updateQuery(queryClient, queryKey, updateData) {
-  queryClient.setQueryData(queryKey, (data) => data && updateData(data));
+  queryClient.setQueriesData({ queryKey }, (data) => data && updateData(data));
   const isCurrent = queryClient.getQueryData(queryKey) && !queryClient.isFetching({ queryKey });
   if (!isCurrent) {
     await queryClient.cancelQueries({ queryKey });
@@ -46,19 +53,22 @@ async function updateQuery(queryClient, queryKey, updateData) {
 }
 
 function updateList(queryClient, updateItems) {
-  updateQuery(queryClient, FAVORITE_LIST_OPTIONS.queryKey, (data) => ({
+  updateQuery(queryClient, getFavoriteListKey(), (data) => ({
     ...data,
     pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })),
   }));
 }
 
-/** Resolves once the cached ids include `set`. */
-export function addToFavoritesCache(queryClient, set) {
+/** Resolves once the cached ids include `set`, and `requestedId`, which differs after a merge. */
+export function addToFavoritesCache(queryClient, set, requestedId) {
   updateList(queryClient, (sets, pageIndex) => {
     const otherSets = sets.filter(({ id }) => id !== set.id);
     return pageIndex === 0 ? [set, ...otherSets] : otherSets;
   });
-  return updateQuery(queryClient, FAVORITE_IDS_KEY, (ids) => [...new Set(ids).add(set.id)]);
+  queryClient.invalidateQueries({ queryKey: getFavoriteListKey('ending') });
+  return updateQuery(queryClient, FAVORITE_IDS_KEY, (ids) => [
+    ...new Set([...ids, set.id, requestedId]),
+  ]);
 }
 
 /** Resolves once the cached ids exclude `setId`. */

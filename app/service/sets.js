@@ -27,7 +27,7 @@ export function getSetQueryOptions(setId, origin) {
   };
 }
 
-export async function fetchSetEvents(setId, { page, signal }) {
+async function fetchSetEvents(setId, { page, signal }) {
   const { data } = await apiClient.get(`/sets/${setId}/events`, { params: { page }, signal });
   return data;
 }

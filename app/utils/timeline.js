@@ -1,7 +1,7 @@
 import { formatMoney } from '@scanline-scout/common/money.js';
+import { formatAskingPrice } from '@scanline-scout/common/setPrice.js';
 import { formatEndTime } from './auctionTime.js';
 import { formatCalendarDate, formatDateTime } from './dates.js';
-import { formatAskingPrice } from './setPrice.js';
 
 const SIGHTING_ROWS = {
   still_there: { action: 'Seen still there', icon: 'eye-outline', tone: 'success' },
@@ -13,10 +13,13 @@ function isBidEvent(event) {
   return event?.kind === 'price_changed' && event.data.isBid;
 }
 
+function isEnding({ kind }) {
+  return kind === 'ended' || kind === 'sold';
+}
+
 function isSameAuction(first, second) {
   return (
-    first.data.marketplace === second.data.marketplace &&
-    first.data.currency === second.data.currency
+    first.data.listingId === second.data.listingId && first.data.currency === second.data.currency
   );
 }
 
@@ -39,8 +42,24 @@ function getAuthorName({ user }) {
   return user?.username ?? 'a collector';
 }
 
-function describeListed({ data: { priceCents, currency, isBid } }, marketplaceSuffix) {
-  const row = { icon: 'pricetag-outline', tone: 'accent', title: `Listed${marketplaceSuffix}` };
+/** True when the same marketplace had an earlier listing of the set, which has ended. */
+function isRelist(listedEvent, events) {
+  const endedListingIds = events.filter(isEnding).map(({ data }) => data.listingId);
+  return events
+    .slice(events.indexOf(listedEvent) + 1)
+    .some(
+      ({ kind, data }) =>
+        kind === 'listed' &&
+        data.marketplace === listedEvent.data.marketplace &&
+        endedListingIds.includes(data.listingId),
+    );
+}
+
+function describeListed(event, marketplaceSuffix, events) {
+  const { priceCents, currency, isBid } = event.data;
+  const row = isRelist(event, events)
+    ? { icon: 'repeat', tone: 'accent', title: `Listed again${marketplaceSuffix}` }
+    : { icon: 'pricetag-outline', tone: 'accent', title: `Listed${marketplaceSuffix}` };
   if (priceCents > 0) {
     return {
       ...row,
@@ -111,15 +130,7 @@ function describeAcquired(event) {
   };
 }
 
-// The body is omitted because the comments section follows the timeline.
-function describeComment(event) {
-  return {
-    icon: 'chatbubble-outline',
-    tone: 'accent',
-    title: `Comment by ${getAuthorName(event)}`,
-  };
-}
-
+// Comments have a section of their own below History.
 const EVENT_DESCRIBERS = {
   listed: describeListed,
   price_changed: describePriceChange,
@@ -127,31 +138,33 @@ const EVENT_DESCRIBERS = {
   sold: describeSold,
   logged: describeLogged,
   acquired: describeAcquired,
-  comment: describeComment,
 };
 
 function formatEventTime({ kind, at, data }, set) {
   if (data.date) {
     return formatCalendarDate(data.date);
   }
-  return kind === 'ended' || kind === 'sold' ? formatEndTime(set, at) : formatDateTime(at);
+  return isEnding({ kind }) ? formatEndTime(set, at) : formatDateTime(at);
 }
 
 /**
  * Converts the `events` of `set` to rows of `{id, icon, tone, title, detail, caption, photos,
- * userId, isEntry}`. Kinds that a newer server may add are skipped.
+ * event}`. Kinds that a newer server may add are skipped.
  */
 export function buildTimelineRows(events, set, marketplaces = []) {
-  return mergeBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS)).map((event) => {
+  const shownEvents = mergeBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS));
+  return shownEvents.map((event) => {
     const marketplace = marketplaces.find(({ name }) => name === event.data.marketplace);
     return {
       id: event.id,
-      userId: event.userId,
-      // Only a collector's find, sighting, purchase or sale has a calendar date.
-      isEntry: Boolean(event.data.date),
+      event,
       caption: [formatEventTime(event, set), event.data.locality].filter(Boolean).join(' · '),
       photos: event.data.photos ?? [],
-      ...EVENT_DESCRIBERS[event.kind](event, marketplace ? ` on ${marketplace.label}` : ''),
+      ...EVENT_DESCRIBERS[event.kind](
+        event,
+        marketplace ? ` on ${marketplace.label}` : '',
+        shownEvents,
+      ),
     };
   });
 }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { deleteUserSessions } from '../../server/src/accounts/sessions.js';
+import { fileReport, resolveReport } from '../support/moderation.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { getButton, openTab, pressButton, waitForHeading } from './support/controls.js';
 import { readOfflineCache } from './support/feed.js';
@@ -105,6 +106,46 @@ test('emptying a heart removes the set from the list', async () => {
   await getFilledHeart(page, set).click();
 
   await waitForEmptyList(page);
+});
+
+test('a favorite of a hidden set says that it was removed, and can be dropped', async () => {
+  const set = await addSet();
+  const { page } = await openPhoneWithFavorites([set.id]);
+  const moderator = await app.server.signUpModerator();
+  await resolveReport(moderator, await fileReport(moderator, 'set', set.id), 'hide');
+
+  await openFavorites(page);
+
+  await getFavoriteCard(page, { title: 'This set was removed' }).waitFor();
+  await getFilledHeart(page, { title: 'Removed set' }).click();
+  await waitForEmptyList(page);
+});
+
+test('the open list shows a new price within a minute', async () => {
+  const set = await addSet();
+  const { page } = await openPhoneWithFavorites([set.id]);
+  await page.clock.install();
+  await restartApp(page);
+  await openFavorites(page);
+  await getFavoriteCard(page, set).waitFor();
+  await page.route('**/favorites?*', (route) => route.abort());
+  app.server.marketplaces.ebay.answer.listings.at(-1).priceCents = 4500;
+  await app.server.advanceClock(15 * MINUTE_MS);
+
+  await page.clock.fastForward(MINUTE_MS);
+
+  await getFavoriteCard(page, set).getByText('$45').waitFor();
+});
+
+test('"Ending soonest" puts an older favorite that is an auction first', async () => {
+  const auction = await addSet({ auctionEndsAt: app.getServerTimeAfter(DAY_MS) });
+  const { page } = await openPhoneWithFavorites([auction.id, (await addSet()).id]);
+  await openFavorites(page);
+
+  await page.getByRole('checkbox', { name: 'Ending soonest' }).click();
+
+  const firstCard = page.getByTestId('favorites-grid').getByTestId('set-card').first();
+  await firstCard.getByText(auction.title).waitFor();
 });
 
 test('a list of several pages that was never opened works after an offline restart', async () => {

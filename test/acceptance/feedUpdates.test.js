@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { getButton } from './support/controls.js';
@@ -18,10 +18,32 @@ async function openFeed() {
   return page;
 }
 
-async function addListingToOpenFeed(title) {
-  await app.server.addListings([{}]);
+async function scrollToElement(locator) {
+  await waitUntil(async () => {
+    await locator
+      .page()
+      .getByTestId('set-grid')
+      .evaluate((grid) => grid.scrollBy(0, 600));
+    return locator.isVisible();
+  });
+  await locator.scrollIntoViewIfNeeded();
+}
+
+/** Opens the Feed at a $90 card on its second page. Returns the card and its marketplace listing. */
+async function openFeedAtLaterPage(title) {
+  await app.server.addListings([{ title, priceCents: 9000 }]);
+  const listing = app.server.marketplaces.ebay.answer.listings.at(-1);
+  await app.server.addListings(Array(PAGE_SIZE).fill({}));
   const page = await openFeed();
-  await app.server.addListings([{ title }]);
+  const card = getSetCard(page, title);
+  await scrollToElement(card);
+  return { page, card, listing };
+}
+
+async function addListingToOpenFeed(title, overrides) {
+  await app.server.addListings(Array(PAGE_SIZE + 1).fill({}));
+  const page = await openFeed();
+  await app.server.addListings([{ title, ...overrides }]);
   await page.clock.fastForward(MINUTE_MS);
   const newSetsButton = getButton(page, '1 new set');
   await newSetsButton.waitFor();
@@ -52,10 +74,7 @@ test('an extended auction on a later page turns live again without a refresh', a
   const page = await openFeed();
   const card = getSetCard(page, title);
   const endedTag = card.getByText('Ended', { exact: true });
-  await waitUntil(async () => {
-    await page.getByTestId('set-card').last().scrollIntoViewIfNeeded();
-    return endedTag.isVisible();
-  });
+  await scrollToElement(endedTag);
 
   auction.auctionEndsAt = new Date(endTime + 4 * HOUR_MS).toISOString();
   await app.server.advanceClock(15 * MINUTE_MS);
@@ -63,4 +82,47 @@ test('an extended auction on a later page turns live again without a refresh', a
 
   await endedTag.waitFor({ state: 'detached' });
   assert.match(await card.innerText(), /3h \d+m/);
+});
+
+test('a listing that is fetched days after it was posted is announced, and shown on top', async () => {
+  const title = 'Ikegami TM20-17R CRT monitor';
+  const { card, newSetsButton } = await addListingToOpenFeed(title, {
+    listedAt: app.getServerTimeAfter(-3 * DAY_MS),
+  });
+
+  await newSetsButton.click();
+
+  await card.waitFor();
+  assert.match(await card.page().getByTestId('set-card').first().innerText(), /New[^]*Ikegami/);
+});
+
+test('a card on a later page takes a new price in place, within two requests', async () => {
+  const { page, card, listing } = await openFeedAtLaterPage('Sharp Linytron CRT TV');
+  listing.priceCents = 25000;
+  await app.server.advanceClock(15 * MINUTE_MS);
+  const expectedBox = await card.boundingBox();
+  const requestedPaths = [];
+  page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
+
+  await page.clock.fastForward(MINUTE_MS);
+
+  await card.getByText('$250').waitFor();
+  assert.deepEqual(await card.boundingBox(), expectedBox);
+  assert.ok(
+    requestedPaths.filter((path) => path.includes('/sets')).length <= 2,
+    String(requestedPaths),
+  );
+});
+
+test('a card on a later page shows what Set Detail has just loaded', async () => {
+  const title = 'Magnavox Odyssey CRT TV';
+  const { page, card, listing } = await openFeedAtLaterPage(title);
+  listing.priceCents = 4000;
+  await app.server.advanceClock(15 * MINUTE_MS);
+
+  await card.getByText(title).click();
+  await page.getByTestId('set-summary').getByText('$40').waitFor();
+  await getButton(page, 'Back').click();
+
+  assert.match(await card.innerText(), /\$40/);
 });

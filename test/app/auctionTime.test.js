@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatCountdown } from '@scanline-scout/common/auctionTime.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
-import {
-  formatCountdown,
-  formatEndTime,
-  formatTimeLeft,
-  isEndingSoon,
-} from '../../app/utils/auctionTime.js';
+import { formatEndTime, formatTimeLeft, isEndingSoon } from '../../app/utils/auctionTime.js';
 import { NOW_MS, createSet, createTimestamp } from './support/sets.js';
 
 process.env.TZ = 'America/New_York';

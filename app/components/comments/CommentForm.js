@@ -1,21 +1,24 @@
 import { commentSchema } from '@scanline-scout/common/schemas/comments.js';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { postComment } from '../../service/comments.js';
+import { invalidateComments, postComment } from '../../service/comments.js';
 import { applyServerError } from '../../utils/forms.js';
+import { createRandomId } from '../../utils/randomId.js';
 import Button from '../ui/Button.js';
 import FormField from '../ui/FormField.js';
 import Notice from '../ui/Notice.js';
-import { invalidateComments } from './commentCache.js';
 
 const CommentForm = ({ setId }) => {
   const { tw } = useTheme();
   const queryClient = useQueryClient();
   const runSignedIn = useSignInGate();
+  // Every attempt at one comment sends the same id.
+  const [clientId, setClientId] = useState(createRandomId);
   const form = useJoiForm(commentSchema, { defaultValues: { body: '' } });
   const { errors, isSubmitting } = form.formState;
   const hasText = form.watch('body').trim() !== '';
@@ -23,7 +26,8 @@ const CommentForm = ({ setId }) => {
 
   const saveComment = async (comment) => {
     try {
-      await postComment(setId, comment);
+      await postComment(setId, { ...comment, clientId });
+      setClientId(createRandomId());
       form.reset();
       Keyboard.dismiss();
       invalidateComments(queryClient);

@@ -2,11 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { deleteComment } from '../../service/comments.js';
+import { deleteComment, invalidateComments } from '../../service/comments.js';
 import { useStartConversation } from '../messages/useStartConversation.js';
 import ReportMenu from '../moderation/ReportMenu.js';
+import { usePersonActions } from '../people/usePersonActions.js';
 import ActionSheet from '../ui/ActionSheet.js';
-import { invalidateComments } from './commentCache.js';
 
 const DELETE_PROMPT = {
   icon: 'trash-outline',
@@ -15,12 +15,13 @@ const DELETE_PROMPT = {
   confirmLabel: 'Delete',
 };
 
-const CommentMenu = ({ comment, ...sheetProps }) => {
+const CommentMenu = ({ set, comment, ...sheetProps }) => {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showErrorToast = useErrorToast();
   const currentUser = useCurrentUser();
   const startConversation = useStartConversation();
+  const personActions = usePersonActions(comment.user);
   const deleteMutation = useMutation({
     mutationFn: () => deleteComment(comment.id),
     onError: showErrorToast,
@@ -46,7 +47,7 @@ const CommentMenu = ({ comment, ...sheetProps }) => {
   const messageAction = comment.user && {
     label: `Message ${comment.user.username}`,
     icon: 'chatbubble-ellipses-outline',
-    onPress: () => startConversation(comment.userId),
+    onPress: () => startConversation(comment.userId, set),
   };
 
   return (
@@ -54,7 +55,7 @@ const CommentMenu = ({ comment, ...sheetProps }) => {
       title={comment.body}
       targetType="comment"
       targetId={comment.id}
-      otherActions={messageAction ? [messageAction] : []}
+      otherActions={[messageAction, ...personActions]}
       {...sheetProps}
     />
   );

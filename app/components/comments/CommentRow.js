@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { formatUsername } from '../../utils/username.js';
 import Age from '../ui/Age.js';
 import Avatar from '../ui/Avatar.js';
@@ -9,6 +10,8 @@ import Text from '../ui/Text.js';
 const CommentRow = ({ comment, onOpenMenu }) => {
   const { tw } = useTheme();
   const authorName = formatUsername(comment.user);
+  // A guest can do nothing with the comment of a deleted account.
+  const hasActions = Boolean(useCurrentUser() ?? comment.user);
 
   return (
     <View testID="comment" style={tw`flex-row gap-3 border-t border-border pt-3`}>
@@ -28,14 +31,16 @@ const CommentRow = ({ comment, onOpenMenu }) => {
         </View>
         <Text selectable>{comment.body}</Text>
       </View>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Options for the comment by ${authorName}`}
-        color="secondary"
-        iconSize={18}
-        onPress={() => onOpenMenu(comment)}
-        style={tw`-mx-2.5 -mt-2.5`}
-      />
+      {hasActions && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for the comment by ${authorName}`}
+          color="secondary"
+          iconSize={18}
+          onPress={() => onOpenMenu(comment)}
+          style={tw`-mx-2.5 -mt-2.5`}
+        />
+      )}
     </View>
   );
 };

@@ -1,7 +1,4 @@
 import { useItemMenu } from '../../hooks/useItemMenu.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchComments } from '../../service/comments.js';
-import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
@@ -9,15 +6,11 @@ import Text from '../ui/Text.js';
 import CommentForm from './CommentForm.js';
 import CommentMenu from './CommentMenu.js';
 import CommentRow from './CommentRow.js';
-import { getCommentsKey } from './commentCache.js';
+import { useComments } from './useComments.js';
 
 const CommentsSection = ({ set }) => {
   const menu = useItemMenu();
-  const query = usePagedQuery({
-    queryKey: getCommentsKey(set.id),
-    fetchPage: (request) => fetchComments(set.id, request),
-    ...PERSISTED_QUERY_OPTIONS,
-  });
+  const query = useComments(set);
 
   const renderFooter = () => {
     if (!query.data) {
@@ -51,6 +44,7 @@ const CommentsSection = ({ set }) => {
       {menu.item && (
         <CommentMenu
           key={menu.item.id}
+          set={set}
           comment={menu.item}
           isVisible={menu.isOpen}
           onClose={menu.closeMenu}

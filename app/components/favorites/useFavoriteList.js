@@ -5,18 +5,14 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPagedQueryOptions, usePagedQuery } from '../../hooks/usePagedQuery.js';
 import {
   FAVORITE_IDS_KEY,
-  FAVORITE_LIST_OPTIONS,
   OFFLINE_PAGE_COUNT,
-  fetchFavorites,
+  getFavoriteListKey,
+  getFavoriteListOptions,
 } from '../../service/favorites.js';
 import { keepFirstPages } from '../../utils/pages.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 
-function getListOptions(origin) {
-  return { ...FAVORITE_LIST_OPTIONS, fetchPage: (request) => fetchFavorites(origin, request) };
-}
-
-export function useFavoriteList() {
+export function useFavoriteList(sort) {
   const queryClient = useQueryClient();
   const origin = useViewerOrigin();
 
@@ -29,14 +25,14 @@ export function useFavoriteList() {
   useEffect(
     () => () => {
       queryClient.setQueryData(
-        FAVORITE_LIST_OPTIONS.queryKey,
+        getFavoriteListKey(sort),
         (data) => data && keepFirstPages(data, OFFLINE_PAGE_COUNT),
       );
     },
-    [queryClient],
+    [queryClient, sort],
   );
 
-  return usePagedQuery(getListOptions(origin));
+  return usePagedQuery(getFavoriteListOptions(origin, sort));
 }
 
 /** Loads the list in the background, so that it works offline without ever having been opened. */
@@ -49,7 +45,7 @@ export function useFavoritesPrefetch() {
   useEffect(() => {
     if (userId && isOnline) {
       queryClient.prefetchInfiniteQuery({
-        ...getPagedQueryOptions(getListOptions(origin)),
+        ...getPagedQueryOptions(getFavoriteListOptions(origin)),
         pages: OFFLINE_PAGE_COUNT,
       });
     }

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { Animated, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useMarkSetOpened } from '../../service/notifications.js';
+import { isPublicSet } from '../../utils/setStatus.js';
 import SetModelSection from '../catalog/SetModelSection.js';
 import CommentsSection from '../comments/CommentsSection.js';
 import SetFindActions from '../finds/SetFindActions.js';
@@ -13,7 +15,6 @@ import InlineQueryFallback from '../ui/InlineQueryFallback.js';
 import Screen from '../ui/Screen.js';
 import StaleDataBanner from '../ui/StaleDataBanner.js';
 import LiveAlternatives from './LiveAlternatives.js';
-import ReportSetButton from './ReportSetButton.js';
 import SetAttribution from './SetAttribution.js';
 import SetDetailHeader from './SetDetailHeader.js';
 import SetGallery from './SetGallery.js';
@@ -44,6 +45,7 @@ const SetDetail = ({ set, query }) => {
   const pinnedActions = usePinnedActions(set, isEnded);
   const hasFooter = pinnedActions.length > 0;
   const galleryHeight = getGalleryHeight(set, windowSize);
+  useMarkSetOpened(set.id);
 
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
     useNativeDriver: true,
@@ -64,21 +66,19 @@ const SetDetail = ({ set, query }) => {
         testID="set-detail"
         onScroll={handleScroll}
         scrollEventThrottle={16}
-
         contentContainerStyle={{ paddingBottom: hasFooter ? 0 : bottom }}
       >
         <SetGallery set={set} height={galleryHeight} />
         <View style={tw`column gap-3 px-2 pb-4 pt-2`}>
           <SetSummary set={set} endedLabel={endedLabel} />
+          <SetFindActions set={set} />
           <SetListings set={set} />
           {isEnded && set.modelId && <LiveAlternatives set={set} />}
-          <SetFindActions set={set} />
           <SetModelSection set={set} />
           <Card title="History">
             {set.events ? <SetTimeline set={set} /> : <InlineQueryFallback query={query} />}
           </Card>
-          <CommentsSection set={set} />
-          <ReportSetButton set={set} />
+          {isPublicSet(set) && <CommentsSection set={set} />}
           <SetAttribution set={set} />
         </View>
       </FormScrollView>

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Animated, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
+import { isPublicSet } from '../../utils/setStatus.js';
 import FavoriteButton from '../sets/FavoriteButton.js';
 import IconButton from '../ui/IconButton.js';
 import Text from '../ui/Text.js';
+import SetMenu from './SetMenu.js';
 import ShareButton from './ShareButton.js';
 
 const HEADER_HEIGHT = 56;
@@ -31,7 +33,7 @@ const SetDetailHeader = ({ set, scrollOffset, galleryHeight }) => {
         aria-hidden
         pointerEvents="none"
         style={[
-          tw`absolute inset-0 justify-center border-b border-border bg-card pl-15 pr-28`,
+          tw`absolute inset-0 justify-center border-b border-border bg-card pl-15 pr-39`,
           { opacity },
         ]}
       >
@@ -46,8 +48,13 @@ const SetDetailHeader = ({ set, scrollOffset, galleryHeight }) => {
         onPress={() => navigation.goBack()}
         style={tw`mr-auto`}
       />
-      <ShareButton set={set} />
-      <FavoriteButton set={set} size={40} />
+      {isPublicSet(set) && (
+        <>
+          <ShareButton set={set} />
+          {set.visibility !== 'unlisted' && <FavoriteButton set={set} size={40} />}
+          <SetMenu set={set} />
+        </>
+      )}
     </View>
   );
 };

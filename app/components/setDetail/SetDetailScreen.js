@@ -1,19 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { POLL_INTERVAL_MS, getRecoveryInterval } from '../../service/queryClient.js';
+import { mergeSet } from '../../service/setCache.js';
 import { getSetQueryOptions } from '../../service/sets.js';
-import { mergeCachedDetail } from '../sets/setDetailQuery.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
 import SetDetail from './SetDetail.js';
 
+/** `cachedDetail` can be days old, and its distance can be from another origin. */
+function combineCopies(cardSet, cachedDetail) {
+  return cardSet && cachedDetail
+    ? { ...mergeSet(cachedDetail, cardSet), distanceMi: cardSet.distanceMi }
+    : (cardSet ?? cachedDetail);
+}
+
 const SetDetailScreen = ({ route }) => {
   const { setId, set: cardSet } = route.params;
   const origin = useViewerOrigin();
-  const query = useQuery(getSetQueryOptions(setId, origin));
+  const isFocused = useIsFocused();
+  const query = useQuery({
+    ...getSetQueryOptions(setId, origin),
+    refetchInterval: (setQuery) => isFocused && (getRecoveryInterval(setQuery) || POLL_INTERVAL_MS),
+  });
   const [initialUpdatedAt] = useState(query.dataUpdatedAt);
   const hasFreshDetail = Boolean(query.data) && query.dataUpdatedAt !== initialUpdatedAt;
-  const set = hasFreshDetail ? query.data : mergeCachedDetail(cardSet, query.data);
+  const set = hasFreshDetail ? query.data : combineCopies(cardSet, query.data);
   const isRemoved = query.error?.status === 404;
 
   if (!set || isRemoved) {

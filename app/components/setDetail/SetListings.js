@@ -12,7 +12,7 @@ const SetListings = ({ set }) => {
   return (
     <Card title="Listings of this set">
       {listings.map((listing, index) => (
-        <ListingLink key={index} listing={listing} />
+        <ListingLink key={index} listing={{ country: set.country, ...listing }} />
       ))}
     </Card>
   );

@@ -1,29 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useConfig } from '../../context/ConfigContext.js';
-import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useItemMenu } from '../../hooks/useItemMenu.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchSetEvents } from '../../service/sets.js';
+import { getEarlierEventsOptions } from '../../service/sets.js';
 import { buildTimelineRows } from '../../utils/timeline.js';
-import ReportMenu from '../moderation/ReportMenu.js';
 import TimelineRow from '../sets/TimelineRow.js';
 import Button from '../ui/Button.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
+import EntryOptions from './EntryOptions.js';
 
 const COLLAPSED_ROW_COUNT = 6;
 
 /** The history of `set`: the events of its detail reply, then earlier pages on request. */
 const SetTimeline = ({ set }) => {
   const config = useConfig();
-  const currentUser = useCurrentUser();
-  const menu = useItemMenu();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasEarlierPages = Boolean(set.eventsNextPage);
   const earlierEvents = usePagedQuery({
-    queryKey: ['set', set.id, 'events', set.eventsNextPage],
-    fetchPage: (request) => fetchSetEvents(set.id, request),
-    initialPageParam: set.eventsNextPage,
+    ...getEarlierEventsOptions(set),
     enabled: isExpanded && hasEarlierPages,
   });
 
@@ -46,20 +40,10 @@ const SetTimeline = ({ set }) => {
             key={row.id}
             row={row}
             isLast={index === visibleRows.length - 1}
-            onOpenMenu={row.isEntry && row.userId !== currentUser?.id ? menu.openMenu : null}
+            menu={row.event.entryType && <EntryOptions set={set} row={row} />}
           />
         ))}
       </View>
-      {menu.item && (
-        <ReportMenu
-          key={menu.item.id}
-          title={menu.item.title}
-          targetType="entry"
-          targetId={menu.item.id}
-          isVisible={menu.isOpen}
-          onClose={menu.closeMenu}
-        />
-      )}
       {isPageUnavailable && (
         <InlineQueryFallback
           query={earlierEvents}

@@ -9,22 +9,23 @@ export function usePinnedActions(set, isEnded) {
   const marketplace = useMarketplace(set.marketplace);
   const openLink = useOpenLink();
   const startConversation = useStartConversation();
+  const url = set.externalUrl ?? set.url;
   const actions = [];
 
-  if (set.externalUrl) {
+  if (url) {
     actions.push({
-      label: `View on ${marketplace.label}`,
+      label: `View on ${set.externalUrl ? marketplace.label : set.urlSiteName}`,
       icon: 'open-outline',
       variant: isEnded ? 'secondary' : 'primary',
-      onPress: () => openLink(set.externalUrl),
+      onPress: () => openLink(url),
     });
   }
   if (set.loggedBy && set.loggedBy !== currentUser?.id) {
     actions.push({
       label: `Message ${set.logger?.username ?? 'the collector'}`,
       icon: 'chatbubble-ellipses-outline',
-      variant: set.externalUrl ? 'soft' : 'primary',
-      onPress: () => startConversation(set.loggedBy),
+      variant: url ? 'soft' : 'primary',
+      onPress: () => startConversation(set.loggedBy, set),
     });
   }
   return actions;

@@ -25,7 +25,7 @@ const FavoriteButton = ({ set, size }) => {
 
   return (
     <Touchable
-      aria-label={`${isFavorite ? 'Remove from favorites' : 'Add to favorites'}: ${set.title}`}
+      aria-label={`${isFavorite ? 'Remove from favorites' : 'Add to favorites'}: ${set.isRemoved ? 'Removed set' : set.title}`}
       onPress={handlePress}
       style={tw`h-11 w-11 items-center justify-center`}
     >

@@ -1,30 +1,23 @@
 import { View } from 'react-native';
+import { describePrice, formatShippingCost } from '@scanline-scout/common/setPrice.js';
 import { useTheme } from '../../context/ThemeContext.js';
-import { describePrice } from '../../utils/setPrice.js';
-import { getFindHeadline } from '../../utils/setStatus.js';
 import Icon from '../ui/Icon.js';
 import Text from '../ui/Text.js';
+import FindHeadline from './FindHeadline.js';
+import { useViewerOrigin } from './useViewerOrigin.js';
 
 const AMOUNT_COLORS = { asking: 'accent', bid: 'accent', free: 'success', none: 'secondary' };
 
-/** The price of a listing, or the status of a community find. */
+/** The price and shipping cost of `set`, or the state of a find that has no price. */
 const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
   const { tw } = useTheme();
+  const { country } = useViewerOrigin();
   const price = describePrice(set, isEnded);
-  const noteVariant = isLarge ? 'body' : 'caption';
+  const shippingCost = formatShippingCost(set, country);
+  const noteProps = { variant: isLarge ? 'body' : 'caption', color: 'secondary' };
 
   if (!price) {
-    const isConfirmed = set.status === 'spotted' && set.lastSighting === 'still_there';
-    return (
-      <Text
-        variant={isLarge ? 'label' : 'small'}
-        weight="semibold"
-        color={isConfirmed ? 'success' : 'secondary'}
-        style={tw`py-[2.5px]`}
-      >
-        {getFindHeadline(set)}
-      </Text>
-    );
+    return <FindHeadline set={set} variant={isLarge ? 'label' : 'small'} />;
   }
   return (
     <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
@@ -34,24 +27,20 @@ const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
         color={isEnded ? 'secondary' : AMOUNT_COLORS[price.kind]}
       >
         {price.amount}
+        {shippingCost && !isEnded && <Text {...noteProps}> {shippingCost}</Text>}
       </Text>
-      {price.note && (
-        <Text variant={noteVariant} color="secondary">
-          {price.note}
-        </Text>
-      )}
+      {price.note && <Text {...noteProps}>{price.note}</Text>}
       {price.previousAmount && !isEnded && (
-        <>
+        <View style={tw`flex-row items-baseline gap-1.5`}>
           <Text
             aria-label={`Reduced from ${price.previousAmount}`}
-            variant={noteVariant}
-            color="secondary"
             style={tw`line-through`}
+            {...noteProps}
           >
             {price.previousAmount}
           </Text>
           <Icon name="trending-down" size={16} color="success" style={tw`self-center`} />
-        </>
+        </View>
       )}
     </View>
   );

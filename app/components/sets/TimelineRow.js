@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
-import IconButton from '../ui/IconButton.js';
 import IconTile from '../ui/IconTile.js';
 import Photo from '../ui/Photo.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
 import { usePhotoViewer } from './usePhotoViewer.js';
 
-const TimelineRow = ({ row, isLast, onOpenMenu }) => {
+const TimelineRow = ({ row, isLast, menu }) => {
   const { tw } = useTheme();
   const { openPhoto, photoViewer } = usePhotoViewer(row.photos);
   const { icon, tone, title, detail, caption, photos } = row;
@@ -43,16 +42,7 @@ const TimelineRow = ({ row, isLast, onOpenMenu }) => {
           </View>
         )}
       </View>
-      {onOpenMenu && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Options for the entry: ${title}`}
-          color="secondary"
-          iconSize={18}
-          onPress={() => onOpenMenu(row)}
-          style={tw`-mx-2.5 -mt-2.5`}
-        />
-      )}
+      {menu}
       {photoViewer}
     </View>
   );

@@ -1,8 +1,7 @@
-import { getCurrentStatus } from '@scanline-scout/common/lifecycle.js';
+import { getEndedLabel } from '@scanline-scout/common/setFacts.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
-import { getEndedLabel } from '../../utils/setStatus.js';
 
-/** Returns "Ended", "Sold", "Gone" or "Hidden", or null while `set` is live. Follows the clock. */
+/** Returns a label such as "Sold" or "Lapsed", or null while `set` is live. Follows the clock. */
 export function useEndedLabel(set) {
-  return useClockValue((now) => getEndedLabel(set, getCurrentStatus(set, now)));
+  return useClockValue((now) => getEndedLabel(set, now));
 }

@@ -61,7 +61,7 @@ export function useFavorite(setId) {
     const addedSet = await (isFavorite ? addFavorite(setId, origin) : removeFavorite(setId));
     if (isSameUser()) {
       await (addedSet
-        ? addToFavoritesCache(queryClient, addedSet)
+        ? addToFavoritesCache(queryClient, addedSet, setId)
         : removeFromFavoritesCache(queryClient, setId));
     }
   };

@@ -4,7 +4,7 @@ import { Image, RefreshControl } from 'react-native';
 import { HttpError, createPage } from '../support/fakeApi.js';
 import { createFakeDevice } from '../support/fakeDevice.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
-import { createSet, createTimestamp } from '../support/sets.js';
+import { createCurbFindFields, createSet, createTimestamp } from '../support/sets.js';
 
 const FIRST_SET = createSet();
 const SECOND_SET = createSet({ id: '2', title: 'JVC D-Series' });
@@ -139,10 +139,39 @@ describe('cards', () => {
     ['spotted', 'Spotted'],
     ['owned', 'In a collection'],
   ])('a find with status %s shows the badge "%s" and no price', async (status, expectedBadge) => {
-    await renderFeed(createSet({ source: 'community', marketplace: null, status }));
+    await renderFeed(
+      createSet({ source: 'community', marketplace: null, priceCents: null, status }),
+    );
 
     expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
     expect(screen.queryByText(/\$|No price/)).toBeNull();
+  });
+
+  test.each([
+    [
+      'the facts line',
+      { screenSizeIn: 27, scanType: '15khz', inputs: ['Component'] },
+      /27″ · 240p · Component/,
+    ],
+    ['a set for parts', { condition: 'for_parts' }, /For parts/],
+    ['the shipping cost', { priceCents: 8000, shippingCents: 14500 }, /\$80 \+ \$145 shipping/],
+    ['a free find', createCurbFindFields(40 * MINUTE_MS), /Free.*Seen 40 min ago/],
+    ['a lapsed find', createCurbFindFields(3.5 * DAY_MS), /Lapsed/],
+  ])('a card shows %s', async (_name, overrides, expectedPattern) => {
+    await renderFeed(createSet(overrides));
+
+    expect(screen.getByTestId('set-card')).toHaveTextContent(expectedPattern);
+  });
+
+  test("a shop's listing has the shop's badge", async () => {
+    await renderApp({
+      routes: {
+        'GET /config': () => ({ marketplaces: [{ name: 'tube-depot', label: 'Tube Depot' }] }),
+        'GET /sets': () => createPage([createSet({ marketplace: 'tube-depot' })]),
+      },
+    });
+
+    expect(await screen.findByText('Tube Depot')).toBeOnTheScreen();
   });
 
   test('a broken photo is replaced by the placeholder', async () => {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { describePrice } from '../../app/utils/setPrice.js';
-import { createSet, createTimestamp } from './support/sets.js';
+import { describePrice, formatShippingCost } from '@scanline-scout/common/setPrice.js';
+import { createSet, createTimestamp } from '../app/support/sets.js';
 
 const AUCTION = { auctionEndsAt: createTimestamp(0) };
+const SPOTTED_FIND = { source: 'community', status: 'spotted' };
 
 const PRICE_CASES = [
   ['an asking price', {}, { kind: 'asking', amount: '$210' }],
@@ -26,11 +27,24 @@ const PRICE_CASES = [
     { ...AUCTION, priceCents: 0 },
     { kind: 'none', amount: 'No bids yet' },
   ],
-  ['a community find as unpriced', { source: 'community' }, null],
+  ["a spotted find's asking price", SPOTTED_FIND, { kind: 'asking', amount: '$210' }],
+  ['a spotted find with no price as unpriced', { ...SPOTTED_FIND, priceCents: null }, null],
+  ['a find that a collector took as unpriced', { ...SPOTTED_FIND, status: 'owned' }, null],
 ];
 
 for (const [name, overrides, expected] of PRICE_CASES) {
   test(`describePrice describes ${name}`, () => {
     assert.deepEqual(describePrice(createSet(overrides)), expected);
+  });
+}
+
+for (const [shippingCents, viewerCountry, expectedText] of [
+  [14500, 'US', '+ $145 shipping'],
+  [0, 'US', '+ free shipping'],
+  [null, 'US', null],
+  [0, 'CA', null],
+]) {
+  test(`US shipping of ${shippingCents} reads ${expectedText} in ${viewerCountry}`, () => {
+    assert.equal(formatShippingCost(createSet({ shippingCents }), viewerCountry), expectedText);
   });
 }

@@ -1,5 +1,4 @@
-import { formatMoney } from '@scanline-scout/common/money.js';
-import { formatCount } from './plural.js';
+import { formatMoney } from './money.js';
 
 export function formatAskingPrice(priceCents, currency) {
   if (priceCents == null) {
@@ -19,16 +18,20 @@ function describeBid({ priceCents, currency, bidCount }, isEnded) {
   if (bidCount == null) {
     return { ...bid, note: isEnded ? 'last bid' : 'current bid' };
   }
-  return { ...bid, note: bidCount === 0 ? 'starting bid' : formatCount(bidCount, 'bid') };
+  if (bidCount === 0) {
+    return { ...bid, note: 'starting bid' };
+  }
+  return { ...bid, note: bidCount === 1 ? '1 bid' : `${bidCount} bids` };
 }
 
 /**
  * Returns `{kind, amount, note?, previousAmount?}`, where `kind` is 'bid', 'asking', 'free' or
- * 'none'. Returns null for a community find, which is not for sale.
+ * 'none'. Returns null for a community find that has no asking price, or that a collector took.
  */
 export function describePrice(set, isEnded = false) {
   const { priceCents, previousPriceCents, currency } = set;
-  if (set.source === 'community') {
+  const isTaken = set.status === 'owned' || set.status === 'sold';
+  if (set.source === 'community' && (priceCents == null || isTaken)) {
     return null;
   }
   if (set.auctionEndsAt) {
@@ -42,4 +45,12 @@ export function describePrice(set, isEnded = false) {
   return previousPriceCents > priceCents
     ? { ...price, previousAmount: formatMoney(previousPriceCents, currency) }
     : price;
+}
+
+/** Returns "+ $145 shipping", or null when unknown. The stated cost is domestic, so unknown abroad. */
+export function formatShippingCost({ shippingCents, currency, country }, viewerCountry) {
+  if (shippingCents == null || (country && country !== viewerCountry)) {
+    return null;
+  }
+  return `+ ${shippingCents === 0 ? 'free' : formatMoney(shippingCents, currency)} shipping`;
 }

@@ -1,0 +1,38 @@
+const TWO_PERSON_WEIGHT_KG = 25;
+
+// Rough ranges in kilograms. A monitor's metal case and shielding make it heavier than a television.
+const WEIGHT_RANGES = [
+  { maxSizeIn: 6, television: [2, 5], monitor: [2, 7] },
+  { maxSizeIn: 10, television: [4, 9], monitor: [4, 12] },
+  { maxSizeIn: 15, television: [8, 15], monitor: [9, 22] },
+  { maxSizeIn: 18, television: [12, 20], monitor: [14, 23] },
+  { maxSizeIn: 22, television: [16, 28], monitor: [20, 38] },
+  { maxSizeIn: 25, television: [25, 38], monitor: [35, 55] },
+  { maxSizeIn: 29, television: [32, 52], monitor: [40, 60] },
+  { maxSizeIn: 33, television: [48, 80], monitor: [55, 95] },
+  { maxSizeIn: 37, television: [65, 110], monitor: [65, 110] },
+  { maxSizeIn: 40, television: [90, 140], monitor: [90, 140] },
+];
+
+/** Returns `{title, detail}` for the weight of `set`, or null when nothing supports a figure. */
+export function describeWeight({ weightKg, screenSizeIn, type, isLot }, formatWeight) {
+  const addAdvice = (weight, typicalKg) =>
+    typicalKg >= TWO_PERSON_WEIGHT_KG ? `${weight} · Takes two people` : weight;
+
+  if (weightKg) {
+    return {
+      title: addAdvice(formatWeight(weightKg), weightKg),
+      detail: isLot ? 'For each set' : null,
+    };
+  }
+  const ranges = screenSizeIn && WEIGHT_RANGES.find(({ maxSizeIn }) => screenSizeIn <= maxSizeIn);
+  if (!ranges) {
+    return null;
+  }
+  const [minKg, maxKg] =
+    type === 'broadcast' || type === 'computer' ? ranges.monitor : ranges.television;
+  return {
+    title: addAdvice(`${formatWeight(minKg)} to ${formatWeight(maxKg)}`, (minKg + maxKg) / 2),
+    detail: 'An estimate from the screen size',
+  };
+}
