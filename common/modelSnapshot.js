@@ -5,6 +5,7 @@ const COLUMN_NAMES = [
   ...MODEL_FIELD_NAMES.filter((name) => MODEL_FIELDS[name].kind !== 'longText'),
   'isConfirmed',
   'decodedFields',
+  'mergedNumbers',
 ];
 
 /** Encodes `models` as one `{values, indexes}` per column, so that each distinct value is stored once. */

@@ -16,3 +16,8 @@ export const newModelSchema = modelChangesSchema.fork(REQUIRED_FIELD_NAMES, (fie
 export function canRevertRevision(user, { kind, userId }) {
   return user.role === 'moderator' || (kind === 'edit' && userId === user.id);
 }
+
+/** A model that a person chose for a find can be changed only by its logger and moderators. */
+export function canChangeModel(user, { isModelLocked, loggedBy }) {
+  return !isModelLocked || loggedBy === user.id || user.role === 'moderator';
+}

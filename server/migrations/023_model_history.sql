@@ -1,15 +1,9 @@
 ALTER TABLE models
-  ADD COLUMN IF NOT EXISTS scan_type text,
-  ADD COLUMN IF NOT EXISTS tv_lines integer,
-  ADD COLUMN IF NOT EXISTS weight_kg double precision,
-  ADD COLUMN IF NOT EXISTS is_confirmed boolean NOT NULL DEFAULT true,
-  ADD COLUMN IF NOT EXISTS merged_into bigint REFERENCES models;
-
-ALTER TABLE models
   -- The fields that were decoded from the number. A live revision of one overrides this.
   ADD COLUMN decoded_fields text[] NOT NULL DEFAULT '{}',
   -- The model that this one was merged into. merged_into is the end of that chain.
   ADD COLUMN merge_target_id bigint REFERENCES models;
+CREATE INDEX models_by_survivor ON models (merged_into) WHERE merged_into IS NOT NULL;
 CREATE INDEX models_by_direct_merge_target ON models (merge_target_id)
   WHERE merge_target_id IS NOT NULL;
 

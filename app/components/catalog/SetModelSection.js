@@ -1,6 +1,8 @@
+import { canChangeModel } from '@scanline-scout/common/schemas/models.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { formatYears } from '../../utils/modelText.js';
 import Button from '../ui/Button.js';
@@ -20,11 +22,13 @@ function describeModel(model) {
 const SetModelSection = ({ set }) => {
   const { tw } = useTheme();
   const navigation = useNavigation();
+  const currentUser = useCurrentUser();
   const runSignedIn = useSignInGate();
   const linkModel = useLinkModel(set.id);
   const [isPicking, setIsPicking] = useState(false);
 
   const model = set.model ?? set;
+  const canRelink = set.model && currentUser && canChangeModel(currentUser, set);
   const pickerButtonProps = {
     isCompact: true,
     isLoading: linkModel.isPending,
@@ -52,7 +56,7 @@ const SetModelSection = ({ set }) => {
   return (
     <Card
       title="Model"
-      action={set.modelId && <Button label="Wrong model?" variant="text" {...pickerButtonProps} />}
+      action={canRelink && <Button label="Wrong model?" variant="text" {...pickerButtonProps} />}
     >
       {set.modelId ? (
         <ModelRow model={model} description={describeModel(model)} onPress={openModel} />

@@ -13,7 +13,8 @@ export function createCatalogIndex(models, brands) {
   const entries = models.map((model) => {
     const brandKey = getNameKey(model.brand);
     const numberKey = getNameKey(model.modelNumber);
-    const searchKey = `${getSearchKey(brandKey + numberKey)}/${getSearchKey(model.tubeType ?? '')}`;
+    const names = [numberKey, ...model.mergedNumbers].map((number) => brandKey + number);
+    const searchKey = [...names, model.tubeType ?? ''].map(getSearchKey).join('/');
     return { model, brandKey, numberKey, searchKey, nameKey: `${brandKey} ${numberKey}` };
   });
   entries.sort((first, second) => (first.nameKey < second.nameKey ? -1 : 1));

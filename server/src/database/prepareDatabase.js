@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { runner as runMigrations } from 'node-pg-migrate';
 import sql from 'sql-template-tag';
-import { refreshOutdatedSets } from '../sets/refreshOutdatedSets.js';
+import { refreshOutdatedSets } from '../models/refreshOutdatedSets.js';
 import { loadStarterCatalog } from '../models/starterCatalog.js';
 import { OperatorError } from '../operatorError.js';
 import { loadBundledPlaces } from '../places/loadBundledPlaces.js';

@@ -1,19 +1,15 @@
-import { runInTransaction } from '../database/transaction.js';
 import { OperatorError } from '../operatorError.js';
 import { readInputFile } from '../readInputFile.js';
 import { importModels } from './importModels.js';
 import { parseModelCsv } from './parseModelCsv.js';
 
-async function importModelFile({ database, clock }, { positionals: [filePath] }) {
+async function importModelFile(services, { positionals: [filePath] }) {
   const content = await readInputFile(filePath);
   const { models, errors, ignoredColumns } = parseModelCsv(content.toString('utf8'));
   if (models.length === 0) {
     throw new OperatorError([`${filePath} has no valid rows.`, ...errors].join('\n'));
   }
-  const { addedCount, updatedCount, unchangedCount } = await runInTransaction(
-    database,
-    (transaction) => importModels(transaction, models, clock.now()),
-  );
+  const { addedCount, updatedCount, unchangedCount } = await importModels(services, models);
   console.log(
     `Models: ${addedCount} added, ${updatedCount} updated, ${unchangedCount} unchanged. Rows skipped: ${errors.length}.`,
   );

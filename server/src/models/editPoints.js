@@ -1,4 +1,4 @@
-import { awardPoints, listAwardedRefIds, revokePoints } from '../points/ledger.js';
+import { listAwards, replaceAwards } from '../points/ledger.js';
 import { readModelRow } from './modelQueries.js';
 import { POINTS_DELAY_MS, listRevisionHistory } from './revisionQueries.js';
 import { hasContribution, isChangedBack } from './revisionRules.js';
@@ -13,20 +13,21 @@ export async function reconcileEditPoints(transaction, modelId, now) {
   const model = await readModelRow(transaction, modelId);
   const history = await listRevisionHistory(transaction, modelId);
   const refIds = history.map((revision) => revision.id);
-  const paidIds = await listAwardedRefIds(transaction, { reason: REASON, refIds });
+  const paidAwards = await listAwards(transaction, { reason: REASON, refIds });
 
-  for (const revision of history.filter(({ id }) => paidIds.includes(id))) {
-    if (revision.status === 'reverted' || isChangedBack(revision, model)) {
-      await revokePoints(transaction, { reason: REASON, refId: revision.id });
-    }
-  }
-  if (model.isRemoved || model.mergedInto) {
-    return;
-  }
+  const isPaid = ({ id }) => paidAwards.some(({ refId }) => refId === id);
+  const isPayable = ({ id, createdAt, hasActiveAuthor }) =>
+    !model.isRemoved &&
+    !model.mergedInto &&
+    hasActiveAuthor &&
+    now - createdAt >= POINTS_DELAY_MS &&
+    hasContribution(history, id, model);
+
   const awards = history
-    .filter(({ id, createdAt }) => !paidIds.includes(id) && now - createdAt >= POINTS_DELAY_MS)
     .filter(({ kind, status }) => kind !== 'merge' && status === 'live')
-    .filter(({ id, hasActiveAuthor }) => hasActiveAuthor && hasContribution(history, id, model))
+    .filter((revision) =>
+      isPaid(revision) ? !isChangedBack(revision, model) : isPayable(revision),
+    )
     .map(({ id, userId }) => ({ userId, refId: id }));
-  await awardPoints(transaction, { reason: REASON, awards, now });
+  await replaceAwards(transaction, { reason: REASON, refIds, awards, now });
 }

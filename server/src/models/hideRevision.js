@@ -1,3 +1,4 @@
+import { updateModelLinkPoints } from './linkPoints.js';
 import { lockCatalog, readModelRow, updateRemovalTime } from './modelQueries.js';
 import { restoreValues, undoRevision } from './revertRevision.js';
 import {
@@ -54,6 +55,7 @@ export async function unhideRevision(transaction, { revisionId, user, now }) {
   if (isRevertedByHide && revision.kind === 'create') {
     await claimModelName(context, { ...model, ...values, isRemoved: false });
     await updateRemovalTime(transaction, modelId, null);
+    await updateModelLinkPoints(transaction, modelId, { isRemoved: false, now });
   }
   await refreshModel(context, modelId);
 }

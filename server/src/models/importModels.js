@@ -1,4 +1,5 @@
 import { EMPTY_MODEL, isFieldEmpty } from '@scanline-scout/common/modelFields.js';
+import { runInTransaction } from '../database/transaction.js';
 import { normalizeBrand } from '../titles/brands.js';
 import { insertModels, listModelsForImport, lockCatalog, updateModels } from './modelQueries.js';
 import {
@@ -10,7 +11,7 @@ import {
   omitFields,
   omitUnorderedYears,
 } from './modelRules.js';
-import { propagateModelChanges } from './setLinks.js';
+import { propagateModelChanges, relinkQueuedSets } from './relinkSets.js';
 
 const ORIGIN_NAMES = ['importedNameKey', 'isConfirmed', 'decodedFields'];
 
@@ -87,20 +88,32 @@ function planImport(storedModels, rows, { now, shouldOverwrite }) {
 }
 
 /**
- * Adds or updates a model per entry of `rows`, and links the sets that name the new ones. With
+ * Adds or updates a model per entry of `rows`, and returns `{counts, relinkedModelIds}`. With
  * `shouldOverwrite: false`, it only fills an existing model's empty fields, and keeps its editor.
  */
-export async function importModels(transaction, rows, now, { shouldOverwrite = true } = {}) {
+export async function saveModelRows(transaction, rows, { now, shouldOverwrite }) {
   await lockCatalog(transaction);
   const storedModels = await listModelsForImport(transaction);
   const plan = planImport(storedModels, rows, { now, shouldOverwrite });
 
   const newModelIds = await insertModels(transaction, plan.newModels, ORIGIN_NAMES);
   await updateModels(transaction, plan.changedModels, ORIGIN_NAMES);
-  await propagateModelChanges(transaction, [...newModelIds, ...plan.relinkedModelIds], now);
-  return {
+  const counts = {
     addedCount: plan.newModels.length + plan.confirmedCount,
     updatedCount: plan.changedModels.length - plan.confirmedCount,
     unchangedCount: rows.length - plan.newModels.length - plan.changedModels.length,
   };
+  return { counts, relinkedModelIds: [...newModelIds, ...plan.relinkedModelIds] };
+}
+
+/** Imports `rows` in one transaction, links the sets that name them, and returns the counts. */
+export async function importModels(services, rows) {
+  const now = services.clock.now();
+  const counts = await runInTransaction(services.database, async (transaction) => {
+    const result = await saveModelRows(transaction, rows, { now, shouldOverwrite: true });
+    await propagateModelChanges(transaction, result.relinkedModelIds, now);
+    return result.counts;
+  });
+  await relinkQueuedSets(services);
+  return counts;
 }

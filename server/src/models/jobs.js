@@ -1,9 +1,9 @@
 import { runInTransaction } from '../database/transaction.js';
 import { reconcileEditPoints } from './editPoints.js';
-import { listModelIdsDueForRelink } from './linkQueries.js';
 import { lockCatalog } from './modelQueries.js';
+import { refreshOutdatedSets } from './refreshOutdatedSets.js';
+import { relinkQueuedSets } from './relinkSets.js';
 import { clearDuePoints, listModelIdsWithDuePoints } from './revisionQueries.js';
-import { relinkSets } from './setLinks.js';
 
 async function awardEditPoints({ database, clock }) {
   const now = clock.now();
@@ -16,18 +16,8 @@ async function awardEditPoints({ database, clock }) {
   }
 }
 
-/** The second pass after a catalog change, for sets that were being written during the first. */
-async function relinkChangedModels({ database, clock }) {
-  await runInTransaction(database, async (transaction) => {
-    await lockCatalog(transaction);
-    const modelIds = await listModelIdsDueForRelink(transaction, clock.now());
-    if (modelIds.length > 0) {
-      await relinkSets(transaction, modelIds, { nextPassAt: null });
-    }
-  });
-}
-
 export const modelJobs = [
   { name: 'award-edit-points', run: awardEditPoints },
-  { name: 'relink-changed-models', run: relinkChangedModels },
+  { name: 'relink-queued-sets', run: relinkQueuedSets },
+  { name: 'refresh-outdated-sets', run: refreshOutdatedSets },
 ];

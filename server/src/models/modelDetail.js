@@ -1,17 +1,26 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
+import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 import { readModel } from './modelQueries.js';
-import { IS_MODEL_LISTED, addSetSummaries } from './modelSets.js';
+import { addSetSummaries } from './modelSets.js';
 import { readRevisionPage } from './revisionQueries.js';
 
-/** `readModel` that also throws a 404 for an unconfirmed model with no set that the viewer can open. */
-export async function readVisibleModel(database, modelId) {
+/** `readModel` that also throws a 404 for an unconfirmed model with no public set or set of the viewer. */
+export async function readVisibleModel(database, modelId, { viewerId }) {
   const model = await readModel(database, modelId);
-  const isVisible = await queryFirstRow(
-    database,
-    sql`SELECT FROM models WHERE id = ${model.id} AND ${IS_MODEL_LISTED}`,
-  );
+  const isVisible =
+    model.isConfirmed ||
+    (await queryFirstRow(
+      database,
+      sql`
+        SELECT FROM sets WHERE model_id = ${model.id} AND (
+          ${IS_SET_VISIBLE}
+          OR EXISTS (SELECT FROM finds WHERE set_id = sets.id AND user_id = ${viewerId})
+          OR EXISTS (SELECT FROM purchases WHERE set_id = sets.id AND user_id = ${viewerId})
+        )
+        LIMIT 1`,
+    ));
   if (!isVisible) {
     throw createNotFoundError('model');
   }

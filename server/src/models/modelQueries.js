@@ -2,6 +2,7 @@ import { MODEL_FIELD_NAMES } from '@scanline-scout/common/modelFields.js';
 import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
+import { lockAllSets } from '../sets/setLocks.js';
 import { getModelKey } from './modelRules.js';
 
 const WRITTEN_NAMES = [...MODEL_FIELD_NAMES, 'nameKey', 'updatedAt', 'updatedBy'];
@@ -35,14 +36,9 @@ function buildInputRelation(models, names) {
   return sql`json_populate_recordset(NULL::models, ${JSON.stringify(records)}) AS input`;
 }
 
-/** Serializes catalog writes, so that each one sees the final result of the one before. */
-export async function lockCatalog(transaction) {
-  await transaction.query(sql`SELECT FROM catalog_state FOR UPDATE`);
-}
-
-/** Keeps the catalog unchanged until `transaction` ends, without blocking other readers. */
-export async function lockCatalogForReading(transaction) {
-  await transaction.query(sql`SELECT FROM catalog_state FOR SHARE`);
+/** Excludes other catalog writes, and every set writer, since each reads titles against the catalog. */
+export function lockCatalog(transaction) {
+  return lockAllSets(transaction);
 }
 
 /** Returns the model, or its survivor after a merge. Returns null for a removed model. */
@@ -128,9 +124,6 @@ export async function updateModels(transaction, models, extraNames = []) {
 /** Removes a model, or restores it when `removedAt` is null. */
 export async function updateRemovalTime(transaction, modelId, removedAt) {
   await transaction.query(sql`UPDATE models SET removed_at = ${removedAt} WHERE id = ${modelId}`);
-  await transaction.query(
-    sql`UPDATE sets SET is_linked_by_user = false WHERE model_id = ${modelId}`,
-  );
 }
 
 /** A model is confirmed by an import or a live revision. Returns true when that changed. */

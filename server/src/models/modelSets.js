@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
 import { IS_SET_VISIBLE, readSetPage } from '../sets/setQueries.js';
@@ -13,18 +14,19 @@ export const IS_MODEL_LISTED = sql`
     is_confirmed OR EXISTS (SELECT FROM sets WHERE model_id = models.id AND ${IS_SET_VISIBLE})
   )`;
 
-/** Every set is in exactly one group. */
+/** A live listing of a marketplace that is switched off is in no group. */
 const GROUP_CONDITIONS = {
-  for_sale: (now) => sql`ends_at > ${now} AND sets.status <> 'owned'`,
-  past: (now) => sql`ends_at <= ${now} AND sets.status <> 'owned'`,
+  for_sale: (now) => sql`available_until > ${now}`,
+  past: (now) => sql`greatest(ends_at, available_until) <= ${now} AND sets.status <> 'owned'`,
   owned: () => sql`sets.status = 'owned'`,
 };
 export const SET_GROUPS = Object.keys(GROUP_CONDITIONS);
 
 /** `modelId` is a value or a column. */
-function buildSetCondition(modelId, { group, now }) {
+function buildSetCondition(modelId, { group, viewerId, now }) {
   return sql`
-    sets.model_id = ${modelId} AND ${IS_SET_VISIBLE} AND ${GROUP_CONDITIONS[group]?.(now) ?? true}`;
+    sets.model_id = ${modelId} AND ${IS_SET_VISIBLE} AND ${GROUP_CONDITIONS[group]?.(now) ?? true}
+    AND ${buildNotBlockedCondition(viewerId, sql`sets.logged_by`)}`;
 }
 
 export function buildForSaleCount(modelId, readContext) {
@@ -40,10 +42,10 @@ export async function addSetSummaries(database, models, readContext) {
       SELECT ${buildForSaleCount(sql`input.id`, readContext)} AS "forSaleCount", cover.*
       FROM unnest(${models.map((model) => model.id)}::bigint[]) WITH ORDINALITY AS input(id)
       LEFT JOIN LATERAL (
-        SELECT (coalesce(listings.photos, sets.photos))[1] AS photo, thumbnail_url AS "thumbnailUrl"
+        SELECT (listings.photos || sets.photos)[1] AS photo, thumbnail_url AS "thumbnailUrl"
         FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
         WHERE ${buildSetCondition(sql`input.id`, readContext)}
-          AND coalesce(listings.photos, sets.photos) <> '{}'
+          AND listings.photos || sets.photos <> '{}'
         ORDER BY sets.listed_at DESC, sets.id DESC LIMIT 1
       ) AS cover ON true
       ORDER BY ordinality`,
@@ -74,7 +76,8 @@ export function listModelPrices(database, modelId, readContext) {
         listings.status IS NOT DISTINCT FROM 'sold' AS "isSale"
       FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
       WHERE ${buildSetCondition(modelId, { ...readContext, group: 'past' })}
-        AND sets.price_cents IS NOT NULL
+        AND sets.price_cents IS NOT NULL AND NOT is_lot
+        AND sets.condition IS DISTINCT FROM 'for_parts'
         AND (listings.status = 'sold' OR coalesce(bid_count, 0) = 0)
       ORDER BY at DESC, sets.id DESC LIMIT ${MAX_PRICE_COUNT}`,
   );

@@ -1,6 +1,7 @@
 import { YEAR_ORDER_MESSAGE } from '@scanline-scout/common/schemas/modelValues.js';
 import { canRevertRevision } from '@scanline-scout/common/schemas/models.js';
 import { ApiError, createForbiddenError } from '../http/apiError.js';
+import { updateModelLinkPoints } from './linkPoints.js';
 import { markModelUnmerged } from './mergeQueries.js';
 import { lockCatalog, readModelRow, updateRemovalTime } from './modelQueries.js';
 import { hasOrderedYears } from './modelRules.js';
@@ -31,6 +32,7 @@ export async function undoRevision(context, revision, { shouldSkipConflicts }) {
       await undoRevision(context, merge, { shouldSkipConflicts: true });
     }
     await updateRemovalTime(transaction, revision.modelId, now);
+    await updateModelLinkPoints(transaction, revision.modelId, { isRemoved: true, now });
   } else {
     const model = await readModelRow(transaction, revision.modelId);
     const values = buildRevertChanges(history, revision.id);
@@ -51,12 +53,7 @@ export async function undoRevision(context, revision, { shouldSkipConflicts }) {
  * Undoes a revision and takes back its points; a second call changes nothing. Reverting the
  * revision that added a model removes the model.
  */
-export async function revertRevision(transaction, { revisionId, user, now, shouldHide }) {
-  if (shouldHide) {
-    const { hideRevision } = await import('./hideRevision.js');
-    await hideRevision(transaction, { revisionId, user, now });
-    return;
-  }
+export async function revertRevision(transaction, { revisionId, user, now }) {
   const context = { transaction, user, now };
   await lockCatalog(transaction);
   const revision = await readRevision(transaction, revisionId);

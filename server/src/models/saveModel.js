@@ -16,9 +16,9 @@ import {
   omitFields,
   omitUnorderedYears,
 } from './modelRules.js';
+import { propagateModelChanges } from './relinkSets.js';
 import { listRevisionHistory, updateRevisionDiffs } from './revisionQueries.js';
 import { redactHistory } from './revisionRules.js';
-import { propagateModelChanges } from './setLinks.js';
 
 // `context` is `{transaction, user, now}`, and its transaction holds the catalog lock.
 

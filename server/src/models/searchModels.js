@@ -25,10 +25,18 @@ function buildWordCondition({ searchKey, brandNames, types }) {
   )`;
 }
 
+/** A merged model's name also finds its survivor. */
+function buildQueryCondition(query) {
+  const isMatch = join(parseModelQuery(query, KNOWN_BRANDS).map(buildWordCondition), ' AND ');
+  return sql`(
+    ${isMatch} OR id IN (SELECT merged_into FROM models WHERE merged_into IS NOT NULL AND ${isMatch})
+  )`;
+}
+
 function findModelsByWords(database, { query, type, brand, isConfirmed, page }, readContext) {
   const conditions = [
     IS_MODEL_LISTED,
-    ...parseModelQuery(query, KNOWN_BRANDS).map(buildWordCondition),
+    query && buildQueryCondition(query),
     type && sql`type = ${type}`,
     brand && sql`${BRAND_KEY} = ${getBrandKey(brand)}`,
     isConfirmed !== undefined && sql`is_confirmed = ${isConfirmed}`,

@@ -8,6 +8,15 @@ import { IS_MODEL_LISTED } from './modelSets.js';
 // A part is a range of ids. At the limits of every field, it fits one async-storage value of 2 MB.
 const PART_ID_COUNT = 500;
 
+const LISTED_MODELS = sql`(
+  SELECT models.*, models.id / ${PART_ID_COUNT} + 1 AS part_id, merged_numbers
+  FROM models LEFT JOIN (
+    SELECT merged_into AS id, array_agg(model_number ORDER BY id) AS merged_numbers
+    FROM models WHERE merged_into IS NOT NULL GROUP BY merged_into
+  ) AS merges USING (id)
+  WHERE ${IS_MODEL_LISTED}
+) AS models`;
+
 /** Lists `{name, spellings, types}` for every known brand. `types` are those of its models. */
 async function listBrands(database) {
   const catalogBrands = await queryRows(
@@ -31,8 +40,8 @@ export async function readSnapshotManifest(database) {
   const parts = await queryRows(
     database,
     sql`
-      SELECT id / ${PART_ID_COUNT} + 1 AS id, md5(string_agg(models::text, '' ORDER BY id)) AS hash
-      FROM models WHERE ${IS_MODEL_LISTED} GROUP BY 1 ORDER BY 1`,
+      SELECT part_id AS id, md5(string_agg(models::text, '' ORDER BY id)) AS hash
+      FROM ${LISTED_MODELS} GROUP BY part_id ORDER BY part_id`,
   );
   return { brands: await listBrands(database), parts };
 }
@@ -41,8 +50,8 @@ export async function readSnapshotPart(database, partId) {
   const models = await queryRows(
     database,
     sql`
-      SELECT ${MODEL_COLUMNS} FROM models
-      WHERE id / ${PART_ID_COUNT} + 1 = ${partId} AND ${IS_MODEL_LISTED} ORDER BY id`,
+      SELECT ${MODEL_COLUMNS}, coalesce(merged_numbers, '{}') AS "mergedNumbers"
+      FROM ${LISTED_MODELS} WHERE part_id = ${partId} ORDER BY id`,
   );
   return packModels(models);
 }

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { importModels } from './importModels.js';
+import { invalidateTitleReader } from '../titles/loadTitleReader.js';
+import { saveModelRows } from './importModels.js';
 import { parseModelCsv } from './parseModelCsv.js';
+import { markAllSetsOutdated } from './refreshOutdatedSets.js';
 
 const STARTER_CATALOG_URL = new URL('../../data/starter-models.csv', import.meta.url);
 
@@ -11,5 +13,7 @@ export async function readStarterCatalog() {
 /** In an existing database, it replaces nothing that a collector or an operator's import has set. */
 export async function loadStarterCatalog(transaction, now) {
   const { models } = await readStarterCatalog();
-  await importModels(transaction, models, now, { shouldOverwrite: false });
+  await saveModelRows(transaction, models, { now, shouldOverwrite: false });
+  await invalidateTitleReader(transaction);
+  await markAllSetsOutdated(transaction);
 }

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { queryRows } from '../database/query.js';
 
 const AMOUNT_BY_REASON = {
   model_edit: 5,
@@ -33,10 +34,32 @@ export async function revokePoints(database, { reason, refId, userId }) {
     UPDATE users SET points = points - entry.amount FROM entry WHERE users.id = entry.user_id`);
 }
 
-/** Returns those of `refIds` that have been credited for `reason`. */
-export async function listAwardedRefIds(database, { reason, refIds }) {
-  const { rows } = await database.query(sql`
-    SELECT ref_id AS "refId" FROM point_entries
-    WHERE reason = ${reason} AND ref_id = ANY(${refIds}::bigint[])`);
-  return rows.map((row) => row.refId);
+/** Lists `{userId, refId}` for those of `refIds` that have been credited for `reason`. */
+export function listAwards(database, { reason, refIds }) {
+  return queryRows(
+    database,
+    sql`
+      SELECT user_id AS "userId", ref_id AS "refId" FROM point_entries
+      WHERE reason = ${reason} AND ref_id = ANY(${refIds}::bigint[])`,
+  );
+}
+
+/** Makes `awards` the only entries for `reason` and `refIds`. */
+export async function replaceAwards(transaction, { reason, refIds, awards, now }) {
+  const entries = await listAwards(transaction, { reason, refIds });
+  const userIds = [...entries, ...awards].map(({ userId }) => userId);
+  if (userIds.length === 0) {
+    return;
+  }
+  // In id order, so that two users who take points from each other cannot deadlock.
+  await transaction.query(
+    sql`SELECT FROM users WHERE id = ANY(${userIds}::bigint[]) ORDER BY id FOR NO KEY UPDATE`,
+  );
+  const userIdsByRefId = new Map(awards.map(({ refId, userId }) => [refId, userId]));
+  for (const { refId, userId } of entries) {
+    if (userIdsByRefId.get(refId) !== userId) {
+      await revokePoints(transaction, { reason, refId });
+    }
+  }
+  await awardPoints(transaction, { reason, awards, now });
 }

@@ -12,7 +12,7 @@ import {
 } from '../../../app/service/savedCatalog/searchCatalog.js';
 import { createMemoryStorage } from '../../app/support/memoryStorage.js';
 import { startTestServer } from '../../support/testServer.js';
-import { importModelRows } from './support.js';
+import { addModel, findModelByNumber, importModelRows } from './support.js';
 
 let server;
 let savedIndex;
@@ -23,6 +23,10 @@ before(async () => {
     { brand: 'Admiral', modelNumber: '51530' },
     { brand: 'Admiral', modelNumber: 'BO-12' },
   ]);
+  const moderator = await server.signUpModerator();
+  const { id } = await addModel(moderator, { brand: 'Sony', modelNumber: 'MERGED-20' });
+  const { id: intoModelId } = await findModelByNumber(server, 'PVM-20M2U');
+  await moderator.post(`/models/${id}/merge`, { intoModelId });
   const storage = createMemoryStorage();
   configureApiClient({ baseUrl: server.url });
   await syncSavedCatalog(storage);
@@ -51,6 +55,7 @@ for (const [place, runSearch] of Object.entries(SEARCH_FUNCTIONS)) {
     'pvm-2Om2',
     'trinitron 20m2',
     'sony 20m2 monitor',
+    'sony merged-20',
   ]) {
     test(`${place}: "${query}" finds the PVM-20M2U`, async () => {
       assert.ok((await searchField({ query })).includes('PVM-20M2U'));
@@ -98,7 +103,7 @@ for (const [place, runSearch] of Object.entries(SEARCH_FUNCTIONS)) {
       modelIds.push(...items.map((model) => model.id));
       page = nextPage;
     }
-    const { rows } = await server.database.query('SELECT id FROM models');
+    const { rows } = await server.database.query('SELECT id FROM models WHERE merged_into IS NULL');
     assert.deepEqual(modelIds.sort(), rows.map((row) => row.id).sort());
   });
 }

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { runInTransaction } from '../../../server/src/database/transaction.js';
 import { importModels } from '../../../server/src/models/importModels.js';
 
 let modelCount = 0;
@@ -40,9 +39,7 @@ export async function readModelId(server, setId) {
 }
 
 /** Imports a Zenith television per entry of `partialRows`, and returns the counts. */
-export function importModelRows(server, partialRows, options) {
+export function importModelRows(server, partialRows) {
   const rows = partialRows.map((fields) => ({ brand: 'Zenith', type: 'tv', ...fields }));
-  return runInTransaction(server.database, (transaction) =>
-    importModels(transaction, rows, server.clock.now(), options),
-  );
+  return importModels(server.services, rows);
 }

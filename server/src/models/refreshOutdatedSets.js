@@ -1,9 +1,12 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
-import { DERIVATION_VERSION } from './derivationVersion.js';
-import { REFRESH_BATCH_SIZE, refreshInBatches } from './refreshInBatches.js';
+import { DERIVATION_VERSION } from '../sets/derivationVersion.js';
+import { REFRESH_BATCH_SIZE, refreshInBatches } from '../sets/refreshInBatches.js';
+import { lockAllSetsShared } from '../sets/setLocks.js';
+import { addModelsForSets } from './unconfirmedModels.js';
 
-async function claimOutdatedBatch(transaction) {
+async function claimOutdatedBatch(transaction, now) {
+  await lockAllSetsShared(transaction);
   const progress = await queryFirstRow(
     transaction,
     sql`
@@ -21,7 +24,12 @@ async function claimOutdatedBatch(transaction) {
   await transaction.query(
     sql`UPDATE set_refreshes SET next_set_id = ${nextSetId} WHERE version = ${DERIVATION_VERSION}`,
   );
+  await addModelsForSets(transaction, sets, now);
   return sets;
+}
+
+export async function markAllSetsOutdated(transaction) {
+  await transaction.query(sql`DELETE FROM set_refreshes WHERE version = ${DERIVATION_VERSION}`);
 }
 
 /** Refreshes, newest first, every set that an earlier version of the rules derived. */
@@ -29,5 +37,8 @@ export async function refreshOutdatedSets(services, { signal } = {}) {
   await services.database.query(sql`
     INSERT INTO set_refreshes SELECT ${DERIVATION_VERSION}, coalesce(max(id), 0) FROM sets
     ON CONFLICT DO NOTHING`);
-  await refreshInBatches(services, { signal, claimBatch: claimOutdatedBatch });
+  await refreshInBatches(services, {
+    signal,
+    claimBatch: (transaction) => claimOutdatedBatch(transaction, services.clock.now()),
+  });
 }
