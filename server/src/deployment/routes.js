@@ -1,10 +1,8 @@
 import { registerBlockRoutes } from '../accounts/blockRoutes.js';
-import { createIdParamsSchema } from '../http/validation.js';
-import { readSet } from '../sets/setQueries.js';
 import { SEARCH_LINKS } from '../sites/searchSites.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
 import { registerLegalRoutes } from './legalRoutes.js';
-import { renderSharePage } from './sharePage.js';
+import { registerSharePageRoutes } from './sharePageRoutes.js';
 
 export function registerDeploymentRoutes(app, { database, clock, settings, adapters }) {
   const config = { access: 'public' };
@@ -29,19 +27,11 @@ export function registerDeploymentRoutes(app, { database, clock, settings, adapt
   }));
 
   registerLegalRoutes(app, settings);
+  registerSharePageRoutes(app, { database, clock, settings });
   registerBlockRoutes(app, { database, clock });
 
   app.get('/.well-known/apple-app-site-association', { config }, async () =>
     buildAppleAssociation(settings),
   );
   app.get('/.well-known/assetlinks.json', { config }, async () => buildAndroidAssetLinks(settings));
-
-  app.get(
-    '/s/:id',
-    { config, schema: { params: createIdParamsSchema('id') } },
-    async (request, reply) => {
-      const set = await readSet(database, request.params.id, { now: clock.now() });
-      return reply.type('text/html; charset=utf-8').send(renderSharePage(set));
-    },
-  );
 }

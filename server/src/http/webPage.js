@@ -22,8 +22,8 @@ const STYLES = `
   .choice input { flex: none; width: 22px; margin: 0 }
   [role=alert] { padding: 12px 14px; border: 1px solid; border-radius: 12px; font-weight: 600; color: var(--error) }`;
 
-/** Sends a text or form page. `title` is plain text, and `body` is HTML that the caller has escaped. */
-export function sendWebPage(reply, { title, body }) {
+/** Sends a text or form page. `title` is plain text, and the caller escapes `head` and `body`. */
+export function sendWebPage(reply, { title, head = '', body }) {
   return reply.type('text/html; charset=utf-8').send(`<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -31,6 +31,7 @@ export function sendWebPage(reply, { title, body }) {
 <meta name="color-scheme" content="light dark">
 <title>${escapeHtml(title)} · Scanline Scout</title>
 <style>${STYLES}</style>
+${head}
 <header>Scanline Scout</header>
 <main>
 <h1>${escapeHtml(title)}</h1>

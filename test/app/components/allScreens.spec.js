@@ -19,7 +19,7 @@ const MODAL_CASES = [
   ['Country: United States', 'HomeLocation', {}, 'Afghanistan'],
   ['Open photo 1 of 2', 'SetDetail', { setId: '1' }, '1 of 2'],
   ['Wrong model?', 'SetDetail', { setId: '1' }, 'Broadcast monitor · 20″ · RGB'],
-  ['Report this set', 'SetDetail', { setId: '1' }, 'Send report'],
+  ['More options', 'SetDetail', { setId: '1' }, 'Report this set'],
   ['Options for PVMs near me', 'SavedSearches', {}, 'Rename'],
 ];
 
