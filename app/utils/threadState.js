@@ -5,7 +5,7 @@ function compareNewestFirst(firstMessage, secondMessage) {
   return Number(secondMessage.id) - Number(firstMessage.id);
 }
 
-/** Reading and hiding are permanent, so an outdated copy of a message cannot undo either. */
+/** An outdated copy of a message undoes neither its reading nor its hiding. */
 function combineCopies(cachedMessage, message) {
   const isHidden = cachedMessage.body === null || message.body === null;
   return {
@@ -32,7 +32,14 @@ export function mergeMessages(thread, messages) {
 
 /** Ignores a `message` that is not loaded, since adding it would leave a gap. */
 export function updateMessage(thread, message) {
-  return hasMessage(thread, message) ? mergeMessages(thread, [message]) : thread;
+  if (!hasMessage(thread, message)) {
+    return thread;
+  }
+  // Only an update event shows a hidden message again.
+  const items = thread.items.map((item) =>
+    item.id === message.id ? { ...item, body: message.body } : item,
+  );
+  return mergeMessages({ ...thread, items }, [message]);
 }
 
 /** Merges the newest `page`. Older cached messages are dropped when a gap may separate the two. */

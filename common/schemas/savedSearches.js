@@ -1,5 +1,6 @@
 import { Joi, singleLineTextField } from './fields.js';
 import { filtersSchema } from './filters.js';
+import { clientIdField } from './finds.js';
 
 export const MAX_SEARCH_NAME_LENGTH = 60;
 
@@ -12,6 +13,7 @@ export const savedSearchChangesSchema = Joi.object({
 });
 
 export const newSavedSearchSchema = Joi.object({
+  clientId: clientIdField,
   name: nameField.required(),
   filters: filtersSchema.label('Filters').required(),
   alertsOn: Joi.boolean().default(false),

@@ -57,16 +57,20 @@ export async function saveFavoritesAndSearch({ rgb_rosa: { api } }) {
   await api.post('/saved-searches', SAMPLE_SAVED_SEARCH);
 }
 
-export async function sendMessages(clients) {
+export async function sendMessages(clients, messages = SAMPLE_MESSAGES) {
   const { data: conversation } = await clients.tube_theo.api.post('/conversations', {
     userId: clients.rgb_rosa.userId,
   });
-  for (const [sender, body] of SAMPLE_MESSAGES) {
+  for (const [sender, body, attachment] of messages) {
     const { api, token } = clients[sender];
     const socket = io(api.defaults.baseURL, { transports: ['websocket'], auth: { token } });
     const { error } = await socket
       .timeout(SOCKET_TIMEOUT_MS)
-      .emitWithAck(SOCKET_EVENTS.messageSend, { conversationId: conversation.id, body })
+      .emitWithAck(SOCKET_EVENTS.messageSend, {
+        conversationId: conversation.id,
+        body,
+        ...attachment,
+      })
       .finally(() => socket.close());
     if (error) {
       throw new Error(`Sample message was refused (error=${error})`);

@@ -10,6 +10,8 @@ CREATE TABLE notifications (
   set_id bigint REFERENCES sets ON DELETE CASCADE,
   actor_id bigint REFERENCES users ON DELETE SET NULL,
   comment_id bigint REFERENCES comments ON DELETE CASCADE,
+  sighting_id bigint REFERENCES sightings ON DELETE CASCADE,
+  purchase_id bigint REFERENCES purchases ON DELETE CASCADE,
   message_id bigint REFERENCES messages ON DELETE CASCADE,
   search_id bigint REFERENCES saved_searches ON DELETE CASCADE,
   data jsonb NOT NULL DEFAULT '{}',
@@ -20,6 +22,8 @@ CREATE TABLE notifications (
   awaits_digest boolean NOT NULL DEFAULT false CHECK (NOT awaits_digest OR kind = 'search_match'),
   digest_id bigint REFERENCES notifications ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL,
+  -- When a gateway last accepted its push.
+  pushed_at timestamptz(3),
   -- Seen in Activity, or opened.
   read_at timestamptz(3),
   -- The user opened the set, or ran a search that it matched.
@@ -30,6 +34,8 @@ CREATE INDEX notifications_by_set ON notifications (set_id, user_id) WHERE set_i
 CREATE INDEX notifications_by_age ON notifications (created_at);
 CREATE INDEX notifications_by_actor ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE INDEX notifications_by_comment ON notifications (comment_id) WHERE comment_id IS NOT NULL;
+CREATE INDEX notifications_by_sighting ON notifications (sighting_id) WHERE sighting_id IS NOT NULL;
+CREATE INDEX notifications_by_purchase ON notifications (purchase_id) WHERE purchase_id IS NOT NULL;
 CREATE INDEX notifications_by_message ON notifications (message_id) WHERE message_id IS NOT NULL;
 CREATE INDEX notifications_by_search ON notifications (search_id) WHERE search_id IS NOT NULL;
 CREATE INDEX notifications_by_digest ON notifications (digest_id) WHERE digest_id IS NOT NULL;

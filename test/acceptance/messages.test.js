@@ -222,3 +222,34 @@ test('a ban signs the open app out', async () => {
 
   await getButton(page, 'Sign in to see messages').waitFor();
 });
+
+test('a question about a find carries its card, and the logger answers with the exact spot', async () => {
+  const find = await logFind(otherUser, { location: { lat: 41.921873, lng: -87.653219 } });
+  const page = await app.openPhone({ path: `/sets/${find.id}` });
+  await pressButton(page, `Message ${otherUser.username}`);
+  await submitSignIn(page, user);
+  await typeAndSend(page, 'Which corner?');
+  await page.getByLabel('You: Which corner?. Sent').waitFor();
+  const loggerPage = await openPhoneAs(app, otherUser);
+  await openThread(loggerPage, user);
+  await loggerPage.getByTestId('message-set-card').getByText(find.title).waitFor();
+
+  await pressButton(loggerPage, 'Send exact spot');
+  await pressButton(loggerPage, 'Send spot');
+
+  await page.evaluate(() => {
+    window.open = (url) => (window.openedUrl = url);
+  });
+  await pressButton(page, 'Open in Maps');
+  assert.match(await page.evaluate(() => window.openedUrl), /^geo:.*41\.921873,-87\.653219/);
+});
+
+test('an open thread says so when its other member deletes their account', async () => {
+  await sendToUser('Hello');
+  const page = await openPhoneAs(app, user);
+  await openThread(page, otherUser);
+
+  await otherUser.delete('/me', { password: otherUser.password });
+
+  await page.getByText(`${otherUser.username} has left`).waitFor();
+});

@@ -98,3 +98,44 @@ test('a deleted search leaves the list', async () => {
   await pressButton(page, 'Delete');
   await waitForHeading(page, 'No saved searches');
 });
+
+test("opening a match's thumbnail makes it no longer new", async () => {
+  const { user } = await saveSearch({ query: 'sanyo' });
+  await app.server.addListings([{ title: 'Sanyo CRT TV' }, { title: 'Sanyo tube television' }]);
+  const page = await openSavedSearches(user);
+  await page.getByText('2 new', { exact: true }).waitFor();
+
+  await pressButton(page, 'Sanyo CRT TV');
+  await pressButton(page, 'Back');
+
+  await page.getByText('1 new', { exact: true }).waitFor();
+});
+
+test('saving again after a lost reply stores one search, under the last name', async () => {
+  const user = await app.server.signUp();
+  const page = await openPhoneAs(app, user);
+  let hasLostReply = false;
+  await page.route('**/saved-searches', async (route) => {
+    if (route.request().method() !== 'POST' || hasLostReply) {
+      return route.fallback();
+    }
+    hasLostReply = true;
+    await route.fetch();
+    return route.abort();
+  });
+  await pressButton(page, 'Filters');
+  await getButton(page, 'Save search').last().click();
+  await getTextbox(page, 'Name').fill('Tubes');
+  await pressButton(page, 'Save');
+  await page.getByText("We couldn't reach the server.").waitFor();
+
+  await getTextbox(page, 'Name').fill('All tubes');
+  await pressButton(page, 'Save');
+
+  await page.getByText('Search saved.').waitFor();
+  const { items } = (await user.get('/saved-searches')).body;
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ['All tubes'],
+  );
+});

@@ -55,7 +55,7 @@ const SavedSearchCard = ({ search }) => {
         </Touchable>
         <SavedSearchMenu search={search} />
       </View>
-      {search.newMatches?.length > 0 && (
+      {search.newMatches.length > 0 && (
         <View style={tw`flex-row px-2 pb-3`}>
           {search.newMatches.map((set) => (
             <MatchThumbnail key={set.id} set={set} />

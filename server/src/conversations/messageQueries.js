@@ -1,12 +1,21 @@
 import sql, { empty } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
+import { attachSets } from '../notifications/notificationQueries.js';
+import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 
-// A hidden message stays in its thread with a null body.
+// A hidden message stays in its thread with a null body and no attachment.
 const MESSAGE_COLUMNS = sql`
   id, conversation_id AS "conversationId", sender_id AS "senderId", recipient_id AS "recipientId",
   client_id AS "clientId", CASE WHEN hidden_at IS NULL THEN body END AS body,
-  created_at AS "createdAt", read_at AS "readAt"`;
+  created_at AS "createdAt", read_at AS "readAt",
+  (
+    SELECT coalesce(merged_into, sets.id) FROM sets
+    WHERE sets.id = messages.set_id AND messages.hidden_at IS NULL
+  ) AS "setId",
+  CASE WHEN hidden_at IS NULL AND spot_lat IS NOT NULL
+    THEN json_build_object('lat', spot_lat, 'lng', spot_lng)
+  END AS spot`;
 
 const NEWEST_FIRST = sql`ORDER BY created_at DESC, id DESC`;
 
@@ -14,8 +23,20 @@ export function buildUnreadCondition(recipientId) {
   return sql`recipient_id = ${recipientId} AND read_at IS NULL AND hidden_at IS NULL`;
 }
 
+/** Returns the id that `setId` has after any merges, or undefined unless that set is public. */
+export async function findPublicSetId(database, setId) {
+  const set = await queryFirstRow(
+    database,
+    sql`
+      SELECT id FROM sets
+      WHERE id = (SELECT coalesce(merged_into, id) FROM sets WHERE id = ${setId})
+        AND ${IS_SET_VISIBLE}`,
+  );
+  return set?.id;
+}
+
 /** Returns one page of a conversation's messages, newest first. */
-export async function readMessagePage(database, { conversationId, cursor }) {
+export async function readMessagePage(database, { conversationId, cursor, now }) {
   const messages = await queryRows(
     database,
     sql`
@@ -23,7 +44,7 @@ export async function readMessagePage(database, { conversationId, cursor }) {
       WHERE conversation_id = ${conversationId} ${buildCursorClause(cursor, sql`created_at`, sql`id`)}
       ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return buildPage(messages, 'createdAt');
+  return buildPage(await attachSets(database, messages, now), 'createdAt');
 }
 
 /** Reads the newest message of each of `conversationIds`. */
@@ -51,7 +72,7 @@ export function findMessageByClientId(database, { conversationId, senderId, clie
 /** Inserts a message. Its time is never before the previous one's, even if server clocks differ. */
 export function insertMessage(
   transaction,
-  { conversationId, senderId, recipientId, clientId = null, body, now },
+  { conversationId, senderId, recipientId, clientId, body, setId, spot, now },
 ) {
   return queryFirstRow(
     transaction,
@@ -60,8 +81,10 @@ export function insertMessage(
         UPDATE conversations SET last_message_at = greatest(last_message_at, ${now})
         WHERE id = ${conversationId} RETURNING last_message_at
       )
-      INSERT INTO messages (conversation_id, sender_id, recipient_id, client_id, body, created_at)
-      SELECT ${conversationId}, ${senderId}, ${recipientId}, ${clientId}, ${body}, last_message_at
+      INSERT INTO messages (conversation_id, sender_id, recipient_id, client_id, body, set_id,
+        spot_lat, spot_lng, created_at)
+      SELECT ${conversationId}, ${senderId}, ${recipientId}, ${clientId}, ${body}, ${setId},
+        ${spot?.lat}, ${spot?.lng}, last_message_at
       FROM conversation
       RETURNING ${MESSAGE_COLUMNS}`,
   );
@@ -81,16 +104,31 @@ export function markMessagesRead(database, { conversationId, recipientId, lastMe
           ${lastMessageId ? sql`AND id <= ${lastMessageId}` : empty}
         RETURNING *
       )
-      SELECT ${MESSAGE_COLUMNS} FROM updated ${NEWEST_FIRST} LIMIT 1`,
+      SELECT ${MESSAGE_COLUMNS} FROM updated AS messages ${NEWEST_FIRST} LIMIT 1`,
   );
 }
 
-/** Returns the hidden message, or null when it no longer exists. */
 export function hideMessage(database, { messageId, now }) {
+  return updateMessageVisibility(database, messageId, { hiddenAt: now });
+}
+
+/** A null `hiddenAt` shows the message again. Returns it, or null when it no longer exists. */
+export function updateMessageVisibility(database, messageId, { hiddenAt }) {
   return queryFirstRow(
     database,
-    sql`UPDATE messages SET hidden_at = ${now} WHERE id = ${messageId} RETURNING ${MESSAGE_COLUMNS}`,
+    sql`UPDATE messages SET hidden_at = ${hiddenAt} WHERE id = ${messageId} RETURNING ${MESSAGE_COLUMNS}`,
   );
+}
+
+/** True when a message to `recipientId` that was notified after `since` is still unread. */
+export async function hasNotifiedUnreadMessage(database, { conversationId, recipientId, since }) {
+  const { rowCount } = await database.query(sql`
+    SELECT FROM messages
+    WHERE conversation_id = ${conversationId} AND created_at > ${since}
+      AND ${buildUnreadCondition(recipientId)}
+      AND EXISTS (SELECT FROM notifications WHERE message_id = messages.id)
+    LIMIT 1`);
+  return rowCount === 1;
 }
 
 export async function countUnreadMessages(database, recipientId) {

@@ -7,8 +7,8 @@ import {
 import { createFieldError } from '../http/apiError.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { deleteBlock, insertBlock, readBlockedUserPage } from './blockQueries.js';
 import { readConversation, readInboxPage, upsertConversation } from './conversationQueries.js';
+import { findUnsentSpotSet } from './exactSpotQueries.js';
 import { publishMessage } from './messageEvents.js';
 import { countUnreadMessages, markMessagesRead, readMessagePage } from './messageQueries.js';
 import { registerSocketHandlers } from './socketHandlers.js';
@@ -47,14 +47,24 @@ function registerThreadRoutes(app, services) {
     });
   }
 
-  app.get('/conversations/:id', { schema: { params } }, readOwnConversation);
+  app.get('/conversations/:id', { schema: { params } }, async (request) => ({
+    ...(await readOwnConversation(request)),
+    unsentSpotSet: await findUnsentSpotSet(database, {
+      conversationId: request.params.id,
+      userId: request.user.id,
+    }),
+  }));
 
   app.get(
     '/conversations/:id/messages',
     { schema: { params, querystring: pageQuerySchema } },
     async (request) => {
       const { id: conversationId } = await readOwnConversation(request);
-      return readMessagePage(database, { conversationId, cursor: request.query.page });
+      return readMessagePage(database, {
+        conversationId,
+        cursor: request.query.page,
+        now: clock.now(),
+      });
     },
   );
 
@@ -77,32 +87,8 @@ function registerThreadRoutes(app, services) {
   );
 }
 
-function registerBlockRoutes(app, { database, clock }) {
-  const schema = { params: createIdParamsSchema('userId') };
-
-  app.get('/blocks', { schema: { querystring: pageQuerySchema } }, (request) =>
-    readBlockedUserPage(database, { blockerId: request.user.id, cursor: request.query.page }),
-  );
-
-  app.put('/blocks/:userId', { schema }, async (request, reply) => {
-    const blockerId = request.user.id;
-    const blockedId = request.params.userId;
-    if (blockedId === blockerId) {
-      throw createFieldError('userId', "You can't block yourself.");
-    }
-    await insertBlock(database, { blockerId, blockedId, now: clock.now() });
-    return reply.code(204).send();
-  });
-
-  app.delete('/blocks/:userId', { schema }, async (request, reply) => {
-    await deleteBlock(database, { blockerId: request.user.id, blockedId: request.params.userId });
-    return reply.code(204).send();
-  });
-}
-
 export function registerConversationRoutes(app, services) {
   registerInboxRoutes(app, services);
   registerThreadRoutes(app, services);
-  registerBlockRoutes(app, services);
   services.realtime.addConnectionListener((socket) => registerSocketHandlers(socket, services));
 }

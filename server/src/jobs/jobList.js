@@ -1,7 +1,9 @@
 import { accountJobs } from '../accounts/jobs.js';
+import { alertJobs } from '../alerts/jobs.js';
 import { ingestionJobs } from '../ingestion/jobs.js';
 import { mediaJobs } from '../media/jobs.js';
 import { modelJobs } from '../models/jobs.js';
+import { notificationJobs } from '../notifications/jobs.js';
 import { savedSearchJobs } from '../savedSearches/jobs.js';
 import { setJobs } from '../sets/jobs.js';
 
@@ -18,7 +20,9 @@ export const JOBS = [
   ...ingestionJobs,
   ...setJobs,
   ...modelJobs,
+  ...alertJobs,
   ...savedSearchJobs,
+  ...notificationJobs,
   ...mediaJobs,
   ...accountJobs,
 ];

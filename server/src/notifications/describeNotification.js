@@ -11,7 +11,7 @@ const SIGHTING_PHRASES = {
   gone: 'says your find is gone',
   taken: 'took your find',
 };
-const MODERATION_VERBS = { hide: 'hid', revert: 'reverted', merge: 'merged', undo: 'restored' };
+const MODERATION_VERBS = { hide: 'hid', revert: 'reverted', merge: 'merged', ban: 'suspended' };
 const MODERATION_NOUNS = {
   set: 'find',
   entry: 'entry',
@@ -51,14 +51,14 @@ function formatSetLine({ set, data }, now) {
   return offer ? `${offer}${fall} · ${set.title}` : set.title;
 }
 
-function getModerationPath({ setId, data: { modelId, conversationId } }) {
+function getModerationPath({ id, setId, data: { modelId, conversationId } }) {
   if (modelId) {
     return `models/${modelId}`;
   }
   if (conversationId) {
     return `conversations/${conversationId}`;
   }
-  return setId ? `s/${setId}` : 'activity';
+  return setId ? `s/${setId}` : `notifications/${id}`;
 }
 
 // Each returns `{title, body}`, and a `path` unless the notification opens its set.
@@ -67,7 +67,8 @@ const DESCRIBERS_BY_KIND = {
     title: notification.searchName ? `Match for ${notification.searchName}` : 'New match',
     body: formatSetLine(notification, now),
   }),
-  search_digest({ searchId, searchName, matchCount, matches }, now) {
+  search_digest({ searchId, searchName, matches }, now) {
+    const [{ matchCount }] = matches;
     const lines = matches.map((match) => formatSetLine(match, now));
     if (matchCount > matches.length) {
       lines.push(`and ${matchCount - matches.length} more`);
@@ -86,9 +87,9 @@ const DESCRIBERS_BY_KIND = {
     title: 'Last call on a favorite auction',
     body: formatSetLine(notification, now),
   }),
-  comment: ({ actorName, text, set }) => ({
+  comment: ({ actorName, commentBody }) => ({
     title: `${actorName} commented on your find`,
-    body: formatExcerpt(text ?? set.title),
+    body: formatExcerpt(commentBody),
   }),
   sighting: ({ actorName, data, set }) => ({
     title: `${actorName} ${SIGHTING_PHRASES[data.status]}`,
@@ -96,17 +97,17 @@ const DESCRIBERS_BY_KIND = {
   }),
   moderation(notification) {
     const { action, targetType } = notification.data;
-    const verb = MODERATION_VERBS[action] ?? 'reviewed';
+    const noun = action === 'ban' ? 'account' : MODERATION_NOUNS[targetType];
     return {
-      title: `A moderator ${verb} your ${MODERATION_NOUNS[targetType] ?? 'content'}`,
+      title: `A moderator ${MODERATION_VERBS[action]} your ${noun}`,
       body: notification.set?.title ?? '',
       path: getModerationPath(notification),
     };
   },
-  message: ({ actorName, text, conversationId }) => ({
+  message: ({ actorName, message }) => ({
     title: actorName,
-    body: formatExcerpt(text),
-    path: `conversations/${conversationId}`,
+    body: formatExcerpt(message.body),
+    path: `conversations/${message.conversationId}`,
   }),
 };
 

@@ -7,29 +7,34 @@ import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/paginati
 import { IS_SET_VISIBLE, readSets } from '../sets/setQueries.js';
 import { describeNotification } from './describeNotification.js';
 
-/** Joins `sets` to `notifications`, as the set that it is about after any merges. */
-export const JOIN_NOTIFIED_SET = sql`
-  LEFT JOIN sets AS recorded_sets ON recorded_sets.id = notifications.set_id
-  LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)`;
-
-export const IS_ACTOR_ALLOWED = buildNotBlockedCondition(
-  sql`notifications.user_id`,
-  sql`notifications.actor_id`,
-);
+/** True for a row of `sets` that a collector can still go and get. */
+export function buildAvailableCondition(now) {
+  return sql`(sets.in_feed AND sets.available_until > ${now})`;
+}
 
 /** `FROM … WHERE …` without the notifications whose subject was hidden or whose actor was blocked. */
 export const VISIBLE_NOTIFICATIONS = sql`
-  FROM notifications ${JOIN_NOTIFIED_SET}
+  FROM notifications
+  LEFT JOIN sets AS recorded_sets ON recorded_sets.id = notifications.set_id
+  LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
   LEFT JOIN comments ON comments.id = notifications.comment_id
-  LEFT JOIN messages ON messages.id = notifications.message_id
+  LEFT JOIN sightings ON sightings.id = notifications.sighting_id
+  LEFT JOIN purchases ON purchases.id = notifications.purchase_id
   WHERE (notifications.set_id IS NULL OR notifications.kind = 'moderation' OR (${IS_SET_VISIBLE}))
-    AND coalesce(comments.hidden_at, messages.hidden_at) IS NULL
-    AND ${IS_ACTOR_ALLOWED}`;
+    AND coalesce(comments.hidden_at, sightings.hidden_at, purchases.hidden_at) IS NULL
+    AND purchases.is_private IS NOT TRUE
+    AND ${buildNotBlockedCondition(sql`notifications.user_id`, sql`notifications.actor_id`)}`;
 
 export const NOTIFICATION_COLUMNS = sql`
   notifications.id, notifications.kind, sets.id AS "setId", notifications.data,
   ${buildUserSummary(sql`notifications.actor_id`)} AS actor,
-  coalesce(comments.body, messages.body) AS text`;
+  comments.body AS "commentBody", notifications.search_id AS "searchId", (
+    SELECT name FROM saved_searches
+    WHERE deleted_at IS NULL AND id = ANY(notifications.search_id || ARRAY(
+      SELECT search_id FROM saved_search_matches WHERE notification_id = notifications.id
+    ))
+    ORDER BY id LIMIT 1
+  ) AS "searchName"`;
 
 /** Adds to each of `rows` the `set` of its `setId`, or null when that is not public. */
 export async function attachSets(database, rows, now) {

@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@scanline-scout/common/durations.js';
+import { ACTIVITY_EVENT, ACTIVITY_KINDS } from '@scanline-scout/common/schemas/notifications.js';
 import sql from 'sql-template-tag';
 import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryRows } from '../database/query.js';
+import { emitOnCommit } from '../realtime/commitEvents.js';
 import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 
 export const DELIVERY_CHANNEL = 'push_deliveries';
@@ -13,16 +15,16 @@ function insertNotifications(transaction, notifications, now) {
   return queryRows(
     transaction,
     sql`
-      INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, message_id,
-        search_id, data, price_cents, currency, awaits_digest, created_at)
+      INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, sighting_id,
+        purchase_id, message_id, search_id, data, price_cents, currency, awaits_digest, created_at)
       SELECT "userId", input.kind, "setId",
         -- A moderator stays anonymous, and cannot be blocked.
         CASE WHEN input.kind <> 'moderation' THEN "actorId" END,
-        "commentId", "messageId", "searchId", coalesce(input.data, '{}'),
-        sets.price_cents, sets.currency, input.kind = 'search_match', ${now}
+        "commentId", "sightingId", "purchaseId", "messageId", "searchId",
+        coalesce(input.data, '{}'), sets.price_cents, sets.currency, input.kind = 'search_match', ${now}
       FROM json_to_recordset(${JSON.stringify(notifications)}) AS input(
         "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
-        "messageId" bigint, "searchId" bigint, data jsonb
+        "sightingId" bigint, "purchaseId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
       )
       LEFT JOIN sets AS recorded_sets ON recorded_sets.id = "setId"
       LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
@@ -55,8 +57,8 @@ async function queueDeliveries(transaction, notificationIds, now) {
 
 /**
  * Stores `notifications` and queues their pushes. Each is `{userId, kind}` with any of `setId`,
- * `actorId`, `commentId`, `messageId`, `searchId` and `data`. Those to the actor, from a
- * blocked actor or about a set that is not public are dropped. Returns the stored ones.
+ * `actorId`, `commentId`, `sightingId`, `purchaseId`, `messageId`, `searchId` and `data`. Those to
+ * the actor, from a blocked actor or about a set that is not public are dropped. Returns the rest.
  */
 export async function recordNotifications(transaction, notifications, now) {
   if (notifications.length === 0) {
@@ -68,5 +70,7 @@ export async function recordNotifications(transaction, notifications, now) {
   if (pushedIds.length > 0) {
     await queueDeliveries(transaction, pushedIds, now);
   }
+  const listed = stored.filter(({ kind }) => ACTIVITY_KINDS.includes(kind));
+  await emitOnCommit(transaction, ACTIVITY_EVENT, [...new Set(listed.map(({ userId }) => userId))]);
   return stored;
 }

@@ -1,4 +1,5 @@
 import { createPool } from '../database/pool.js';
+import { COMMIT_EVENT_CHANNEL } from './commitEvents.js';
 
 /**
  * Returns the pool of the Socket.IO adapter, which publishes with `query` and listens on a client
@@ -43,6 +44,8 @@ export function createAdapterPool(
     });
     if (pool.ending) {
       client.release(true);
+    } else {
+      await client.query(`LISTEN ${COMMIT_EVENT_CHANNEL}`);
     }
     return client;
   }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@scanline-scout/common/durations.js';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { createAdapterPool } from './adapterPool.js';
+import { COMMIT_EVENT_CHANNEL } from './commitEvents.js';
 
 const RESYNC_EVENT = 'resync';
 
@@ -30,7 +31,11 @@ export function attachAdapter(io, services) {
       // Another server may still have the database.
       reconnectLocalClients();
     },
-    onNotification() {
+    onNotification({ channel, payload }) {
+      if (channel === COMMIT_EVENT_CHANNEL) {
+        const { event, userIds } = JSON.parse(payload);
+        io.local.to(userIds.map((userId) => `user:${userId}`)).emit(event);
+      }
       if (isInterrupted) {
         isInterrupted = false;
         logger.info('Socket.IO adapter recovered');

@@ -4,13 +4,10 @@ import {
 } from '@scanline-scout/common/schemas/savedSearches.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
-import { createSearch, editSearch } from './saveSearch.js';
-import {
-  deleteOwnSearch,
-  markMatchesSeen,
-  readOwnSearch,
-  readSearchPage,
-} from './searchQueries.js';
+import { markNotificationsOpened } from '../notifications/notificationQueries.js';
+import { buildMatchCondition } from './matchQueries.js';
+import { createSearch, deleteSearch, editSearch } from './saveSearch.js';
+import { readOwnSearch, readSearchPage } from './searchQueries.js';
 
 export function registerSavedSearchRoutes(app, { database, clock }) {
   const params = createIdParamsSchema('id');
@@ -43,12 +40,13 @@ export function registerSavedSearchRoutes(app, { database, clock }) {
   );
 
   app.post('/saved-searches/:id/seen', { schema: { params } }, async (request) => {
-    await markMatchesSeen(database, getScope(request));
+    const condition = buildMatchCondition(request.params.id);
+    await markNotificationsOpened(database, { ...getScope(request), condition });
     return readOwnSearch(database, getScope(request));
   });
 
   app.delete('/saved-searches/:id', { schema: { params } }, async (request, reply) => {
-    await deleteOwnSearch(database, getScope(request));
+    await deleteSearch(database, getScope(request));
     return reply.code(204).send();
   });
 }

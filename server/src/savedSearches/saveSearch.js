@@ -1,37 +1,70 @@
 import { isDeepStrictEqual } from 'node:util';
+import sql from 'sql-template-tag';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/apiError.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
-import { resetMatches } from './matching.js';
-import { countSearches, insertSearch, readOwnSearch, updateSearch } from './searchQueries.js';
+import { requeueSearch } from './digests.js';
+import { withdrawMatches } from './matchQueries.js';
+import {
+  countSearches,
+  findSearchByClientId,
+  insertSearch,
+  lockUserSearches,
+  markSearchDeleted,
+  readOwnSearch,
+  updateSearch,
+} from './searchQueries.js';
 
 const MAX_SEARCH_COUNT = 100;
 
-export async function createSearch(database, { userId, name, filters, alertsOn, now }) {
-  if ((await countSearches(database, userId)) >= MAX_SEARCH_COUNT) {
-    const message = `You can keep up to ${MAX_SEARCH_COUNT} saved searches. Delete one first.`;
-    throw new ApiError(409, 'too_many_searches', message);
-  }
-  const origin = await resolveFilterOrigin(database, filters);
+function runSearchWrite(database, userId, operation) {
   return runInTransaction(database, async (transaction) => {
-    const id = await insertSearch(transaction, { userId, name, filters, origin, alertsOn, now });
-    await resetMatches(transaction, { id, filters, origin }, now);
-    return readOwnSearch(transaction, { searchId: id, userId, now });
+    await lockUserSearches(transaction, userId);
+    return operation(transaction);
+  });
+}
+
+/** A repeated `clientId` returns the search that it created. */
+export function createSearch(database, input) {
+  const { userId, clientId, filters, now } = input;
+  return runSearchWrite(database, userId, async (transaction) => {
+    const existingSearch = clientId && (await findSearchByClientId(transaction, input));
+    if (existingSearch) {
+      return existingSearch;
+    }
+    if ((await countSearches(transaction, userId)) >= MAX_SEARCH_COUNT) {
+      const message = `You can keep up to ${MAX_SEARCH_COUNT} saved searches. Delete one first.`;
+      throw new ApiError(409, 'too_many_searches', message);
+    }
+    const origin = await resolveFilterOrigin(transaction, filters);
+    const searchId = await insertSearch(transaction, { ...input, origin });
+    return readOwnSearch(transaction, { searchId, userId, now });
   });
 }
 
 export function editSearch(database, { searchId, userId, changes, now }) {
-  return runInTransaction(database, async (transaction) => {
+  return runSearchWrite(database, userId, async (transaction) => {
     const current = await readOwnSearch(transaction, { searchId, userId, now });
     const edited = { ...current, ...changes };
-    edited.origin = await resolveFilterOrigin(transaction, edited.filters);
-    if (
-      edited.alertsOn !== current.alertsOn ||
-      !isDeepStrictEqual(edited.filters, current.filters)
-    ) {
-      await resetMatches(transaction, edited, now);
+    const isSwitchedOn = edited.alertsOn && !current.alertsOn;
+    const hasNewFilters = !isDeepStrictEqual(edited.filters, current.filters);
+    await updateSearch(transaction, {
+      ...edited,
+      origin: await resolveFilterOrigin(transaction, edited.filters),
+      isRestarted: isSwitchedOn || hasNewFilters,
+    });
+    if (hasNewFilters) {
+      await withdrawMatches(transaction, sql`matches.search_id = ${searchId}`);
     }
-    await updateSearch(transaction, edited);
+    if (isSwitchedOn) {
+      await requeueSearch(transaction, searchId, now);
+    }
     return readOwnSearch(transaction, { searchId, userId, now });
   });
+}
+
+export function deleteSearch(database, scope) {
+  return runSearchWrite(database, scope.userId, (transaction) =>
+    markSearchDeleted(transaction, scope),
+  );
 }

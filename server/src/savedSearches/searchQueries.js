@@ -1,84 +1,110 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
+import { FILTER_VALUES_VERSION } from '../feed/filterConditions.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
-import { buildLiveMatchesSource } from './liveMatches.js';
+import { readSets } from '../sets/setQueries.js';
+import { buildLastPushTime } from './digests.js';
+import { getAlertFilterValues } from './filterValues.js';
+import { buildNewMatchesSource } from './matchQueries.js';
 
-function buildSearchColumns(now) {
-  const unseenMatches = buildLiveMatchesSource({
-    searchId: sql`searches.id`,
-    afterMatchId: sql`searches.seen_match_id`,
-    now,
-  });
-  return sql`
-    id, user_id AS "userId", name, filters, alerts_on AS "alertsOn", created_at AS "createdAt",
-    last_notified_at AS "lastNotifiedAt", (SELECT count(*)::integer ${unseenMatches}) AS "newMatchCount"`;
-}
+const PREVIEW_MATCH_COUNT = 4;
+const LAST_CHANGE_ID = sql`(SELECT coalesce(max(id), 0) FROM set_changes)`;
 
-export async function readSearchPage(database, { userId, cursor, now }) {
+/** Reads the searches that meet `condition`, newest first, each with its newest unopened matches. */
+async function readSearches(database, condition, now) {
   const rows = await queryRows(
     database,
     sql`
-      SELECT ${buildSearchColumns(now)} FROM saved_searches AS searches
-      WHERE user_id = ${userId} ${buildCursorClause(cursor, sql`created_at`, sql`id`)}
+      SELECT id, user_id AS "userId", name, filters, alerts_on AS "alertsOn",
+        created_at AS "createdAt", ${buildLastPushTime(sql`searches.id`)} AS "lastNotifiedAt",
+        ARRAY(
+          SELECT sets.id ${buildNewMatchesSource(sql`searches.id`, now)}
+          GROUP BY sets.id ORDER BY max(notifications.id) DESC
+        ) AS "newSetIds"
+      FROM saved_searches AS searches WHERE ${condition}
       ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return buildPage(rows, 'createdAt');
+  const previewIds = rows.flatMap(({ newSetIds }) => newSetIds.slice(0, PREVIEW_MATCH_COUNT));
+  const sets = await readSets(database, previewIds, { now, photoCount: 1 });
+  const setsById = new Map(sets.map((set) => [set.id, set]));
+  return rows.map(({ newSetIds, ...search }) => ({
+    ...search,
+    newMatchCount: newSetIds.length,
+    newMatches: newSetIds.slice(0, PREVIEW_MATCH_COUNT).flatMap((id) => setsById.get(id) ?? []),
+  }));
+}
+
+export async function readSearchPage(database, { userId, cursor, now }) {
+  const condition = sql`
+    user_id = ${userId} AND deleted_at IS NULL ${buildCursorClause(cursor, sql`created_at`, sql`id`)}`;
+  return buildPage(await readSearches(database, condition, now), 'createdAt');
 }
 
 /** Throws a 404 unless the search belongs to `userId`. */
 export async function readOwnSearch(database, { searchId, userId, now }) {
-  const search = await queryFirstRow(
-    database,
-    sql`
-      SELECT ${buildSearchColumns(now)} FROM saved_searches AS searches
-      WHERE id = ${searchId} AND user_id = ${userId}`,
-  );
+  const condition = sql`id = ${searchId} AND user_id = ${userId} AND deleted_at IS NULL`;
+  const [search] = await readSearches(database, condition, now);
   if (!search) {
     throw createNotFoundError('saved search');
   }
   return search;
 }
 
+/** Finds a deleted search too, so that a late retry does not bring it back. */
+export async function findSearchByClientId(database, { userId, clientId, now }) {
+  const [search] = await readSearches(
+    database,
+    sql`user_id = ${userId} AND client_id = ${clientId}`,
+    now,
+  );
+  return search;
+}
+
+/** Makes one user's writes to their searches take turns. No job takes this lock. */
+export async function lockUserSearches(transaction, userId) {
+  await transaction.query(
+    sql`SELECT pg_advisory_xact_lock(hashtext('saved-searches'), hashtext(${userId}))`,
+  );
+}
+
 export async function countSearches(database, userId) {
   const row = await queryFirstRow(
     database,
-    sql`SELECT count(*)::integer FROM saved_searches WHERE user_id = ${userId}`,
+    sql`SELECT count(*)::integer FROM saved_searches WHERE user_id = ${userId} AND deleted_at IS NULL`,
   );
   return row.count;
 }
 
-export async function insertSearch(database, { userId, name, filters, origin, alertsOn, now }) {
+export async function insertSearch(database, search) {
+  const { userId, clientId, name, filters, origin, alertsOn, now } = search;
   const row = await queryFirstRow(
     database,
     sql`
-      INSERT INTO saved_searches (user_id, name, filters, origin, alerts_on, created_at)
-      VALUES (${userId}, ${name}, ${filters}, ${origin}, ${alertsOn}, ${now})
+      INSERT INTO saved_searches (user_id, client_id, name, filters, origin, alerts_on, created_at,
+        filter_values, filter_values_version, last_known_change_id)
+      VALUES (${userId}, ${clientId}, ${name}, ${filters}, ${origin}, ${alertsOn}, ${now},
+        ${getAlertFilterValues(filters, origin)}, ${FILTER_VALUES_VERSION}, ${LAST_CHANGE_ID})
       RETURNING id`,
   );
   return row.id;
 }
 
-export async function updateSearch(database, { id, name, filters, origin, alertsOn }) {
+/** With `isRestarted`, the changes that are still queued are not new to the search. */
+export async function updateSearch(database, { id, name, filters, origin, alertsOn, isRestarted }) {
   await database.query(sql`
     UPDATE saved_searches
-    SET name = ${name}, filters = ${filters}, origin = ${origin}, alerts_on = ${alertsOn}
+    SET name = ${name}, filters = ${filters}, origin = ${origin}, alerts_on = ${alertsOn},
+      filter_values = ${getAlertFilterValues(filters, origin)},
+      filter_values_version = ${FILTER_VALUES_VERSION}
+      ${isRestarted ? sql`, last_known_change_id = ${LAST_CHANGE_ID}` : empty}
     WHERE id = ${id}`);
 }
 
-export async function markMatchesSeen(database, { searchId, userId }) {
-  await database.query(sql`
-    UPDATE saved_searches
-    SET seen_match_id = (
-      SELECT coalesce(max(id), 0) FROM saved_search_matches WHERE search_id = ${searchId}
-    )
+export async function markSearchDeleted(database, { searchId, userId, now }) {
+  const { rowCount } = await database.query(sql`
+    UPDATE saved_searches SET deleted_at = coalesce(deleted_at, ${now}), alerts_on = false
     WHERE id = ${searchId} AND user_id = ${userId}`);
-}
-
-export async function deleteOwnSearch(database, { searchId, userId }) {
-  const { rowCount } = await database.query(
-    sql`DELETE FROM saved_searches WHERE id = ${searchId} AND user_id = ${userId}`,
-  );
   if (rowCount === 0) {
     throw createNotFoundError('saved search');
   }

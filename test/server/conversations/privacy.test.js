@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listMessageBodies } from '../../support/messaging.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { readInbox, readUnreadCount, setUpConversation } from './support.js';
 
 const BLOCKED_ACK = { error: 'blocked', message: "You can't message this user." };
@@ -104,4 +105,11 @@ test('deleting an account removes its messages', async () => {
   assert.equal(rowCount, 0);
   assert.deepEqual(await readInbox(chat.recipient), []);
   assert.equal(await readUnreadCount(chat.recipient), 0);
+});
+
+test('deleting an account tells the other member of each conversation', async () => {
+  await chat.sender.delete('/me');
+
+  const event = await waitUntil(() => chat.recipient.listEvents('conversation:delete')[0]);
+  assert.deepEqual(event, { conversationId: chat.conversationId });
 });

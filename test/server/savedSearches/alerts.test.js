@@ -1,58 +1,26 @@
 import assert from 'node:assert/strict';
-import { afterEach, beforeEach, test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
-import { runJobs } from '../../../dev/runAllJobs.js';
-import { ingestionJobs } from '../../../server/src/ingestion/jobs.js';
-import { savedSearchJobs } from '../../../server/src/savedSearches/jobs.js';
-import { buildListing } from '../../support/fixedMarketplace.js';
-import { createHttpClient } from '../../support/httpClient.js';
-import { flagDuplicate, resolveReport } from '../../support/moderation.js';
-import { startTestServer } from '../../support/testServer.js';
+import { setUpAlerts } from '../../support/alerts.js';
+import { fileReport, flagDuplicate, resolveReport } from '../../support/moderation.js';
 
-const FIRST_TOKEN = 'a1'.repeat(32);
-const SECOND_TOKEN = 'b2'.repeat(32);
-
+const alerts = setUpAlerts();
+const { saveSearch, readSearch, changeFirstListing, listPushes } = alerts;
 let server;
 let user;
+beforeEach(() => ({ server, user } = alerts));
 
-beforeEach(async () => {
-  server = await startTestServer({ frozenAt: '2027-01-08T12:00:00Z' });
-  user = await server.signUp();
-  await user.post('/devices', { platform: 'ios', token: FIRST_TOKEN });
-});
-afterEach(() => server.close());
-
-async function saveSearch(filters = { query: 'sony' }, alertsOn = true) {
-  return (await user.post('/saved-searches', { name: 'Sony', filters, alertsOn })).body;
+/** Returns a search whose second match waits for the 6 hours after its first push. */
+async function createWaitingMatch(listing = { title: 'Sony WEGA CRT TV' }, filters = undefined) {
+  const search = await saveSearch(filters);
+  await server.addListings([{}], 'reverb');
+  const [setId] = await server.addListings([listing]);
+  return { search, setId, searchPath: `/saved-searches/${search.id}` };
 }
 
-async function ingestWithoutMatching() {
-  server.marketplaces.ebay.answer.listings.push(buildListing());
-  await runJobs(server.services, ingestionJobs);
-}
-
-async function changeFirstListing(changes) {
-  const { listings } = server.marketplaces.ebay.answer;
-  listings[0] = { ...listings[0], ...changes };
-  await server.advanceClock(15 * MINUTE_MS);
-}
-
-function failPushesTo(context, failingToken) {
-  const { sendPush } = server.outbox.pushSender;
-  return context.mock.method(server.outbox.pushSender, 'sendPush', async (device, notification) => {
-    if (device.token === failingToken) {
-      throw new Error('Gateway unavailable');
-    }
-    return sendPush(device, notification);
-  }).mock;
-}
-
-function getPushBodies() {
-  return server.outbox.pushes.map((push) => push.body);
-}
-
-function getPushTokens() {
-  return server.outbox.pushes.map((push) => push.device.token);
+async function listLaterPushBodies() {
+  await server.advanceClock(6 * HOUR_MS);
+  return listPushes('body').slice(1);
 }
 
 test('a matching listing sends one push that links to the search', async () => {
@@ -70,173 +38,122 @@ test('a matching listing sends one push that links to the search', async () => {
   );
 });
 
-test('a listing outside the radius sends no push', async () => {
-  await saveSearch({ postalCode: '80202' });
-  await server.addListings([{}]);
-  assert.deepEqual(getPushBodies(), []);
-});
-
-test('a search with alerts off sends no push', async () => {
-  await saveSearch({}, false);
-  await server.addListings([{}]);
-  assert.deepEqual(getPushBodies(), []);
-});
-
-test('a second match waits until exactly 6 hours after the first push', async () => {
-  await saveSearch();
-  await server.addListings([{}]);
-  await server.addListings([{ title: 'Sony WEGA CRT TV' }]);
-  await server.advanceClock(6 * HOUR_MS - 15 * MINUTE_MS - 1);
-  assert.equal(getPushBodies().length, 1);
-  await server.advanceClock(1);
-  assert.deepEqual(getPushBodies().slice(1), ['$120 · Sony WEGA CRT TV']);
-});
-
-test('a match that ends while it waits is never pushed', async () => {
-  await saveSearch();
-  await server.addListings([{}]);
-  await server.addListings([{ auctionEndsAt: '2027-01-08T14:00:00Z' }]);
-  await server.advanceClock(7 * HOUR_MS);
-  assert.equal(getPushBodies().length, 1);
-});
-
-async function raiseWaitingMatchAboveRange() {
-  await saveSearch({ priceMax: 200 });
-  await server.addListings([{}], 'reverb');
-  await server.addListings([{ priceCents: 15000 }]);
-  await changeFirstListing({ priceCents: 90000 });
-  await server.advanceClock(6 * HOUR_MS);
-}
-
-test('a match whose price rises above the range while it waits is not pushed', async () => {
-  await raiseWaitingMatchAboveRange();
-  assert.deepEqual(getPushBodies(), ['$120 · Sony Trinitron CRT TV']);
-});
-
-test('a match that rose above the range is pushed once it drops back', async () => {
-  await raiseWaitingMatchAboveRange();
-  await changeFirstListing({ priceCents: 18000 });
-  assert.deepEqual(getPushBodies().slice(1), ['$180 · Sony Trinitron CRT TV']);
-});
-
-test('a price drop into the range is a new match', async () => {
-  await server.addListings([{ priceCents: 30000 }]);
-  await saveSearch({ priceMax: 200 });
-  await changeFirstListing({ priceCents: 20000 });
-  assert.deepEqual(getPushBodies(), ['$200 · Sony Trinitron CRT TV']);
-});
-
-test('a price drop within the range is no new match', async () => {
-  await server.addListings([{ priceCents: 20000 }]);
-  await saveSearch({ priceMax: 200 });
-  await changeFirstListing({ priceCents: 15000 });
-  assert.deepEqual(getPushBodies(), []);
-});
-
-test('a set that was still queued when the search was saved is no new match', async () => {
-  await ingestWithoutMatching();
-  await saveSearch();
-  await server.advanceClock(MINUTE_MS);
-  assert.deepEqual(getPushBodies(), []);
-});
-
-test('editing the filters drops waiting matches of the old filters', async () => {
-  const search = await saveSearch();
-  await server.addListings([{}]);
-  await server.addListings([{}]);
-  await user.patch(`/saved-searches/${search.id}`, { filters: { query: 'jvc' } });
-  await server.advanceClock(7 * HOUR_MS);
-  assert.equal(getPushBodies().length, 1);
-});
-
-test('renaming a search keeps its waiting matches', async () => {
-  const search = await saveSearch();
-  await server.addListings([{}]);
-  await server.addListings([{}]);
-  await user.patch(`/saved-searches/${search.id}`, { name: 'Tubes', filters: search.filters });
-  await server.advanceClock(7 * HOUR_MS);
-  assert.equal(server.outbox.pushes[1].title, 'Tubes: 1 new match');
-});
-
 test('a push lists three matches and counts the rest', async () => {
   await saveSearch();
   await server.addListings([{}, {}, {}, {}, {}]);
-  assert.deepEqual(getPushBodies()[0].split('\n').slice(3), ['and 2 more']);
+  assert.deepEqual(listPushes('body')[0].split('\n').slice(3), ['and 2 more']);
 });
 
-test('a failed push is delivered once after the gateway recovers', async (context) => {
-  await saveSearch();
-  const failure = failPushesTo(context, FIRST_TOKEN);
-  await server.addListings([{}]);
-  failure.restore();
-  await server.advanceClock(MINUTE_MS);
-  await server.advanceClock(7 * HOUR_MS);
-  assert.deepEqual(getPushTokens(), [FIRST_TOKEN]);
-});
-
-test('a retry for one device does not repeat the push on another', async (context) => {
-  const { body } = await server.guest.post('/auth/login', {
-    login: user.username,
-    password: user.password,
+for (const [listing, expectedOffer] of [
+  [{ priceCents: 99, auctionEndsAt: '2027-01-10T15:15:00Z' }, 'Bid $0.99, ends in 2d 3h'],
+  [{ priceCents: 0, auctionEndsAt: '2027-01-08T13:00:00Z' }, 'Open for bids, ends in 45m'],
+  [{ auctionEndsAt: '2027-01-13T07:59:59.999Z', endsOnDateOnly: true }, 'Bid $120, ends Jan 12'],
+  [{ priceCents: 0 }, 'Free'],
+]) {
+  test(`a push words an offer as "${expectedOffer}"`, async () => {
+    await saveSearch();
+    await server.addListings([listing]);
+    assert.deepEqual(listPushes('body'), [`${expectedOffer} · Sony Trinitron CRT TV`]);
   });
-  await createHttpClient(server.url, body.token).post('/devices', {
-    platform: 'ios',
-    token: SECOND_TOKEN,
-  });
-  await saveSearch();
-  const failure = failPushesTo(context, SECOND_TOKEN);
+}
+
+test('a set that matches two searches is pushed once, and is new in both', async () => {
+  const searches = [await saveSearch(), await saveSearch({ priceMax: 200 })];
   await server.addListings([{}]);
-  failure.restore();
-  await server.advanceClock(MINUTE_MS);
-  assert.deepEqual(getPushTokens(), [FIRST_TOKEN, SECOND_TOKEN]);
+  assert.deepEqual(await listLaterPushBodies(), []);
+  for (const search of searches) {
+    assert.equal((await readSearch(search)).newMatchCount, 1);
+  }
 });
 
-test('an unregistered token is not used again', async (context) => {
-  await saveSearch();
-  const sendPush = context.mock.method(
-    server.outbox.pushSender,
-    'sendPush',
-    async () => 'unregistered',
-  );
+test('a search that is saved twice with one clientId is stored and pushed once', async () => {
+  const saveAttempt = () => saveSearch({ query: 'sony' }, { clientId: 'first-search' });
+  await Promise.all([saveAttempt(), saveAttempt()]);
   await server.addListings([{}]);
-  await server.advanceClock(7 * HOUR_MS);
-  assert.equal(sendPush.mock.callCount(), 1);
+  assert.equal((await user.get('/saved-searches')).body.items.length, 1);
+  assert.equal(server.outbox.pushes.length, 1);
 });
 
-test('concurrent jobs send one push', async () => {
-  await saveSearch();
-  await ingestWithoutMatching();
-  await Promise.all([
-    runJobs(server.services, savedSearchJobs),
-    runJobs(server.services, savedSearchJobs),
-    runJobs(server.services, savedSearchJobs),
-  ]);
-  assert.deepEqual(getPushTokens(), [FIRST_TOKEN]);
+test('a second match waits until exactly 6 hours after the first push', async () => {
+  await createWaitingMatch();
+  await server.advanceClock(6 * HOUR_MS - 15 * MINUTE_MS - 1);
+  assert.equal(server.outbox.pushes.length, 1);
+  await server.advanceClock(1);
+  assert.deepEqual(listPushes('body').slice(1), ['$120 · Sony WEGA CRT TV']);
 });
 
-test("a phone that another account registers gets none of the first account's alerts", async () => {
-  await saveSearch();
-  await server.advanceClock(MINUTE_MS);
-  const otherUser = await server.signUp();
-  await otherUser.post('/devices', { platform: 'ios', token: FIRST_TOKEN });
-  await server.addListings([{}]);
-  assert.deepEqual(getPushTokens(), []);
+test('a waiting match is in Activity at once', async () => {
+  const { setId } = await createWaitingMatch();
+  const [{ kind, title, setId: notifiedSetId }] = await alerts.listActivity();
+  assert.deepEqual([kind, title, notifiedSetId], ['search_match', 'Match for Sony', setId]);
 });
 
-test('signing out stops the alerts of that phone', async () => {
-  await saveSearch();
-  await user.post('/auth/logout');
-  await server.addListings([{}]);
-  assert.deepEqual(getPushTokens(), []);
+test('a waiting match that ends is never pushed', async () => {
+  await createWaitingMatch({ title: 'Sony WEGA CRT TV', auctionEndsAt: '2027-01-08T14:00:00Z' });
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('a waiting match whose search was run is never pushed', async () => {
+  const { searchPath } = await createWaitingMatch();
+  await user.post(`${searchPath}/seen`);
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('a waiting match whose set was opened is neither new nor pushed', async () => {
+  const { search, setId } = await createWaitingMatch();
+  await user.post('/notifications/read', { setId });
+  assert.equal((await readSearch(search)).newMatchCount, 1);
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('a waiting match that a moderator hides is never pushed', async () => {
+  const { setId } = await createWaitingMatch();
+  await resolveReport(await server.signUpModerator(), await fileReport(user, 'set', setId), 'hide');
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('a waiting match of a deleted search is never pushed', async () => {
+  const { searchPath } = await createWaitingMatch();
+  await user.delete(searchPath);
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('a waiting match that rises above the range is pushed only once it drops back', async () => {
+  await createWaitingMatch({ title: 'Sony WEGA CRT TV', priceCents: 15000 }, { priceMax: 200 });
+  await changeFirstListing({ priceCents: 90000 });
+  assert.deepEqual(await listLaterPushBodies(), []);
+  await changeFirstListing({ priceCents: 18000 });
+  assert.deepEqual(listPushes('body').slice(1), ['$180 · Sony WEGA CRT TV']);
 });
 
 test('a waiting match follows its set into a merge', async () => {
-  const [survivingSetId] = await server.addListings([{}]);
-  await saveSearch();
-  await server.addListings([{}]);
-  const [mergedSetId] = await server.addListings([{}], 'reverb');
-  const report = await flagDuplicate(user, mergedSetId, survivingSetId);
+  const [survivingSetId] = await server.addListings([{ title: 'Sony KV CRT TV' }], 'gsa');
+  const { setId } = await createWaitingMatch();
+  const report = await flagDuplicate(user, setId, survivingSetId);
   await resolveReport(await server.signUpModerator(), report, 'merge');
-  await server.advanceClock(7 * HOUR_MS);
-  assert.equal(getPushBodies().length, 2);
+  assert.equal((await listLaterPushBodies()).length, 1);
+});
+
+test('editing the filters drops the waiting matches that no longer meet them', async () => {
+  const { searchPath } = await createWaitingMatch();
+  await user.patch(searchPath, { filters: { query: 'jvc' } });
+  assert.deepEqual(await listLaterPushBodies(), []);
+});
+
+test('editing the name and filters keeps the waiting matches that still meet them', async () => {
+  const { searchPath } = await createWaitingMatch();
+  await user.patch(searchPath, { name: 'Tubes', filters: { query: 'wega' } });
+  await server.advanceClock(6 * HOUR_MS);
+  assert.deepEqual(listPushes('title').slice(1), ['Tubes: 1 new match']);
+});
+
+test('switching an alert off holds its unseen matches until it is on again', async () => {
+  const { searchPath } = await createWaitingMatch();
+  await user.patch(searchPath, { alertsOn: false });
+  assert.deepEqual(await listLaterPushBodies(), []);
+
+  const { body: search } = await user.patch(searchPath, { alertsOn: true });
+
+  assert.equal(search.newMatchCount, 2);
+  assert.deepEqual(await listLaterPushBodies(), ['$120 · Sony WEGA CRT TV']);
 });

@@ -71,3 +71,43 @@ test("a user can neither read nor change another user's search", async () => {
   );
   assert.deepEqual((await user.get(searchPath)).body, search);
 });
+
+test('a search keeps every filter, its origin and its sort', async () => {
+  const filters = {
+    country: 'DE',
+    lat: 52.52,
+    lng: 13.4,
+    locality: 'Berlin',
+    radiusMi: 100,
+    sizeMin: 20,
+    sizeMax: 27,
+    scanTypes: ['15khz'],
+    includeUnknown: true,
+    availableOnly: true,
+    excludeForParts: true,
+    modelId: '1',
+    sort: 'nearest',
+  };
+  const { user, searchPath } = await createUserWithSearch(filters);
+  assert.deepEqual((await user.get(searchPath)).body.filters, filters);
+});
+
+test('a search carries its four newest matches, with their photos', async () => {
+  const { user, searchPath } = await createUserWithSearch({ query: 'zenith' });
+  const listing = { title: 'Zenith CRT TV', photos: ['https://photos.example/1.jpg'] };
+  await server.addListings(Array(4).fill(listing));
+  const [newestSetId] = await server.addListings([listing]);
+
+  const { newMatches } = (await user.get(searchPath)).body;
+
+  assert.equal(newMatches.length, 4);
+  assert.deepEqual([newMatches[0].id, newMatches[0].photos], [newestSetId, listing.photos]);
+});
+
+test('a late retry does not bring a deleted search back', async () => {
+  const user = await server.signUp();
+  const search = { clientId: 'first-search', name: 'PVMs', filters: {} };
+  await user.delete(`/saved-searches/${(await user.post('/saved-searches', search)).body.id}`);
+  await user.post('/saved-searches', search);
+  assert.deepEqual((await user.get('/saved-searches')).body.items, []);
+});
