@@ -1,12 +1,24 @@
 import { endUserSessions } from '../accounts/sessions.js';
-import { deleteUser } from '../accounts/userQueries.js';
+import { deleteUser, lockUser } from '../accounts/userQueries.js';
+import { deleteUserComments } from '../comments/commentQueries.js';
 import { runInTransaction } from '../database/transaction.js';
+import { removeUserRecords } from '../finds/removeUserRecords.js';
+import { deleteReleasedPhotos } from '../media/attachments.js';
+import { lockAllSets } from '../sets/setLocks.js';
 
-export async function deleteAccount({ database, clock, realtime }, { userId }) {
-  const now = clock.now();
-  await runInTransaction(database, async (transaction) => {
+/** Public contributions stay without an author, except photos and comments with `shouldDeleteContent`. */
+export async function deleteAccount(services, { userId, shouldDeleteContent }) {
+  const now = services.clock.now();
+  await runInTransaction(services.database, async (transaction) => {
+    await lockAllSets(transaction);
+    await lockUser(transaction, userId);
+    await removeUserRecords(transaction, { userId, shouldDeletePhotos: shouldDeleteContent, now });
+    if (shouldDeleteContent) {
+      await deleteUserComments(transaction, userId);
+    }
     await endUserSessions(transaction, { userId, reason: 'account_deleted', now });
     await deleteUser(transaction, userId);
   });
-  realtime.disconnectUser(userId);
+  services.realtime.disconnectUser(userId);
+  await deleteReleasedPhotos(services);
 }

@@ -51,7 +51,7 @@ export async function updateHomeLocation(database, userId, home) {
 
 /** Serializes the changes of one user's credentials. */
 export async function lockUser(transaction, userId) {
-  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
+  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
 }
 
 export async function updateEmail(database, userId, email) {

@@ -13,16 +13,22 @@ import { createSoftwareAuthenticator } from './support/softwareAuthenticator.js'
 // The rows that outlive their user. Every other row that references a user is deleted with them.
 const ANONYMIZED_COLUMNS = [
   'comments.user_id',
+  'finds.user_id',
+  'model_links.user_id',
   'model_revisions.user_id',
   'models.updated_by',
-  'notifications.actor_id',
+  'moderation_actions.author_id',
+  'moderation_actions.moderator_id',
+  'moderation_actions.undone_by',
   'notifications.actor_id',
   'photos.uploaded_by',
+  'purchases.user_id',
   'reports.author_id',
   'reports.reporter_id',
   'reports.resolved_by',
   'set_events.user_id',
   'sets.logged_by',
+  'sightings.user_id',
 ];
 
 const server = await startTestServer();
@@ -109,6 +115,11 @@ describe('after an active collector has deleted their account', () => {
       pricePaidCents: Number(MARKER),
       currency: 'USD',
     }));
+    await logFind(user, { kind: 'bought', isPrivate: true, title: MARKER, notes: MARKER });
+    await user.put(`/collection/${setId}`, { serialNumber: MARKER });
+    const { id: otherSetId } = await logFind(await server.signUp());
+    await user.post(`/sets/${otherSetId}/comments`, { body: 'This notifies the logger.' });
+    await user.put(`/collection/${otherSetId}`, { isPrivate: true, notes: MARKER });
     modelId = (await user.get('/models')).body.items[0].id;
     await user.put(`/models/${modelId}`, { notes: 'Has a service menu.' });
     await user.post(`/sets/${setId}/comments`, { body: 'The geometry is good.' });
@@ -121,14 +132,17 @@ describe('after an active collector has deleted their account', () => {
       authenticator.createCredential(options.body),
     );
     assert.equal(registration.status, 200);
-    assert.deepEqual(await findTablesContaining(MARKER), [
+    const markedTables = await findTablesContaining(MARKER);
+    for (const table of [
       'collection_items',
       'devices',
-      'finds',
       'messages',
+      'purchases',
       'saved_searches',
-      'users',
-    ]);
+      'sets',
+    ]) {
+      assert.ok(markedTables.includes(table), `The setup wrote nothing to ${table}`);
+    }
 
     assert.equal((await user.delete('/me', { password: user.password })).status, 204);
   });
