@@ -5,6 +5,7 @@ import Fastify from 'fastify';
 import { registerAccountDeletionRoutes } from './accountDeletion/routes.js';
 import { authenticateToken } from './accounts/authenticateToken.js';
 import { registerAccountRoutes } from './accounts/routes.js';
+import { registerCollectionFileRoutes } from './collectionFiles/routes.js';
 import { registerCommentRoutes } from './comments/routes.js';
 import { registerConversationRoutes } from './conversations/routes.js';
 import { registerDeploymentRoutes } from './deployment/routes.js';
@@ -36,6 +37,7 @@ const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 const ROUTE_REGISTRARS = [
   registerAccountDeletionRoutes,
   registerAccountRoutes,
+  registerCollectionFileRoutes,
   registerCommentRoutes,
   registerConversationRoutes,
   registerDeploymentRoutes,

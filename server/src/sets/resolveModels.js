@@ -1,7 +1,7 @@
+import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
-import { getNameKey } from '../titles/nameKey.js';
 
 /** The `name_key` of the model that a title names although the reader does not know it. */
 function getUnknownModelKey({ model, brand, modelNumber }) {
