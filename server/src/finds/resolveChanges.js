@@ -16,6 +16,18 @@ function mergePhotos({ stored, expected, requested }) {
   return photos;
 }
 
+/** A price and its currency are one value, so $55 conflicts with a change from $40 to €40. */
+function findPriceConflicts({ stored, expected, requested }) {
+  const fields = ['priceCents', 'pricePaidCents', 'currency'].filter((field) => field in requested);
+  const differsFrom = (values, others) =>
+    fields.some((field) => others[field] !== undefined && values[field] !== others[field]);
+  const hasConflict =
+    differsFrom(requested, expected) &&
+    differsFrom(stored, expected) &&
+    differsFrom(stored, requested);
+  return hasConflict ? pickFields(stored, [...fields, 'currency']) : {};
+}
+
 /**
  * Returns the fields of `stored` that `input` changes. A field in `input.expected` counts only if
  * the person changed it, and throws a 409 if someone else changed it to a third value.
@@ -24,7 +36,7 @@ export function resolveChanges(stored, input) {
   const requested = pickFields(input, Object.keys(stored));
   const expected = pickFields(input.expected ?? {}, Object.keys(requested));
   const changes = {};
-  const conflicts = {};
+  const conflicts = findPriceConflicts({ stored, expected, requested });
   for (const [field, value] of Object.entries(requested)) {
     if (isDeepStrictEqual(value, stored[field]) || isDeepStrictEqual(value, expected[field])) {
       continue;
