@@ -10,7 +10,7 @@ import {
   postComment,
 } from '../support/moderation.js';
 import { chooseOption, getTextbox, openTab, pressButton } from './support/controls.js';
-import { openPhoneAs, submitSignIn } from './support/signIn.js';
+import { openPhoneAs } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -49,10 +49,10 @@ async function resolveInQueue(page, label) {
 test('a user reports a comment and a moderator hides it', async () => {
   const [setId] = await app.server.addListings([{}]);
   await postComment(author, setId, 'Cheap watches');
-  const page = await app.openPhone({ path: `/sets/${setId}` });
+  const page = await openPhoneAs(app, reporter);
+  await page.goto(`/sets/${setId}`);
   await pressButton(page, `Options for the comment by ${author.username}`);
   await pressButton(page, 'Report comment');
-  await submitSignIn(page, reporter);
   await chooseOption(page, 'Spam');
   await page.getByRole('textbox', { name: 'Note' }).fill('Posted on every set');
   await sendReport(page);
@@ -67,10 +67,10 @@ test('a user reports a comment and a moderator hides it', async () => {
 test('a user reports a sighting and a moderator hides it', async () => {
   const find = await logFind(reporter);
   await logSighting(author, find.id, { sighting: 'gone', notes: 'Cheap watches' });
-  const page = await app.openPhone({ path: `/sets/${find.id}` });
+  const page = await openPhoneAs(app, reporter);
+  await page.goto(`/sets/${find.id}`);
   await pressButton(page, `Options for the entry: Reported gone by ${author.username}`);
   await pressButton(page, 'Report entry');
-  await submitSignIn(page, reporter);
   await chooseOption(page, 'Spam');
   await sendReport(page);
 
@@ -86,9 +86,10 @@ test('a user flags a duplicate set and a moderator merges the two', async () => 
     { title: 'Zenith CRT TV with remote' },
     { title: 'Zenith CRT TV, works' },
   ]);
-  const page = await app.openPhone({ path: `/sets/${duplicateId}` });
+  const page = await openPhoneAs(app, reporter);
+  await page.goto(`/sets/${duplicateId}`);
+  await pressButton(page, 'More options');
   await pressButton(page, 'Report this set');
-  await submitSignIn(page, reporter);
   await chooseOption(page, 'Duplicate');
   await page.getByRole('button', { name: 'Duplicate of' }).click();
   await getTextbox(page, 'Search for the other set').fill('zenith remote');
