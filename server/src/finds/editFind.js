@@ -1,4 +1,5 @@
 import { createFieldError, createForbiddenError } from '../http/apiError.js';
+import { reconcileLinkPoints } from '../models/linkPoints.js';
 import { saveModelLinks } from '../models/linkQueries.js';
 import { refreshSets } from '../sets/refreshSets.js';
 import { readSet } from '../sets/setQueries.js';
@@ -123,5 +124,6 @@ export async function editFind(context, { setId, findId }, input) {
     await savePurchases(transaction, [{ ...item, isDormant: true }]);
   }
   await refreshSets(transaction, [records.setId], { now });
+  await reconcileLinkPoints(transaction, records.memberIds, now);
   return { setId: records.setId };
 }

@@ -2,6 +2,7 @@ import { getCurrentStatus } from '@scanline-scout/common/lifecycle.js';
 import { runInSnapshot } from '../database/transaction.js';
 import { pickFields } from '../finds/entryValues.js';
 import { findModel } from '../models/modelQueries.js';
+import { isModelLocked } from '../models/setLinks.js';
 import { deriveState } from '../sets/deriveState.js';
 import { readSetRecords } from '../sets/recordQueries.js';
 import { isOpenToAll, readSet, resolveSetId } from '../sets/setQueries.js';
@@ -52,6 +53,7 @@ export function readSetDetail(database, { setId, viewerId, origin, now }) {
       ...set,
       notes: getShownNotes(set, records, viewerId),
       model: modelId && (await findModel(snapshot, modelId)),
+      isModelLocked: isModelLocked(set, records),
       logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),
       listings: isOpenToAll(set) ? listPublicListings(records, now) : [],
       events: history.items,
