@@ -31,7 +31,12 @@ async function notifyAuthors({ transaction, moderator, now }, queueItem, action)
     kind: 'moderation',
     actorId: moderator.id,
     setId: targetType === 'set' ? target.id : target.setId,
-    data: { action, targetType, modelId: targetType === 'revision' ? target.modelId : undefined },
+    data: {
+      action,
+      targetType,
+      modelId: targetType === 'revision' ? target.modelId : undefined,
+      conversationId: target.conversationId,
+    },
   }));
   await recordNotifications(transaction, notifications, now);
 }

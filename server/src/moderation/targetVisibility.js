@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { updateCommentVisibility } from '../comments/commentQueries.js';
-import { hideMessage } from '../conversations/messageQueries.js';
+import { updateMessageVisibility } from '../conversations/messageQueries.js';
 import { queryRows } from '../database/query.js';
 import { updateEntryVisibility } from '../finds/entries.js';
 import { hideRevision, unhideRevision } from '../models/hideRevision.js';
@@ -35,7 +35,9 @@ const VISIBILITY_WRITERS = {
   },
   async message({ transaction, now }, messageId, { isHidden }) {
     return {
-      changedMessage: await hideMessage(transaction, { messageId, now: isHidden ? now : null }),
+      changedMessage: await updateMessageVisibility(transaction, messageId, {
+        hiddenAt: isHidden ? now : null,
+      }),
     };
   },
 };

@@ -31,7 +31,7 @@ async function readMessageTargets(database, messageIds) {
     database,
     sql`
       SELECT id, sender_id AS "senderId", recipient_id AS "recipientId", body,
-        created_at AS "createdAt", hidden_at IS NOT NULL AS "isHidden"
+        conversation_id AS "conversationId", created_at AS "createdAt", hidden_at IS NOT NULL AS "isHidden"
       FROM messages WHERE id = ANY(${messageIds}::bigint[])`,
   );
   return indexById(messages);
