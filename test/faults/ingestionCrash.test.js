@@ -11,11 +11,11 @@ import {
 } from './support/marketplace.js';
 import { assertCleanShutdown } from './support/serverState.js';
 
-test('a server killed before its run commits stores each listing once after a restart', async (context) => {
+test('a server killed in the middle of a batch stores each listing once after a restart', async (context) => {
   const { database, startServer } = await createDeployment(context);
   const { environment } = await startMarketplace(context, createJsonHandler(LOT_PAGE));
 
-  // The duplicate check follows the last batch, so this lock stops the run with all rows written.
+  // The duplicate check ends a batch, so this lock stops it with its rows written.
   await runWithTableLocked(database, 'reports', async () => {
     const server = await startServer(environment);
     await waitForBlockedWrite(database, 'reports');

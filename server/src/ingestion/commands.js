@@ -1,35 +1,41 @@
-import { enableMarketplaces } from '../listings/marketplaceQueries.js';
 import { OperatorError } from '../operatorError.js';
 import { buildDryRunReport } from './dryRunReport.js';
-import { buildSummaryRows, buildWarningRows, formatSection } from './formatReports.js';
+import {
+  buildSearchRow,
+  buildSummaryRows,
+  buildWarningRows,
+  formatSection,
+} from './formatReports.js';
 import { runIngestion } from './runIngestion.js';
+import { listSearches } from './searchQueries.js';
 import { buildStatusReport } from './statusReport.js';
 
-async function runForcedIngestion(services, name) {
-  const { database, clock, adapters } = services;
-  const adapter = adapters.find((candidate) => candidate.name === name);
+async function runForcedIngestion(services, adapter) {
   // The server would suspend the listings of a marketplace that is not in settings.
   if (!adapter) {
-    throw new OperatorError('it is not in MARKETPLACES. Add it, or pass --dry-run.');
+    throw new OperatorError('it is not in MARKETPLACES or SHOPS_FILE. Add it, or pass --dry-run.');
   }
-  await enableMarketplaces(database, [adapter]);
-  const startedAt = clock.now();
+  const startedAt = services.clock.now();
   const summary = await runIngestion(services, adapter, { isForced: true });
   if (!summary) {
     throw new OperatorError('another run is in progress.');
   }
-  return formatSection(`${name}: succeeded`, [
+  const searches = await listSearches(services.database, adapter.name);
+  const outcome = summary.failedSearchCount > 0 ? 'some searches failed' : 'succeeded';
+  return formatSection(`${adapter.name}: ${outcome}`, [
     ...buildWarningRows({ summary, startedAt }),
     ...buildSummaryRows(summary),
+    ...searches.map((search) => buildSearchRow(search, services.clock.now())),
   ]);
 }
 
 async function printIngestionReport(services, { positionals, flags }) {
   const name = positionals[0].trim().toLowerCase();
+  const adapter = services.adapters.find((candidate) => candidate.name === name);
   try {
     const report = flags['dry-run']
-      ? await buildDryRunReport(services, await services.loadAdapter(name))
-      : await runForcedIngestion(services, name);
+      ? await buildDryRunReport(services, adapter ?? (await services.loadAdapter(name)))
+      : await runForcedIngestion(services, adapter);
     console.log(report);
   } catch (error) {
     throw new OperatorError(`Cannot ingest ${name}: ${error.message}`, { cause: error });
@@ -37,7 +43,11 @@ async function printIngestionReport(services, { positionals, flags }) {
 }
 
 async function printStatusReport(services) {
-  console.log(await buildStatusReport(services));
+  const { text, hasProblem } = await buildStatusReport(services);
+  console.log(text);
+  if (hasProblem) {
+    process.exitCode = 1;
+  }
 }
 
 export const ingestionCommands = [

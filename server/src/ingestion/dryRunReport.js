@@ -4,7 +4,12 @@ import { createRequestBudget } from '@scanline-scout/common/requestBudget.js';
 import { geocodeLocations } from '../places/geocodeLocations.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
 import { fetchListings, indexByExternalId } from './fetchListings.js';
-import { formatCounts, formatSection } from './formatReports.js';
+import {
+  buildSearchRow,
+  formatCounts,
+  formatFetchedCount,
+  formatSection,
+} from './formatReports.js';
 import { parseExternalId, parseText } from './listingFields.js';
 import { countLastDayRequests } from './runQueries.js';
 import { incrementCount } from './runSummary.js';
@@ -32,9 +37,14 @@ function formatDroppedLine(rawListing, reason) {
 
 /** Runs the search of `adapter` and lists what a run would keep and drop. It writes nothing. */
 export async function buildDryRunReport({ database, clock }, adapter) {
-  const spentCount = await countLastDayRequests(database, adapter.name, clock.now());
-  const budget = createRequestBudget(getRequestLimit(adapter.dailyQuota, spentCount));
-  const { rawListings, isComplete } = await fetchListings(adapter, { budget });
+  const now = clock.now();
+  const spentCount = await countLastDayRequests(database, adapter.name, now);
+  const budget = createRequestBudget(getRequestLimit(adapter.dailyQuota, spentCount, adapter));
+  const { rawListings, isComplete, searches } = await fetchListings(adapter, {
+    storedSearches: [],
+    budget,
+    now,
+  });
   const titleReader = await loadTitleReader(database);
 
   const keptResults = [];
@@ -62,7 +72,8 @@ export async function buildDryRunReport({ database, clock }, adapter) {
     ...keptResults.map((result, index) => formatKeptLine(result, places[index])),
     ...droppedLines,
     formatSection(`${adapter.name}: dry run, nothing was saved`, [
-      ['Fetched', `${rawListings.length} (${isComplete ? 'complete' : 'capped'})`],
+      ...searches.map((search) => buildSearchRow(search, now)),
+      ['Fetched', formatFetchedCount(rawListings.length, isComplete)],
       ['Kept', keptResults.length],
       ['Dropped', formatCounts(rejections)],
       ['Requests', budget.getSpentCount()],

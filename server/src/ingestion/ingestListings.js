@@ -1,42 +1,86 @@
+import { runInClientTransaction } from '../database/transaction.js';
+import { splitIntoBatches } from '../listings/batches.js';
 import { readLastSuccessAt, updateLastSuccessAt } from '../listings/marketplaceQueries.js';
+import { saveObservations } from '../listings/saveObservations.js';
 import { createGeocoder } from '../places/geocodeLocations.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
-import { applyObservations } from './applyObservations.js';
-import { diffListings } from './diffListings.js';
+import { addMisses, withdrawRefutedMisses } from './absences.js';
+import { compareListings, savePresence } from './compareListings.js';
 import { fetchListings } from './fetchListings.js';
 import { lookUpListings } from './lookUpListings.js';
 import { planLookups } from './planLookups.js';
-import { createRunSummary } from './runSummary.js';
+import { queueDuplicates } from './queueDuplicates.js';
+import { readTitles } from './readTitles.js';
+import { findRelists, linkRelists } from './relists.js';
+import { countChanges, createRunSummary } from './runSummary.js';
+import { listSearches, saveSearches } from './searchQueries.js';
 
-/** Fetches one marketplace, writes the differences in `transaction`, and returns the summary. */
-export async function ingestListings(services, { adapter, transaction, budget, signal, isRepeat }) {
-  const { database, clock, logger } = services;
+/** Each batch commits with its sets, so a merge waits for one at most, and a crash loses no more. */
+async function storeObservations(run, observations) {
+  // A relist is stored before its predecessor's ending, so that their set stays live throughout.
+  const newFirst = [...observations.values()].sort(
+    (first, second) => Boolean(first.stored) - Boolean(second.stored),
+  );
+  for (const batch of splitIntoBatches(newFirst)) {
+    run.signal?.throwIfAborted();
+    await runInClientTransaction(run.connection, async (transaction) => {
+      const changes = await saveObservations(transaction, batch, run);
+      await queueDuplicates(
+        transaction,
+        changes.map(({ after }) => after.setId),
+        run.now,
+      );
+      countChanges(run.summary, changes);
+    });
+  }
+}
+
+/** Runs one cycle of one marketplace on `connection`, and returns its summary. */
+export async function ingestListings(services, { adapter, connection, budget, signal, isRepeat }) {
+  const { clock, logger } = services;
   const marketplace = adapter.name;
-  const { rawListings, isComplete } = await fetchListings(adapter, { signal, budget });
-  const summary = createRunSummary({ fetchedCount: rawListings.length, isComplete });
+  const storedSearches = await listSearches(connection, marketplace);
+  const fetched = await fetchListings(adapter, {
+    storedSearches,
+    signal,
+    budget,
+    now: clock.now(),
+  });
 
   // The context that every later step takes as `run`.
   const run = {
-    database,
-    transaction,
+    connection,
     logger,
     adapter,
     marketplace,
     budget,
     signal,
-    summary,
+    isRepeat,
     now: clock.now(),
-    absentPresence: isComplete && !isRepeat ? 'missed' : 'omitted',
-    previousSuccessAt: await readLastSuccessAt(transaction, marketplace),
-    titleReader: await loadTitleReader(transaction),
-    geocodeLocations: createGeocoder(database),
+    summary: createRunSummary(fetched),
+    previousSuccessAt: await readLastSuccessAt(connection, marketplace),
+    titleReader: await loadTitleReader(connection),
+    geocodeLocations: createGeocoder(connection),
   };
 
-  const diff = await diffListings(run, rawListings);
+  const comparison = await compareListings(run, fetched);
+  const { observations } = comparison;
+  await savePresence(run, comparison);
+  await readTitles(run, observations);
+  const absences = addMisses(run, comparison, fetched.searches);
+  const relists = await findRelists(run, observations, absences);
   if (adapter.fetchDetail) {
-    await lookUpListings(run, await planLookups(run, diff), diff.observations);
+    const externalIds = await planLookups(run, { observations, absences, relists });
+    await lookUpListings(run, externalIds, observations);
+    withdrawRefutedMisses(run, observations, absences);
   }
-  await applyObservations(run, [...diff.observations.values()]);
-  await updateLastSuccessAt(transaction, marketplace, run.now);
-  return summary;
+  await linkRelists(run, relists, observations);
+
+  await storeObservations(run, observations);
+  // The sweeps move on only now, so that the retry of a crashed run reads the same pages.
+  await runInClientTransaction(connection, async (transaction) => {
+    await saveSearches(transaction, marketplace, fetched.searches);
+    await updateLastSuccessAt(transaction, marketplace, run.now);
+  });
+  return run.summary;
 }

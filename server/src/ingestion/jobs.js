@@ -1,14 +1,26 @@
+import pLimit from 'p-limit';
 import { endAuctions } from '../listings/endAuctions.js';
-import { disableOtherMarketplaces, enableMarketplaces } from '../listings/marketplaceQueries.js';
+import { registerMarketplace } from '../listings/marketplaceQueries.js';
+import { rereadListings } from '../listings/rereadListings.js';
+import { suspendMarketplaces } from '../listings/suspendMarketplaces.js';
 import { runIngestion } from './runIngestion.js';
 import { listSlotStatuses } from './runQueries.js';
 import { isRunDue } from './schedule.js';
+
+// Each run holds a PostgreSQL connection, and there can be dozens of shops.
+const MAX_CONCURRENT_RUN_COUNT = 8;
+
+async function registerMarketplaces({ database, clock, adapters }) {
+  for (const adapter of adapters) {
+    await registerMarketplace(database, adapter, clock.now());
+  }
+}
 
 async function ingestMarketplace(services, adapter, signal) {
   const { database, clock, logger } = services;
   try {
     // The run checks again under its lock. This check saves it a connection on most ticks.
-    if (isRunDue(await listSlotStatuses(database, adapter.name, clock.now()))) {
+    if (isRunDue(await listSlotStatuses(database, adapter, clock.now()))) {
       await runIngestion(services, adapter, { signal });
     }
   } catch (error) {
@@ -20,15 +32,16 @@ async function ingestMarketplace(services, adapter, signal) {
   }
 }
 
-/** Applies the marketplaces in settings, then runs those that are due, concurrently. */
 async function ingestMarketplaces(services, { signal } = {}) {
-  const { adapters } = services;
-  await enableMarketplaces(services);
-  await disableOtherMarketplaces(services);
-  await Promise.all(adapters.map((adapter) => ingestMarketplace(services, adapter, signal)));
+  await pLimit(MAX_CONCURRENT_RUN_COUNT).map(services.adapters, (adapter) =>
+    ingestMarketplace(services, adapter, signal),
+  );
 }
 
 export const ingestionJobs = [
-  { name: 'ingest-marketplaces', run: ingestMarketplaces },
+  { name: 'register-marketplaces', run: registerMarketplaces, runsOnEveryServer: true },
+  { name: 'suspend-marketplaces', run: suspendMarketplaces },
+  { name: 'reread-listings', run: rereadListings },
+  { name: 'ingest-marketplaces', run: ingestMarketplaces, runsOnEveryServer: true },
   { name: 'end-auctions', run: endAuctions },
 ];

@@ -1,30 +1,49 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
-import { BudgetExhaustedError } from '@scanline-scout/common/requestBudget.js';
-import { findListingKeys } from '../listings/listingQueries.js';
-import { parseCurrency } from './listingFields.js';
+import { isQuotaError } from '@scanline-scout/common/requestBudget.js';
+import { findListings } from '../listings/listingQueries.js';
+import { canCountMiss } from './absences.js';
 import { runWithTimeout } from './runWithTimeout.js';
-import { validateDetail } from './validateListing.js';
+import { findTitleRejection, validateDetail } from './validateListing.js';
 
 // For all the lookups of one run.
 const LOOKUP_TIMEOUT_MS = 4 * MINUTE_MS;
 
-function isQuotaError(error) {
-  return (
-    error instanceof BudgetExhaustedError ||
-    error.code === 'rate_limited' ||
-    error.statusCode === 429
-  );
-}
-
-async function fetchDetail(run, { externalId, rawListing }, { storedKey, deadlineMs }) {
-  const { adapter, budget } = run;
+async function fetchDetail(run, { externalId, searchResult, stored }, deadlineMs) {
+  const { adapter, budget, now } = run;
   const sellerCurrency =
-    parseCurrency(rawListing?.sellerCurrency ?? rawListing?.currency) ?? storedKey?.sellerCurrency;
+    searchResult?.sellerCurrency ?? searchResult?.currency ?? stored?.sellerCurrency;
+  const hasVariations = searchResult ? searchResult.variationId !== null : stored.hasVariations;
   const rawDetail = await runWithTimeout(
-    (signal) => adapter.fetchDetail(externalId, { signal, budget, sellerCurrency }),
+    (signal) =>
+      adapter.fetchDetail(externalId, { signal, budget, now, sellerCurrency, hasVariations }),
     { parentSignal: run.signal, timeoutMs: deadlineMs - Date.now() },
   );
   return validateDetail(rawDetail);
+}
+
+/** Returns what a lookup adds to `observation`, or null when the quota is spent. */
+async function lookUpListing(run, observation, deadlineMs) {
+  const { marketplace, titleReader, logger, summary } = run;
+  const { externalId, presence, stored } = observation;
+  summary.lookupCount += 1;
+  try {
+    const detail = await fetchDetail(run, observation, deadlineMs);
+    // A listing that is retitled as something else usually drops out of the searches.
+    const hasNewerTitle = presence !== 'seen' && detail.state === 'live' && detail.title;
+    const rejection =
+      hasNewerTitle && findTitleRejection(detail.title, titleReader.readTitle(detail.title));
+    return { isLookedUp: true, detail: rejection ? null : detail, ...rejection };
+  } catch (error) {
+    run.signal?.throwIfAborted();
+    logger.warn({ err: error, marketplace, externalId }, 'Listing lookup failed');
+    summary.failedLookupCount += 1;
+    if (isQuotaError(error)) {
+      return null;
+    }
+    const isMiss =
+      error.code === 'item_unavailable' && presence !== 'seen' && canCountMiss(run, stored);
+    return { isLookedUp: true, detail: null, presence: isMiss ? 'missed' : presence };
+  }
 }
 
 /**
@@ -32,32 +51,24 @@ async function fetchDetail(run, { externalId, rawListing }, { storedKey, deadlin
  * the map `observations`.
  */
 export async function lookUpListings(run, externalIds, observations) {
-  const { transaction, marketplace, budget, logger, summary } = run;
-  const storedKeys = await findListingKeys(transaction, marketplace, externalIds);
+  const { connection, marketplace, budget } = run;
+  const storedListings = await findListings(connection, marketplace, externalIds);
   const deadlineMs = Date.now() + LOOKUP_TIMEOUT_MS;
 
   for (const externalId of externalIds) {
     if (budget.getRemainingCount() === 0 || Date.now() >= deadlineMs) {
       break;
     }
-    const storedKey = storedKeys.get(externalId);
-    // A listing with no observation is as present or absent as in the previous fetch.
+    const stored = storedListings.get(externalId);
     const observation = observations.get(externalId) ?? {
       externalId,
-      presence: storedKey.wasInPreviousFetch ? 'seen' : 'omitted',
+      stored,
+      presence: stored.lastSeenAt === null ? 'seen' : 'omitted',
     };
-    let detail = null;
-    summary.lookupCount += 1;
-    try {
-      detail = await fetchDetail(run, observation, { storedKey, deadlineMs });
-    } catch (error) {
-      run.signal?.throwIfAborted();
-      logger.warn({ err: error, marketplace, externalId }, 'Listing lookup failed');
-      summary.failedLookupCount += 1;
-      if (isQuotaError(error)) {
-        break;
-      }
+    const outcome = await lookUpListing(run, observation, deadlineMs);
+    if (!outcome) {
+      break;
     }
-    observations.set(externalId, { ...observation, isLookedUp: true, detail });
+    observations.set(externalId, Object.assign(observation, outcome));
   }
 }

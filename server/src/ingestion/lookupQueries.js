@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 
 /** Listings that ended without a lookup and are still in the Feed, and auctions just over. */
-export function listUncheckedEndings({ transaction, marketplace, now }, limit) {
+export function listUncheckedEndings({ connection, marketplace, now }, limit) {
   return queryRows(
-    transaction,
+    connection,
     sql`
       SELECT external_id AS "externalId" FROM listings
       WHERE marketplace = ${marketplace} AND (
@@ -17,9 +17,9 @@ export function listUncheckedEndings({ transaction, marketplace, now }, limit) {
 }
 
 /** A failed lookup sets `looked_up_at` too, so that it cannot block the head of this queue. */
-export function listDetailBacklog({ transaction, marketplace }, limit) {
+export function listDetailBacklog({ connection, marketplace }, limit) {
   return queryRows(
-    transaction,
+    connection,
     sql`
       SELECT external_id AS "externalId" FROM listings
       WHERE marketplace = ${marketplace} AND needs_lookup AND ended_at IS NULL

@@ -1,25 +1,8 @@
-import { MISS_COUNT_TO_END, hasEnded } from '@scanline-scout/common/lifecycle.js';
-import { visitInTimeSlices } from '../listings/batches.js';
+import { MISS_COUNT_TO_END } from '@scanline-scout/common/lifecycle.js';
+import { groupBySearches } from './absences.js';
 import { listDetailBacklog, listUncheckedEndings } from './lookupQueries.js';
-import { validateSearchResult } from './validateListing.js';
-
-function isLiveResult(searchResult, now) {
-  return (searchResult.state ?? 'live') === 'live' && !hasEnded(searchResult, now);
-}
-
-/** Returns the first `limit` new or changed results among `observations` that are live CRT sets. */
-async function listLiveObservations({ titleReader, now }, observations, limit) {
-  const liveObservations = [];
-  await visitInTimeSlices(observations.values(), (observation) => {
-    if (liveObservations.length < limit && observation.rawListing) {
-      const { searchResult } = validateSearchResult(observation.rawListing, titleReader);
-      if (searchResult && isLiveResult(searchResult, now)) {
-        liveObservations.push(observation);
-      }
-    }
-  });
-  return liveObservations;
-}
+import { listRelistLookups } from './relists.js';
+import { isLiveResult } from './validateListing.js';
 
 function interleaveQueues(queues, roundCount) {
   return Array.from({ length: roundCount }, (_, index) => queues.map((queue) => queue[index]))
@@ -27,26 +10,40 @@ function interleaveQueues(queues, roundCount) {
     .filter(Boolean);
 }
 
+function sortByLastCheck(absences) {
+  const getLastCheckMs = ({ lastSeenAt, stored }) => Math.max(lastSeenAt, stored.lookedUpAt);
+  return absences.toSorted((first, second) => getLastCheckMs(first) - getLastCheckMs(second));
+}
+
+/** Most changes to an auction or a listing with variations need no detail. The backlog has the rest. */
+function needsDetail({ searchResult, stored }, now) {
+  if (!searchResult || !isLiveResult(searchResult, now)) {
+    return false;
+  }
+  return !stored || (searchResult.auctionEndsAt === null && !stored.hasVariations);
+}
+
 /**
- * Returns the external ids to look up with the rest of the budget. Listings at their last miss
- * come first. The other queues share what remains in turns, so that none of them starves.
+ * Returns the external ids to look up with the rest of the budget. Absent listings come first.
+ * The other queues share what remains in turns, so that none of them starves.
  */
-export async function planLookups(run, { observations, absentListings }) {
-  const { budget, absentPresence, now } = run;
-  const limit = budget.getRemainingCount();
-  const missedListings = absentPresence === 'missed' ? absentListings : [];
-  const omittedListings = absentPresence === 'omitted' ? absentListings : [];
+export async function planLookups(run, { observations, absences, relists }) {
+  const limit = run.budget.getRemainingCount();
+  const sampleEachSearch = (isQueued) =>
+    interleaveQueues(groupBySearches(sortByLastCheck(absences.filter(isQueued))), limit);
 
   const sharedQueues = [
     await listUncheckedEndings(run, limit),
-    await listLiveObservations(run, observations, limit),
+    [...observations.values()].filter((observation) => needsDetail(observation, run.now)),
     await listDetailBacklog(run, limit),
-    omittedListings.toSorted(
-      (first, second) => (first.uncheckedSince ?? now) - (second.uncheckedSince ?? now),
-    ),
+    sortByLastCheck(absences.filter((absence) => absence.isUnswept)),
   ];
   const listings = [
-    ...missedListings.filter(({ missCount }) => missCount + 1 >= MISS_COUNT_TO_END).slice(0, limit),
+    ...sampleEachSearch(
+      ({ isMissed, stored }) => isMissed && stored.missCount + 1 >= MISS_COUNT_TO_END,
+    ),
+    ...listRelistLookups(relists).slice(0, limit),
+    ...sampleEachSearch(({ isMissed, stored }) => isMissed || stored.missCount > 0),
     ...interleaveQueues(sharedQueues, limit),
   ];
   return [...new Set(listings.map((listing) => listing.externalId))].slice(0, limit);

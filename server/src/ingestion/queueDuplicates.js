@@ -1,6 +1,5 @@
 import { EARTH_RADIUS_MI, convertToDegrees } from '@scanline-scout/common/distance.js';
 import sql from 'sql-template-tag';
-import { splitIntoBatches } from '../listings/batches.js';
 
 // Marketplaces place one address differently: by postal code, by its prefix, or by town.
 const SAME_PLACE_RADIUS_MI = 10;
@@ -9,27 +8,22 @@ const REPORT_REASON = 'Duplicate';
 
 /** Reports each of `setIds` that has a likely duplicate, with at most one counterpart. */
 export async function queueDuplicates(transaction, setIds, now) {
-  if (setIds.length === 0) {
-    return;
-  }
   // Held until commit: of two concurrent runs, the second then sees the sets of the first.
   await transaction.query(sql`SELECT pg_advisory_xact_lock(hashtext('queue-duplicates'))`);
   const latitudeMargin = convertToDegrees(SAME_PLACE_ANGLE);
-  for (const batch of splitIntoBatches(setIds)) {
-    await transaction.query(sql`
-      INSERT INTO reports (target_type, target_id, duplicate_of_set_id, is_automatic, reason, created_at)
-      SELECT 'set', sets.id, counterpart.id, true, ${REPORT_REASON}, ${now}
-      FROM sets, LATERAL (
-        SELECT other.id FROM sets AS other
-        WHERE other.model_id = sets.model_id AND other.status = 'active' AND other.in_feed
-          AND other.price_cents = sets.price_cents AND other.currency = sets.currency
-          AND other.lat BETWEEN sets.lat - ${latitudeMargin} AND sets.lat + ${latitudeMargin}
-          AND other.unit_x * sets.unit_x + other.unit_y * sets.unit_y + other.unit_z * sets.unit_z
-            >= ${Math.cos(SAME_PLACE_ANGLE)}
-          AND NOT other.marketplaces && sets.marketplaces
-        ORDER BY other.first_seen_at, other.id LIMIT 1
-      ) AS counterpart
-      WHERE sets.id = ANY(${batch}::bigint[]) AND sets.ended_at IS NULL AND sets.visibility = 'public'
-      ON CONFLICT DO NOTHING`);
-  }
+  await transaction.query(sql`
+    INSERT INTO reports (target_type, target_id, duplicate_of_set_id, is_automatic, reason, created_at)
+    SELECT 'set', sets.id, counterpart.id, true, ${REPORT_REASON}, ${now}
+    FROM sets, LATERAL (
+      SELECT other.id FROM sets AS other
+      WHERE other.model_id = sets.model_id AND other.status = 'active' AND other.in_feed
+        AND other.price_cents = sets.price_cents AND other.currency = sets.currency
+        AND other.lat BETWEEN sets.lat - ${latitudeMargin} AND sets.lat + ${latitudeMargin}
+        AND other.unit_x * sets.unit_x + other.unit_y * sets.unit_y + other.unit_z * sets.unit_z
+          >= ${Math.cos(SAME_PLACE_ANGLE)}
+        AND NOT other.marketplaces && sets.marketplaces
+      ORDER BY other.first_seen_at, other.id LIMIT 1
+    ) AS counterpart
+    WHERE sets.id = ANY(${setIds}::bigint[]) AND sets.ended_at IS NULL AND sets.in_feed
+    ON CONFLICT DO NOTHING`);
 }

@@ -1,82 +1,100 @@
 import { createRequestBudget } from '@scanline-scout/common/requestBudget.js';
 import { isTransientDatabaseError } from '../database/errors.js';
 import { createPool } from '../database/pool.js';
-import { runInTransaction } from '../database/transaction.js';
-import { acquireRunLock } from '../listings/marketplaceQueries.js';
+import { registerMarketplace } from '../listings/marketplaceQueries.js';
 import { ingestListings } from './ingestListings.js';
 import { parseText } from './listingFields.js';
-import { countLastDayRequests, finishRun, listSlotStatuses, startRun } from './runQueries.js';
+import {
+  acquireRunLock,
+  countLastDayRequests,
+  finishRun,
+  listSlotStatuses,
+  releaseRunLock,
+  startRun,
+} from './runQueries.js';
 import { hasMassVanish } from './runSummary.js';
 import { getRequestLimit, isRunDue } from './schedule.js';
 
 const MAX_ERROR_LENGTH = 500;
 
-async function runIfDue(services, { adapter, transaction, signal, isForced }) {
+async function runIfDue(services, { adapter, connection, signal, isForced }) {
   const { database, clock } = services;
-  const marketplace = adapter.name;
-  if (!(await acquireRunLock(transaction, marketplace))) {
-    return null;
-  }
   const now = clock.now();
-  const slotStatuses = await listSlotStatuses(transaction, marketplace, now);
+  const slotStatuses = await listSlotStatuses(connection, adapter, now);
   if (!isForced && !isRunDue(slotStatuses)) {
     return null;
   }
 
   const isRepeat = slotStatuses.includes('succeeded');
-  const spentCount = await countLastDayRequests(transaction, marketplace, now);
-  const requestLimit = getRequestLimit(adapter.dailyQuota, spentCount);
+  const spentCount = await countLastDayRequests(connection, adapter.name, now);
+  const requestLimit = getRequestLimit(adapter.dailyQuota, spentCount, adapter);
   const budget = createRequestBudget(requestLimit);
-  // The start and a failure are recorded outside the transaction, so that they survive a rollback.
-  const runId = await startRun(database, { marketplace, isRepeat, requestLimit, now });
-  const recordOutcome = (connection, outcome) =>
-    finishRun(connection, runId, {
-      ...outcome,
-      requestCount: budget.getSpentCount(),
-      now: clock.now(),
-    });
+  await registerMarketplace(connection, adapter, now);
+  const runId = await startRun(connection, adapter, { isRepeat, requestLimit, now });
+  const getUsage = () => ({ requestCount: budget.getSpentCount(), now: clock.now() });
 
   try {
     const summary = await ingestListings(services, {
       adapter,
-      transaction,
+      connection,
       budget,
       signal,
       isRepeat,
     });
-    await recordOutcome(transaction, { status: 'succeeded', summary });
+    await finishRun(connection, runId, { status: 'succeeded', summary, ...getUsage() });
     return summary;
   } catch (error) {
-    await recordOutcome(database, {
+    // The run's own connection may be what failed.
+    await finishRun(database, runId, {
       status: signal?.aborted || isTransientDatabaseError(error) ? 'interrupted' : 'failed',
       error: parseText(error.message, MAX_ERROR_LENGTH),
+      ...getUsage(),
     });
     throw error;
   }
 }
 
 /**
- * Runs the ingestion of `adapter` in one transaction and returns its summary. Returns null when
- * another run is in progress, or when the current slot needs none and `isForced` is not set.
+ * Runs `operation(connection)` under the marketplace's run lock, or returns null if another run has
+ * it. The connection is not from the requests' pool, which a hanging marketplace must not drain.
+ * Every write goes through it, so a run that has lost its lock writes nothing more.
+ */
+async function runWithLock({ settings, logger }, marketplace, operation) {
+  const pool = createPool({ databaseUrl: settings.databaseUrl, logger, maxConnections: 1 });
+  const connection = await pool.connect();
+  try {
+    return (await acquireRunLock(connection, marketplace)) ? await operation(connection) : null;
+  } finally {
+    await releaseRunLock(connection);
+    connection.release();
+    await pool.end();
+  }
+}
+
+function logSummary(logger, marketplace, summary) {
+  const { vanishedCount, liveCount, refutedMissCount, failedSearchCount } = summary;
+  logger.info({ marketplace, ...summary }, 'Ingestion finished');
+  if (failedSearchCount > 0) {
+    logger.warn({ marketplace, failedSearchCount }, 'Some searches failed');
+  }
+  if (hasMassVanish(summary) || refutedMissCount > 0) {
+    logger.warn(
+      { marketplace, vanishedCount, liveCount, refutedMissCount },
+      'Many listings vanished at once',
+    );
+  }
+}
+
+/**
+ * Runs one cycle of `adapter` and returns its summary. Returns null when another run is in progress,
+ * or when the current slot needs none and `isForced` is not set.
  */
 export async function runIngestion(services, adapter, { signal, isForced = false } = {}) {
-  const { settings, logger } = services;
-  const marketplace = adapter.name;
-  // A connection of its own: a hanging marketplace must not hold one that requests need.
-  const pool = createPool({ databaseUrl: settings.databaseUrl, logger, maxConnections: 1 });
-  const summary = await runInTransaction(pool, (transaction) =>
-    runIfDue(services, { adapter, transaction, signal, isForced }),
-  ).finally(() => pool.end());
-
+  const summary = await runWithLock(services, adapter.name, (connection) =>
+    runIfDue(services, { adapter, connection, signal, isForced }),
+  );
   if (summary) {
-    logger.info({ marketplace, ...summary }, 'Ingestion finished');
-  }
-  if (summary && hasMassVanish(summary)) {
-    const { vanishedCount, liveCount } = summary;
-    logger.warn(
-      { marketplace, vanishedCount, liveCount },
-      'More than half of the listings vanished at once',
-    );
+    logSummary(services.logger, adapter.name, summary);
   }
   return summary;
 }

@@ -13,12 +13,30 @@ function buildLastDayCondition(marketplace, now) {
   return sql`marketplace = ${marketplace} AND slot_start > ${windowStart}`;
 }
 
-export async function listSlotStatuses(database, marketplace, now) {
+/** Takes the marketplace's run lock for `connection`. Returns false if another holds it. */
+export async function acquireRunLock(connection, marketplace) {
+  // The connection idles while the adapter fetches. The limits free the lock of a frozen server.
+  await connection.query(
+    "SET idle_session_timeout = '10min'; SET idle_in_transaction_session_timeout = '1min'",
+  );
+  const { isAcquired } = await queryFirstRow(
+    connection,
+    sql`SELECT pg_try_advisory_lock(hashtext('ingestion'), hashtext(${marketplace})) AS "isAcquired"`,
+  );
+  return isAcquired;
+}
+
+export async function releaseRunLock(connection) {
+  // This fails only on a lost connection, which holds no lock.
+  await connection.query('SELECT pg_advisory_unlock_all()').catch(() => {});
+}
+
+export async function listSlotStatuses(database, adapter, now) {
   const rows = await queryRows(
     database,
     sql`
       SELECT status FROM ingestion_runs
-      WHERE marketplace = ${marketplace} AND slot_start = ${getSlotStart(now)}`,
+      WHERE marketplace = ${adapter.name} AND slot_start = ${getSlotStart(now, adapter)}`,
   );
   return rows.map((row) => row.status);
 }
@@ -53,7 +71,8 @@ export function findLatestRun(database, marketplace) {
 }
 
 /** Records the start of a run and returns its id. The caller holds the run lock. */
-export async function startRun(database, { marketplace, isRepeat, requestLimit, now }) {
+export async function startRun(database, adapter, { isRepeat, requestLimit, now }) {
+  const marketplace = adapter.name;
   await database.query(sql`
     DELETE FROM ingestion_runs
     WHERE marketplace = ${marketplace} AND slot_start < ${new Date(now.getTime() - RUN_RETENTION_MS)}`);
@@ -64,7 +83,7 @@ export async function startRun(database, { marketplace, isRepeat, requestLimit, 
     database,
     sql`
       INSERT INTO ingestion_runs (marketplace, slot_start, is_repeat, status, started_at, request_count)
-      VALUES (${marketplace}, ${getSlotStart(now)}, ${isRepeat}, 'running', ${now}, ${requestLimit})
+      VALUES (${marketplace}, ${getSlotStart(now, adapter)}, ${isRepeat}, 'running', ${now}, ${requestLimit})
       RETURNING id`,
   );
   return id;

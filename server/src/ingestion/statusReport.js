@@ -1,35 +1,50 @@
+import { UNCONFIRMED_AFTER_MS } from '@scanline-scout/common/lifecycle.js';
 import { countLiveListings } from '../listings/listingQueries.js';
 import { listMarketplaces, readLastSuccessAt } from '../listings/marketplaceQueries.js';
 import {
+  buildSearchRow,
   buildSummaryRows,
   buildWarningRows,
+  formatAge,
   formatCounts,
   formatSection,
   formatTime,
 } from './formatReports.js';
 import { countLastDayRequests, findLatestRun, listLastDayRuns } from './runQueries.js';
 import { incrementCount } from './runSummary.js';
-import { SLOT_MS } from './schedule.js';
+import { isOverdue } from './schedule.js';
+import { listSearches } from './searchQueries.js';
 
-const OVERDUE_AFTER_MS = 2 * SLOT_MS;
-const HEALTH_BY_RUN_STATUS = {
-  running: 'running',
-  succeeded: 'healthy',
-  failed: 'failing',
-  interrupted: 'interrupted',
-};
+const MAX_WARNING_COUNT = 3;
+
+/** Returns why a marketplace is failing or too far behind, or null. */
+function findProblem({ recentRuns, latestRun, searches }, now) {
+  const lastOutcome = recentRuns.find(({ status }) => ['succeeded', 'failed'].includes(status));
+  if ((lastOutcome ?? latestRun).status === 'failed') {
+    return 'failing';
+  }
+  const failedCount = searches.filter((search) => search.error).length;
+  if (failedCount > 0) {
+    return `failing in ${failedCount} of ${searches.length} searches`;
+  }
+  const sweepTimes = searches.map((search) => search.sweptAt ?? search.createdAt);
+  const oldestSweepMs = Math.min(latestRun.startedAt, ...sweepTimes);
+  return now - oldestSweepMs > UNCONFIRMED_AFTER_MS
+    ? `behind by ${formatAge(oldestSweepMs, now)}`
+    : null;
+}
 
 function describeHealth(adapter, latestRun, now) {
   if (!adapter) {
-    return 'not in MARKETPLACES';
+    return 'not in MARKETPLACES or SHOPS_FILE';
   }
   if (!latestRun) {
     return 'not run yet';
   }
-  const isOverdue = now - latestRun.startedAt > OVERDUE_AFTER_MS;
-  return isOverdue
-    ? 'overdue, check that a server is running'
-    : HEALTH_BY_RUN_STATUS[latestRun.status];
+  if (isOverdue(adapter, latestRun.startedAt, now)) {
+    return 'overdue, check that a server is running';
+  }
+  return latestRun.status === 'succeeded' ? 'healthy' : latestRun.status;
 }
 
 function buildLatestRunRows({ status, startedAt, summary, error }) {
@@ -48,11 +63,13 @@ async function buildMarketplaceSection({ database, clock, adapters }, name) {
   const { liveCount, backlogCount } = await countLiveListings(database, name);
   const requestCount = await countLastDayRequests(database, name, now);
   const recentRuns = await listLastDayRuns(database, name, now);
+  const searches = await listSearches(database, name);
+  const problem = adapter && latestRun && findProblem({ recentRuns, latestRun, searches }, now);
   const runCounts = {};
   recentRuns.forEach((run) => incrementCount(runCounts, run.status));
 
-  return formatSection(`${name}: ${describeHealth(adapter, latestRun, now)}`, [
-    ...recentRuns.flatMap(buildWarningRows),
+  const text = formatSection(`${name}: ${problem ?? describeHealth(adapter, latestRun, now)}`, [
+    ...recentRuns.flatMap(buildWarningRows).slice(0, MAX_WARNING_COUNT),
     [
       'Live listings',
       adapter?.fetchDetail ? `${liveCount} (${backlogCount} awaiting details)` : liveCount,
@@ -61,15 +78,25 @@ async function buildMarketplaceSection({ database, clock, adapters }, name) {
     ['Quota, 24 h', adapter ? `${requestCount} of ${adapter.dailyQuota} requests` : 'unused'],
     ['Last success', lastSuccessAt ? formatTime(lastSuccessAt) : 'never'],
     ...(latestRun ? buildLatestRunRows(latestRun) : []),
+    ...searches.map((search) => buildSearchRow(search, now)),
   ]);
+  return { text, hasProblem: Boolean(problem) };
 }
 
-/** Describes the health of every marketplace that is in settings or has been. */
+/**
+ * Describes every marketplace that is in settings or has been. Returns `{text, hasProblem}`, where
+ * a problem is a configured marketplace that is failing or too far behind.
+ */
 export async function buildStatusReport(services) {
   const marketplaces = [...services.adapters, ...(await listMarketplaces(services.database))];
   const sections = [];
   for (const name of new Set(marketplaces.map((marketplace) => marketplace.name))) {
     sections.push(await buildMarketplaceSection(services, name));
   }
-  return sections.join('\n\n') || 'No marketplace is configured. Set MARKETPLACES.';
+  return {
+    text:
+      sections.map((section) => section.text).join('\n\n') ||
+      'No marketplace is configured. Set MARKETPLACES.',
+    hasProblem: sections.some((section) => section.hasProblem),
+  };
 }

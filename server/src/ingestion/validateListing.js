@@ -1,10 +1,13 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
+import { CONDITIONS } from '@scanline-scout/common/enums.js';
+import { hasEnded } from '@scanline-scout/common/lifecycle.js';
 import { MAX_PHOTO_COUNT, MAX_TITLE_LENGTH } from '@scanline-scout/common/limits.js';
 import { isPriceInRange } from '@scanline-scout/common/money.js';
 import { collapseWhitespace } from '@scanline-scout/common/text.js';
 import {
   parseBidCount,
   parseCurrency,
+  parseExternalId,
   parseLocation,
   parseShipsTo,
   parseState,
@@ -14,7 +17,20 @@ import {
 } from './listingFields.js';
 
 // An invalid value in one of these is dropped, and the listing is kept.
-const OPTIONAL_FIELD_NAMES = ['thumbnailUrl', 'location', 'shipsTo', 'bidCount', 'listedAt'];
+const OPTIONAL_FIELD_NAMES = [
+  'thumbnailUrl',
+  'location',
+  'shipsTo',
+  'shippingCents',
+  'condition',
+  'bidCount',
+  'listedAt',
+];
+
+/** Undefined stays so, because a detail that lacks the field leaves the cost as it is. */
+function parseShippingCents(value, currency) {
+  return value === undefined || (currency && isPriceInRange(value, currency)) ? value : null;
+}
 
 function parseFields(rawListing) {
   const rawPhotos = Array.isArray(rawListing.photos) ? rawListing.photos : [];
@@ -35,12 +51,17 @@ function parseFields(rawListing) {
     priceCents,
     currency,
     sellerCurrency: sellerCurrency === currency ? null : sellerCurrency,
+    variationId: parseExternalId(rawListing.variationId),
+    shippingCents: parseShippingCents(rawListing.shippingCents, currency),
+    condition: CONDITIONS.includes(rawListing.condition) ? rawListing.condition : null,
     bidCount: parseBidCount(rawListing.bidCount),
     location,
     shipsTo: parseShipsTo(rawListing.shipsTo),
     auctionEndsAt: parseTimestamp(rawListing.auctionEndsAt),
     endsOnDateOnly: rawListing.endsOnDateOnly === true,
     listedAt: parseTimestamp(rawListing.listedAt),
+    originListedAt: parseTimestamp(rawListing.originListedAt),
+    isRepost: rawListing.isRepost === true,
     state: parseState(rawListing.state),
   };
 }
@@ -73,6 +94,15 @@ function listCleanedFields(rawListing, fields) {
   return names;
 }
 
+/** Returns `{rejectionReason, rejectedTitle}` when `title` offers no CRT set, else null. */
+export function findTitleRejection(title, { isSet, reason }) {
+  return isSet ? null : { rejectionReason: reason, rejectedTitle: title };
+}
+
+export function isLiveResult(searchResult, now) {
+  return (searchResult.state ?? 'live') === 'live' && !hasEnded(searchResult, now);
+}
+
 /** Returns `{searchResult, titleReading, cleanedFields}` for a CRT set, else `{rejectionReason}`. */
 export function validateSearchResult(rawListing, titleReader) {
   const fields = parseFields(rawListing);
@@ -81,14 +111,13 @@ export function validateSearchResult(rawListing, titleReader) {
     return { rejectionReason };
   }
   const titleReading = titleReader.readTitle(fields.title);
-  if (!titleReading.isSet) {
-    return { rejectionReason: titleReading.reason };
-  }
-  return {
-    searchResult: fields,
-    titleReading,
-    cleanedFields: listCleanedFields(rawListing, fields),
-  };
+  return (
+    findTitleRejection(fields.title, titleReading) ?? {
+      searchResult: { ...fields, shippingCents: fields.shippingCents ?? null },
+      titleReading,
+      cleanedFields: listCleanedFields(rawListing, fields),
+    }
+  );
 }
 
 /** Returns the fields of a detail, null where unknown. Of an invalid one, only the state is kept. */

@@ -1,8 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-// Small enough that serializing one batch holds the event loop for about a millisecond.
+// Small enough that a merge or a request waits for one batch only briefly.
 export const BATCH_SIZE = 200;
-const TIME_SLICE_MS = 0.5;
+const TIME_SLICE_MS = 1;
 
 export function splitIntoBatches(items) {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
@@ -20,10 +20,4 @@ export async function visitInTimeSlices(items, visitItem) {
       sliceDeadline = performance.now() + TIME_SLICE_MS;
     }
   }
-}
-
-/** Returns the result of `operation`, which runs after pending requests have had a turn. */
-export async function runInNextTurn(operation) {
-  await yieldToEventLoop();
-  return operation();
 }

@@ -4,6 +4,7 @@ import { runInTransaction } from '../database/transaction.js';
 import { refreshSets } from '../sets/refreshSets.js';
 import { lockSets } from '../sets/setLocks.js';
 import { BATCH_SIZE } from './batches.js';
+import { buildLockedIds } from './listingWrites.js';
 
 async function endAuctionBatch(transaction, now) {
   const isDue = sql`status = 'active' AND auction_ends_at <= ${now}`;
@@ -15,7 +16,7 @@ async function endAuctionBatch(transaction, now) {
   await lockSets(transaction, setIds);
   await transaction.query(sql`
     UPDATE listings SET status = 'ended', ended_at = auction_ends_at, needs_lookup = true
-    WHERE set_id = ANY(${setIds}::bigint[]) AND ${isDue}`);
+    WHERE id = ANY(${buildLockedIds(sql`set_id = ANY(${setIds}::bigint[]) AND ${isDue}`)})`);
   await refreshSets(transaction, setIds, { now });
   return listings.length;
 }

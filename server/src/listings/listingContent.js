@@ -8,6 +8,11 @@ function selectPriceSource(current, candidate) {
   return isConversionOfCurrent ? current : candidate;
 }
 
+/** A search returns any one variation of a listing, each with its own price and photo. */
+export function isOtherVariation(stored, { variationId }) {
+  return stored.variationId !== null && variationId !== null && variationId !== stored.variationId;
+}
+
 /** True when the seller's amount differs. Conversions and different currencies do not compare. */
 export function hasPriceChanged(before, after) {
   const isConversion = before.sellerCurrency !== null || after.sellerCurrency !== null;
@@ -30,24 +35,36 @@ function getPreviousPriceCents(stored, price, auctionEndsAt) {
   return isDrop ? stored.priceCents : null;
 }
 
-/**
- * Returns the content fields of `stored` after a changed search result, a detail, or both.
- * `location` is null when the place of the set is to stay as it is.
- */
+/** Returns the cost from the latest of `sources` that states one, or states none, in `currency`. */
+function selectShippingCents(sources, currency) {
+  const source = sources.find(
+    (candidate) => candidate?.shippingCents !== undefined && candidate.currency === currency,
+  );
+  return source?.shippingCents ?? null;
+}
+
+function selectBase(stored, searchResult) {
+  const isSameOffer = searchResult && !isOtherVariation(stored, searchResult);
+  return isSameOffer ? searchResult : stored;
+}
+
+/** Returns the content fields of `stored` after a changed search result, a detail, or both. */
 export function mergeContent(stored, { searchResult, detail }) {
-  const base = searchResult ?? stored;
+  const base = selectBase(stored, searchResult);
   const detailFields = DETAIL_FIELD_NAMES.filter(
     (name) => detail?.[name] || stored.detailFields.includes(name),
   );
   const getDetailField = (name) =>
-    detail?.[name] ?? (detailFields.includes(name) ? stored[name] : base[name]) ?? null;
+    detail?.[name] ?? (detailFields.includes(name) ? stored[name] : null) ?? base[name] ?? null;
 
   const basePrice = selectPriceSource(stored, base);
   const price = detail?.priceCents == null ? basePrice : selectPriceSource(basePrice, detail);
   const { auctionEndsAt, endsOnDateOnly } = detail?.auctionEndsAt ? detail : base;
+  const shipsTo = getDetailField('shipsTo');
+  const isPickupOnly = shipsTo?.length === 0;
 
   return {
-    title: base.title,
+    title: searchResult?.title ?? stored.title,
     externalUrl: searchResult?.externalUrl ?? stored.externalUrl ?? detail?.externalUrl ?? null,
     thumbnailUrl:
       detail?.thumbnailUrl ??
@@ -55,13 +72,19 @@ export function mergeContent(stored, { searchResult, detail }) {
       (detailFields.includes('photos') ? stored.thumbnailUrl : null),
     photos: getDetailField('photos') ?? [],
     location: getDetailField('location'),
-    shipsTo: getDetailField('shipsTo'),
+    shipsTo,
+    shippingCents: isPickupOnly
+      ? null
+      : selectShippingCents([detail, base, stored], price.currency),
+    condition: detail?.condition ?? base.condition,
     detailFields,
     priceCents: price.priceCents,
     currency: price.currency,
     sellerCurrency: price.sellerCurrency,
+    variationId: price.variationId,
     previousPriceCents: getPreviousPriceCents(stored, price, auctionEndsAt),
     bidCount: detail?.bidCount ?? base.bidCount,
+    originListedAt: base.originListedAt,
     auctionEndsAt,
     endsOnDateOnly,
   };

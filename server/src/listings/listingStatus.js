@@ -13,21 +13,19 @@ function getSearchState(stored, { presence, searchResult }) {
 /** A detail's 'ended' can be a transient 404, so a search that returns the listing overrides it. */
 function getReportedState(stored, observation) {
   const detailState = observation.detail?.state ?? null;
-  return detailState === 'sold' ? 'sold' : (getSearchState(stored, observation) ?? detailState);
+  if (detailState === 'sold') {
+    return 'sold';
+  }
+  return observation.rejectedTitle ? 'ended' : (getSearchState(stored, observation) ?? detailState);
 }
 
-function resolvePresence(stored, { presence, detail }, { now, previousSuccessAt }) {
-  if (presence === 'seen') {
-    return { missCount: 0, lastSeenAt: null };
+function resolvePresence({ status, missCount, missedAt, lastSeenAt }, { presence, detail }, now) {
+  if (presence === 'seen' || detail?.state === 'live') {
+    return { missCount: 0, missedAt: null, lastSeenAt: presence === 'seen' ? null : now };
   }
-  if (detail?.state === 'live') {
-    return { missCount: 0, lastSeenAt: now };
-  }
-  const isMiss = presence === 'missed' && stored.status === 'active';
-  return {
-    missCount: stored.missCount + (isMiss ? 1 : 0),
-    lastSeenAt: stored.lastSeenAt ?? previousSuccessAt ?? now,
-  };
+  return presence === 'missed' && status === 'active'
+    ? { missCount: missCount + 1, missedAt: now, lastSeenAt }
+    : { missCount, missedAt, lastSeenAt };
 }
 
 /** An ending keeps its time, unless late bids moved the auction's end to a time that is also past. */
@@ -40,24 +38,24 @@ function resolveEndedAt(stored, { auctionEndsAt, isAuctionOver, now }) {
   return isExtended ? auctionEndsAt : stored.endedAt;
 }
 
-/** Returns the `{status, endedAt, missCount, lastSeenAt}` of `stored` after `observation`. */
-export function resolveStatus(stored, observation, { auctionEndsAt, now, previousSuccessAt }) {
-  const { missCount, lastSeenAt } = resolvePresence(stored, observation, {
-    now,
-    previousSuccessAt,
-  });
+/** Returns the `{status, endedAt, missCount, missedAt, lastSeenAt}` of `stored` after `observation`. */
+export function resolveStatus(stored, observation, { auctionEndsAt, now }) {
+  const presence = resolvePresence(stored, observation, now);
   const state = getReportedState(stored, observation);
   // `stored.endedAt` is later than `now` when the auction job ended the listing during this run.
   const isAuctionOver = auctionEndsAt !== null && auctionEndsAt <= Math.max(now, stored.endedAt);
   const isReportedLive = state === null ? stored.status === 'active' : state === 'live';
 
-  if (isReportedLive && !isAuctionOver && missCount < MISS_COUNT_TO_END) {
-    return { status: 'active', endedAt: null, missCount, lastSeenAt };
+  if (isReportedLive && !isAuctionOver && presence.missCount < MISS_COUNT_TO_END) {
+    return { status: 'active', endedAt: null, ...presence };
   }
   return {
     status: state === 'sold' || stored.status === 'sold' ? 'sold' : 'ended',
     endedAt: resolveEndedAt(stored, { auctionEndsAt, isAuctionOver, now }),
-    missCount,
-    lastSeenAt,
+    ...presence,
   };
+}
+
+export function isRevival({ before, after }) {
+  return before.status !== 'active' && after.status === 'active';
 }

@@ -29,7 +29,7 @@ export async function assertEachLotStoredOnce(database) {
   const counts = await queryFirstRow(
     database,
     `SELECT (SELECT count(*)::integer FROM sets) AS "setCount",
-       (SELECT count(*)::integer FROM set_events) AS "eventCount"`,
+       (SELECT count(*)::integer FROM listings) AS "listingCount"`,
   );
-  assert.deepEqual(counts, { setCount: LOT_COUNT, eventCount: LOT_COUNT });
+  assert.deepEqual(counts, { setCount: LOT_COUNT, listingCount: LOT_COUNT });
 }

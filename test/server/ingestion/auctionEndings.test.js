@@ -93,6 +93,15 @@ test('an auction that late bids extend is the same set, active again', async () 
   );
 });
 
+test('an extended auction ends once', async () => {
+  const { scenario, auction } = await ingestAuction();
+  await scenario.advanceTo(auction.auctionEndsAt);
+  const auctionEndsAt = scenario.getTime(HOUR_MS);
+  await scenario.runCycle([{ ...auction, auctionEndsAt }]);
+  await scenario.advanceTo(auctionEndsAt);
+  assert.deepEqual(await scenario.readEventKinds(auction), ['listed', 'ended']);
+});
+
 test('an extension that is over before the next fetch moves the one ending to its time', async () => {
   const { scenario, auction } = await ingestAuction();
   await scenario.advanceTo(auction.auctionEndsAt);

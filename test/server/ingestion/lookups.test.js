@@ -132,7 +132,7 @@ for (const [state, expectedEventKinds] of [
   ['ended', ['listed', 'ended']],
   ['live', ['listed']],
 ]) {
-  test(`the answer "${state}" at the second miss gives the events ${expectedEventKinds}`, async () => {
+  test(`the answer "${state}" for an absent listing gives the events ${expectedEventKinds}`, async () => {
     const { scenario, answer, listing } = await ingestListings();
     answer.detail = { state };
     await scenario.runCycle([]);
@@ -141,7 +141,7 @@ for (const [state, expectedEventKinds] of [
   });
 }
 
-test('an ending is looked up once, at the second miss', async () => {
+test('an ending is looked up once, at the first miss', async () => {
   const { scenario, answer } = await ingestListings();
   answer.detail = { state: 'ended' };
   await scenario.runCycle([]);
@@ -150,8 +150,14 @@ test('an ending is looked up once, at the second miss', async () => {
   const runs = await scenario.readRuns();
   assert.deepEqual(
     runs.slice(1).map((run) => run.summary.lookupCount),
-    [0, 1, 0],
+    [1, 0, 0],
   );
+});
+
+test('an absent listing is looked up before new ones', async () => {
+  const { scenario, listing } = await ingestListings({ requestLimit: 1 });
+  await scenario.runCycle([buildListing(), buildListing()]);
+  assert.deepEqual(scenario.lookedUpIds.slice(1), [listing.externalId]);
 });
 
 test('a listing ends at its second miss when the lookup fails', async () => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { queryRows } from '../../../server/src/database/query.js';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
-import { syncSetsWithListings } from '../../../server/src/listings/syncSets.js';
+import { refreshSets } from '../../../server/src/sets/refreshSets.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
 import { createUniqueMarketplace, setUpScenarios } from './support/scenario.js';
 
@@ -31,20 +31,24 @@ async function ingestPair(otherOverrides) {
   return { scenario, listing, otherListing, otherMarketplace };
 }
 
+/** Runs `statement`, which writes a record of the set `setId`, and refreshes that set. */
+function writeRecord({ database, clock }, setId, statement) {
+  return runInTransaction(database, async (transaction) => {
+    await transaction.query(statement);
+    await refreshSets(transaction, [setId], { now: clock.now(), isSilent: true });
+  });
+}
+
 /** Merges a cheaper listing of another marketplace into the set of `listing`. */
 async function ingestMergedPair() {
   const pair = await ingestPair({ priceCents: 9000 });
   const survivorId = await pair.scenario.findSetId(pair.listing);
   const mergedId = await pair.scenario.findSetId(pair.otherListing);
-  await runInTransaction(pair.scenario.database, async (transaction) => {
-    await transaction.query(
-      sql`UPDATE sets SET merged_into = ${survivorId} WHERE id = ${mergedId}`,
-    );
-    await transaction.query(
-      sql`UPDATE listings SET set_id = ${survivorId} WHERE set_id = ${mergedId}`,
-    );
-    await syncSetsWithListings(transaction, [survivorId]);
-  });
+  await writeRecord(
+    pair.scenario,
+    survivorId,
+    sql`INSERT INTO set_merges VALUES (${mergedId}, ${survivorId}, now())`,
+  );
   return pair;
 }
 
@@ -71,7 +75,11 @@ test('a changed title is linked and searched again', async () => {
 
 test("a changed title does not undo a user's link", async () => {
   const { scenario, listing, setId } = await ingestMonitor();
-  await scenario.database.query(sql`UPDATE sets SET is_linked_by_user = true WHERE id = ${setId}`);
+  await writeRecord(
+    scenario,
+    setId,
+    sql`INSERT INTO model_links SELECT id, model_id, NULL, now() FROM sets WHERE id = ${setId}`,
+  );
   await scenario.runCycle([{ ...listing, title: PVM_14_TITLE }]);
   const { title, modelNumber } = await scenario.readSet(listing);
   assert.deepEqual([title, modelNumber], [PVM_14_TITLE, 'PVM-20M2U']);
@@ -85,7 +93,7 @@ test('a changed location moves the set', async () => {
 
 test('a revival does not undo a hide', async () => {
   const { scenario, listing, setId } = await ingestMonitor();
-  await scenario.database.query(sql`UPDATE sets SET hidden_at = now() WHERE id = ${setId}`);
+  await writeRecord(scenario, setId, sql`INSERT INTO hidden_sets VALUES (${setId}, now())`);
   await scenario.runCycle([{ ...listing, state: 'ended' }]);
   await scenario.runCycle([listing]);
   assert.deepEqual(await scenario.readFeed(), []);
@@ -123,7 +131,7 @@ test('a merged set stays in the Feed when one of its marketplaces is removed', a
 test('a drop that a merged set does not show is not queued for alerts', async () => {
   const { scenario, listing } = await ingestMergedPair();
   await scenario.runCycle([{ ...listing, priceCents: 11000 }]);
-  assert.deepEqual(await scenario.readAlertCandidates(listing), [{ previousPriceCents: null }]);
+  assert.deepEqual(await scenario.readQueuedChanges(listing), ['new']);
 });
 
 test('the same model, price and town on two marketplaces is reported, not merged', async () => {

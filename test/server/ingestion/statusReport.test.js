@@ -8,7 +8,7 @@ import { setUpScenarios } from './support/scenario.js';
 const createScenario = setUpScenarios();
 
 async function readStatusSection({ services, adapter }) {
-  const sections = (await buildStatusReport(services)).split('\n\n');
+  const sections = (await buildStatusReport(services)).text.split('\n\n');
   return sections.find((section) => section.startsWith(`${adapter.name}:`));
 }
 
@@ -34,6 +34,26 @@ test('a marketplace with no recent run is overdue', async () => {
   scenario.clock.advanceBy(HOUR_MS);
   assert.match(await readStatusSection(scenario), /: overdue/);
 });
+
+test('a complete fetch shows its coverage and age', async () => {
+  const scenario = createScenario();
+  await scenario.runCycle([buildListing()]);
+  scenario.clock.advanceBy(HOUR_MS / 6);
+  assert.match(await readStatusSection(scenario), /coverage 100% \(1 of 1\), swept 10 min ago/);
+});
+
+for (const [hours, hasProblem] of [
+  [6, false],
+  [6.25, true],
+]) {
+  test(`${hours} hours of successful runs that finish no sweep are a problem: ${hasProblem}`, async () => {
+    const scenario = createScenario();
+    await scenario.runCycle([]);
+    scenario.adapter.answer = { listings: [], complete: false };
+    await scenario.advanceTo(scenario.getTime(hours * HOUR_MS));
+    assert.equal((await buildStatusReport(scenario.services)).hasProblem, hasProblem);
+  });
+}
 
 test('a mass vanish is still shown after later runs', async () => {
   const scenario = createScenario();

@@ -83,12 +83,18 @@ for (const [description, fieldName, value, expectedValue] of [
   ['the highest price is kept', 'priceCents', 100_000_000, 100_000_000],
   ['a free listing has the price 0', 'priceCents', 0, 0],
   ['a missing price stays unknown', 'priceCents', undefined, null],
+  ['a shipping cost is kept', 'shippingCents', 14500, 14500],
+  ['free shipping is kept', 'shippingCents', 0, 0],
+  ['a missing shipping cost is unknown, not free', 'shippingCents', undefined, null],
+  ['an invalid shipping cost is unknown', 'shippingCents', '0', null],
+  ['a condition is kept', 'condition', 'for_parts', 'for_parts'],
+  ['an unknown condition is dropped', 'condition', 'mint', null],
   ['a currency is uppercased', 'currency', 'eur', 'EUR'],
   ['unreadable shipping is unknown, not pickup only', 'shipsTo', ['Mars'], null],
   ['worldwide shipping is kept', 'shipsTo', ['us', '*'], ['*']],
 ]) {
   test(description, async () => {
-    const set = await ingestSet({ [fieldName]: value });
+    const set = await ingestSet({ shipsTo: ['US'], [fieldName]: value });
     assert.deepEqual(set[fieldName], expectedValue);
   });
 }
@@ -139,7 +145,18 @@ test('no value in any field fails a run', async () => {
   );
   const buildRecordArbitrary = (names) =>
     fc.dictionary(fc.constantFrom(...names), valueArbitrary, { maxKeys: 2 });
-  const optionalNames = ['thumbnailUrl', 'bidCount', 'listedAt', 'state', 'sellerCurrency'];
+  const optionalNames = [
+    'thumbnailUrl',
+    'bidCount',
+    'listedAt',
+    'state',
+    'sellerCurrency',
+    'shippingCents',
+    'condition',
+    'variationId',
+    'originListedAt',
+    'isRepost',
+  ];
   const overridesArbitrary = fc
     .tuple(
       fc.string({ unit: 'binary' }),

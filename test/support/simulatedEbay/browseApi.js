@@ -1,10 +1,13 @@
 import { DAY_MS } from '@scanline-scout/common/durations.js';
+import { groupByKey } from '../../../server/src/groupByKey.js';
 import { ebayFixture } from '../../marketplaces/fixtures/ebay.js';
 import { matchesEbayQuery } from '../../marketplaces/support/ebayQuery.js';
 import { sendJson } from '../../marketplaces/support/localServer.js';
 
 const DAILY_QUOTA = 5000;
 const MAX_RESULT_COUNT = 10_000;
+
+const cachedSummaries = new WeakMap();
 
 function formatTime(timeMs) {
   return new Date(timeMs).toISOString();
@@ -32,6 +35,30 @@ function buildSummary(item) {
   };
 }
 
+/** Serializing every item in every cycle would take a quarter of a simulation's time. */
+function getSummaryJson(item) {
+  if (cachedSummaries.get(item)?.priceCents !== item.priceCents) {
+    cachedSummaries.set(item, {
+      priceCents: item.priceCents,
+      json: JSON.stringify(buildSummary(item)),
+    });
+  }
+  return cachedSummaries.get(item).json;
+}
+
+function filterMatches(items, { q: query = '', filter }) {
+  const [, min = 0, max = Infinity] = /price:\[(\d+\.\d+)(?:\.\.(\d+\.\d+))?]/.exec(filter) ?? [];
+  const [minCents, maxCents] = [min, max].map((price) => Math.round(price * 100));
+  const titles = [...new Set(items.map((item) => item.title))];
+  const matchingTitles = new Set(titles.filter((title) => matchesEbayQuery(title, query)));
+  return items
+    .filter(
+      ({ title, priceCents }) =>
+        priceCents >= minCents && priceCents <= maxCents && matchingTitles.has(title),
+    )
+    .sort((first, second) => second.originAtMs - first.originAtMs);
+}
+
 function buildDetail(item) {
   return {
     ...buildSummary(item),
@@ -48,51 +75,41 @@ function buildDetail(item) {
 /** Serves `market` as eBay's Browse API does: sorted by origin date, with its cap and its quota. */
 export function createBrowseApi(market) {
   const requestCountsByDay = new Map();
-  let cache = { nowMs: null, matchesByKey: null };
+  let cache = null;
 
-  function listMatches(categoryId, query) {
-    if (cache.nowMs !== market.getNowMs()) {
-      cache = { nowMs: market.getNowMs(), matchesByKey: new Map() };
+  function listMatches(parameters) {
+    const { q, category_ids: categoryId, filter } = parameters;
+    if (cache?.nowMs !== market.getNowMs()) {
+      const itemsByCategory = groupByKey(market.liveItems, (item) => item.categoryId);
+      cache = { nowMs: market.getNowMs(), itemsByCategory, matchesByKey: new Map() };
     }
-    const key = `${categoryId}=${query}`;
+    const key = [categoryId, q, filter].join();
     if (!cache.matchesByKey.has(key)) {
-      const items = [...market.liveItems].filter((item) => item.categoryId === categoryId);
-      const titles = [...new Set(items.map((item) => item.title))];
-      const matchingTitles = new Set(titles.filter((title) => matchesEbayQuery(title, query)));
-      const matches = items.filter((item) => matchingTitles.has(item.title));
       cache.matchesByKey.set(
         key,
-        matches.sort((first, second) => second.originAtMs - first.originAtMs),
+        filterMatches(cache.itemsByCategory.get(categoryId) ?? [], parameters),
       );
     }
     return cache.matchesByKey.get(key);
   }
 
   function sendSearchPage(url, response) {
-    const {
-      q: query = '',
-      category_ids: categoryId,
-      filter,
-    } = Object.fromEntries(url.searchParams);
     const [offset, limit] = ['offset', 'limit'].map((name) => Number(url.searchParams.get(name)));
     if (offset >= MAX_RESULT_COUNT) {
       return sendJson(response, ebayFixture.buildErrorBody('Offset is too large', 12029), 400);
     }
-    const [, min = 0, max = Infinity] = /price:\[(\d+\.\d+)(?:\.\.(\d+\.\d+))?]/.exec(filter) ?? [];
-    const [minCents, maxCents] = [min, max].map((price) => Math.round(price * 100));
-    const matches = listMatches(categoryId, query).filter(
-      ({ priceCents }) => priceCents >= minCents && priceCents <= maxCents,
-    );
+    const matches = listMatches(Object.fromEntries(url.searchParams));
     const items = matches.slice(offset, offset + limit);
     const nextUrl = new URL(url);
     nextUrl.searchParams.set('offset', offset + limit);
-    return sendJson(response, {
+    const pageJson = JSON.stringify({
       total: matches.length,
       limit,
       offset,
       ...(offset + limit < matches.length && { next: nextUrl.href }),
-      ...(items.length > 0 && { itemSummaries: items.map(buildSummary) }),
+      ...(items.length > 0 && { itemSummaries: [] }),
     });
+    return response.end(pageJson.replace('[]', () => `[${items.map(getSummaryJson)}]`));
   }
 
   function handleRequest({ url }, response) {

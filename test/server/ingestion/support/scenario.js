@@ -62,13 +62,13 @@ function createReaders({ database, guest }, marketplace) {
     );
   }
 
-  async function readAlertCandidates(listing) {
-    return queryRows(
+  /** Returns, for each queued change of the set, its earlier price or 'new'. */
+  async function readQueuedChanges(listing) {
+    const rows = await queryRows(
       database,
-      sql`
-        SELECT previous_price_cents AS "previousPriceCents" FROM alert_candidates
-        WHERE set_id = ${await findSetId(listing)} ORDER BY id`,
+      sql`SELECT previous FROM set_changes WHERE set_id = ${await findSetId(listing)} ORDER BY id`,
     );
+    return rows.map(({ previous }) => (previous ? previous.price_cents : 'new'));
   }
 
   return {
@@ -81,7 +81,7 @@ function createReaders({ database, guest }, marketplace) {
     readRuns,
     readRunStatuses: async () => (await readRuns()).map((run) => run.status),
     readSummary: async () => (await readRuns()).at(-1).summary,
-    readAlertCandidates,
+    readQueuedChanges,
   };
 }
 

@@ -11,14 +11,6 @@ const PRICE_CHANGE_COLUMNS = defineColumns({
   at: 'timestamptz',
 });
 
-export function isEnding({ before, after }) {
-  return before.status === 'active' && after.status !== 'active';
-}
-
-export function isRevival({ before, after }) {
-  return before.status !== 'active' && after.status === 'active';
-}
-
 /** Records the price change of each `{before, after}` of `changes` that has one. */
 export async function insertPriceChanges(transaction, changes, now) {
   const rows = changes
