@@ -80,3 +80,12 @@ export async function readVisibility(client, { id, title }) {
     isOnMap: map.body.clusters.some((cluster) => cluster.setId === id),
   };
 }
+
+/** Asserts that `set` reads as it did, although its `version` may have risen. */
+export async function assertSetRestored(client, set) {
+  assert.deepEqual({ ...(await readSet(client, set.id)), version: set.version }, set);
+}
+
+export function findEvent(set, entryType) {
+  return set.events.find((event) => event.entryType === entryType);
+}

@@ -42,3 +42,26 @@ export async function editModel(user, modelNumber, changes) {
   const { body } = await user.put(`/models/${id}`, changes);
   return { model, revision: body.revisions[0] };
 }
+
+/** Reports a target as `moderator`, resolves the report with `action`, and returns the log item. */
+export async function moderate(moderator, action, { targetType, targetId, ...overrides }) {
+  await resolveReport(
+    moderator,
+    await fileReport(moderator, targetType, targetId, overrides),
+    action,
+  );
+  return (await moderator.get('/moderation/actions')).body.items[0];
+}
+
+export function mergeSets(moderator, targetId, duplicateOfSetId) {
+  return moderate(moderator, 'merge', { targetType: 'set', targetId, duplicateOfSetId });
+}
+
+export function hideTarget(moderator, targetType, targetId) {
+  return moderate(moderator, 'hide', { targetType, targetId });
+}
+
+export async function undoAction(moderator, logItem) {
+  const { status, body } = await moderator.post(`/moderation/actions/${logItem.id}/undo`);
+  assert.equal(status, 204, JSON.stringify(body));
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { resolveEntryDate } from '../../../server/src/finds/entryDate.js';
+import { resolveEntryDate } from '../../../server/src/finds/entryValues.js';
 
 const TIME_ZONES = ['Pacific/Kiritimati', 'Asia/Taipei', 'UTC', 'Pacific/Pago_Pago'];
 

@@ -53,7 +53,9 @@ test('the public tables hold none of them', async () => {
 
   const { rows } = await server.database.query(`
     SELECT to_jsonb(sets) - 'map_x' - 'map_y' AS record FROM sets
-    UNION ALL SELECT to_jsonb(set_events) FROM set_events`);
+    UNION ALL SELECT to_jsonb(finds) FROM finds
+    UNION ALL SELECT to_jsonb(sightings) FROM sightings
+    UNION ALL SELECT to_jsonb(purchases) FROM purchases`);
 
   assert.doesNotMatch(JSON.stringify(rows), PRIVATE_VALUES);
 });
@@ -90,9 +92,9 @@ test('deleting the account erases the private values and keeps the find', async 
 
   await user.delete('/me');
 
-  for (const table of ['finds', 'collection_items', 'submissions']) {
-    const query = `SELECT FROM ${table} WHERE set_id = $1`;
-    assert.equal((await server.database.query(query, [setId])).rowCount, 0, table);
+  for (const table of ['find_locations', 'collection_items', 'submissions']) {
+    const query = `SELECT FROM ${table} WHERE user_id = $1`;
+    assert.equal((await server.database.query(query, [user.id])).rowCount, 0, table);
   }
   const set = await readSet(server.guest, setId);
   assert.deepEqual([set.logger, set.lat], [null, 41.92]);

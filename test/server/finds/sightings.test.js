@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import {
+  findEvent,
   logFind,
   logSighting,
   readSet,
@@ -33,7 +34,10 @@ test('it publishes its town and does not move the set', async () => {
     location: { postalCode: '04101' },
   });
 
-  assert.deepEqual(set.events[0].data, { date: '2026-01-02', locality: 'Portland, ME' });
+  assert.deepEqual(findEvent(set, 'sighting').data, {
+    date: '2026-01-02',
+    locality: 'Portland, ME',
+  });
   assert.equal(set.lat, lat);
 });
 
@@ -112,4 +116,12 @@ test('"gone" does not end a marketplace listing', async () => {
   const set = await logSighting(user, setId, { sighting: 'gone' });
 
   assert.deepEqual([set.status, set.lastSighting], ['active', null]);
+});
+
+test('a "gone" dated before the find ends nothing', async () => {
+  const { id } = await logFind(otherUser, { date: '2026-03-02' });
+
+  const set = await logSighting(user, id, { sighting: 'gone', date: '2026-03-01' });
+
+  assert.equal(set.status, 'spotted');
 });

@@ -39,10 +39,10 @@ test("hiding a target closes other users' reports on it", async () => {
   assert.equal(await findQueueItem(moderator, otherReport), undefined);
 });
 
-test('a hidden set leaves every reply', async () => {
-  const { author } = fixture;
+test('a hidden set leaves every public reply', async () => {
+  const { author, reporter } = fixture;
   const set = await logFind(author, { kind: 'bought', title: 'Offensive Sony PVM-14M2U' });
-  await author.put(`/favorites/${set.id}`);
+  await reporter.put(`/favorites/${set.id}`);
   const paths = [
     '/sets',
     '/sets?query=offensive',
@@ -50,13 +50,12 @@ test('a hidden set leaves every reply', async () => {
     `/models/${set.modelId}/sets`,
     `/s/${set.id}`,
     '/favorites',
-    '/collection',
   ];
-  assert.deepEqual(await listPathsContaining(author, paths, set.title), paths);
+  assert.deepEqual(await listPathsContaining(reporter, paths, set.title), paths);
 
   await fixture.reportAndResolve('set', set.id, 'hide');
 
-  assert.deepEqual(await listPathsContaining(author, paths, set.title), []);
+  assert.deepEqual(await listPathsContaining(reporter, paths, set.title), []);
   assert.deepEqual(await readVisibility(author, set), { isInFeed: false, isOnMap: false });
 });
 

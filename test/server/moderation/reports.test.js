@@ -141,15 +141,34 @@ test('an action that the queue does not offer is refused', async () => {
   }
 });
 
-test("a reported message is removed with its sender's account", async () => {
+test("a report keeps a message's text after its sender's account is deleted", async () => {
   const message = await fixture.sendToReporter('Wire me the money');
   const report = await fileReport(fixture.reporter, 'message', message.id);
 
   await fixture.author.delete('/me');
 
-  const { target, author, actions } = await findQueueItem(fixture.moderator, report);
-  assert.deepEqual(
-    { target, author, actions },
-    { target: null, author: null, actions: ['dismiss'] },
+  const { reportedText, author } = await findQueueItem(fixture.moderator, report);
+  assert.deepEqual([reportedText, author], ['Wire me the money', null]);
+});
+
+test('a report keeps the text of a deleted comment', async () => {
+  const comment = await postComment(fixture.author, fixture.setId, 'Cheap watches');
+  const report = await fileReport(fixture.reporter, 'comment', comment.id);
+
+  await fixture.author.delete(`/comments/${comment.id}`);
+
+  assert.equal((await findQueueItem(fixture.moderator, report)).reportedText, 'Cheap watches');
+});
+
+test('resolving a report erases its copy of the text', async () => {
+  const comment = await postComment(fixture.author, fixture.setId, 'Cheap watches');
+  const report = await fileReport(fixture.reporter, 'comment', comment.id);
+
+  await resolveReport(fixture.moderator, report, 'dismiss');
+
+  const query = 'SELECT * FROM reports WHERE id = $1';
+  assert.doesNotMatch(
+    JSON.stringify((await fixture.server.database.query(query, [report.id])).rows),
+    /watches/,
   );
 });

@@ -81,7 +81,8 @@ export const SET_REQUESTS = {
   'GET /favorites/ids': () => ({}),
   'PUT /favorites/:setId': ({ setId }) => ({ params: { setId }, query: LOCATION_QUERY }),
   'DELETE /favorites/:setId': ({ setId }) => ({ params: { setId } }),
-  'POST /media': () => ({ body: buildPhotoForm(photoBytes) }),
+  // A retry stores a second unattached photo, which a job deletes.
+  'POST /media': () => ({ body: buildPhotoForm(photoBytes), tablesChangedByRetry: ['photos'] }),
   'GET /media/:key': ({ photoKey }) => ({ params: { key: photoKey }, query: { size: 'card' } }),
   'GET /places': () => ({ query: { query: TOWN.place, country: TOWN.country } }),
   'GET /places/postal-code': () => ({ query: LOCATION_QUERY }),

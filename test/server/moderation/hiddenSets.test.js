@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { logFind, readCollection, readSet, uploadPhotos } from '../../support/finds.js';
+import { hideTarget, mergeSets } from '../../support/moderation.js';
+import { setUpModeration } from './support.js';
+
+const fixture = setUpModeration();
+
+test("a merged find's hidden title does not return when the other find is deleted", async () => {
+  const { server, author, reporter, moderator } = fixture;
+  const original = await logFind(reporter);
+  const offensive = await logFind(author, { title: 'Offensive words' });
+  await mergeSets(moderator, offensive.id, original.id);
+  await hideTarget(moderator, 'entry', offensive.ownFind.eventId);
+
+  await reporter.delete(`/sets/${original.id}`);
+
+  for (const path of ['/sets', `/sets/${original.id}`, `/sets/${offensive.id}`]) {
+    assert.doesNotMatch(JSON.stringify((await server.guest.get(path)).body), /Offensive/, path);
+  }
+});
+
+test('the logger of a hidden find can delete it, with its exact position', async () => {
+  const { server, author, moderator } = fixture;
+  const { id } = await logFind(author, { location: { lat: 41.92345, lng: -87.65432 } });
+  await hideTarget(moderator, 'set', id);
+
+  await author.delete(`/sets/${id}`);
+
+  const query = 'SELECT FROM find_locations WHERE user_id = $1';
+  assert.equal((await server.database.query(query, [author.id])).rowCount, 0);
+});
+
+for (const action of ['hide', 'ban']) {
+  test(`after a ${action}, an owner keeps their record and photo, marked as not public`, async () => {
+    const { author, reporter } = fixture;
+    const { id } = await logFind(author, { photos: await uploadPhotos(author, 1) });
+    const photos = await uploadPhotos(reporter, 1);
+    await reporter.put(`/collection/${id}`, { pricePaidCents: 29_000, photos });
+
+    await fixture.reportAndResolve('set', id, action);
+
+    const { items, totals } = await readCollection(reporter);
+    assert.deepEqual(
+      [items[0].visibility, items[0].photos, totals[0].totalCents],
+      ['hidden', photos, 29_000],
+    );
+    assert.equal((await reporter.get(`/media/${photos[0]}`)).status, 200);
+  });
+}
+
+test("an owner of a hidden set is not shown its logger's notes", async () => {
+  const { author, reporter, moderator } = fixture;
+  const { id } = await logFind(author, { notes: 'Offensive words' });
+  await reporter.put(`/collection/${id}`);
+
+  await hideTarget(moderator, 'set', id);
+
+  assert.doesNotMatch(JSON.stringify(await readSet(reporter, id)), /Offensive/);
+});
+
+test('making a hidden set private and public again does not show it', async () => {
+  const { server, author, moderator } = fixture;
+  const { id } = await logFind(author, { kind: 'bought' });
+  await hideTarget(moderator, 'set', id);
+
+  await author.patch(`/sets/${id}`, { isPrivate: true });
+  await author.patch(`/sets/${id}`, { isPrivate: false });
+
+  assert.equal((await server.guest.get(`/sets/${id}`)).status, 404);
+});
