@@ -14,14 +14,22 @@ const WEIGHT_RANGES = [
   { maxSizeIn: 40, television: [90, 140], monitor: [90, 140] },
 ];
 
+/** Rounds large amounts to 5, because "71 to 115 lb" would read as a measurement. */
+function formatRange(rangeKg, { unitsPerKilogram, weightUnit }) {
+  const amounts = rangeKg
+    .map((weightKg) => weightKg * unitsPerKilogram)
+    .map((amount) => (amount < 15 ? Math.round(amount) : Math.round(amount / 5) * 5));
+  return `${amounts.join(' to ')} ${weightUnit}`;
+}
+
 /** Returns `{title, detail}` for the weight of `set`, or null when nothing supports a figure. */
-export function describeWeight({ weightKg, screenSizeIn, type, isLot }, formatWeight) {
+export function describeWeight({ weightKg, screenSizeIn, type, isLot }, units) {
   const addAdvice = (weight, typicalKg) =>
     typicalKg >= TWO_PERSON_WEIGHT_KG ? `${weight} · Takes two people` : weight;
 
   if (weightKg) {
     return {
-      title: addAdvice(formatWeight(weightKg), weightKg),
+      title: addAdvice(units.formatWeight(weightKg), weightKg),
       detail: isLot ? 'For each set' : null,
     };
   }
@@ -32,7 +40,7 @@ export function describeWeight({ weightKg, screenSizeIn, type, isLot }, formatWe
   const [minKg, maxKg] =
     type === 'broadcast' || type === 'computer' ? ranges.monitor : ranges.television;
   return {
-    title: addAdvice(`${formatWeight(minKg)} to ${formatWeight(maxKg)}`, (minKg + maxKg) / 2),
+    title: addAdvice(formatRange([minKg, maxKg], units), (minKg + maxKg) / 2),
     detail: 'An estimate from the screen size',
   };
 }

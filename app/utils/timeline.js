@@ -55,7 +55,7 @@ function isRelist(listedEvent, events) {
     );
 }
 
-function describeListed(event, marketplaceSuffix, events) {
+function describeListed(event, { marketplaceSuffix, events }) {
   const { priceCents, currency, isBid } = event.data;
   const row = isRelist(event, events)
     ? { icon: 'repeat', tone: 'accent', title: `Listed again${marketplaceSuffix}` }
@@ -98,7 +98,7 @@ function formatLastPrice({ priceCents, currency }) {
   return priceCents > 0 ? `Last seen at ${formatMoney(priceCents, currency)}` : undefined;
 }
 
-function describeEnded({ data }, marketplaceSuffix) {
+function describeEnded({ data }, { marketplaceSuffix }) {
   return {
     icon: 'flag-outline',
     tone: 'neutral',
@@ -107,7 +107,7 @@ function describeEnded({ data }, marketplaceSuffix) {
   };
 }
 
-function describeSold(event, marketplaceSuffix) {
+function describeSold(event, { marketplaceSuffix }) {
   return {
     icon: 'checkmark-done',
     tone: 'success',
@@ -116,9 +116,12 @@ function describeSold(event, marketplaceSuffix) {
   };
 }
 
-function describeLogged(event) {
+function describeLogged(event, { set }) {
   const { action, icon, tone } = SIGHTING_ROWS[event.data.sighting] ?? LOGGED_ROW;
-  return { icon, tone, title: `${action} by ${getAuthorName(event)}`, detail: event.data.notes };
+  const { notes } = event.data;
+  // The summary already shows the set's own note.
+  const detail = event.entryType === 'find' && notes === set?.notes ? null : notes;
+  return { icon, tone, title: `${action} by ${getAuthorName(event)}`, detail };
 }
 
 function describeAcquired(event) {
@@ -155,16 +158,13 @@ export function buildTimelineRows(events, set, marketplaces = []) {
   const shownEvents = mergeBidEvents(events.filter(({ kind }) => kind in EVENT_DESCRIBERS));
   return shownEvents.map((event) => {
     const marketplace = marketplaces.find(({ name }) => name === event.data.marketplace);
+    const marketplaceSuffix = marketplace ? ` on ${marketplace.label}` : '';
     return {
       id: event.id,
       event,
       caption: [formatEventTime(event, set), event.data.locality].filter(Boolean).join(' · '),
       photos: event.data.photos ?? [],
-      ...EVENT_DESCRIBERS[event.kind](
-        event,
-        marketplace ? ` on ${marketplace.label}` : '',
-        shownEvents,
-      ),
+      ...EVENT_DESCRIBERS[event.kind](event, { set, events: shownEvents, marketplaceSuffix }),
     };
   });
 }

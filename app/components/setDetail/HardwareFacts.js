@@ -5,9 +5,11 @@ import SetFact from '../sets/SetFact.js';
 
 /** The size, scan type, inputs and weight of `set`, as far as they are known. */
 const HardwareFacts = ({ set }) => {
-  const { formatWeight } = useUnits();
-  const weight = describeWeight(set, formatWeight);
-  const screen = [formatScreenSize(set.screenSizeIn), SCAN_TYPE_LABELS[set.scanType]?.label];
+  const weight = describeWeight(set, useUnits());
+  const screen = [
+    set.screenSizeIn && `${formatScreenSize(set.screenSizeIn)} screen`,
+    SCAN_TYPE_LABELS[set.scanType]?.label,
+  ];
   const [title, detail] = [screen.filter(Boolean).join(' · '), listInputs(set).join(', ')].filter(
     Boolean,
   );

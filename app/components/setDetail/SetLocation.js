@@ -8,7 +8,6 @@ import Tag from '../ui/Tag.js';
 
 // The circle spans half of the map's height, about 1.6 km, which covers a rounded position's error.
 const MAP_SPAN_DEGREES = 0.03;
-const TOWN_MAP_SPAN_DEGREES = 0.2;
 
 /** The town and distance of `set`. `hasMap` adds a fixed map of its rough area. */
 const SetLocation = ({ set, hasMap }) => {
@@ -17,14 +16,15 @@ const SetLocation = ({ set, hasMap }) => {
   const { formatDistance } = useUnits();
   const { lat, lng, distanceMi, isLocationApproximate } = set;
   const distance = formatDistance(distanceMi, isLocationApproximate);
-  const span = isLocationApproximate ? TOWN_MAP_SPAN_DEGREES : MAP_SPAN_DEGREES;
 
   return (
     <>
       <SetFact
         icon="location-outline"
         title={formatLocality(set)}
-        detail={distance ? `${distance} away` : isLocationApproximate && 'Approximate location'}
+        detail={
+          distance ? `${distance} away` : isLocationApproximate && !hasMap && 'Approximate location'
+        }
       />
       {hasMap && (
         <View
@@ -34,12 +34,12 @@ const SetLocation = ({ set, hasMap }) => {
           style={tw`h-32 items-center justify-center overflow-hidden rounded-xl border border-border`}
         >
           <MapView
-            key={`${lat},${lng},${span}`}
+            key={`${lat},${lng}`}
             initialRegion={{
               latitude: lat,
               longitude: lng,
-              latitudeDelta: span,
-              longitudeDelta: span,
+              latitudeDelta: MAP_SPAN_DEGREES,
+              longitudeDelta: MAP_SPAN_DEGREES,
             }}
             onRegionChangeComplete={() => {}}
             pins={[]}

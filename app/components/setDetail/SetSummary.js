@@ -30,7 +30,7 @@ const SetSummary = ({ set, endedLabel }) => {
         <Text role="heading" variant="subheading" selectable>
           {set.title}
         </Text>
-        {isSpotted && Boolean(set.notes) && <Text selectable>{set.notes}</Text>}
+        {Boolean(set.notes) && <Text selectable>{set.notes}</Text>}
         <View style={tw`mt-1 flex-row flex-wrap gap-1.5`}>
           <SourceTag set={set} isSolid />
           {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}

@@ -162,7 +162,7 @@ describe('the summary', () => {
       { lastSeenAt: createTimestamp(-47 * MINUTE_MS) },
       /Checked 47 min ago/,
     ],
-    ['size and scan type', { screenSizeIn: 27, scanType: '15khz' }, /27″ · Shows 240p/],
+    ['size and scan type', { screenSizeIn: 27, scanType: '15khz' }, /27″ screen · Shows 240p/],
     ['the weight', { weightKg: 45 }, /99 lb · Takes two people/],
     ['a set for parts', { condition: 'for_parts' }, /For parts/],
     [
