@@ -1,11 +1,17 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { COMPONENT_LAYERS, SERVER_LAYERS } from './eslint.layers.js';
 
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const DEVICE_PATTERN = {
+  regex: '^@env$|^\\.\\.?/(.*/)?device/',
+  message: 'Only index.js may import this.',
+};
 
 function forbidImports(workspaces, extraPatterns = []) {
   const directories = [...workspaces, ...TOOLING_DIRECTORIES].join('|');
@@ -14,6 +20,32 @@ function forbidImports(workspaces, extraPatterns = []) {
     message: 'Product code may import only its own workspace and common.',
   };
   return { 'no-restricted-imports': ['error', { patterns: [layerPattern, ...extraPatterns] }] };
+}
+
+const forbidServerImports = (pattern) => forbidImports(['app', 'marketplaces'], [pattern]);
+const forbidAppImports = (pattern) =>
+  forbidImports(['server', 'marketplaces'], [DEVICE_PATTERN, pattern]);
+
+/** Returns a configuration for each folder in `directory` that allows only the `layers` below it. */
+function buildLayerConfigs(directory, layers, buildRules) {
+  const folders = readdirSync(new URL(directory, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+  return folders.map((folder) => {
+    const rowIndex = layers.findIndex((row) => row.includes(folder));
+    const lowerFolders = rowIndex === -1 ? [] : layers.slice(rowIndex + 1).flat();
+    const forbiddenFolders = folders.filter(
+      (other) => other !== folder && !lowerFolders.includes(other),
+    );
+    return {
+      files: [`${directory}/${folder}/**`],
+      ignores: ['server/src/database/prepareDatabase.js'],
+      rules: buildRules({
+        regex: `^(\\.\\./)+(${forbiddenFolders.join('|')})/`,
+        message: `${folder} may import only from the rows below it in eslint.layers.js.`,
+      }),
+    };
+  });
 }
 
 export default [
@@ -53,11 +85,17 @@ export default [
   {
     files: ['app/**/*.js'],
     ignores: ['app/index.js', 'app/device/**'],
-    rules: forbidImports(
-      ['server', 'marketplaces'],
-      [{ regex: '^@env$|^\\.\\.?/(.*/)?device/', message: 'Only index.js may import this.' }],
-    ),
+    rules: forbidImports(['server', 'marketplaces'], [DEVICE_PATTERN]),
   },
+  {
+    files: ['app/{constants,context,hooks,service,store,utils}/**'],
+    rules: forbidAppImports({
+      regex: '/components/(?!ui/)',
+      message: 'Shared code may not import a feature folder.',
+    }),
+  },
+  ...buildLayerConfigs('server/src', SERVER_LAYERS, forbidServerImports),
+  ...buildLayerConfigs('app/components', COMPONENT_LAYERS, forbidAppImports),
   {
     files: ['app/**/*.js', 'common/**'],
     languageOptions: {
