@@ -128,14 +128,47 @@ test('a moderator reverts a reported edit', async () => {
   assert.equal((await author.get(`/models/${model.id}`)).body.tubeType, model.tubeType);
 });
 
-test('a refused merge says why and keeps the report', async () => {
+test('a merge that would be refused says why, and is not offered', async () => {
   const firstFind = await logFind(author, { kind: 'bought' });
   const secondFind = await logFind(reporter, { kind: 'bought' });
   await flagDuplicate(reporter, firstFind.id, secondFind.id);
+
+  const card = getReportCard(await openQueue());
+
+  await card.getByText('two different collections').waitFor();
+  assert.equal(await card.getByRole('button', { name: 'Merge sets' }).count(), 0);
+});
+
+test('the queue shows the text of a comment that its author deleted', async () => {
+  const comment = await postComment(author, (await logFind(reporter)).id, 'Cheap watches');
+  await fileReport(reporter, 'comment', comment.id);
+  await author.delete(`/comments/${comment.id}`);
+
+  assert.match(await getReportCard(await openQueue()).innerText(), /it said: “Cheap watches”/);
+});
+
+test('a moderator undoes a hide from the log', async () => {
+  const find = await logFind(author);
+  await fileReport(reporter, 'set', find.id);
+  const page = await openQueue();
+  await resolveInQueue(page, 'Hide');
+
+  await pressButton(page, 'Log');
+  await pressButton(page.getByTestId('log-item').filter({ hasText: author.username }), 'Undo');
+  await pressButton(page.getByRole('dialog'), 'Undo');
+
+  await page.getByText('Undone by').waitFor();
+  assert.equal((await app.server.guest.get(`/sets/${find.id}`)).status, 200);
+});
+
+test('hiding an edit that a later one built on shows what remains', async () => {
+  const { model, revision } = await editModel(author, 'PVM-14M2U', { notes: 'Buy cheap watches.' });
+  await reporter.put(`/models/${model.id}`, { notes: 'Buy cheap watches. It has a fine tube.' });
+  await fileReport(reporter, 'revision', revision.id);
   const page = await openQueue();
 
-  await confirmAction(page, 'Merge sets');
+  await resolveInQueue(page, 'Hide');
 
-  await page.getByText('two different collections').waitFor();
-  assert.equal(await getReportCard(page).count(), 1);
+  await page.getByRole('button', { name: /Strike/ }).waitFor();
+  assert.match(await page.getByRole('dialog').innerText(), /cheap watches/);
 });

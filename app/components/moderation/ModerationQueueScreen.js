@@ -1,28 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { fetchOpenReports } from '../../service/reports.js';
+import { MODERATION_QUEUE_OPTIONS } from '../../service/reports.js';
+import { useRevisionFollowUp } from '../revisions/useRevisionFollowUp.js';
+import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import PagedList from '../ui/PagedList.js';
 import Screen from '../ui/Screen.js';
 import ReportCard from './ReportCard.js';
 
-function renderReport({ item }) {
-  return <ReportCard report={item} />;
-}
-
 const ModerationQueueScreen = () => {
   const { tw } = useTheme();
-  const query = usePagedQuery({
-    queryKey: ['me', 'moderationQueue'],
-    fetchPage: fetchOpenReports,
-    staleTime: 0,
-  });
+  const navigation = useNavigation();
+  const query = usePagedQuery(MODERATION_QUEUE_OPTIONS);
+  const followUp = useRevisionFollowUp();
 
   return (
-    <Screen title="Moderation Queue" isGrouped>
+    <Screen
+      title="Moderation Queue"
+      isGrouped
+      actions={
+        <Button
+          label="Log"
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('ModerationLog')}
+        />
+      }
+    >
       <PagedList
         query={query}
-        renderItem={renderReport}
+        renderItem={({ item }) => <ReportCard report={item} followUp={followUp} />}
         contentContainerStyle={tw`gap-3 px-3`}
         empty={
           <EmptyState
@@ -32,6 +40,7 @@ const ModerationQueueScreen = () => {
           />
         }
       />
+      {followUp.sheet}
     </Screen>
   );
 };

@@ -4,7 +4,9 @@ import Age from '../ui/Age.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import IconTile from '../ui/IconTile.js';
+import Notice from '../ui/Notice.js';
 import Text from '../ui/Text.js';
+import MergePreview from './MergePreview.js';
 import ReportTarget from './ReportTarget.js';
 import { ACTION_DETAILS } from './moderationActions.js';
 import { TARGET_TYPE_DETAILS } from './targetTypes.js';
@@ -20,9 +22,12 @@ function describeOrigin({ isAutomatic, reporter, targetType }) {
   return `${reporterName} reported this ${TARGET_TYPE_DETAILS[targetType].noun}`;
 }
 
-const ReportCard = ({ report }) => {
+const ReportCard = ({ report, followUp }) => {
   const { tw } = useTheme();
-  const { runAction, pendingAction } = useReportActions(report);
+  const { runAction, pendingAction } = useReportActions(report, followUp);
+  const actions = report.actions.filter(
+    (action) => action !== 'merge' || !report.mergePreview.refusal,
+  );
 
   const renderAction = (action) => (
     <Button
@@ -33,7 +38,7 @@ const ReportCard = ({ report }) => {
       isLoading={pendingAction === action}
       isDisabled={pendingAction !== null}
       onPress={() => runAction(action)}
-      style={tw.style('grow', report.actions.length > MAX_ACTIONS_PER_ROW && 'basis-2/5')}
+      style={tw.style('grow', actions.length > MAX_ACTIONS_PER_ROW && 'basis-2/5')}
     />
   );
 
@@ -55,7 +60,15 @@ const ReportCard = ({ report }) => {
       </View>
       {report.note !== '' && <Text variant="small">“{report.note}”</Text>}
       <ReportTarget report={report} />
-      <View style={tw`flex-row flex-wrap gap-2`}>{report.actions.map(renderAction)}</View>
+      {report.hasTargetChanged && (
+        <Notice
+          tone="neutral"
+          icon="time-outline"
+          message={`When reported, it said: “${report.reportedText}”`}
+        />
+      )}
+      {report.mergePreview && <MergePreview preview={report.mergePreview} />}
+      <View style={tw`flex-row flex-wrap gap-2`}>{actions.map(renderAction)}</View>
     </Card>
   );
 };

@@ -4,7 +4,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { formatModelName } from '../../utils/modelText.js';
 import { buildTimelineRows } from '../../utils/timeline.js';
 import { formatUsername } from '../../utils/username.js';
-import RevisionDiff from '../catalog/RevisionDiff.js';
+import RevisionDiff from '../revisions/RevisionDiff.js';
 import SetRow from '../sets/SetRow.js';
 import TimelineRow from '../sets/TimelineRow.js';
 import Avatar from '../ui/Avatar.js';

@@ -1,5 +1,5 @@
 import { previewMerge } from '../merges/mergeSets.js';
-import { loadTargets } from '../reports/reportTargets.js';
+import { getTargetText, loadTargets } from '../reports/reportTargets.js';
 
 function listAvailableActions({ targetType, target, duplicateOfSetId, duplicateOf, canBanAuthor }) {
   if (duplicateOfSetId) {
@@ -18,7 +18,7 @@ function listAvailableActions({ targetType, target, duplicateOfSetId, duplicateO
   return actions;
 }
 
-/** Adds `target`, `duplicateOf` and the available `actions` to each of `reports`. */
+/** Adds `target`, `duplicateOf`, `hasTargetChanged` and the available `actions` to each of `reports`. */
 export async function buildQueueItems(database, reports, now) {
   const getTarget = await loadTargets(database, reports, { now });
   return reports.map((report) => {
@@ -27,7 +27,9 @@ export async function buildQueueItems(database, reports, now) {
       target: getTarget(report.targetType, report.targetId),
       duplicateOf: getTarget(report.targetType, report.duplicateOfSetId),
     };
-    return { ...item, actions: listAvailableActions(item) };
+    const currentText = item.target && getTargetText(item.targetType, item.target);
+    const hasTargetChanged = report.reportedText !== null && report.reportedText !== currentText;
+    return { ...item, hasTargetChanged, actions: listAvailableActions(item) };
   });
 }
 
