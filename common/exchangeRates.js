@@ -27,12 +27,16 @@ const UNITS_PER_USD = {
   ZMW: 19.6, ZWG: 26.8,
 };
 
+export function hasExchangeRate(currency) {
+  return Object.hasOwn(UNITS_PER_USD, currency);
+}
+
 /** Converts minor units of `currency` to US cents. Returns null without a price or a rate. */
 export function convertToUsdCents(cents, currency) {
   if (cents === 0) {
     return 0;
   }
-  if (cents == null || !Object.hasOwn(UNITS_PER_USD, currency)) {
+  if (cents == null || !hasExchangeRate(currency)) {
     return null;
   }
   const usdCents = (convertCentsToUnits(cents, currency) * 100) / UNITS_PER_USD[currency];

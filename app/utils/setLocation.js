@@ -1,13 +1,7 @@
 import { getCountryName } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
-import { getUnits } from './units.js';
 
 const MAX_NAMED_COUNTRY_COUNT = 3;
-
-/** Formats the distance as "12 mi", or "~12 mi" when approximate. Returns null when unknown. */
-export function formatDistance({ distanceMi, isLocationApproximate }) {
-  return getUnits('US').formatDistance(distanceMi, isLocationApproximate);
-}
 
 export function formatLocality({ locality, country }) {
   return locality || (country ? getCountryName(country) : 'Location not given');

@@ -1,5 +1,6 @@
 import { DEFAULT_COUNTRY } from '../countries.js';
 import { SCAN_TYPES, SET_SOURCES, SET_TYPES } from '../enums.js';
+import { hasExchangeRate } from '../exchangeRates.js';
 import {
   MAX_BRAND_LENGTH,
   MAX_PRICE_UNITS,
@@ -74,6 +75,12 @@ const priceField = Joi.number()
   .label('Price')
   .messages({ 'number.min': PRICE_RANGE_MESSAGE, 'number.max': PRICE_RANGE_MESSAGE });
 
+const convertibleCurrencyField = currencyField.custom((currency, helpers) =>
+  hasExchangeRate(currency)
+    ? currency
+    : helpers.message("We can't compare prices in that currency."),
+);
+
 /**
  * The filters of the Feed, the Map and saved searches, in the order of the form. `fields` are a
  * filter's parameters. Its `kind` selects the app's control and description, and the server's
@@ -122,7 +129,7 @@ export const FILTERS = {
   },
   price: {
     kind: 'price',
-    fields: { ...createRangeFields('price', priceField), currency: currencyField },
+    fields: { ...createRangeFields('price', priceField), currency: convertibleCurrencyField },
   },
   types: {
     kind: 'types',

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { convertToRadiusMi } from '../../app/utils/filters.js';
 import { getUnits } from '../../app/utils/units.js';
 
 for (const [country, unitSystem, expectedTexts] of [
@@ -26,3 +28,16 @@ for (const [distanceMi, isApproximate, expectedText] of [
     assert.equal(getUnits('US').formatDistance(distanceMi, isApproximate), expectedText);
   });
 }
+
+test('a distance within a radius is never shown as exceeding it', () => {
+  const property = fc.property(
+    fc.constantFrom(getUnits('US'), getUnits('DE')),
+    fc.integer({ min: 10, max: 500 }),
+    fc.double({ min: 0, max: 1, noNaN: true }),
+    (units, radius, fraction) => {
+      const text = units.formatDistance(convertToRadiusMi(radius, units) * fraction);
+      assert.ok(Number(text.match(/\d+/)[0]) <= radius);
+    },
+  );
+  fc.assert(property, { seed: 3 });
+});

@@ -1,79 +1,147 @@
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
+import { FACT_PARAMETERS, MAX_RESULT_COUNT } from '@scanline-scout/common/schemas/filters.js';
 import sql from 'sql-template-tag';
+import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
-import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
+import { PAGE_QUERY_LIMIT } from '../http/pagination.js';
+import { readListedSets } from '../sets/setQueries.js';
 import { buildFilterCondition, buildInFeedCondition } from './filterConditions.js';
 import { buildCellCondition } from './mapCells.js';
-import { readSetPage } from '../sets/setQueries.js';
+import { NEWEST_FIRST, createOrder } from './sortOrders.js';
+import { suggestQuery } from './spelling.js';
 
-const RECENT_SCAN_ROW_COUNT = 3000;
+const ROW_COLUMNS = sql`sets.id, sets.listed_at AS "listedAt"`;
 
-const SORT_COLUMNS = sql`sets.id, sets.listed_at AS "listedAt"`;
-const NEWEST_FIRST = sql`ORDER BY sets.listed_at DESC, sets.id DESC`;
-
-function buildAfterCursorClause(cursor) {
-  return buildCursorClause(cursor, sql`sets.listed_at`, sql`sets.id`);
-}
-
-/** Every committed set is within the returned id, so a scan may skip what lies above it. */
-async function readSetIdWatermark(database) {
-  // As a subquery, the value would be unknown to the planner, which then misjudges the row count.
-  const row = await queryFirstRow(
-    database,
-    sql`SELECT max(set_id) AS "setId" FROM set_id_watermarks`,
-  );
-  return row.setId;
+/** Selects the sets that the Feed and the Map show to `viewerId`, who is null for a guest. */
+export function buildFeedCondition({ filters, origin, viewerId, now }) {
+  return sql`${buildFilterCondition(filters, origin, now)} AND ${buildInFeedCondition(now)}
+    AND ${buildNotBlockedCondition(viewerId, sql`sets.logged_by`)}`;
 }
 
 /**
- * The planner cannot tell common words from words that never occur together. Common words fill a
- * page from the newest sets alone. Rare ones are faster to find by index and then sort.
+ * Selects up to `MAX_RESULT_COUNT` matches. A materialized query is planned as if all of its rows
+ * were needed, yet read only up to the limit. Under a plain LIMIT, the planner scans the whole
+ * table for words or filters that are common but never occur together.
  */
-async function findRowsByText(database, { feedCondition, filterCondition, pageClause }) {
-  const recentRows = await queryRows(
+function buildLimitedMatches(columns, condition) {
+  return sql`(
+    WITH matches AS MATERIALIZED (SELECT ${columns} FROM sets WHERE ${condition})
+    SELECT * FROM matches LIMIT ${MAX_RESULT_COUNT}
+  )`;
+}
+
+function buildSortValue({ value, hasValue }) {
+  return value ? sql`CASE WHEN ${hasValue} THEN ${value} END` : sql`NULL`;
+}
+
+/** Returns `{matchCount, rows}`. The rows are the page only if the count is below the limit. */
+async function countAndSortMatches(database, condition, order) {
+  const columns = sql`sets.id, sets.listed_at, ${buildSortValue(order)} AS "sortValue"`;
+  const rows = await queryRows(
     database,
     sql`
-      SELECT ${SORT_COLUMNS} FROM (
-        SELECT * FROM sets WHERE ${feedCondition} ${NEWEST_FIRST} LIMIT ${RECENT_SCAN_ROW_COUNT}
-      ) AS sets
-      WHERE ${filterCondition} ${pageClause}`,
+      SELECT ${ROW_COLUMNS}, "sortValue", count(*) OVER ()::integer AS "matchCount"
+      FROM ${buildLimitedMatches(columns, sql`${condition} AND ${order.isAfterCursor}`)} AS sets
+      ORDER BY "sortValue", ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  if (recentRows.length === PAGE_QUERY_LIMIT) {
-    return recentRows;
+  return { matchCount: rows[0]?.matchCount ?? 0, rows };
+}
+
+function findSortedRows(database, { condition, sortValue = sql`NULL`, offset = 0 }) {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${ROW_COLUMNS}, ${sortValue} AS "sortValue" FROM sets WHERE ${condition}
+      ORDER BY "sortValue", ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT} OFFSET ${offset}`,
+  );
+}
+
+/** Reads the sets with a sort value and those without one apart, so that each can use an index. */
+async function findRowsByIndex(database, condition, order) {
+  if (!order.value) {
+    return findSortedRows(database, { condition: sql`${condition} AND ${order.isAfterCursor}` });
   }
-  return queryRows(
-    database,
-    sql`
-      WITH matches AS MATERIALIZED (
-        SELECT id, listed_at FROM sets WHERE ${feedCondition} AND ${filterCondition}
-      )
-      SELECT ${SORT_COLUMNS} FROM matches AS sets ${pageClause}`,
-  );
-}
-
-function findRowsByColumns(database, { feedCondition, filterCondition, pageClause }) {
-  return queryRows(
-    database,
-    sql`SELECT ${SORT_COLUMNS} FROM sets WHERE ${filterCondition} AND ${feedCondition} ${pageClause}`,
-  );
-}
-
-/** Returns one page of the Feed. `page` is a cursor or a page number, and `cell` a map cell. */
-export async function readFeedPage(database, { filters, origin, page = 1, cell, now }) {
-  const isPageNumber = typeof page === 'number';
-  const cursor = isPageNumber ? null : page;
-  const offset = isPageNumber ? (page - 1) * PAGE_SIZE : 0;
-  const filterCondition = buildFilterCondition(filters, origin);
-  const maxSetId = await readSetIdWatermark(database);
-
-  const findRows = filters.query ? findRowsByText : findRowsByColumns;
-  const rows = await findRows(database, {
-    feedCondition: sql`${buildInFeedCondition(now)} AND sets.id <= ${maxSetId}
-      ${buildAfterCursorClause(cursor)}`,
-    filterCondition: cell
-      ? sql`${filterCondition} AND ${buildCellCondition(cell)}`
-      : filterCondition,
-    pageClause: sql`${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT} OFFSET ${offset}`,
+  let rowsWithValue = [];
+  for (const range of order.ranges) {
+    rowsWithValue = await findSortedRows(database, {
+      condition: sql`${range} AND ${condition} AND ${order.remainsWithValue}`,
+      sortValue: order.value,
+    });
+    if (rowsWithValue.length === PAGE_QUERY_LIMIT) {
+      return rowsWithValue;
+    }
+  }
+  const rowsWithoutValue = await findSortedRows(database, {
+    condition: sql`${condition} AND ${order.remainsWithoutValue}`,
   });
-  return readSetPage(database, rows, { timeKey: 'listedAt', now, origin });
+  return [...rowsWithValue, ...rowsWithoutValue];
+}
+
+/**
+ * The count decides how a page is found. Few matches are sorted as they are counted. With many, a
+ * scan in the Feed's order soon fills the page.
+ */
+async function findPageRows(database, condition, order) {
+  const { matchCount, rows } = await countAndSortMatches(database, condition, order);
+  const isComplete = matchCount < MAX_RESULT_COUNT;
+  return {
+    matchCount,
+    rows: isComplete ? rows : await findRowsByIndex(database, condition, order),
+  };
+}
+
+/** Counts the sets that `includeUnknown` would add. */
+async function countUnknownSets(database, search, cellCondition) {
+  const { filters } = search;
+  const factFilters = Object.fromEntries(FACT_PARAMETERS.map((name) => [name, filters[name]]));
+  if (filters.includeUnknown || Object.values(factFilters).every((value) => value === undefined)) {
+    return 0;
+  }
+  // The fact filters alone give NULL for a set that fails none of them and lacks a fact.
+  const condition = sql`
+    ${buildFeedCondition({ ...search, filters: { ...filters, includeUnknown: true } })}
+    AND ${cellCondition} AND (${buildFilterCondition(factFilters, null)}) IS NULL`;
+  const row = await queryFirstRow(
+    database,
+    sql`SELECT count(*)::integer FROM ${buildLimitedMatches(sql`1`, condition)} AS matches`,
+  );
+  return row.count;
+}
+
+async function readPage(database, rows, order, { origin, viewerId, now }) {
+  const pageRows = rows.slice(0, PAGE_SIZE);
+  const idRows = pageRows.map(({ id }) => ({ id }));
+  const items = await readListedSets(database, idRows, { now, origin, viewerId });
+  return { items, nextPage: rows.length > PAGE_SIZE ? order.formatCursor(pageRows.at(-1)) : null };
+}
+
+/**
+ * Returns one page of the Feed. `page` is a cursor or a page number, `cell` a map cell, and `search`
+ * the argument of `buildFeedCondition`.
+ */
+export async function readFeedPage(database, { page = 1, cell, ...search }) {
+  const { filters, origin, now } = search;
+  const cursor = typeof page === 'number' ? null : page;
+  const order = createOrder({ sort: filters.sort, origin, cursor, now });
+  const cellCondition = cell ? buildCellCondition(cell) : sql`TRUE`;
+  const condition = sql`${buildFeedCondition(search)} AND ${cellCondition}`;
+
+  if (!cursor && page > 1) {
+    const offset = (page - 1) * PAGE_SIZE;
+    const sortValue = buildSortValue(order);
+    const rows = await findSortedRows(database, { condition, sortValue, offset });
+    return readPage(database, rows, order, search);
+  }
+
+  const { matchCount, rows } = await findPageRows(database, condition, order);
+  const feedPage = await readPage(database, rows, order, search);
+  if (cursor) {
+    return feedPage;
+  }
+  return {
+    ...feedPage,
+    totalCount: matchCount,
+    unknownCount: await countUnknownSets(database, search, cellCondition),
+    suggestedQuery: matchCount === 0 ? await suggestQuery(database, filters.query) : null,
+  };
 }

@@ -1,5 +1,4 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
-import { EARTH_RADIUS_MI } from '@scanline-scout/common/distance.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { EXCHANGE_RATES_DATE, convertToUsdCents } from '@scanline-scout/common/exchangeRates.js';
 import { getFeedCutoff } from '@scanline-scout/common/lifecycle.js';
@@ -8,7 +7,7 @@ import { convertUnitsToCents } from '@scanline-scout/common/money.js';
 import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import sql, { join, raw } from 'sql-template-tag';
 import { SEARCH_TEXT_VERSION, buildSearchQuery } from '../sets/searchText.js';
-import { buildBoxCondition, buildDotProduct, getBoundingBox, getUnitVector } from './geometry.js';
+import { buildCircleCondition, getCircle } from './geometry.js';
 
 // The one translation of filters to SQL, for the Feed, the Map and saved searches.
 // Every condition refers to a relation named `sets`.
@@ -25,9 +24,7 @@ function getDistanceValues({ radiusMi = DEFAULT_RADIUS_MI, shipsToMe, country },
     return null;
   }
   return {
-    ...getBoundingBox(origin, radiusMi),
-    ...getUnitVector(origin),
-    minDotProduct: Math.cos(radiusMi / EARTH_RADIUS_MI),
+    ...getCircle(origin, radiusMi),
     destinations: shipsToMe ? [country, SHIPS_WORLDWIDE] : null,
   };
 }
@@ -57,7 +54,13 @@ const FILTER_CONDITIONS = {
   model: {
     types: { modelId: 'bigint' },
     getValues: ({ modelId }) => modelId && { modelId },
-    buildCondition: ({ modelId }) => sql`sets.model_id = ${modelId}`,
+    // The merged ids are hashed once per statement, so a join looks up only those.
+    buildCondition: ({ modelId }) => sql`
+      sets.model_id = CASE
+        WHEN ${modelId} IN (SELECT id FROM models WHERE merged_into IS NOT NULL)
+        THEN (SELECT merged_into FROM models WHERE id = ${modelId})
+        ELSE ${modelId}
+      END`,
   },
   distance: {
     types: {
@@ -72,9 +75,8 @@ const FILTER_CONDITIONS = {
       destinations: 'text[]',
     },
     getValues: getDistanceValues,
-    buildCondition: (values) => sql`
-      ${buildBoxCondition(values)} AND ${buildDotProduct(values)} >= ${values.minDotProduct}
-      OR sets.ships_to && ${values.destinations}`,
+    buildCondition: (values) =>
+      sql`${buildCircleCondition(values)} OR sets.ships_to && ${values.destinations}`,
   },
   price: {
     types: {
@@ -85,8 +87,44 @@ const FILTER_CONDITIONS = {
       priceCurrency: 'text',
     },
     getValues: getPriceValues,
-    buildCondition: ({ minCents, maxCents, priceCurrency }) => sql`
-      sets.currency = ${priceCurrency} AND sets.price_cents BETWEEN ${minCents} AND ${maxCents}`,
+    // A price in the filter's own currency is compared exactly, without the rounding of a conversion.
+    buildCondition: ({ minCents, maxCents, minUsdCents, maxUsdCents, priceCurrency }) => sql`
+      sets.price_usd_cents BETWEEN ${minUsdCents} AND ${maxUsdCents}
+      AND (sets.currency <> ${priceCurrency} OR sets.price_cents BETWEEN ${minCents} AND ${maxCents})`,
+  },
+  size: {
+    types: { sizeMin: 'float8', sizeMax: 'float8' },
+    factColumn: sql`sets.screen_size_in`,
+    getValues: ({ sizeMin, sizeMax }) =>
+      (sizeMin ?? sizeMax) !== undefined && {
+        sizeMin: sizeMin ?? 0,
+        sizeMax: sizeMax ?? MAX_INTEGER,
+      },
+    buildCondition: ({ sizeMin, sizeMax }) =>
+      sql`sets.screen_size_in BETWEEN ${sizeMin} AND ${sizeMax}`,
+  },
+  availableOnly: {
+    types: { availableAt: 'timestamptz' },
+    getValues: ({ availableOnly }, { now }) => availableOnly && { availableAt: now },
+    buildCondition: ({ availableAt }) => sql`sets.available_until > ${availableAt}`,
+  },
+  excludeForParts: {
+    types: { excludedCondition: 'text' },
+    getValues: ({ excludeForParts }) => excludeForParts && { excludedCondition: 'for_parts' },
+    buildCondition: ({ excludedCondition }) =>
+      sql`sets.condition IS DISTINCT FROM ${excludedCondition}`,
+  },
+  scanTypes: {
+    types: { scanTypes: 'text[]' },
+    factColumn: sql`sets.scan_type`,
+    getValues: ({ scanTypes }) => getListValues('scanTypes', scanTypes),
+    buildCondition: ({ scanTypes }) => sql`sets.scan_type = ANY(${scanTypes})`,
+  },
+  inputs: {
+    types: { inputKeys: 'text[]' },
+    factColumn: sql`sets.input_keys`,
+    getValues: ({ inputs }) => getListValues('inputKeys', inputs),
+    buildCondition: ({ inputKeys }) => sql`sets.input_keys && get_input_keys(${inputKeys})`,
   },
   types: {
     types: { types: 'set_type[]' },
@@ -175,16 +213,4 @@ export function buildColumnFilterCondition() {
 
 export function buildInFeedCondition(now) {
   return sql`sets.in_feed AND sets.ends_at > ${getFeedCutoff(now)}`;
-}
-
-/** Returns the filters' price bounds in minor units. A missing bound is null. */
-export function getPriceRange(filters) {
-  const currency = filters.currency ?? getCountryCurrency(filters.country);
-  const convertBound = (units) =>
-    units === undefined ? null : convertUnitsToCents(units, currency);
-  return {
-    currency,
-    minCents: convertBound(filters.priceMin),
-    maxCents: convertBound(filters.priceMax),
-  };
 }

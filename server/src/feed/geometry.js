@@ -7,7 +7,7 @@ import {
 import sql from 'sql-template-tag';
 
 /** Returns the box around a circle. `west > east` means that it crosses the antimeridian. */
-export function getBoundingBox({ lat, lng }, radiusMi) {
+function getBoundingBox({ lat, lng }, radiusMi) {
   const angle = radiusMi / EARTH_RADIUS_MI;
   const south = lat - convertToDegrees(angle);
   const north = lat + convertToDegrees(angle);
@@ -40,4 +40,18 @@ export function getUnitVector(point) {
 /** The cosine of the angle between a set and a unit vector. It falls as the distance grows. */
 export function buildDotProduct({ x, y, z }) {
   return sql`(sets.unit_x * ${x} + sets.unit_y * ${y} + sets.unit_z * ${z})`;
+}
+
+/** Returns the operands of `buildCircleCondition`. */
+export function getCircle(center, radiusMi) {
+  return {
+    ...getBoundingBox(center, radiusMi),
+    ...getUnitVector(center),
+    minDotProduct: Math.cos(radiusMi / EARTH_RADIUS_MI),
+  };
+}
+
+/** Equals a haversine test. The box lets the position index narrow the scan. */
+export function buildCircleCondition(circle) {
+  return sql`${buildBoxCondition(circle)} AND ${buildDotProduct(circle)} >= ${circle.minDotProduct}`;
 }

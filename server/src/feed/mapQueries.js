@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
-import { buildFilterCondition, buildInFeedCondition } from './filterConditions.js';
+import { buildFeedCondition } from './feedQueries.js';
 import { buildBoxCondition } from './geometry.js';
 import {
   buildCellKeyExpression,
@@ -68,9 +68,9 @@ function formatCluster({ cell, count, lat, lng, ...bounds }, coverSet) {
   };
 }
 
-/** Groups the sets in `viewport` that pass `filters` by map cell. */
-export async function readMapClusters(database, { filters, origin, viewport, now }) {
-  const condition = sql`${buildInFeedCondition(now)} AND ${buildFilterCondition(filters, origin)}`;
+/** Groups the sets in `viewport` that `search` finds by map cell. */
+export async function readMapClusters(database, { viewport, ...search }) {
+  const condition = buildFeedCondition(search);
   const clusters = limitClusterCount(await countSetsByCell(database, condition, viewport));
   const coverSets = await findCoverSets(database, condition, clusters);
   // A cover set is missing when it left the Feed between the two statements.

@@ -1,17 +1,18 @@
 import { Joi, latitudeField, longitudeField } from '@scanline-scout/common/schemas/fields.js';
-import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
-import { cursorField } from '../http/pagination.js';
+import { SORTS, filtersSchema } from '@scanline-scout/common/schemas/filters.js';
+import { createFieldError } from '../http/apiError.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { listFeedBrands } from './brandQueries.js';
 import { readFeedPage } from './feedQueries.js';
 import { parseCellId } from './mapCells.js';
 import { readMapClusters } from './mapQueries.js';
+import { feedCursorField } from './sortOrders.js';
 
 const MAX_PAGE_NUMBER = 10_000;
 const PAGE_MESSAGE = `Page must be a number from 1 to ${MAX_PAGE_NUMBER}, or a nextPage value.`;
 
 const feedQuerySchema = filtersSchema.keys({
-  page: Joi.alternatives(Joi.number().integer().min(1).max(MAX_PAGE_NUMBER), cursorField)
+  page: Joi.alternatives(Joi.number().integer().min(1).max(MAX_PAGE_NUMBER), feedCursorField)
     .empty('')
     .messages({ 'alternatives.match': PAGE_MESSAGE, 'alternatives.types': PAGE_MESSAGE }),
   cluster: Joi.string().custom(
@@ -33,21 +34,27 @@ const mapQuerySchema = filtersSchema.keys({
 export function registerFeedRoutes(app, { database, clock }) {
   const config = { access: 'public' };
 
+  const resolveSearch = async (request, filters) => ({
+    filters,
+    origin: await resolveFilterOrigin(database, filters),
+    viewerId: request.user?.id,
+    now: clock.now(),
+  });
+
   app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
     const { page, cluster, ...filters } = request.query;
-    const origin = await resolveFilterOrigin(database, filters);
-    return readFeedPage(database, { filters, origin, page, cell: cluster, now: clock.now() });
+    const search = await resolveSearch(request, filters);
+    if (SORTS[filters.sort]?.needsOrigin && !search.origin) {
+      throw createFieldError('sort', 'Choose a place to sort by distance.');
+    }
+    return readFeedPage(database, { ...search, page, cell: cluster });
   });
 
   app.get('/map', { config, schema: { querystring: mapQuerySchema } }, async (request) => {
     const { west, south, east, north, ...filters } = request.query;
-    const clusters = await readMapClusters(database, {
-      filters,
-      origin: await resolveFilterOrigin(database, filters),
-      viewport: { west, south, east, north },
-      now: clock.now(),
-    });
-    return { clusters };
+    const search = await resolveSearch(request, filters);
+    const viewport = { west, south, east, north };
+    return { clusters: await readMapClusters(database, { ...search, viewport }) };
   });
 
   app.get('/brands', { config }, async () => ({
