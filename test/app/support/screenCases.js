@@ -22,6 +22,7 @@ export const SCREEN_CASES = [
   ['ModelForm', {}, 'Add to catalog'],
   ['ModelSets', { modelId: '1', modelName: 'PVM-20M2U', group: 'past' }, 'Sold and ended'],
   ['ModelRevisions', { modelId: '1' }, 'Trinitron'],
+  ['ModerationLog', {}, 'Merged two sets'],
   ['ModerationQueue', {}, 'Bright tube.'],
   ['NewPassword', { email: MODERATOR.email }, 'Send a new code'],
   ['NotificationSettings', {}, 'Price drops on favorites'],
