@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
-import { IS_SET_VISIBLE, readSetPage } from '../sets/setQueries.js';
+import { IS_SET_VISIBLE, buildMemberSetIds, readSetPage } from '../sets/setQueries.js';
 
 // `readContext` is `{viewerId, now}`.
 
@@ -66,19 +66,22 @@ export async function readModelSetsPage(database, { modelId, group, cursor }, re
   return readSetPage(database, rows, { timeKey: 'listedAt', ...readContext });
 }
 
-/** Lists the last price of each sold or ended set of a model, newest first. */
+/** Lists one price for each sold or ended set of a model, newest first: its sale, or else its last. */
 export function listModelPrices(database, modelId, readContext) {
   // A bid that did not end in a sale is neither a sale nor an asking price.
   return queryRows(
     database,
     sql`
-      SELECT sets.id AS "setId", sets.price_cents AS "priceCents", sets.currency, ends_at AS at,
-        listings.status IS NOT DISTINCT FROM 'sold' AS "isSale"
-      FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
+      SELECT sets.id AS "setId", price.* FROM sets, LATERAL (
+        SELECT price_cents AS "priceCents", currency, ended_at AS at, true AS "isSale"
+        FROM listings WHERE set_id = ANY(${buildMemberSetIds(sql`sets.id`)}) AND status = 'sold'
+        UNION ALL
+        SELECT sets.price_cents, sets.currency, ends_at, false
+        WHERE NOT EXISTS (SELECT FROM listings WHERE id = sets.listing_id AND bid_count > 0)
+        ORDER BY "isSale" DESC, at DESC LIMIT 1
+      ) AS price
       WHERE ${buildSetCondition(modelId, { ...readContext, group: 'past' })}
-        AND sets.price_cents IS NOT NULL AND NOT is_lot
-        AND sets.condition IS DISTINCT FROM 'for_parts'
-        AND (listings.status = 'sold' OR coalesce(bid_count, 0) = 0)
-      ORDER BY at DESC, sets.id DESC LIMIT ${MAX_PRICE_COUNT}`,
+        AND "priceCents" IS NOT NULL AND NOT is_lot AND condition IS DISTINCT FROM 'for_parts'
+      ORDER BY ends_at DESC, sets.id DESC LIMIT ${MAX_PRICE_COUNT}`,
   );
 }

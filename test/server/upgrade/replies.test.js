@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { buildExpectedBody } from './intendedChanges.js';
-import { RECORDED_REPLIES, startUpgradedServer } from './upgradedServer.js';
+import { RECORDED_REPLIES, RECORDED_STATE, startUpgradedServer } from './upgradedServer.js';
 
 let server;
 
@@ -10,16 +10,15 @@ before(async () => {
 });
 after(() => server.close());
 
-/** Returns `actual` without the object keys that `expected` lacks, at any depth. */
-function omitAddedFields(actual, expected) {
-  if (!actual || !expected || typeof expected !== 'object') {
-    return actual;
+/** Describes each value of `expected` that `actual` lacks. Added object keys are no difference. */
+function listDifferences(actual, expected, path = 'body') {
+  if (expected === null || typeof expected !== 'object') {
+    const description = `${path}: ${JSON.stringify(actual)}, expected ${JSON.stringify(expected)}`;
+    return actual === expected ? [] : [description];
   }
-  if (Array.isArray(actual)) {
-    return actual.map((item, index) => omitAddedFields(item, expected[index]));
-  }
-  return Object.fromEntries(
-    Object.keys(expected).map((key) => [key, omitAddedFields(actual[key], expected[key])]),
+  // An array's own properties include its length.
+  return Object.getOwnPropertyNames(expected).flatMap((key) =>
+    listDifferences(actual?.[key], expected[key], `${path}.${key}`),
   );
 }
 
@@ -29,8 +28,29 @@ for (const recorded of RECORDED_REPLIES) {
 
     assert.equal(status, recorded.status);
     if (recorded.body) {
-      const expectedBody = buildExpectedBody(recorded);
-      assert.deepEqual(omitAddedFields(body, expectedBody), expectedBody);
+      assert.deepEqual(listDifferences(body, buildExpectedBody(recorded)), []);
     }
   });
 }
+
+test('a starter model that a collector edited gains the new specs and keeps the edit', async () => {
+  const { body } = await server.guest.get('/models', { query: 'PVM-20M4U' });
+  const [{ scanType, tvLines, screenSizeIn }] = body.items;
+
+  assert.deepEqual([scanType, tvLines, screenSizeIn], ['15khz', 800, 19]);
+});
+
+test("a stored listing gains its model's new specs", async () => {
+  const { path } = RECORDED_REPLIES.find(({ name }) => name === 'a listing that a user linked');
+
+  assert.equal((await server.guest.get(path)).body.scanType, '15khz');
+});
+
+test("a hidden set returns to its owner's collection", async () => {
+  const { items } = (await server.getClient('cleo').get('/collection')).body;
+
+  assert.deepEqual(
+    items.map(({ id, pricePaidCents }) => [id, pricePaidCents]),
+    [[RECORDED_STATE.setIds.hiddenInCollection, 39_000]],
+  );
+});
