@@ -130,6 +130,7 @@ export const SCREEN_ROUTES = {
   'GET /models/1': () => ({ ...MODEL, revisions: [REVISION] }),
   'GET /models/1/revisions': () => createPage([REVISION]),
   'GET /models/1/sets': () => createPage([SET]),
+  'GET /moderation/actions': () => createPage([{ ...REPORT, action: 'merge', canUndo: true }]),
   'GET /moderation/reports': () => createPage([REPORT]),
   'GET /notifications': () => createPage([NOTIFICATION]),
   'GET /notifications/settings': () => ({ switches: { message: true }, pushPlatforms: ['ios'] }),
