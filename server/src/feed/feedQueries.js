@@ -133,15 +133,19 @@ export async function readFeedPage(database, { page = 1, cell, ...search }) {
     return readPage(database, rows, order, search);
   }
 
-  const { matchCount, rows } = await findPageRows(database, condition, order);
-  const feedPage = await readPage(database, rows, order, search);
   if (cursor) {
-    return feedPage;
+    const { rows } = await findPageRows(database, condition, order);
+    return readPage(database, rows, order, search);
   }
+
+  const [{ matchCount, rows }, unknownCount] = await Promise.all([
+    findPageRows(database, condition, order),
+    countUnknownSets(database, search, cellCondition),
+  ]);
   return {
-    ...feedPage,
+    ...(await readPage(database, rows, order, search)),
     totalCount: matchCount,
-    unknownCount: await countUnknownSets(database, search, cellCondition),
+    unknownCount,
     suggestedQuery: matchCount === 0 ? await suggestQuery(database, filters.query) : null,
   };
 }

@@ -10,7 +10,7 @@ import { buildCircleCondition, buildDotProduct, getCircle, getUnitVector } from 
 // "<listedAt>_<id>[_<availableAt>[_<sortValue>]]", with times in epoch milliseconds.
 const CURSOR_PATTERN =
   /^(-?\d{1,13})_([1-9]\d{0,17})(?:_(\d{1,13})(?:_(-?\d{1,15}(?:\.\d{1,30})?(?:e-\d{1,2})?))?)?$/;
-const NEAREST_SEARCH_STEPS_MI = [20, 80, 320, 800, 1600, 3200];
+const NEAREST_SEARCH_STEPS_MI = [25, 80, 200, 500, 1200, 3000];
 
 export const NEWEST_FIRST = sql`sets.listed_at DESC, sets.id DESC`;
 
