@@ -22,7 +22,9 @@ export async function removeUserRecords(transaction, { userId, shouldDeletePhoto
   const setIds = rows.map((row) => row.id);
   const recordGroups = await readSetRecords(transaction, setIds);
   const listOwnEntries = (name) =>
-    recordGroups.flatMap((records) => records[name]).filter((entry) => entry.userId === userId);
+    recordGroups
+      .flatMap((records) => records[name])
+      .filter((entry) => entry.userId === userId && !entry.isDeleted);
   const [finds, sightings, purchases] = ['finds', 'sightings', 'purchases'].map(listOwnEntries);
 
   const anonymizeEntry = (entry) => ({
