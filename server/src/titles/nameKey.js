@@ -1,1 +1,0 @@
-export { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
