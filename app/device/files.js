@@ -68,13 +68,6 @@ async function listDraftPhotos() {
   return (await exists(DRAFT_PHOTOS_DIRECTORY)) ? readdir(DRAFT_PHOTOS_DIRECTORY) : [];
 }
 
-/** Deletes the unstripped copies that Android's picker leaves in the cache. Call it at launch. */
-export async function deletePickerCopies() {
-  const fileNames = await readdir(CachesDirectoryPath);
-  const copyNames = fileNames.filter((name) => name.startsWith(PICKER_COPY_PREFIX));
-  await deletePickedFiles(copyNames.map((name) => `${CachesDirectoryPath}/${name}`));
-}
-
 /** Returns the URIs of the unstripped files that Android's picker left in the cache, largest first. */
 async function listPickerCopies() {
   return (await readDir(CachesDirectoryPath))

@@ -11,16 +11,19 @@ const DISCARD_PROMPT = {
 };
 
 /**
- * Asks for confirmation before the screen closes while `isDirty`.
+ * Asks for confirmation before the screen closes while `isDirty`, and then calls `onDiscard`.
  * Returns `allowLeaving()`, which disables the prompt after a successful save.
  */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, onDiscard) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirm(DISCARD_PROMPT))) {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirm(DISCARD_PROMPT)) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -9,12 +9,12 @@ const FAILURE_MESSAGES = {
 
 /**
  * `locateDevice()` asks for the position, prompting if needed, and awaits `onLocated({lat, lng})`.
- * After a failure, `notice` holds the props of a `DeviceNotice` that explains it.
+ * It never rejects: after a failure, `notice` holds the props of a `DeviceNotice` that explains it.
  */
 export function useLocateDevice(onLocated) {
   const { location } = useDevice();
   const {
-    mutate,
+    mutateAsync,
     reset,
     isPending,
     error,
@@ -34,5 +34,6 @@ export function useLocateDevice(onLocated) {
     message: error ? getErrorMessage(error) : FAILURE_MESSAGES[status],
     hasSettingsLink: status === 'denied',
   };
-  return { locateDevice: () => mutate(), isLocating: isPending, notice, clearNotice: reset };
+  const locateDevice = () => mutateAsync().catch(() => {});
+  return { locateDevice, isLocating: isPending, notice, clearNotice: reset };
 }

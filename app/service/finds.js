@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { apiClient } from './apiClient.js';
+import { invalidateSets } from './queryClient.js';
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -30,6 +31,23 @@ export async function createSighting(setId, sighting, config) {
   return data;
 }
 
+export async function updateEntry(eventId, changes, config) {
+  const { data } = await apiClient.patch(`/entries/${eventId}`, changes, config);
+  return data;
+}
+
+export async function deleteEntry(eventId) {
+  await apiClient.delete(`/entries/${eventId}`);
+}
+
 export async function withdrawSubmission(clientId, config) {
   await apiClient.delete(`/submissions/${clientId}`, config);
+}
+
+/** Refreshes whatever a find can change: sets, and the user's collection, favorites and points. */
+export function invalidateFinds(queryClient) {
+  return Promise.all([
+    invalidateSets(queryClient),
+    queryClient.invalidateQueries({ queryKey: ['me'] }),
+  ]);
 }

@@ -3,7 +3,11 @@ import {
   getCountryCurrency,
   getCountryName,
 } from '@scanline-scout/common/countries.js';
-import { convertCentsToUnits, getCurrencyExponent } from '@scanline-scout/common/money.js';
+import {
+  convertCentsToUnits,
+  getCurrencyExponent,
+  parseTypedPrice,
+} from '@scanline-scout/common/money.js';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
 const SHARED_CURRENCY_REGIONS = {
@@ -32,6 +36,8 @@ const CURRENCIES_BY_SYMBOL = {
   '₹': ['INR'],
 };
 
+export const FREE_PRICE_TEXT = 'Free';
+
 export const CURRENCIES = [
   ...new Set([...COMMON_CURRENCIES, ...COUNTRY_CODES.map(getCountryCurrency).sort()]),
 ];
@@ -49,6 +55,11 @@ export function detectCurrency(text, selectedCurrency) {
   }
   const candidates = CURRENCIES_BY_SYMBOL[symbolOrCode] ?? [selectedCurrency];
   return candidates.includes(selectedCurrency) ? selectedCurrency : candidates[0];
+}
+
+/** Returns the minor units of a typed amount or of "free", and null for any other text. */
+export function parsePriceInput(text, currency) {
+  return /^\s*free[\s.!]*$/i.test(text) ? 0 : parseTypedPrice(text, currency);
 }
 
 export function formatPriceInput(cents, currency) {

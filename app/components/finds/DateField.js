@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { getToday } from '../../service/drafts/draft.js';
 import { formatCalendarDate } from '../../utils/dates.js';
 import FieldFrame from '../ui/FieldFrame.js';
+import ChoiceField from './ChoiceField.js';
 import DateSheet from './DateSheet.js';
-import SegmentedControl from './SegmentedControl.js';
 import { getPreviousDay } from './dateParts.js';
 
 const OTHER_DAY = 'other';
@@ -16,17 +16,18 @@ const DateField = () => {
   const today = getToday();
   const yesterday = getPreviousDay(today);
   const isOtherDay = date !== today && date !== yesterday;
-  const options = [
-    { value: today, label: 'Today' },
-    { value: yesterday, label: 'Yesterday' },
-    { value: OTHER_DAY, label: isOtherDay ? formatCalendarDate(date) : 'Another day' },
-  ];
+  const choices = new Map([
+    [today, { label: 'Today' }],
+    [yesterday, { label: 'Yesterday' }],
+    [OTHER_DAY, { label: isOtherDay ? formatCalendarDate(date) : 'Another day' }],
+  ]);
 
   return (
     <FieldFrame label="Date" icon="calendar-outline" error={fieldState.error?.message}>
-      <SegmentedControl
+      <ChoiceField
+        name="date"
         label="Date"
-        options={options}
+        choices={choices}
         value={isOtherDay ? OTHER_DAY : date}
         onChange={(value) => (value === OTHER_DAY ? setIsSheetOpen(true) : field.onChange(value))}
       />

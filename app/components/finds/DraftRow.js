@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
+import { isPurchaseOfDeletedSet } from '../../service/drafts/draft.js';
 import { formatCalendarDate } from '../../utils/dates.js';
 import { formatCount } from '../../utils/plural.js';
 import Button from '../ui/Button.js';
@@ -29,15 +30,16 @@ const DraftRow = ({ item }) => {
   const showErrorToast = useErrorToast();
   const queue = useDraftQueue();
   const { draft, status, message } = item;
-  const { clientId, fields, photos } = draft;
+  const { clientId, refusal } = draft;
+  const { name, category, date, photos } = describeDraft(draft);
   const [coverSource] = usePhotoSources(photos);
-  const { name, category } = describeDraft(draft);
   const photoCount = photos.length > 0 && formatCount(photos.length, 'photo');
-  const details = [category, formatCalendarDate(fields.date), photoCount].filter(Boolean);
+  const details = [category, formatCalendarDate(date), photoCount].filter(Boolean);
+  const needsDecision = refusal?.conflicts || isPurchaseOfDeletedSet(draft);
 
   const handleDiscard = async () => {
     if (await confirm(DISCARD_PROMPT)) {
-      await queue.discardDraft(clientId).catch(showErrorToast);
+      await queue.discardDraft(draft).catch(showErrorToast);
     }
   };
 
@@ -63,7 +65,9 @@ const DraftRow = ({ item }) => {
       <Notice message={message} tone={status === 'refused' ? 'danger' : 'warning'} />
       <View style={tw`flex-row flex-wrap gap-2`}>
         {renderButton('Discard', 'secondary', handleDiscard)}
-        {renderButton('Edit', 'soft', () => navigation.navigate('LogFind', { clientId }))}
+        {renderButton(needsDecision ? 'Review' : 'Edit', 'soft', () =>
+          navigation.navigate('LogFind', { clientId }),
+        )}
         {status === 'retrying' && renderButton('Try now', 'primary', queue.retryNow)}
       </View>
     </View>

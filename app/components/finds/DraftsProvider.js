@@ -6,10 +6,14 @@ import { useToast } from '../../context/ToastContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { createDraftQueue } from '../../service/drafts/draftQueue.js';
+import { invalidateFinds } from '../../service/finds.js';
+import { cacheSet } from '../../service/sets.js';
 import { selectToken } from '../../store/sessionSlice.js';
 import { DraftQueueContext } from './DraftQueueContext.js';
 import { describeDraft } from './draftText.js';
-import { invalidateFinds } from './invalidateFinds.js';
+import { useUnfinishedFormOffer } from './useUnfinishedFormOffer.js';
+
+const KNOWN_LINK_MESSAGE = 'That listing is already here. Any notes and photos were added to it.';
 
 /** Provides the draft queue, and runs it on launch, sign-in, reconnect and app focus. */
 const DraftsProvider = ({ children }) => {
@@ -20,11 +24,12 @@ const DraftsProvider = ({ children }) => {
   const userId = useCurrentUser()?.id;
   const isOnline = useIsOnline();
 
-  const handleResult = (draft, { status }) => {
-    invalidateFinds(queryClient);
+  const handleResult = (draft, { status, set }) => {
     if (status === 'uploaded') {
-      showToast(describeDraft(draft).uploadedMessage);
+      cacheSet(queryClient, set);
+      showToast(set.isKnownLink ? KNOWN_LINK_MESSAGE : describeDraft(draft).uploadedMessage);
     }
+    invalidateFinds(queryClient);
   };
 
   const [queue] = useState(() =>
@@ -47,6 +52,8 @@ const DraftsProvider = ({ children }) => {
   }, [isOnline, queue]);
 
   useEffect(() => focusManager.subscribe((isFocused) => isFocused && queue.retryNow()), [queue]);
+
+  useUnfinishedFormOffer(queue, userId);
 
   return <DraftQueueContext value={queue}>{children}</DraftQueueContext>;
 };

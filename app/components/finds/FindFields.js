@@ -1,75 +1,81 @@
 import { MAX_BODY_LENGTH } from '@scanline-scout/common/limits.js';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import FormField from '../ui/FormField.js';
+import ChoiceField from './ChoiceField.js';
 import DateField from './DateField.js';
+import ItemDetailFields from './ItemDetailFields.js';
 import ModelField from './ModelField.js';
+import OfferFields from './OfferFields.js';
 import PhotosField from './PhotosField.js';
 import PlaceField from './PlaceField.js';
 import PriceField from './PriceField.js';
-import SegmentedControl from './SegmentedControl.js';
-import { KIND_LABELS } from './draftText.js';
-import { isFindDraft, isLocationRequired } from './findFormValues.js';
+import PrivacySwitch from './PrivacySwitch.js';
+import { KIND_CHOICES, SIGHTING_CHOICES } from './choices.js';
+import { getFormSections } from './formSections.js';
 
-const KIND_OPTIONS = [
-  { value: 'spotted', label: KIND_LABELS.spotted, icon: 'eye-outline' },
-  { value: 'bought', label: KIND_LABELS.bought, icon: 'bag-check-outline' },
-];
-const SIGHTING_OPTIONS = [
-  { value: 'still_there', label: 'Still there', icon: 'eye-outline' },
-  { value: 'gone', label: 'Gone', icon: 'eye-off-outline' },
-];
-
-function getPlaceLabel(draft) {
-  if (isLocationRequired(draft)) {
+function getPlaceLabel({ original }, { isPlaceRequired }) {
+  if (isPlaceRequired) {
     return 'Place';
   }
-  return draft.type === 'edit' ? 'New place (optional)' : 'Place (optional)';
+  return original ? 'New place (optional)' : 'Place (optional)';
 }
 
-/** The fields that apply to the type of `draft`, required ones first. */
-const FindFields = ({ draft, photoPicker, positionFix }) => {
+const FindFields = ({ draft, photoPicker, pendingFixRef }) => {
   const { tw } = useTheme();
-  const { field: kindField } = useController({ name: 'kind' });
-  const { field: sightingField } = useController({ name: 'sighting' });
-  const isFind = isFindDraft(draft);
-  const isSighting = draft.type === 'sighting';
+  const kind = useWatch({ name: 'kind' });
+  const { field: privacyField } = useController({ name: 'isPrivate' });
+  const sections = getFormSections(draft, { kind, isPrivate: privacyField.value });
+  const isPrivate = sections.hasPrivacy && privacyField.value;
 
   return (
-    <View style={tw`gap-5`}>
-      {isFind && (
-        <SegmentedControl
-          label="Kind of find"
-          options={KIND_OPTIONS}
-          value={kindField.value}
-          onChange={kindField.onChange}
+    <View style={tw`gap-4`}>
+      {sections.hasKind && <ChoiceField name="kind" label="Kind of find" choices={KIND_CHOICES} />}
+      {sections.hasSighting && (
+        <ChoiceField name="sighting" label="Is it still there?" choices={SIGHTING_CHOICES} />
+      )}
+      {sections.hasPhotosAndNotes && (
+        <PhotosField picker={photoPicker} hasCover={sections.hasTitle} />
+      )}
+      {sections.hasTitle && <ModelField />}
+      {sections.hasOffer && <OfferFields isNewFind={draft.type === 'find'} />}
+      {sections.hasPrivacy && (
+        <PrivacySwitch
+          isPrivate={isPrivate}
+          isOwnFind={sections.hasKind}
+          onToggle={privacyField.onChange}
         />
       )}
-      {isSighting && draft.set.isSpottedFind && (
-        <SegmentedControl
-          label="Is it still there?"
-          options={SIGHTING_OPTIONS}
-          value={sightingField.value}
-          onChange={sightingField.onChange}
+      {sections.hasPlace && (
+        <PlaceField
+          label={getPlaceLabel(draft, sections)}
+          isNewFind={draft.type === 'find'}
+          pendingFixRef={pendingFixRef}
         />
       )}
-      <PhotosField picker={photoPicker} hasCover={isFind && !draft.set?.isMerged} />
-      {isFind && !draft.set?.isMerged && <ModelField />}
-      {(isFind || isSighting) && (
-        <PlaceField label={getPlaceLabel(draft)} positionFix={positionFix} />
+      {sections.hasPurchase && (
+        <PriceField
+          name="pricePaid"
+          currencyName="pricePaidCurrency"
+          label="Price paid"
+          hint="Only you see this."
+          inputMode="decimal"
+        />
       )}
-      {kindField.value === 'bought' && !(isFind && draft.set?.hasLeftCollection) && <PriceField />}
       <DateField />
-      <FormField
-        name="notes"
-        label="Notes"
-        icon="document-text-outline"
-        placeholder="Condition, inputs, whether it powers on…"
-        hint="Everyone can read your notes and see your photos."
-        multiline
-        maxLength={MAX_BODY_LENGTH}
-      />
+      {sections.hasPhotosAndNotes && (
+        <FormField
+          name="notes"
+          label="Notes"
+          icon="document-text-outline"
+          placeholder="Condition, inputs, whether it powers on…"
+          hint={isPrivate ? undefined : 'Everyone can read your notes and see your photos.'}
+          multiline
+          maxLength={MAX_BODY_LENGTH}
+        />
+      )}
+      {sections.hasPurchase && <ItemDetailFields />}
     </View>
   );
 };

@@ -1,109 +1,94 @@
+import { joiResolver } from '@hookform/resolvers/joi';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
+import { useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useConfirm } from '../../context/ConfirmContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useJoiForm } from '../../hooks/useJoiForm.js';
 import FormScreen from '../ui/FormScreen.js';
 import Notice from '../ui/Notice.js';
-import { useDraftQueue } from './DraftQueueContext.js';
 import FindFields from './FindFields.js';
-import UploadView from './UploadView.js';
-import { describeDraft } from './draftText.js';
+import { STORAGE_FAILURE_MESSAGE, describeDraft } from './draftText.js';
 import { createFindFormSchema } from './findFormSchema.js';
 import { applyValuesToDraft, convertDraftToValues } from './findFormValues.js';
+import { useFormErrors } from './useFormErrors.js';
 import { usePhotoPicker } from './usePhotoPicker.js';
-import { usePositionFix } from './usePositionFix.js';
-import { useRefusalErrors } from './useRefusalErrors.js';
+import { useStoredForm } from './useStoredForm.js';
 
-const STORAGE_FAILURE_MESSAGE =
-  "We couldn't save this. Free some space on your phone and try again.";
 const OFFLINE_MESSAGE = "You're offline. This will be saved on your phone and uploaded later.";
+const DELETE_PURCHASE_PROMPT = {
+  icon: 'bag-remove-outline',
+  title: 'Delete the purchase too?',
+  message:
+    'A spotted set is not in your collection. Keep the purchase, and its date, price and private ' +
+    'details return if you switch back to Bought.',
+  cancelLabel: 'Keep it',
+  confirmLabel: 'Delete it',
+};
 
 /** Edits `draft`. Saving always stores the draft first, and the queue uploads it. */
-const FindForm = ({ draft, homeCountry }) => {
+const FindForm = ({ draft, homeCountry, onSaved }) => {
   const navigation = useNavigation();
   const { crashReports, haptics } = useDevice();
-  const queue = useDraftQueue();
+  const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const schema = useMemo(() => createFindFormSchema(draft), [draft]);
-  const form = useJoiForm(schema, { defaultValues: convertDraftToValues(draft, homeCountry) });
-  const photoPicker = usePhotoPicker(form, draft.clientId);
-  const positionFix = usePositionFix(form, {
-    isAutomatic: draft.type === 'find' && !draft.fields.location,
+  const form = useForm({
+    defaultValues: draft.form?.values ?? convertDraftToValues(draft, homeCountry),
+    resolver: (values, ...rest) =>
+      joiResolver(createFindFormSchema(draft, values), VALIDATION_OPTIONS)(values, ...rest),
   });
-  const [phase, setPhase] = useState('editing');
-  const [refusal, setRefusal] = useState(draft.refusal);
-  const isUploading = phase === 'uploading';
-  const { isDirty, errors } = form.formState;
+  const storedForm = useStoredForm(form, draft);
+  const photoPicker = usePhotoPicker(form, draft.clientId, storedForm.runWithCamera);
+  const pendingFixRef = useRef(null);
+  const [isSaving, setIsSaving] = useState(false);
   const { formTitle, submitLabel } = describeDraft(draft);
 
-  useDiscardGuard(isDirty && !isUploading);
-  useRefusalErrors(form, refusal);
-
-  useEffect(() => {
-    if (!isUploading) {
-      return queue.pauseDraft(draft.clientId);
-    }
-  }, [draft.clientId, isUploading, queue]);
-
-  useEffect(() => {
-    return () => {
-      queue.prunePhotos(draft.clientId);
-    };
-  }, [draft.clientId, queue]);
+  useFormErrors(form, draft.form ? null : draft.refusal);
 
   const saveValues = async (values) => {
+    const editedDraft = applyValuesToDraft(draft, values);
+    if (draft.original?.kind === 'bought' && editedDraft.fields.kind === 'spotted') {
+      editedDraft.fields.deletePurchase = await confirm(DELETE_PURCHASE_PROMPT);
+    }
     try {
-      await queue.saveDraft(applyValuesToDraft(draft, values));
+      await storedForm.saveDraft(editedDraft);
     } catch (error) {
       crashReports.recordError(error);
       form.setError('root', { message: STORAGE_FAILURE_MESSAGE });
-      setPhase('editing');
       return;
     }
     haptics.triggerImpact();
-    setPhase('uploading');
+    onSaved(editedDraft);
   };
 
   const handleSubmit = async () => {
-    setPhase('saving');
-    if (await form.trigger()) {
-      await positionFix.waitForPosition();
+    setIsSaving(true);
+    if (form.getValues('placeMode') === 'gps' && (await form.trigger())) {
+      await pendingFixRef.current;
     }
     // The user may have discarded the form while it waited for GPS.
     if (navigation.isFocused()) {
-      await form.handleSubmit(saveValues, () => setPhase('editing'))();
-    } else {
-      setPhase('editing');
+      await form.handleSubmit(saveValues)();
     }
+    setIsSaving(false);
   };
 
-  const handleRefused = (newRefusal) => {
-    form.reset(form.getValues(), { keepIsSubmitted: true });
-    setRefusal(newRefusal);
-    setPhase('editing');
-  };
-
-  if (isUploading) {
-    return <UploadView draft={draft} onRefused={handleRefused} />;
-  }
   return (
     <FormScreen
       title={formTitle}
-      subtitle={draft.set?.title ?? 'A place and a few words are enough'}
+      subtitle={draft.set?.title ?? 'A photo and a place are enough'}
       submitLabel={submitLabel}
       onSubmit={handleSubmit}
-      isSubmitting={phase === 'saving'}
+      isSubmitting={isSaving}
       isSubmitDisabled={photoPicker.importingCount > 0}
-      error={errors.root?.message}
+      error={form.formState.errors.root?.message}
     >
       {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />
       )}
       <FormProvider {...form}>
-        <FindFields draft={draft} photoPicker={photoPicker} positionFix={positionFix} />
+        <FindFields draft={draft} photoPicker={photoPicker} pendingFixRef={pendingFixRef} />
       </FormProvider>
     </FormScreen>
   );

@@ -1,44 +1,38 @@
 import { useState } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { createDraft } from '../../service/drafts/draft.js';
+import { useSignInGate } from '../../hooks/useSignInGate.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
-import { useDraftQueue } from './DraftQueueContext.js';
-import FindForm from './FindForm.js';
+import DraftEditor from './DraftEditor.js';
 
-// Two waiting drafts of these types for one set would overwrite each other.
-const SINGLE_DRAFT_TYPES = ['edit', 'acquisition'];
-
-function selectDraft(queue, userId, { clientId, type = 'find', kind, set } = {}) {
-  const drafts = queue.getSnapshot().map((item) => item.draft);
-  if (clientId) {
-    return drafts.find((draft) => draft.clientId === clientId);
-  }
-  const waitingDraft =
-    SINGLE_DRAFT_TYPES.includes(type) &&
-    drafts.find((draft) => draft.type === type && draft.set.id === set.id);
-  return waitingDraft || createDraft({ type, kind, userId, set });
-}
-
-/** Route params: `{kind?}` for a new find, `{clientId}` of a stored draft, or `{type, set}`. */
-const LogFindScreen = ({ route }) => {
-  const queue = useDraftQueue();
+/**
+ * Route params: `{fields?}` for a new find, `{sharedText}` from another app, `{clientId}` of a
+ * stored draft, or `{type, set, event?, fields?}`.
+ */
+const LogFindScreen = ({ route: { params } }) => {
+  const runSignedIn = useSignInGate();
+  const currentUser = useCurrentUser();
   // Captured once, so that a session that expires meanwhile does not unmount the form.
-  const [user] = useState(useCurrentUser());
-  const [draft] = useState(() => user && selectDraft(queue, user.id, route.params));
+  const [user, setUser] = useState(currentUser);
 
-  if (!draft) {
+  if (!user && currentUser) {
+    setUser(currentUser);
+  }
+  if (!user) {
     return (
       <Screen title="Log Find">
         <EmptyState
-          icon="cloud-done-outline"
-          title="Nothing to edit"
-          hint="This draft has already been uploaded."
+          icon="link"
+          title="Sign in to share this link"
+          hint="A free account lets you tell other collectors about a set."
+          actionLabel="Sign in"
+          onAction={runSignedIn}
         />
       </Screen>
     );
   }
-  return <FindForm draft={draft} homeCountry={user.homeCountry} />;
+  // A link that arrives over an open form replaces it, and that form stays among the drafts.
+  return <DraftEditor key={params?.sharedText ?? params?.clientId} user={user} params={params} />;
 };
 
 export default LogFindScreen;

@@ -1,28 +1,51 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import { formatCalendarDate } from '../../utils/dates.js';
 import SetFact from '../sets/SetFact.js';
 import ActionSheet from '../ui/ActionSheet.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
+import Text from '../ui/Text.js';
+import SetPrivacySwitch from './SetPrivacySwitch.js';
+import { ITEM_DETAILS } from './itemDetails.js';
+import {
+  REMOVE_ACTION,
+  SELL_ACTION,
+  createDeleteFindAction,
+  createEntryAction,
+} from './ownerActions.js';
+import { describePrecision, formatLocation } from './placeText.js';
 import { formatPurchase } from './purchaseText.js';
-import { DELETE_ACTION, REMOVE_ACTION, SELL_ACTION, useOwnerActions } from './useOwnerActions.js';
+import { useOwnerActions } from './useOwnerActions.js';
 
-function formatFindLocation({ location, locality }) {
+function listFacts({ ownFind, collectionItem, ownSale, visibility }) {
   // The offline cache omits `location`.
-  if (!location) {
-    return locality ?? 'Location saved';
-  }
-  const { lat, lng, postalCode, place } = location;
-  if (lat !== undefined && !place) {
-    return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-  }
-  return postalCode ? `Postal code ${postalCode}` : place;
+  const location = ownFind?.location;
+  return [
+    collectionItem && {
+      icon: 'albums-outline',
+      tone: 'purple',
+      title: formatPurchase(collectionItem),
+      detail: 'In your collection. The price is private.',
+    },
+    ownSale && { icon: 'cash-outline', title: `You sold it · ${formatCalendarDate(ownSale.date)}` },
+    location && {
+      icon: 'lock-closed-outline',
+      title: formatLocation(location),
+      detail: visibility === 'public' ? describePrecision(location.precision) : null,
+    },
+  ].filter(Boolean);
 }
 
 /** What only the set's logger or owner sees, with the actions that only they have. */
 const OwnerCard = ({ set, onOpenForm }) => {
+  const { tw } = useTheme();
   const { createMenuItem, isPending } = useOwnerActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { ownFind, collectionItem } = set;
+  const { ownFind, collectionItem, ownSale } = set;
+  const isBoughtFind = ownFind?.kind === 'bought';
+  const details = Object.entries(ITEM_DETAILS).filter(([name]) => collectionItem?.[name] != null);
 
   const createEditItem = (label, type) => ({
     label,
@@ -32,14 +55,16 @@ const OwnerCard = ({ set, onOpenForm }) => {
 
   const menuItems = [
     ownFind && createEditItem('Edit find', 'edit'),
-    collectionItem && ownFind?.kind !== 'bought' && createEditItem('Edit purchase', 'acquisition'),
+    collectionItem && !isBoughtFind && createEditItem('Edit purchase', 'acquisition'),
     collectionItem && createMenuItem(SELL_ACTION, set.id),
+    ownSale && createMenuItem(createEntryAction('sale', ownSale.eventId), set.id),
     collectionItem && createMenuItem(REMOVE_ACTION, set.id),
-    ownFind && createMenuItem(DELETE_ACTION, set.id),
+    ownFind && createMenuItem(createDeleteFindAction(ownFind), set.id),
   ].filter(Boolean);
 
   return (
     <Card
+      testID="owner-card"
       title={ownFind ? 'Your find' : 'Your set'}
       action={
         <Button
@@ -52,20 +77,29 @@ const OwnerCard = ({ set, onOpenForm }) => {
         />
       }
     >
-      {collectionItem && (
-        <SetFact
-          icon="albums-outline"
-          tone="purple"
-          title={formatPurchase(collectionItem)}
-          detail="In your collection. The price is private."
-        />
+      {listFacts(set).map((fact) => (
+        <SetFact key={fact.icon} {...fact} />
+      ))}
+      {details.length > 0 && (
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {details.map(([name, { label, formatValue }]) => (
+            <View
+              key={name}
+              accessible
+              style={tw`min-w-2/5 max-w-full grow rounded-xl bg-inset p-3`}
+            >
+              <Text variant="caption" color="secondary">
+                {label}
+              </Text>
+              <Text selectable weight="medium">
+                {formatValue(collectionItem[name])}
+              </Text>
+            </View>
+          ))}
+        </View>
       )}
-      {ownFind && (
-        <SetFact
-          icon="lock-closed-outline"
-          title={formatFindLocation(ownFind)}
-          detail="Others see only the town and a rough pin."
-        />
+      {(collectionItem || isBoughtFind) && set.visibility !== 'hidden' && (
+        <SetPrivacySwitch set={set} onOpenForm={onOpenForm} />
       )}
       <ActionSheet
         isVisible={isMenuOpen}

@@ -1,41 +1,77 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useDevice } from '../../context/DeviceContext.js';
+import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import DeviceNotice from '../ui/DeviceNotice.js';
 import FieldFrame from '../ui/FieldFrame.js';
+import ChoiceField from './ChoiceField.js';
 import GpsPlace from './GpsPlace.js';
 import PostalCodePlace from './PostalCodePlace.js';
-import SegmentedControl from './SegmentedControl.js';
 import TownPlace from './TownPlace.js';
+import { buildLocation } from './placeValues.js';
 
-const PLACE_MODES = [
-  { value: 'gps', label: 'My location', icon: 'navigate' },
-  { value: 'postalCode', label: 'Postal code' },
-  { value: 'town', label: 'Town' },
-];
+const PLACE_MODE_CHOICES = new Map([
+  ['gps', { label: 'My location' }],
+  ['postalCode', { label: 'Postal code' }],
+  ['town', { label: 'Town' }],
+]);
 
-/** `positionFix` comes from `usePositionFix`. */
-const PlaceField = ({ label, positionFix }) => {
+/** `pendingFixRef` receives the promise of a GPS fix that is under way, which saving waits for. */
+const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
+  const { location } = useDevice();
   const form = useFormContext();
   const { field } = useController({ name: 'placeMode' });
+  const { locateDevice, isLocating, notice, clearNotice } = useLocateDevice(({ lat, lng }) =>
+    form.setValue('position', { lat, lng }, { shouldDirty: Boolean(form.getValues('position')) }),
+  );
+
+  const isAwaitingPosition = () =>
+    form.getValues('placeMode') === 'gps' && !form.getValues('position');
+
+  // A failure keeps the earlier position or, without one, returns to the typed place.
+  const requestPosition = () => {
+    pendingFixRef.current = locateDevice().then(() => {
+      if (isAwaitingPosition()) {
+        form.setValue('placeMode', field.value === 'town' ? 'town' : 'postalCode');
+      }
+    });
+  };
 
   const handleModeChange = (placeMode) => {
-    positionFix.clearNotice();
-    if (placeMode === 'gps' && !form.getValues('position')) {
-      positionFix.requestPosition();
-    } else {
-      field.onChange(placeMode);
+    clearNotice();
+    field.onChange(placeMode);
+    if (isAwaitingPosition()) {
+      requestPosition();
     }
   };
 
+  const fillEmptyPlace = useEffectEvent(async () => {
+    const canLocate = isNewFind && (await location.hasPermission());
+    if (canLocate && !buildLocation(form.getValues()) && form.getValues('venue') !== 'online') {
+      form.setValue('placeMode', 'gps');
+    }
+    if (isAwaitingPosition()) {
+      requestPosition();
+    }
+  });
+
+  useEffect(() => {
+    fillEmptyPlace();
+    return () => {
+      pendingFixRef.current = null;
+    };
+  }, [pendingFixRef]);
+
   return (
     <FieldFrame label={label} icon="location-outline">
-      <SegmentedControl
+      <ChoiceField
+        name="placeMode"
         label={label}
-        options={PLACE_MODES}
-        value={field.value}
+        choices={PLACE_MODE_CHOICES}
         onChange={handleModeChange}
       />
-      <DeviceNotice {...positionFix.notice} />
-      {field.value === 'gps' && <GpsPlace onRefresh={positionFix.requestPosition} />}
+      <DeviceNotice {...notice} />
+      {field.value === 'gps' && <GpsPlace isLocating={isLocating} onRefresh={requestPosition} />}
       {field.value === 'postalCode' && <PostalCodePlace />}
       {field.value === 'town' && <TownPlace />}
     </FieldFrame>

@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Icon from '../ui/Icon.js';
 import Text from '../ui/Text.js';
+import { describePrecision } from './placeText.js';
 
 /** Confirms the place that will be saved. `children` is a control at the end of the row. */
 const PlaceStatus = ({ title, detail, isLoading = false, children }) => {
@@ -22,7 +23,7 @@ const PlaceStatus = ({ title, detail, isLoading = false, children }) => {
       <View aria-live="polite" style={tw`flex-1 py-2 pr-2`}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="secondary">
-          {detail ?? 'Others see only the town and a rough pin.'}
+          {detail ?? describePrecision('pin')}
         </Text>
       </View>
       {children}

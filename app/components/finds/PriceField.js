@@ -4,10 +4,11 @@ import { detectCurrency } from '../../utils/priceInput.js';
 import CurrencyButton from '../ui/CurrencyButton.js';
 import Field from '../ui/Field.js';
 
-const PriceField = () => {
+/** Binds the form values `name`, the typed amount, and `currencyName`. */
+const PriceField = ({ name, currencyName, ...fieldProps }) => {
   const { tw } = useTheme();
-  const { field, fieldState } = useController({ name: 'price' });
-  const { field: currencyField } = useController({ name: 'currency' });
+  const { field, fieldState } = useController({ name });
+  const { field: currencyField } = useController({ name: currencyName });
 
   const handleChangeText = (text) => {
     currencyField.onChange(detectCurrency(text, currencyField.value));
@@ -17,11 +18,9 @@ const PriceField = () => {
   return (
     <Field
       ref={field.ref}
-      label="Price paid"
       icon="pricetag-outline"
       placeholder="Optional"
-      hint="Only you see this."
-      inputMode="decimal"
+      autoCorrect={false}
       value={field.value}
       onChangeText={handleChangeText}
       error={fieldState.error?.message}
@@ -32,6 +31,7 @@ const PriceField = () => {
           style={tw`border-l border-border px-3`}
         />
       }
+      {...fieldProps}
     />
   );
 };

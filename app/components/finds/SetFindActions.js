@@ -1,27 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { fetchSet } from '../../service/sets.js';
+import { isSpottedFind } from '../../service/drafts/draft.js';
 import Button from '../ui/Button.js';
+import Notice from '../ui/Notice.js';
+import AvailabilityCard from './AvailabilityCard.js';
 import DraftsBanner from './DraftsBanner.js';
 import OwnerCard from './OwnerCard.js';
+import { useOpenFindForm } from './useOpenFindForm.js';
+
+const VISIBILITY_MESSAGES = {
+  hidden: 'This set is no longer public: a moderator removed it. Your own records and photos stay.',
+  unlisted: 'This set is no longer public: its find was deleted. Your own records and photos stay.',
+};
 
 const SetFindActions = ({ set }) => {
   const { tw } = useTheme();
-  const navigation = useNavigation();
-  const runSignedIn = useSignInGate();
   const user = useCurrentUser();
+  const openForm = useOpenFindForm(set);
   // A row of My Collection has `acquiredOn` before, or without, the set's details.
   const isInCollection = Boolean(user && (set.collectionItem || set.acquiredOn));
-
-  const openForm = (type) =>
-    runSignedIn(async () => {
-      // A guest's copy of the set lacks the collection item that their account may have.
-      const currentSet = user ? set : await fetchSet(set.id).catch(() => set);
-      navigation.navigate('LogFind', { type, set: currentSet });
-    });
+  const hasOwnRecord = Boolean(user && (set.ownFind || set.collectionItem || set.ownSale));
+  const isOpenToAll = !['private', 'hidden'].includes(set.visibility);
+  const hasButtons = isOpenToAll && !isInCollection && !isSpottedFind(set);
 
   const renderButton = (label, icon, type) => (
     <Button
@@ -36,12 +37,28 @@ const SetFindActions = ({ set }) => {
 
   return (
     <>
-      {user && (set.ownFind || set.collectionItem) && <OwnerCard set={set} onOpenForm={openForm} />}
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        {renderButton('Log sighting', 'eye-outline', 'sighting')}
-        {!isInCollection && renderButton('Add to collection', 'albums-outline', 'acquisition')}
-      </View>
+      {(hasOwnRecord || isInCollection) && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          message={VISIBILITY_MESSAGES[set.visibility]}
+        />
+      )}
+      {isOpenToAll && (
+        <AvailabilityCard
+          set={set}
+          isInCollection={isInCollection}
+          onLogSighting={() => openForm('sighting')}
+        />
+      )}
       <DraftsBanner setId={set.id} />
+      {hasOwnRecord && <OwnerCard set={set} onOpenForm={openForm} />}
+      {hasButtons && (
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {set.source === 'community' && renderButton('Log sighting', 'eye-outline', 'sighting')}
+          {renderButton('Add to collection', 'albums-outline', 'acquisition')}
+        </View>
+      )}
     </>
   );
 };

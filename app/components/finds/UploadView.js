@@ -39,7 +39,7 @@ const UploadView = ({ draft, onRefused }) => {
 
   const handleFinish = useEffectEvent(() => {
     if (result?.status === 'refused') {
-      onRefused(result.refusal);
+      onRefused(result.draft);
     } else if (result?.status === 'uploaded' && draft.type === 'find') {
       const { set } = result;
       navigation.dispatch(StackActions.replace('SetDetail', { setId: set.id, set }));

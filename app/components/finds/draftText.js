@@ -1,3 +1,8 @@
+import { KIND_CHOICES } from './choices.js';
+
+export const STORAGE_FAILURE_MESSAGE =
+  "We couldn't save this. Free some space on your phone and try again.";
+
 const TEXT_BY_TYPE = {
   find: { formTitle: 'Log Find', submitLabel: 'Save find', uploadedMessage: 'Find logged.' },
   edit: {
@@ -19,17 +24,27 @@ const TEXT_BY_TYPE = {
     category: 'For your collection',
   },
 };
-const PURCHASE_EDIT_TEXT = { ...TEXT_BY_TYPE.edit, formTitle: 'Edit purchase' };
 
-export const KIND_LABELS = { spotted: 'Spotted', bought: 'Bought' };
+function getTypeText({ type, set, entry }) {
+  const editedType = type === 'acquisition' && set.isInCollection ? 'purchase' : entry?.type;
+  return editedType
+    ? { ...TEXT_BY_TYPE.edit, formTitle: `Edit ${editedType}` }
+    : TEXT_BY_TYPE[type];
+}
 
-/** Returns `{name, category, formTitle, submitLabel, uploadedMessage}` for `draft`. */
-export function describeDraft({ type, set, fields, model }) {
-  const isPurchaseEdit = type === 'acquisition' && set.isInCollection;
+/**
+ * Returns `{name, category, date, photos, formTitle, submitLabel, uploadedMessage}` for `draft`,
+ * or for its unfinished form if it has one.
+ */
+export function describeDraft(draft) {
+  const { set, fields, form } = draft;
+  const { title, model, kind, date, photos } = form?.values ?? { ...draft, ...fields };
   return {
-    name: fields.title || model?.name || set?.title,
-    category: KIND_LABELS[fields.kind],
-    ...(isPurchaseEdit ? PURCHASE_EDIT_TEXT : TEXT_BY_TYPE[type]),
+    name: title || set?.title || model?.name || 'Untitled find',
+    category: KIND_CHOICES.get(kind)?.label,
+    date,
+    photos,
+    ...getTypeText(draft),
   };
 }
 
@@ -52,6 +67,7 @@ export function describeUploadStatus({ draft, status }) {
       icon: 'cloud-upload-outline',
       tone: 'accent',
     },
+    unfinished: { label: 'Not saved yet', icon: 'create-outline', tone: 'warning' },
     waiting: { label: 'Waiting to upload', icon: 'time-outline', tone: 'accent' },
     offline: { label: 'Waiting for a connection', icon: 'cloud-offline-outline', tone: 'accent' },
     retrying: { label: 'Will try again soon', icon: 'refresh', tone: 'warning' },

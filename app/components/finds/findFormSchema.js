@@ -1,66 +1,96 @@
-import { isPriceInRange, parseTypedPrice } from '@scanline-scout/common/money.js';
-import { Joi, createPostalCodeField } from '@scanline-scout/common/schemas/fields.js';
+import { isPriceInRange } from '@scanline-scout/common/money.js';
+import {
+  Joi,
+  VALIDATION_OPTIONS,
+  createPostalCodeField,
+} from '@scanline-scout/common/schemas/fields.js';
 import {
   PRICE_RANGE_MESSAGE,
-  TITLE_MESSAGE,
   calendarDateField,
+  findChangesSchema,
   notesField,
   titleField,
   townField,
 } from '@scanline-scout/common/schemas/finds.js';
-import { isFindDraft, isLocationRequired } from './findFormValues.js';
+import { parsePriceInput } from '../../utils/priceInput.js';
+import { getFormSections } from './formSections.js';
+import { parseHours, parseMonth } from './itemDetails.js';
 
-const MAX_PRICE_TEXT_LENGTH = 30;
+const MAX_NUMBER_TEXT_LENGTH = 30;
+const TITLE_MESSAGE = 'Add a photo, choose a model or describe the set in a few words.';
 
-const priceField = Joi.string()
-  .trim()
-  .max(MAX_PRICE_TEXT_LENGTH)
-  .allow('')
-  .label('Price')
-  .custom((text, helpers) => {
-    const { currency } = helpers.state.ancestors[0];
-    const cents = parseTypedPrice(text, currency);
+const numberTextField = Joi.string().trim().max(MAX_NUMBER_TEXT_LENGTH).allow('');
+
+function createPriceField(currency) {
+  return numberTextField.label('Price').custom((text, helpers) => {
+    const cents = parsePriceInput(text, currency);
     if (cents === null && !text.startsWith('-')) {
-      return helpers.message('Enter the price as a number, like 1,250.');
+      return helpers.message('Enter the price as a number, like 1,250, or "free".');
     }
     return isPriceInRange(cents, currency) ? text : helpers.message(PRICE_RANGE_MESSAGE);
   });
+}
 
-function createPlaceTextField({ placeMode, field, requiredMessage, isRequired }) {
-  return Joi.when('placeMode', {
-    is: placeMode,
-    then: isRequired
-      ? field.empty('').required().messages({ 'any.required': requiredMessage })
-      : field.allow(''),
+/** Text that `parseText` must convert to a value that the server's field `name` accepts. */
+function createParsedField(name, parseText, formatMessage) {
+  return numberTextField.messages({ 'string.max': formatMessage }).custom((text, helpers) => {
+    const value = parseText(text);
+    const { error } = findChangesSchema.extract(name).validate(value, VALIDATION_OPTIONS);
+    const message = value === null ? formatMessage : error?.message;
+    return message ? helpers.message(message) : text;
   });
 }
 
-/** Returns the schema of the form values of `draft`. Fields that are not shown are not checked. */
-export function createFindFormSchema(draft) {
-  const requiredTitleField = titleField
-    .empty('')
-    .required()
-    .messages({ 'any.required': TITLE_MESSAGE });
+function createTextField(field, { isRequired, requiredMessage }) {
+  return isRequired
+    ? field.empty('').required().messages({ 'any.required': requiredMessage })
+    : field.allow('');
+}
 
+function createTitleKeys({ model, photos, url }, { hasOffer }) {
+  const isRequired = !model && photos.length === 0 && !(hasOffer && url.trim());
+  return { title: createTextField(titleField, { isRequired, requiredMessage: TITLE_MESSAGE }) };
+}
+
+function createPlaceKeys({ placeMode }, { isPlaceRequired: isRequired }) {
+  if (placeMode === 'postalCode') {
+    const requiredMessage = 'Enter a postal code, or choose My location or Town.';
+    return {
+      postalCode: createTextField(createPostalCodeField(), { isRequired, requiredMessage }),
+    };
+  }
+  const requiredMessage = 'Enter a town, or choose My location or Postal code.';
+  return (
+    placeMode === 'town' && { town: createTextField(townField, { isRequired, requiredMessage }) }
+  );
+}
+
+function createPurchaseKeys({ pricePaidCurrency }) {
+  return {
+    pricePaid: createPriceField(pricePaidCurrency),
+    serialNumber: findChangesSchema.extract('serialNumber'),
+    manufacturedOn: createParsedField(
+      'manufacturedOn',
+      parseMonth,
+      'Enter a month or a year, like March 1998.',
+    ),
+    itemCondition: findChangesSchema.extract('itemCondition'),
+    hours: createParsedField('hours', parseHours, 'Enter whole hours, like 12,400.'),
+    repairNotes: findChangesSchema.extract('repairNotes'),
+  };
+}
+
+/** Returns the schema for the current form `values` of `draft`. */
+export function createFindFormSchema(draft, values) {
+  const sections = getFormSections(draft, values);
   return Joi.object({
-    title: Joi.when('model', {
-      is: null,
-      then: isFindDraft(draft) ? requiredTitleField : Joi.any(),
-      otherwise: titleField.allow(''),
+    ...(sections.hasTitle && createTitleKeys(values, sections)),
+    ...(sections.hasOffer && {
+      url: findChangesSchema.extract('url'),
+      price: createPriceField(values.currency),
     }),
-    postalCode: createPlaceTextField({
-      placeMode: 'postalCode',
-      field: createPostalCodeField(),
-      requiredMessage: 'Enter a postal code, or choose My location or Town.',
-      isRequired: isLocationRequired(draft),
-    }),
-    town: createPlaceTextField({
-      placeMode: 'town',
-      field: townField,
-      requiredMessage: 'Enter a town, or choose My location or Postal code.',
-      isRequired: isLocationRequired(draft),
-    }),
-    price: Joi.when('kind', { is: 'bought', then: priceField }),
+    ...(sections.hasPlace && createPlaceKeys(values, sections)),
+    ...(sections.hasPurchase && createPurchaseKeys(values)),
     date: calendarDateField,
     notes: notesField,
   }).unknown();

@@ -1,87 +1,89 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
-import { parseTypedPrice } from '@scanline-scout/common/money.js';
-import { formatPriceInput } from '../../utils/priceInput.js';
+import { isSameValue } from '../../service/drafts/draftChanges.js';
+import { FREE_PRICE_TEXT, formatPriceInput, parsePriceInput } from '../../utils/priceInput.js';
+import { getFormSections } from './formSections.js';
+import { formatMonth, parseHours, parseMonth } from './itemDetails.js';
+import { buildLocation, readPlaceValues } from './placeValues.js';
 
-// Converts between a draft, whose `fields` are the request body, and the values of the form.
+// Converts between the `fields` of a draft and the values of the form.
 
-/** True when `draft` describes a whole find, and false when it adds an entry to an existing set. */
-export function isFindDraft({ type }) {
-  return type === 'find' || type === 'edit';
+function formatPriceText(cents, currency) {
+  return cents === 0 ? FREE_PRICE_TEXT : formatPriceInput(cents, currency);
 }
 
-/** An edit of a find from the offline cache has no `location`, and the server keeps its own. */
-export function isLocationRequired({ type, fields }) {
-  return type === 'find' || (type === 'edit' && Boolean(fields.location));
+function mergeFields({ original, fields }) {
+  return { ...original, ...fields, location: fields.location ?? original?.location };
 }
 
-function readLocationValues({ lat, lng, postalCode = '', place = '' }) {
-  const point = lat === undefined ? null : { lat, lng };
-  const values = {
-    placeMode: 'postalCode',
-    position: null,
-    townCenter: null,
-    postalCode,
-    town: place,
-  };
-  if (place) {
-    return { ...values, placeMode: 'town', townCenter: point };
-  }
-  return point ? { ...values, placeMode: 'gps', position: point } : values;
-}
-
-export function convertDraftToValues({ type, fields, model, photos }, homeCountry) {
-  const location = fields.location ?? {};
+export function convertDraftToValues(draft, homeCountry) {
+  const fields = mergeFields(draft);
   const currency = fields.currency ?? getCountryCurrency(homeCountry);
+  const pricePaidCurrency = fields.pricePaidCurrency ?? currency;
   return {
-    kind: fields.kind ?? (type === 'acquisition' ? 'bought' : 'spotted'),
-    sighting: fields.sighting ?? 'still_there',
-    photos,
+    kind: fields.kind ?? 'spotted',
+    sighting: fields.sighting ?? (draft.original ? null : 'still_there'),
+    photos: draft.photos,
     title: fields.title ?? '',
-    model,
-    ...readLocationValues(location),
-    country: location.country ?? homeCountry,
-    price: formatPriceInput(fields.pricePaidCents, currency),
+    model: draft.model,
+    // Null is the choice "Elsewhere", and empty text is no choice yet.
+    venue: fields.venue === undefined ? '' : fields.venue,
+    url: fields.url ?? '',
+    price: formatPriceText(fields.priceCents, currency),
     currency,
+    ...readPlaceValues(fields, homeCountry),
+    isPrivate: fields.isPrivate ?? false,
+    pricePaid: formatPriceText(fields.pricePaidCents, pricePaidCurrency),
+    pricePaidCurrency,
+    serialNumber: fields.serialNumber ?? '',
+    manufacturedOn: fields.manufacturedOn ? formatMonth(fields.manufacturedOn) : '',
+    itemCondition: fields.itemCondition ?? '',
+    hours: String(fields.hours ?? ''),
+    repairNotes: fields.repairNotes ?? '',
     date: fields.date,
     notes: fields.notes ?? '',
   };
 }
 
-function buildLocation({ placeMode, position, postalCode, town, townCenter, country }) {
-  if (placeMode === 'gps') {
-    return position;
-  }
-  if (placeMode === 'town') {
-    return town ? { place: town, country, ...townCenter } : null;
-  }
-  return postalCode ? { postalCode, country } : null;
+function buildOfferFields({ venue, url, price, currency }) {
+  const priceCents = parsePriceInput(price, currency);
+  return { venue: venue || null, url: url || null, priceCents, currency, isPrivate: false };
 }
 
-function buildPriceFields({ kind, price, currency }) {
-  return { pricePaidCents: kind === 'bought' ? parseTypedPrice(price, currency) : null, currency };
-}
-
-function buildTypeFields(draft, values) {
-  if (draft.type === 'acquisition') {
-    // Offline, the form can open without the set's details, and must not overwrite an unseen item.
-    return { ...buildPriceFields(values), onlyIfAbsent: !draft.set.isInCollection };
-  }
-  const location = buildLocation(values);
-  if (draft.type === 'sighting') {
-    return { location, sighting: draft.set.isSpottedFind ? values.sighting : null };
-  }
-  const { kind, title, model } = values;
+function buildPurchaseFields(values) {
+  const { pricePaid, pricePaidCurrency, serialNumber, itemCondition, repairNotes } = values;
   return {
-    kind,
-    title,
-    modelId: model?.id ?? null,
-    location: location ?? undefined,
-    ...buildPriceFields(values),
+    pricePaidCents: parsePriceInput(pricePaid, pricePaidCurrency),
+    pricePaidCurrency,
+    serialNumber,
+    manufacturedOn: parseMonth(values.manufacturedOn),
+    itemCondition,
+    hours: parseHours(values.hours),
+    repairNotes,
   };
 }
 
-/** Returns `draft` with the validated form `values`. */
+/** An untouched place keeps its saved form, which can have parts that the fields do not show. */
+function buildPlaceFields(draft, values) {
+  const fields = mergeFields(draft);
+  const location = buildLocation(values);
+  const isUntouched = isSameValue(location, buildLocation(readPlaceValues(fields)));
+  return { location: isUntouched ? fields.location : location };
+}
+
+/** Returns `draft` with those of the validated form `values` that apply to it. */
 export function applyValuesToDraft(draft, values) {
-  const { date, notes, model, photos } = values;
-  return { ...draft, fields: { ...buildTypeFields(draft, values), date, notes }, model, photos };
+  const { kind, sighting, title, model, isPrivate, date, notes, photos } = values;
+  const sections = getFormSections(draft, values);
+  const fields = {
+    date,
+    ...(sections.hasKind && { kind }),
+    ...(sections.hasSighting && { sighting }),
+    ...(sections.hasPhotosAndNotes && { notes }),
+    ...(sections.hasTitle && { title, modelId: model?.id ?? null }),
+    ...(sections.hasOffer && buildOfferFields(values)),
+    ...(sections.hasPrivacy && { isPrivate }),
+    ...(sections.hasPurchase && buildPurchaseFields(values)),
+    ...(sections.hasPlace && buildPlaceFields(draft, values)),
+  };
+  return { ...draft, fields, model, photos };
 }

@@ -3,8 +3,9 @@ import { useQueueItems } from './DraftQueueContext.js';
 import { describeDraft, describeUploadStatus } from './draftText.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
-function addsToCollection({ draft: { type, set, fields } }) {
-  return type === 'find' ? fields.kind === 'bought' : type === 'acquisition' && !set.isInCollection;
+function addsToCollection({ draft: { type, set, fields, form } }) {
+  const { kind } = form?.values ?? fields;
+  return type === 'find' ? kind === 'bought' : type === 'acquisition' && !set.isInCollection;
 }
 
 /**
@@ -14,7 +15,10 @@ function addsToCollection({ draft: { type, set, fields } }) {
 export function useCollectionDrafts() {
   const allItems = useQueueItems();
   const items = useMemo(() => allItems.filter(addsToCollection), [allItems]);
-  const covers = useMemo(() => items.map(({ draft }) => draft.photos[0] ?? {}), [items]);
+  const covers = useMemo(
+    () => items.map(({ draft }) => describeDraft(draft).photos[0] ?? {}),
+    [items],
+  );
   const photos = usePhotoSources(covers);
 
   return items.map((item, index) => ({

@@ -34,18 +34,22 @@ function describeFailures(failureMessages, pickedCount) {
 }
 
 /** Adds photos from the camera or the library to the `photos` value of `form`. */
-export function usePhotoPicker(form, clientId) {
+export function usePhotoPicker(form, clientId, runWithCamera) {
   const device = useDevice();
   const queue = useDraftQueue();
   const [importingCount, setImportingCount] = useState(0);
   const [notice, setNotice] = useState(null);
 
+  const onPhoto = (photo) => {
+    const photos = [...form.getValues('photos'), photo].slice(0, MAX_PHOTO_COUNT);
+    form.setValue('photos', photos, { shouldDirty: true });
+    setImportingCount((count) => count - 1);
+  };
+
   const importPhotos = async (uris, limit) => {
     setImportingCount(Math.min(uris.length, limit));
     try {
-      const { photos, failureMessages } = await queue.importPhotos({ clientId, uris, limit });
-      const allPhotos = [...form.getValues('photos'), ...photos].slice(0, MAX_PHOTO_COUNT);
-      form.setValue('photos', allPhotos, { shouldDirty: true });
+      const failureMessages = await queue.importPhotos({ clientId, uris, limit, onPhoto });
       if (failureMessages.length > 0) {
         setNotice(describeFailures(failureMessages, uris.length));
       } else if (uris.length > limit) {
@@ -73,7 +77,8 @@ export function usePhotoPicker(form, clientId) {
   return {
     importingCount,
     notice,
-    takePhoto: () => pickPhotos(() => device.photos.takeWithCamera(), CAMERA_NOTICES),
+    takePhoto: () =>
+      runWithCamera(() => pickPhotos(() => device.photos.takeWithCamera(), CAMERA_NOTICES)),
     choosePhotos: () =>
       pickPhotos((options) => device.photos.pickFromLibrary(options), LIBRARY_NOTICES),
   };

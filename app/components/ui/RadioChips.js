@@ -3,7 +3,15 @@ import { useTheme } from '../../context/ThemeContext.js';
 import Chip from './Chip.js';
 
 /** A chip per item of `options`, of which `value` is selected. `label` names the group. */
-const RadioChips = ({ label, options, getLabel = String, value, onChange, ...chipProps }) => {
+const RadioChips = ({
+  label,
+  options,
+  getLabel = String,
+  getIcon,
+  value,
+  onChange,
+  ...chipProps
+}) => {
   const { tw } = useTheme();
 
   return (
@@ -13,6 +21,7 @@ const RadioChips = ({ label, options, getLabel = String, value, onChange, ...chi
           key={option}
           role="radio"
           label={getLabel(option)}
+          icon={getIcon?.(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
           {...chipProps}

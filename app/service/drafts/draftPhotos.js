@@ -9,10 +9,10 @@ export function getPhotoClientId(fileName) {
   return fileName.split('-')[0];
 }
 
-async function importPhoto(files, { clientId, uri }) {
+async function importPhoto(files, { clientId, uri, maxSidePx }) {
   // The picker can return a URI without a file, which preparePhoto reports as a damaged photo.
   const pickedBytes = await files.readBytes(uri).catch(() => new Uint8Array());
-  const { bytes, mimeType, extension } = preparePhoto(pickedBytes);
+  const { bytes, mimeType, extension } = preparePhoto(pickedBytes, { maxSidePx });
   const fileName = `${clientId}-${createRandomId()}.${extension}`;
   await files.saveDraftPhoto(fileName, bytes);
   return { fileName, mimeType, key: null };
@@ -20,14 +20,13 @@ async function importPhoto(files, { clientId, uri }) {
 
 /**
  * Copies up to `limit` picked files, without their metadata, to durable storage and deletes the
- * picker's copies. Returns the `photos`, and `failureMessages` for the files that were unusable.
+ * picker's copies. Calls `onPhoto` with each, and returns a message for each unusable file.
  */
-export async function importPickedPhotos(files, { clientId, uris, limit }) {
-  const photos = [];
+export async function importPickedPhotos(files, { clientId, uris, limit, onPhoto }) {
   const failureMessages = [];
   for (const uri of uris.slice(0, limit)) {
     try {
-      photos.push(await importPhoto(files, { clientId, uri }));
+      onPhoto(await importPhoto(files, { clientId, uri }));
     } catch (error) {
       failureMessages.push(
         error instanceof PhotoRejectedError ? error.message : SAVE_FAILURE_MESSAGE,
@@ -35,5 +34,20 @@ export async function importPickedPhotos(files, { clientId, uris, limit }) {
     }
   }
   await files.deletePickedFiles(uris);
-  return { photos, failureMessages };
+  return failureMessages;
+}
+
+export async function deletePickerCopies(files) {
+  await files.deletePickedFiles(await files.listPickerCopies());
+}
+
+/** Returns `draft`, whose camera was open when the app was killed, with the photo that was taken. */
+export async function adoptCameraPhoto(files, draft) {
+  const { clientId, form } = draft;
+  const [uri] = await files.listPickerCopies();
+  // The picker never got to shrink it, so the server will. A cancelled camera leaves an empty file.
+  const photo =
+    uri && (await importPhoto(files, { clientId, uri, maxSidePx: Infinity }).catch(() => null));
+  const photos = photo ? [...form.values.photos, photo] : form.values.photos;
+  return { ...draft, form: { values: { ...form.values, photos }, isCameraOpen: false } };
 }

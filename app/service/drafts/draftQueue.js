@@ -1,7 +1,7 @@
 import { ApiError, getErrorMessage } from '../apiClient.js';
-import { importPickedPhotos } from './draftPhotos.js';
+import { deletePickerCopies, importPickedPhotos } from './draftPhotos.js';
 import { createDraftStore } from './draftStore.js';
-import { createNextRevision } from './draft.js';
+import { createNextRevision, createWithdrawal } from './draft.js';
 import { createRetrySchedule } from './retrySchedule.js';
 import { uploadDraft } from './uploadDraft.js';
 
@@ -18,9 +18,17 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
   let session = null;
   let isOnline = false;
   let activeAttempt = null;
+  let lastChange = Promise.resolve();
   let snapshot = [];
 
-  function getUploadState({ clientId, refusal }) {
+  function isPaused({ clientId }) {
+    return [...pauses].some((pause) => pause.clientId === clientId);
+  }
+
+  function getUploadState({ clientId, form, refusal }) {
+    if (form) {
+      return { status: 'unfinished' };
+    }
     if (activeAttempt?.clientId === clientId) {
       return { status: 'uploading' };
     }
@@ -37,14 +45,18 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
   function publishSnapshot() {
     snapshot = store
       .listDrafts(session?.userId)
-      .filter((draft) => !draft.isDiscarded)
+      .filter((draft) => !draft.isDiscarded && !(draft.form && isPaused(draft)))
       .map((draft) => ({ draft, ...getUploadState(draft) }));
     subscribers.forEach((subscriber) => subscriber());
   }
 
-  function isDue({ clientId, refusal }) {
-    const isPaused = [...pauses].some((pause) => pause.clientId === clientId);
-    return !refusal && !isPaused && !retrySchedule.isBackingOff(clientId);
+  function isDue(draft, _index, drafts) {
+    const { clientId, set, form, refusal, isDiscarded } = draft;
+    // Otherwise an undone "I took it" could make the server refuse the next one.
+    const awaitsWithdrawal =
+      set && !isDiscarded && drafts.some((other) => other.isDiscarded && other.set?.id === set.id);
+    const isHeld = form || refusal || awaitsWithdrawal || isPaused(draft);
+    return !isHeld && !retrySchedule.isBackingOff(clientId);
   }
 
   function findNextDraft() {
@@ -63,7 +75,10 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
     try {
       const result = await uploadDraft(clientId, { store, files, getRequestConfig });
       retrySchedule.clearFailure(clientId);
-      onResult(draft, result);
+      // The reply holds private fields, which must not reach the next account's cache.
+      if (draft.userId === session?.userId) {
+        onResult(draft, result);
+      }
       watchersByClientId.get(clientId)?.(result);
     } catch (error) {
       if (signal.aborted) {
@@ -94,6 +109,10 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
     store.loadDrafts().then(startNextAttempt, onError);
   }
 
+  function waitUntilLoaded() {
+    return store.loadDrafts().catch(onError);
+  }
+
   function retryNow() {
     retrySchedule.clearAllFailures();
     processQueue();
@@ -112,38 +131,60 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
     };
   }
 
-  /** Calls `change(storedDraft)` while no attempt is using that draft. */
-  async function changeDraft(clientId, change) {
+  /** Calls `change(storedDraft)` after all earlier changes, while no attempt is using that draft. */
+  function changeDraft(clientId, change) {
     const resumeDraft = pauseDraft(clientId);
-    try {
+    const result = lastChange.then(async () => {
       await store.loadDrafts();
       if (activeAttempt?.clientId === clientId) {
         await activeAttempt.promise;
       }
       await change(store.getDraft(clientId));
       retrySchedule.clearFailure(clientId);
-    } finally {
-      resumeDraft();
-    }
+    });
+    lastChange = result.then(resumeDraft, resumeDraft);
+    return result;
   }
 
   function saveDraft(draft) {
-    return changeDraft(draft.clientId, (storedDraft) =>
-      store.writeDraft(createNextRevision(storedDraft ?? draft, draft)),
+    return changeDraft(draft.clientId, (storedDraft = draft) =>
+      store.writeDraft(createNextRevision(storedDraft, draft)),
     );
   }
 
-  /** A draft that may have reached the server stays stored, empty, until it is withdrawn there. */
-  function discardDraft(clientId) {
-    return changeDraft(clientId, async (draft) => {
-      if (draft?.wasSubmitted) {
-        const emptyContent = { fields: {}, photos: [], refusal: null };
-        await store.writeDraft({ ...draft, ...emptyContent, isDiscarded: true });
-        await store.prunePhotos(clientId);
-      } else {
+  /**
+   * Also undoes a draft that has been uploaded. One that may have reached the server stays stored,
+   * empty, until it is withdrawn there.
+   */
+  function discardDraft(draft) {
+    const { clientId } = draft;
+    return changeDraft(clientId, async (storedDraft) => {
+      if (storedDraft?.wasSubmitted === false) {
         await store.removeDraft(clientId);
+      } else {
+        await store.writeDraft(createWithdrawal(draft));
+        await store.prunePhotos(clientId);
       }
     });
+  }
+
+  /** Stores the `{values, isCameraOpen}` of an open form. The draft waits until it is saved. */
+  function storeForm(draft, form) {
+    return changeDraft(draft.clientId, async (storedDraft = draft) => {
+      if (form.isCameraOpen && !storedDraft.form?.isCameraOpen) {
+        // Whatever the next launch finds there is then the camera's photo.
+        await deletePickerCopies(files);
+      }
+      await store.writeDraft({ ...storedDraft, form });
+    }).catch(onError);
+  }
+
+  function discardForm(clientId) {
+    return changeDraft(clientId, (storedDraft) =>
+      storedDraft?.revision > 0
+        ? store.writeDraft({ ...storedDraft, form: null })
+        : store.removeDraft(clientId),
+    ).catch(onError);
   }
 
   return {
@@ -184,15 +225,20 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
 
     /** Deletes the signed-in user's matching drafts from the phone, without telling the server. */
     async deleteDrafts(isMatch = () => true) {
-      for (const { clientId } of store.listDrafts(session?.userId).filter(isMatch)) {
+      const userId = session?.userId;
+      await waitUntilLoaded();
+      for (const { clientId } of store.listDrafts(userId).filter(isMatch)) {
         await changeDraft(clientId, () => store.removeDraft(clientId)).catch(onError);
       }
     },
 
-    prunePhotos: store.prunePhotos,
+    prunePhotos: (clientId) => lastChange.then(() => store.prunePhotos(clientId)),
+    waitUntilLoaded,
     retryNow,
     pauseDraft,
     saveDraft,
     discardDraft,
+    storeForm,
+    discardForm,
   };
 }

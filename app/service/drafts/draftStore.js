@@ -1,5 +1,6 @@
-import { getPhotoClientId } from './draftPhotos.js';
+import { adoptCameraPhoto, deletePickerCopies, getPhotoClientId } from './draftPhotos.js';
 import { DRAFT_VERSION } from './draft.js';
+import { upgradeVersion1Draft } from './upgradeDraft.js';
 
 const KEY_PREFIX = 'draft:';
 
@@ -7,6 +8,9 @@ const KEY_PREFIX = 'draft:';
 function parseDraft(json) {
   try {
     const draft = JSON.parse(json);
+    if (draft.version === 1) {
+      return upgradeVersion1Draft(draft);
+    }
     return draft.version === DRAFT_VERSION ? draft : null;
   } catch {
     return null;
@@ -19,8 +23,8 @@ export function createDraftStore({ storage, files, onChange, onError }) {
   let loadPromise = null;
 
   function isPhotoInUse(fileName) {
-    const draft = draftsByClientId.get(getPhotoClientId(fileName));
-    return draft?.photos.some((photo) => photo.fileName === fileName);
+    const { photos = [], form } = draftsByClientId.get(getPhotoClientId(fileName)) ?? {};
+    return [...photos, ...(form?.values.photos ?? [])].some((photo) => photo.fileName === fileName);
   }
 
   /** Never rejects: the next launch deletes whatever is left. */
@@ -36,17 +40,27 @@ export function createDraftStore({ storage, files, onChange, onError }) {
     }
   }
 
+  async function writeDraft(draft) {
+    await storage.setItem(KEY_PREFIX + draft.clientId, JSON.stringify(draft));
+    draftsByClientId.set(draft.clientId, draft);
+    onChange();
+    return draft;
+  }
+
   async function readStoredDrafts() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const unreadableClientIds = new Set();
     for (const key of keys) {
       const draft = parseDraft(await storage.getItem(key));
-      if (draft) {
+      if (draft?.form?.isCameraOpen) {
+        await writeDraft(await adoptCameraPhoto(files, draft));
+      } else if (draft) {
         draftsByClientId.set(draft.clientId, draft);
       } else {
         unreadableClientIds.add(key.slice(KEY_PREFIX.length));
       }
     }
+    await deletePickerCopies(files).catch(onError);
     await deleteUnusedPhotos((clientId) => !unreadableClientIds.has(clientId));
     onChange();
   }
@@ -73,13 +87,6 @@ export function createDraftStore({ storage, files, onChange, onError }) {
         .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
     },
 
-    async writeDraft(draft) {
-      await storage.setItem(KEY_PREFIX + draft.clientId, JSON.stringify(draft));
-      draftsByClientId.set(draft.clientId, draft);
-      onChange();
-      return draft;
-    },
-
     async removeDraft(clientId) {
       await storage.removeItem(KEY_PREFIX + clientId);
       draftsByClientId.delete(clientId);
@@ -87,6 +94,7 @@ export function createDraftStore({ storage, files, onChange, onError }) {
       await prunePhotos(clientId);
     },
 
+    writeDraft,
     prunePhotos,
   };
 }

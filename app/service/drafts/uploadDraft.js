@@ -1,74 +1,34 @@
-import { ApiError } from '../apiClient.js';
 import { saveCollectionItem } from '../collection.js';
 import {
   createFind,
   createSighting,
+  updateEntry,
   updateFind,
-  uploadPhoto,
   withdrawSubmission,
 } from '../finds.js';
-
-const REFUSAL_STATUSES = [400, 403, 404, 409, 410, 413, 415];
-// These come from a proxy or from a request that arrived incomplete, not from the draft's content.
-const TRANSPORT_ERROR_CODES = ['unexpected', 'bad_request'];
-const MISSING_FILE_MESSAGE = 'It is no longer on this phone. Remove it and save again.';
+import { summarizeSet } from './draft.js';
+import { buildRequestBody, readConflicts } from './draftChanges.js';
+import { isRefusal } from './refusals.js';
+import { clearUnknownKeys, uploadMissingPhotos } from './uploadPhotos.js';
 
 const SUBMITTERS = {
-  find: (_draft, body, config) => createFind(body, config),
+  // Once the find exists, a revision is an edit. A client id may be used on one route only.
+  find: ({ set, clientId, createdAt }, body, config) =>
+    set
+      ? updateFind(set.id, { ...body, clientId: `${clientId}-edit` }, config)
+      : createFind({ ...body, loggedAt: createdAt }, config),
   edit: ({ set }, body, config) => updateFind(set.id, body, config),
-  acquisition: ({ set }, body, config) => saveCollectionItem(set.id, body, config),
+  entry: ({ entry }, body, config) => updateEntry(entry.id, body, config),
+  // Offline, the form can open without the set's details, and must not overwrite an unseen item.
+  acquisition: ({ set, original }, body, config) =>
+    saveCollectionItem(set.id, { ...body, onlyIfAbsent: !original }, config),
   sighting: ({ set, createdAt }, body, config) =>
     createSighting(set.id, { ...body, loggedAt: createdAt }, config),
 };
 
-class PhotoRefusedError extends Error {
-  name = 'PhotoRefusedError';
-
-  constructor(photoIndex, reason) {
-    super(`Photo ${photoIndex + 1}: ${reason}`);
-  }
-}
-
-/** True when sending the same draft again would fail in the same way. */
-function isRefusal(error) {
-  if (error instanceof ApiError) {
-    return REFUSAL_STATUSES.includes(error.status) && !TRANSPORT_ERROR_CODES.includes(error.code);
-  }
-  return error instanceof PhotoRefusedError;
-}
-
-async function uploadPhotoFile({ fileName, mimeType }, index, { files, getRequestConfig }) {
-  // A missing file would look like a network failure, and be retried forever.
-  if (!(await files.listDraftPhotos()).includes(fileName)) {
-    throw new PhotoRefusedError(index, MISSING_FILE_MESSAGE);
-  }
-  try {
-    return await uploadPhoto(await files.createUploadPart(fileName, mimeType), getRequestConfig());
-  } catch (error) {
-    throw isRefusal(error) ? new PhotoRefusedError(index, error.message) : error;
-  }
-}
-
-/** Uploads the photos that have no key, in order, and stores each key as soon as it is known. */
-async function uploadMissingPhotos(clientId, context) {
-  const { store } = context;
-  for (const [index, photo] of store.getDraft(clientId).photos.entries()) {
-    if (!photo.key) {
-      const key = await uploadPhotoFile(photo, index, context);
-      const draft = store.getDraft(clientId);
-      const photos = draft.photos.map((other) => (other === photo ? { ...photo, key } : other));
-      await store.writeDraft({ ...draft, photos });
-    }
-  }
-}
-
-async function submitDraft(clientId, context) {
-  const { store, getRequestConfig } = context;
-  await uploadMissingPhotos(clientId, context);
-  // Stored before the request, because the server may commit it even if no reply arrives.
-  const draft = await store.writeDraft({ ...store.getDraft(clientId), wasSubmitted: true });
-  const photos = draft.photos.map((photo) => photo.key);
-  const body = { ...draft.fields, clientId, revision: draft.revision, photos };
+async function sendUnconfirmedRevision(draft, { getRequestConfig }) {
+  const { revision, values } = draft.unconfirmed;
+  const body = { ...buildRequestBody(draft.original, values), clientId: draft.clientId, revision };
   const set = await SUBMITTERS[draft.type](draft, body, getRequestConfig());
   if (!set?.id) {
     throw new Error(`The reply to a draft is not a set (type=${draft.type})`);
@@ -76,12 +36,39 @@ async function submitDraft(clientId, context) {
   return set;
 }
 
-/** Clears the keys named in `fields`. A photo that was deleted and has no local file is dropped. */
-function clearUnknownKeys(draft, fields) {
-  const photos = draft.photos
-    .map((photo, index) => (fields[`photos.${index}`] ? { ...photo, key: null } : photo))
-    .filter((photo) => photo.key || photo.fileName);
-  return { ...draft, photos };
+/**
+ * Repeats an earlier revision whose reply never came. The current revision's changes are then
+ * measured from values that the server is known to have taken.
+ */
+async function confirmEarlierRevision(clientId, context) {
+  const draft = context.store.getDraft(clientId);
+  const { type, original, revision, unconfirmed } = draft;
+  // A later revision of a sighting replaces it whole.
+  if (!unconfirmed || unconfirmed.revision === revision || type === 'sighting') {
+    return;
+  }
+  const set = await sendUnconfirmedRevision(draft, context).catch((error) => {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+  });
+  const confirmed = set &&
+    !set.isKnownLink && {
+      set: draft.set ?? summarizeSet(set),
+      original: { ...original, ...unconfirmed.values },
+    };
+  await context.store.writeDraft({ ...draft, ...confirmed, unconfirmed: null });
+}
+
+async function submitDraft(clientId, context) {
+  const { store } = context;
+  await uploadMissingPhotos(clientId, context);
+  const draft = store.getDraft(clientId);
+  const values = { ...draft.fields, photos: draft.photos.map((photo) => photo.key) };
+  const unconfirmed = { revision: draft.revision, values };
+  // Stored before the request, because the server may commit it even if no reply arrives.
+  const submittedDraft = await store.writeDraft({ ...draft, unconfirmed, wasSubmitted: true });
+  return sendUnconfirmedRevision(submittedDraft, context);
 }
 
 async function submitWithValidKeys(clientId, context) {
@@ -97,10 +84,32 @@ async function submitWithValidKeys(clientId, context) {
   }
 }
 
+/** The server stores nothing for a link that it knows, so the notes and photos go to that set. */
+async function addToKnownSet(clientId, set, context) {
+  const draft = context.store.getDraft(clientId);
+  const { date, notes } = draft.fields;
+  if (!notes && draft.photos.length === 0) {
+    return set;
+  }
+  const sighting = { type: 'sighting', set: summarizeSet(set), fields: { date, notes } };
+  await context.store.writeDraft({ ...draft, ...sighting });
+  return { ...(await submitWithValidKeys(clientId, context)), isKnownLink: true };
+}
+
+async function submitAllRevisions(clientId, context) {
+  await confirmEarlierRevision(clientId, context);
+  const set = await submitWithValidKeys(clientId, context);
+  return set.isKnownLink ? addToKnownSet(clientId, set, context) : set;
+}
+
+function createRefusal(draft, { code, message, fields = {}, conflicts }) {
+  return { code, message, fields, conflicts: conflicts && readConflicts(draft, conflicts) };
+}
+
 /**
  * Makes one attempt to submit or withdraw the stored draft `clientId`. Resolves to `{status}`:
- * 'uploaded' with the `set`, 'refused' with the `refusal`, or 'withdrawn'. Rejects on a failure
- * that is transient. `context` is `{store, files, getRequestConfig}`.
+ * 'uploaded' with the `set`, 'refused' with the refused `draft`, or 'withdrawn'. Rejects on a
+ * failure that is transient. `context` is `{store, files, getRequestConfig}`.
  */
 export async function uploadDraft(clientId, context) {
   const { store, getRequestConfig } = context;
@@ -110,16 +119,16 @@ export async function uploadDraft(clientId, context) {
     if (isDiscarded) {
       await withdrawSubmission(clientId, getRequestConfig());
     } else {
-      result = { status: 'uploaded', set: await submitWithValidKeys(clientId, context) };
+      result = { status: 'uploaded', set: await submitAllRevisions(clientId, context) };
     }
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;
     }
     if (!isDiscarded && error.code !== 'withdrawn') {
-      const refusal = { message: error.message, fields: error.fields ?? {} };
-      await store.writeDraft({ ...store.getDraft(clientId), refusal });
-      return { status: 'refused', refusal };
+      const draft = store.getDraft(clientId);
+      const refusedDraft = { ...draft, refusal: createRefusal(draft, error), unconfirmed: null };
+      return { status: 'refused', draft: await store.writeDraft(refusedDraft) };
     }
   }
   await store.removeDraft(clientId);
