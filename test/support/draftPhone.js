@@ -1,4 +1,8 @@
 import assert from 'node:assert/strict';
+import {
+  applyValuesToDraft,
+  convertDraftToValues,
+} from '../../app/components/finds/findFormValues.js';
 import { configureApiClient } from '../../app/service/apiClient.js';
 import { createDraft } from '../../app/service/drafts/draft.js';
 import { createDraftQueue } from '../../app/service/drafts/draftQueue.js';
@@ -13,6 +17,7 @@ const FIND_FIELDS = { kind: 'bought', title: 'Wood-grain TV', location: CHICAGO_
 function createMemoryFiles(pickedFiles, draftFiles) {
   return {
     readBytes: async (uri) => pickedFiles.get(uri),
+    listPickerCopies: async () => [...pickedFiles.keys()],
     deletePickedFiles: async (uris) => uris.forEach((uri) => pickedFiles.delete(uri)),
     saveDraftPhoto: async (name, bytes) => draftFiles.set(name, bytes),
     createUploadPart: async (name, type) => new File([draftFiles.get(name)], name, { type }),
@@ -83,16 +88,39 @@ export async function startDraftPhone(server, user) {
       phone.launchApp();
     },
 
-    importPhotos(clientId, buffers) {
+    async importPhotos(clientId, buffers) {
+      await phone.queue.waitUntilLoaded();
       buffers.forEach((bytes, index) => pickedFiles.set(`picked-${index}`, new Uint8Array(bytes)));
-      return phone.queue.importPhotos({ clientId, uris: [...pickedFiles.keys()], limit: 10 });
+      const photos = [];
+      const failureMessages = await phone.queue.importPhotos({
+        clientId,
+        uris: [...pickedFiles.keys()],
+        limit: 10,
+        onPhoto: (photo) => photos.push(photo),
+      });
+      return { photos, failureMessages };
+    },
+
+    async createPhotos({ clientId }, widths) {
+      const buffers = await Promise.all(widths.map((width) => createPhoto({ width })));
+      return (await phone.importPhotos(clientId, buffers)).photos;
+    },
+
+    createDraft: (options) => createDraft({ userId: user.id, ...options }),
+
+    /** Saves `draft` as the form does, with `enteredValues` and one more photo per width. */
+    async submitForm(draft, { photoWidths = [], ...enteredValues }) {
+      const values = { ...convertDraftToValues(draft, 'US'), ...enteredValues };
+      const photos = [...values.photos, ...(await phone.createPhotos(draft, photoWidths))];
+      const editedDraft = applyValuesToDraft(draft, { ...values, photos });
+      await phone.queue.saveDraft(editedDraft);
+      return editedDraft;
     },
 
     /** Saves a bought find, unless `type` and `set` say otherwise, with a photo per width. */
     async saveDraft({ type = 'find', set, fields, photoWidths = [] } = {}) {
       const draft = createDraft({ type, set, userId: user.id });
-      const buffers = await Promise.all(photoWidths.map((width) => createPhoto({ width })));
-      draft.photos.push(...(await phone.importPhotos(draft.clientId, buffers)).photos);
+      draft.photos.push(...(await phone.createPhotos(draft, photoWidths)));
       Object.assign(draft.fields, type === 'find' && FIND_FIELDS, fields);
       await phone.queue.saveDraft(draft);
       return draft;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { buffer as readBody } from 'node:stream/consumers';
+import { setTimeout as delay } from 'node:timers/promises';
 
 /** The points at which a connection can be cut. After the last two, the server has committed. */
 export const CUT_POINTS = ['before-request', 'mid-request', 'before-reply', 'mid-reply'];
@@ -9,9 +10,11 @@ function sendHalfAndCut(stream, body) {
   stream.write(body.subarray(0, body.length / 2), () => stream.destroy());
 }
 
-async function forwardRequest({ targetUrl, request, response, cutPoint }) {
+async function forwardRequest({ targetUrl, request, response, cutPoint, delayMs }) {
   const { method, headers, url } = request;
   const requestBody = await readBody(request);
+  // A delayed request still arrives after its client has given up.
+  await delay(delayMs);
   if (cutPoint === 'before-request') {
     response.destroy();
     return;
@@ -36,14 +39,14 @@ async function forwardRequest({ targetUrl, request, response, cutPoint }) {
 
 /**
  * Starts a proxy to `targetUrl` that records each request in `requests`, as "POST /media". Each
- * request takes the next entry of `cutPoints`; without one, or with null, it passes untouched.
+ * request takes the next entry of `cutPoints` and of `delaysMs`. Without any, it passes untouched.
  */
 export async function startFaultProxy(targetUrl) {
-  const proxy = { requests: [], cutPoints: [] };
+  const proxy = { requests: [], cutPoints: [], delaysMs: [] };
   const server = http.createServer((request, response) => {
     proxy.requests.push(`${request.method} ${request.url}`);
-    const cutPoint = proxy.cutPoints.shift();
-    forwardRequest({ targetUrl, request, response, cutPoint }).catch(() => response.destroy());
+    const fault = { cutPoint: proxy.cutPoints.shift(), delayMs: proxy.delaysMs.shift() };
+    forwardRequest({ targetUrl, request, response, ...fault }).catch(() => response.destroy());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -77,7 +77,7 @@ describeWithPhone('storage', () => {
     await assert.rejects(phone.saveDraft(), /Disk full/);
   });
 
-  test('a launch deletes the photos of a form that was never saved', async () => {
+  test('a launch deletes the photos that no draft or form has', async () => {
     const draft = await phone.saveDraft({ photoWidths: [60] });
     await phone.importPhotos('unsaved', [await createPhoto()]);
 
@@ -87,34 +87,7 @@ describeWithPhone('storage', () => {
     assert.deepEqual([...phone.draftFiles.keys()], [draft.photos[0].fileName]);
   });
 
-  test('a record in the version 1 format uploads', async () => {
-    const record = {
-      version: 1,
-      clientId: 'abc',
-      userId: user.id,
-      type: 'find',
-      set: null,
-      createdAt: '2026-03-14T06:30:00.000Z',
-      revision: 1,
-      fields: { kind: 'spotted', title: 'TV', date: '2026-03-13', location: CHICAGO_POSTAL_CODE },
-      model: null,
-      photos: [{ fileName: 'abc-1.jpg', mimeType: 'image/jpeg', key: null }],
-      wasSubmitted: false,
-      isDiscarded: false,
-      refusal: null,
-    };
-    phone.killApp();
-    await phone.storage.setItem('draft:abc', JSON.stringify(record));
-    phone.draftFiles.set('abc-1.jpg', await createPhoto());
-
-    phone.launchApp();
-    await phone.drainQueue();
-
-    const set = await readOnlySet();
-    assert.deepEqual([set.ownFind.date, set.photos.length], ['2026-03-13', 1]);
-  });
-
-  for (const json of ['{"version": 2}', '{"version": 1, "cli']) {
+  for (const json of ['{"version": 3}', '{"version": 1, "cli']) {
     test(`the unreadable record ${json} keeps its photos and blocks nothing`, async () => {
       const draft = await phone.saveDraft();
       await phone.storage.setItem('draft:other', json);
@@ -242,7 +215,7 @@ describeWithPhone('refusals', () => {
     const draft = await phone.saveDraft({ photoWidths: [60, 70] });
     phone.draftFiles.delete(draft.photos[1].fileName);
 
-    const { refusal } = await phone.attemptUpload(draft);
+    const { refusal } = (await phone.attemptUpload(draft)).draft;
 
     assert.match(refusal.message, /^Photo 2: It is no longer on this phone/);
   });
@@ -251,7 +224,7 @@ describeWithPhone('refusals', () => {
     const draft = await phone.saveDraft({ photoWidths: [60] });
     phone.draftFiles.set(draft.photos[0].fileName, Buffer.from('not an image'));
 
-    const { refusal } = await phone.attemptUpload(draft);
+    const { refusal } = (await phone.attemptUpload(draft)).draft;
 
     assert.match(refusal.message, /^Photo 1: Photos must be JPEG/);
   });
@@ -309,7 +282,7 @@ describeWithPhone('editing and discarding', () => {
   test('a draft that was never sent is discarded without a request', async () => {
     const draft = await phone.saveDraft({ photoWidths: [60] });
 
-    await phone.queue.discardDraft(draft.clientId);
+    await phone.queue.discardDraft(draft);
 
     assert.equal(await phone.hasNoDraftData(), true);
   });
@@ -327,7 +300,7 @@ describeWithPhone('editing and discarding', () => {
   test('a discard after a lost reply deletes the set, even after a restart', async () => {
     const { draft } = await saveAndLoseReply();
 
-    await phone.queue.discardDraft(draft.clientId);
+    await phone.queue.discardDraft(draft);
     assert.deepEqual(phone.queue.getSnapshot(), []);
     phone.restartApp();
     await phone.drainQueue();
