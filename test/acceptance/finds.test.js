@@ -20,8 +20,11 @@ import {
   WITH_GPS,
   addPhotos,
   chooseOwnerAction,
+  getDraftsBanner,
   openCollection,
   openLogFind,
+  saveFind,
+  waitForText,
 } from './support/findForm.js';
 import { goOffline, goOnline, restartApp } from './support/phone.js';
 import { openSignedInPhone, submitSignIn } from './support/signIn.js';
@@ -29,23 +32,10 @@ import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
 
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-function getDraftsBanner(page) {
-  return page.getByRole('button', { name: '1 draft on this phone' });
-}
-
 async function readOnlyFind(user) {
   const setIds = await listLoggedSetIds(app.server, user);
   assert.equal(setIds.length, 1);
   return readSet(user, setIds[0]);
-}
-
-async function saveFind(page) {
-  await pressButton(page, 'Save find');
-  await page.getByTestId('set-summary').waitFor();
 }
 
 async function saveOfflineDraft(page, { title, postalCode }) {
@@ -158,7 +148,7 @@ test('a refused location permission is explained, and a typed place still saves'
 
   await chooseOption(page, 'My location');
 
-  await waitForText(page, 'Location access is off');
+  await waitForText(page, 'Location is off');
   await getButton(page, 'Open Settings').waitFor();
   await getTextbox(page, 'Postal code').fill('60614');
   await saveFind(page);
@@ -241,7 +231,7 @@ test('a guest signs in to report a find gone', async () => {
 });
 
 test('a set is added to the collection with its price', async () => {
-  const set = await logFind(await app.server.signUp());
+  const set = await logFind(await app.server.signUp(), { kind: 'bought' });
   const { page } = await openSignedInPhone(app);
   await page.goto(`/sets/${set.id}`);
 

@@ -27,3 +27,19 @@ export async function chooseOwnerAction(page, name) {
   await pressButton(page, 'Manage');
   await pressButton(page, name);
 }
+
+export function waitForText(scope, text) {
+  return scope.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export function getDraftsBanner(page) {
+  return page.getByRole('button', { name: '1 draft on this phone' });
+}
+
+/** Saves a new find, and returns its id once Set Detail shows it. */
+export async function saveFind(page) {
+  await pressButton(page, 'Save find');
+  await page.getByTestId('set-summary').waitFor();
+  await page.waitForURL('/sets/*');
+  return /sets\/(\d+)/.exec(page.url())[1];
+}

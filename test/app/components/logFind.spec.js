@@ -96,6 +96,83 @@ test('a GPS fix that fails while saving asks for a typed place', async () => {
   expect(await screen.findByText(/^Enter a postal code/)).toBeOnTheScreen();
 });
 
+test('a failed update of the position keeps the earlier one', async () => {
+  const location = createSlowLocation();
+  const { postFind } = await openForm({ location });
+  location.resolveFix({ status: 'located', ...POSITION });
+  await screen.findByLabelText('Update to where I am now');
+  await pressButton('Update to where I am now');
+
+  location.resolveFix({ status: 'unavailable' });
+  await screen.findByText(/^We couldn't find your location/);
+  await pressButton('Save find');
+  await screen.findByText(/^Saved as a draft/);
+
+  expect(JSON.parse(postFind.mock.calls[0][0].data).location).toEqual(POSITION);
+});
+
+test('Curb starts as Free', async () => {
+  await openForm();
+
+  await pressButton('Curb');
+
+  expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('Free');
+});
+
+test('another venue takes back the Free that Curb filled in', async () => {
+  await openForm();
+  await pressButton('Curb');
+
+  await pressButton('Shop');
+
+  expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('');
+});
+
+test('Curb keeps a typed price', async () => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText('Asking price'), '20');
+
+  await pressButton('Curb');
+
+  expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('20');
+});
+
+test("Online asks for a town instead of using the phone's position", async () => {
+  const location = createSlowLocation();
+  await openForm({ location });
+  location.resolveFix({ status: 'located', ...POSITION });
+
+  await pressButton('Online');
+  await pressButton('Save find');
+
+  expect(await screen.findByText(/^Enter a town/)).toBeOnTheScreen();
+});
+
+test('Paste takes nothing from a clipboard without a link', async () => {
+  const { device } = await openForm();
+  device.clipboard.readText.mockResolvedValue('my password');
+  await pressButton('Online');
+
+  await pressButton('Paste');
+
+  expect(screen.getByText(/^There's no link to paste/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Link')).toHaveDisplayValue('');
+});
+
+test('the form is stored before the camera opens', async () => {
+  const { device } = await openForm();
+  const setItem = jest.spyOn(device.storage, 'setItem');
+  let storedForm;
+  device.photos.takeWithCamera.mockImplementation(() => {
+    storedForm = JSON.parse(setItem.mock.lastCall[1]).form;
+    return { status: 'cancelled', uris: [] };
+  });
+
+  await pressButton('Take photo');
+
+  expect(storedForm).toMatchObject({ isCameraOpen: true, values: { title: 'Old TV' } });
+});
+
 test('a full disk is reported, and the input stays', async () => {
   const { device } = await openForm();
   jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
