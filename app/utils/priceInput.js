@@ -9,7 +9,6 @@ import {
   parseTypedPrice,
 } from '@scanline-scout/common/money.js';
 
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
 const SHARED_CURRENCY_REGIONS = {
   AUD: 'Australia',
   EUR: 'Euro area',
@@ -17,44 +16,12 @@ const SHARED_CURRENCY_REGIONS = {
   NZD: 'New Zealand',
   USD: 'United States',
 };
-// The first currency of a symbol applies unless one of the others is already selected.
-const CURRENCIES_BY_SYMBOL = {
-  $: ['USD', 'ARS', 'AUD', 'BRL', 'CAD', 'CLP', 'COP', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD'],
-  US$: ['USD'],
-  C$: ['CAD'],
-  CA$: ['CAD'],
-  A$: ['AUD'],
-  AU$: ['AUD'],
-  NZ$: ['NZD'],
-  HK$: ['HKD'],
-  NT$: ['TWD'],
-  R$: ['BRL'],
-  '€': ['EUR'],
-  '£': ['GBP'],
-  '¥': ['JPY', 'CNY'],
-  '₩': ['KRW'],
-  '₹': ['INR'],
-};
 
 export const FREE_PRICE_TEXT = 'Free';
-
-export const CURRENCIES = [
-  ...new Set([...COMMON_CURRENCIES, ...COUNTRY_CODES.map(getCountryCurrency).sort()]),
-];
 
 export function describeCurrencyRegion(currency) {
   const countries = COUNTRY_CODES.filter((country) => getCountryCurrency(country) === currency);
   return SHARED_CURRENCY_REGIONS[currency] ?? countries.map(getCountryName).join(', ');
-}
-
-/** Returns the currency that a typed price names by symbol or code, else `selectedCurrency`. */
-export function detectCurrency(text, selectedCurrency) {
-  const symbolOrCode = text.toUpperCase().replace(/[\d\s.,'’-]/g, '');
-  if (CURRENCIES.includes(symbolOrCode)) {
-    return symbolOrCode;
-  }
-  const candidates = CURRENCIES_BY_SYMBOL[symbolOrCode] ?? [selectedCurrency];
-  return candidates.includes(selectedCurrency) ? selectedCurrency : candidates[0];
 }
 
 /** Returns the minor units of a typed amount or of "free", and null for any other text. */

@@ -15,7 +15,8 @@ const DateField = () => {
   const date = field.value;
   const today = getToday();
   const yesterday = getPreviousDay(today);
-  const isOtherDay = date !== today && date !== yesterday;
+  // An imported set may have no date.
+  const isOtherDay = ![today, yesterday, null].includes(date);
   const choices = new Map([
     [today, { label: 'Today' }],
     [yesterday, { label: 'Yesterday' }],
@@ -33,7 +34,7 @@ const DateField = () => {
       />
       <DateSheet
         isVisible={isSheetOpen}
-        date={date}
+        date={date ?? today}
         today={today}
         onChange={field.onChange}
         onClose={() => setIsSheetOpen(false)}

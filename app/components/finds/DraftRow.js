@@ -34,7 +34,7 @@ const DraftRow = ({ item }) => {
   const { name, category, date, photos } = describeDraft(draft);
   const [coverSource] = usePhotoSources(photos);
   const photoCount = photos.length > 0 && formatCount(photos.length, 'photo');
-  const details = [category, formatCalendarDate(date), photoCount].filter(Boolean);
+  const details = [category, date && formatCalendarDate(date), photoCount].filter(Boolean);
   const needsDecision = refusal?.conflicts || isPurchaseOfDeletedSet(draft);
 
   const handleDiscard = async () => {

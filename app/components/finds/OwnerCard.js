@@ -22,12 +22,13 @@ import { useOwnerActions } from './useOwnerActions.js';
 function listFacts({ ownFind, collectionItem, ownSale, visibility }) {
   // The offline cache omits `location`.
   const location = ownFind?.location;
+  const purchase = collectionItem && formatPurchase(collectionItem);
   return [
     collectionItem && {
       icon: 'albums-outline',
       tone: 'purple',
-      title: formatPurchase(collectionItem),
-      detail: 'In your collection. The price is private.',
+      title: purchase ?? 'In your collection',
+      detail: purchase && 'In your collection. The price is private.',
     },
     ownSale && { icon: 'cash-outline', title: `You sold it · ${formatCalendarDate(ownSale.date)}` },
     location && {

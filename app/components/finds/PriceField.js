@@ -1,6 +1,6 @@
+import { detectCurrency } from '@scanline-scout/common/currencies.js';
 import { useController } from 'react-hook-form';
 import { useTheme } from '../../context/ThemeContext.js';
-import { detectCurrency } from '../../utils/priceInput.js';
 import CurrencyButton from '../ui/CurrencyButton.js';
 import Field from '../ui/Field.js';
 

@@ -91,7 +91,7 @@ export function createFindFormSchema(draft, values) {
     }),
     ...(sections.hasPlace && createPlaceKeys(values, sections)),
     ...(sections.hasPurchase && createPurchaseKeys(values)),
-    date: calendarDateField,
+    date: calendarDateField.allow(null),
     notes: notesField,
   }).unknown();
 }

@@ -1,13 +1,13 @@
 import { formatMoney } from '@scanline-scout/common/money.js';
 import { formatCalendarDate } from '../../utils/dates.js';
 
-/** Formats a collection item as "Paid $40 · Mar 13, 2027". */
+/** Formats a collection item as "Paid $40 · Mar 13, 2027". An imported one may have neither part. */
 export function formatPurchase({ pricePaidCents, pricePaidCurrency, acquiredOn }) {
-  const date = formatCalendarDate(acquiredOn);
+  const date = acquiredOn && formatCalendarDate(acquiredOn);
   if (pricePaidCents === null) {
-    return `Acquired ${date}`;
+    return date && `Acquired ${date}`;
   }
-  return pricePaidCents === 0
-    ? `Free · ${date}`
-    : `Paid ${formatMoney(pricePaidCents, pricePaidCurrency)} · ${date}`;
+  const price =
+    pricePaidCents === 0 ? 'Free' : `Paid ${formatMoney(pricePaidCents, pricePaidCurrency)}`;
+  return date ? `${price} · ${date}` : price;
 }

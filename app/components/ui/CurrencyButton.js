@@ -1,6 +1,7 @@
+import { CURRENCIES } from '@scanline-scout/common/currencies.js';
 import { useMemo, useState } from 'react';
 import { useTheme } from '../../context/ThemeContext.js';
-import { CURRENCIES, describeCurrencyRegion } from '../../utils/priceInput.js';
+import { describeCurrencyRegion } from '../../utils/priceInput.js';
 import Icon from './Icon.js';
 import SelectionSheet from './SelectionSheet.js';
 import Text from './Text.js';

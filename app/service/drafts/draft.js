@@ -76,7 +76,7 @@ function readOriginalValues({ type, set, event }) {
     return readFindValues(set);
   }
   if (type === 'entry') {
-    const { date, notes = null, photos = [], sighting = null } = event.data;
+    const { date = null, notes = null, photos = [], sighting = null } = event.data;
     return { date, notes, photos, sighting };
   }
   return type === 'acquisition' && set.collectionItem ? readItemValues(set.collectionItem) : null;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { CURRENCIES, detectCurrency } from '@scanline-scout/common/currencies.js';
 import { parseTypedPrice } from '@scanline-scout/common/money.js';
 import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
 import { newFindSchema } from '@scanline-scout/common/schemas/finds.js';
@@ -11,7 +12,7 @@ import {
   convertDraftToValues,
 } from '../../../app/components/finds/findFormValues.js';
 import { mergeCachedDetail } from '../../../app/components/sets/setDetailQuery.js';
-import { CURRENCIES, detectCurrency, formatPriceInput } from '../../../app/utils/priceInput.js';
+import { formatPriceInput } from '../../../app/utils/priceInput.js';
 import { createDraft } from '../../../app/service/drafts/draft.js';
 import { createSet, createSetDetail } from '../support/sets.js';
 

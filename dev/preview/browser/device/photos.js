@@ -1,21 +1,8 @@
 import { MAX_PHOTO_SIDE_PX } from '@scanline-scout/common/limits.js';
+import { chooseFiles } from './chooseFiles.js';
 
 const JPEG_QUALITY = 0.8;
-
-function chooseFiles(inputProperties) {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    accept: 'image/jpeg,image/png,image/webp,image/heic,.heic',
-    hidden: true,
-    ...inputProperties,
-  });
-  document.body.append(input);
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve([...input.files]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  }).finally(() => input.remove());
-}
+const ACCEPTED_TYPES = 'image/jpeg,image/png,image/webp,image/heic,.heic';
 
 /** Like the phone's picker, returns a small or undecodable `file` untouched, metadata included. */
 async function downscalePhoto(file) {
@@ -35,7 +22,7 @@ async function downscalePhoto(file) {
 }
 
 async function pickPhotos(limit, inputProperties) {
-  const chosenFiles = await chooseFiles(inputProperties);
+  const chosenFiles = await chooseFiles({ accept: ACCEPTED_TYPES, ...inputProperties });
   const blobs = await Promise.all(chosenFiles.slice(0, limit).map(downscalePhoto));
   const uris = blobs.map((blob) => URL.createObjectURL(blob));
   return { status: uris.length > 0 ? 'picked' : 'cancelled', uris };
