@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { canKeepBoth, resolveConflicts } from '../../service/drafts/conflicts.js';
 import { summarizeModel } from '../../service/drafts/draft.js';
-import { fetchModel } from '../../service/models.js';
+import { getModelQueryOptions } from '../../service/models.js';
 import FormScreen from '../ui/FormScreen.js';
 import Notice from '../ui/Notice.js';
 import ConflictCard from './ConflictCard.js';
@@ -19,8 +19,7 @@ const ConflictForm = ({ draft, onSaved }) => {
   const [choices, setChoices] = useState({});
   const { modelId } = draft.refusal.conflicts;
   const { data: savedModel } = useQuery({
-    queryKey: ['model', modelId],
-    queryFn: ({ signal }) => fetchModel(modelId, { signal }),
+    ...getModelQueryOptions(modelId),
     select: summarizeModel,
     enabled: Boolean(modelId),
   });

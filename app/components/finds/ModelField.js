@@ -3,13 +3,14 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { summarizeModel } from '../../service/drafts/draft.js';
-import { searchModels } from '../../service/models.js';
+import ModelGuess from '../catalog/ModelGuess.js';
+import { useModelSearch } from '../catalog/useModelSearch.js';
 import Chip from '../ui/Chip.js';
 import FormField from '../ui/FormField.js';
 import Text from '../ui/Text.js';
 import SuggestionStrip from './SuggestionStrip.js';
-import { useSuggestions } from './useSuggestions.js';
 
+const MIN_SEARCH_LENGTH = 2;
 // Up to this many words are a search for the model. More are a description, which is kept.
 const MAX_SEARCH_WORD_COUNT = 3;
 
@@ -20,10 +21,9 @@ const ModelField = () => {
   const { field: modelField } = useController({ name: 'model' });
   const title = useWatch({ name: 'title' });
   const model = modelField.value;
-  const suggestions = useSuggestions({
-    queryKey: ['models', 'suggestions'],
-    text: model ? '' : title,
-    search: (query, { signal }) => searchModels({ query, signal }),
+  const { models, nearMatches, guess } = useModelSearch({
+    text: title,
+    isEnabled: !model && title.trim().length >= MIN_SEARCH_LENGTH,
   });
 
   const handleSelect = (selectedModel) => {
@@ -47,11 +47,12 @@ const ModelField = () => {
         maxLength={MAX_TITLE_LENGTH}
       />
       <SuggestionStrip
-        suggestions={suggestions.map(summarizeModel)}
+        suggestions={[...models, ...nearMatches].map(summarizeModel)}
         icon="link"
         getLabel={(suggestion) => suggestion.name}
         onSelect={handleSelect}
       />
+      {guess && <ModelGuess guess={guess} />}
       {model && (
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
           <Text variant="small" color="secondary">
