@@ -31,8 +31,7 @@ const LogFindScreen = ({ route: { params } }) => {
       </Screen>
     );
   }
-  // A link that arrives over an open form replaces it, and that form stays among the drafts.
-  return <DraftEditor key={params?.sharedText ?? params?.clientId} user={user} params={params} />;
+  return <DraftEditor user={user} params={params} />;
 };
 
 export default LogFindScreen;
