@@ -3,8 +3,8 @@ import { useDevice } from '../context/DeviceContext.js';
 import { getErrorMessage } from '../service/apiClient.js';
 
 const FAILURE_MESSAGES = {
-  denied: 'Location is off for Scanline Scout. Turn it on, or enter a postal code.',
-  unavailable: "We couldn't find your location. Try again, or enter a postal code.",
+  denied: 'Location is off for Scanline Scout. Turn it on, or enter a place.',
+  unavailable: "We couldn't find your location. Try again, or enter a place.",
 };
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { logFind, readSet } from '../support/finds.js';
+import { logFind, readSet, uploadPhotos } from '../support/finds.js';
 import { fileReport, resolveReport } from '../support/moderation.js';
 import { chooseOption, getButton, getTextbox, pressButton } from './support/controls.js';
 import { openCollection, openLogFind, saveFind, waitForText } from './support/findForm.js';
@@ -92,10 +92,10 @@ test('a private set with no place asks for one before it is published', async ()
   assert.equal(await readPublicStatus(id), 200);
 });
 
-test('a set that a moderator hid tells its owner that it is no longer public', async () => {
+test('a hidden set tells its owner that it is no longer public, and keeps its photo', async () => {
   const { page, user } = await openSignedInPhone(app);
-  const { id } = await logFind(await app.server.signUp());
-  await user.put(`/collection/${id}`, { pricePaidCents: 4000 });
+  const photos = await uploadPhotos(user, 1);
+  const { id } = await logFind(user, { kind: 'bought', pricePaidCents: 4000, photos });
   const moderator = await app.server.signUpModerator();
   await resolveReport(moderator, await fileReport(moderator, 'set', id), 'hide');
 
@@ -103,4 +103,5 @@ test('a set that a moderator hid tells its owner that it is no longer public', a
 
   await waitForText(page, 'This set is no longer public');
   await waitForText(page, 'Paid $40');
+  await page.locator('img[src^="data:image/jpeg"]').first().waitFor({ state: 'attached' });
 });

@@ -30,9 +30,9 @@ function selectDraft(queue, userId, params = {}) {
 }
 
 /** Takes the draft that `params` name through its form, its upload, and any refusal. */
-const DraftEditor = ({ user, params }) => {
+const DraftEditor = ({ userId, params }) => {
   const queue = useDraftQueue();
-  const [draft, setDraft] = useState(() => selectDraft(queue, user.id, params));
+  const [draft, setDraft] = useState(() => selectDraft(queue, userId, params));
   const [savedDraft, setSavedDraft] = useState(null);
 
   const handleRefused = (refusedDraft) => {
@@ -60,7 +60,7 @@ const DraftEditor = ({ user, params }) => {
   if (isPurchaseOfDeletedSet(draft)) {
     return <DeletedSetView draft={draft} onSaved={setSavedDraft} />;
   }
-  return <FindForm draft={draft} homeCountry={user.homeCountry} onSaved={setSavedDraft} />;
+  return <FindForm draft={draft} onSaved={setSavedDraft} />;
 };
 
 export default DraftEditor;

@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
 import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { useConfirm } from '../../context/ConfirmContext.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { selectHomeCountry } from '../../store/filtersSlice.js';
 import FormScreen from '../ui/FormScreen.js';
 import Notice from '../ui/Notice.js';
 import FindFields from './FindFields.js';
@@ -28,11 +30,12 @@ const DELETE_PURCHASE_PROMPT = {
 };
 
 /** Edits `draft`. Saving always stores the draft first, and the queue uploads it. */
-const FindForm = ({ draft, homeCountry, onSaved }) => {
+const FindForm = ({ draft, onSaved }) => {
   const navigation = useNavigation();
   const { crashReports, haptics } = useDevice();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const homeCountry = useSelector(selectHomeCountry);
   const form = useForm({
     defaultValues: draft.form?.values ?? convertDraftToValues(draft, homeCountry),
     resolver: (values, ...rest) =>

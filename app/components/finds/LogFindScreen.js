@@ -31,7 +31,7 @@ const LogFindScreen = ({ route: { params } }) => {
       </Screen>
     );
   }
-  return <DraftEditor user={user} params={params} />;
+  return <DraftEditor userId={user.id} params={params} />;
 };
 
 export default LogFindScreen;

@@ -30,6 +30,11 @@ function listFacts({ ownFind, collectionItem, ownSale, visibility }) {
       title: purchase ?? 'In your collection',
       detail: purchase && 'In your collection. The price is private.',
     },
+    ...(collectionItem?.otherPurchases ?? []).map((item) => ({
+      icon: 'albums-outline',
+      title: formatPurchase(item) ?? 'Another purchase',
+      detail: 'From a duplicate that was merged into this set.',
+    })),
     ownSale && { icon: 'cash-outline', title: `You sold it · ${formatCalendarDate(ownSale.date)}` },
     location && {
       icon: 'lock-closed-outline',
@@ -78,8 +83,8 @@ const OwnerCard = ({ set, onOpenForm }) => {
         />
       }
     >
-      {listFacts(set).map((fact) => (
-        <SetFact key={fact.icon} {...fact} />
+      {listFacts(set).map((fact, index) => (
+        <SetFact key={index} {...fact} />
       ))}
       {details.length > 0 && (
         <View style={tw`flex-row flex-wrap gap-2`}>
@@ -99,9 +104,9 @@ const OwnerCard = ({ set, onOpenForm }) => {
           ))}
         </View>
       )}
-      {(collectionItem || isBoughtFind) && set.visibility !== 'hidden' && (
-        <SetPrivacySwitch set={set} onOpenForm={onOpenForm} />
-      )}
+      {(collectionItem || isBoughtFind) &&
+        set.visibility !== 'hidden' &&
+        !collectionItem?.isRejected && <SetPrivacySwitch set={set} onOpenForm={onOpenForm} />}
       <ActionSheet
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

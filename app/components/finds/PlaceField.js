@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
+import { useHasPostalCodes } from '../../service/places.js';
 import DeviceNotice from '../ui/DeviceNotice.js';
 import FieldFrame from '../ui/FieldFrame.js';
 import ChoiceField from './ChoiceField.js';
@@ -21,6 +22,7 @@ const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
   const { location } = useDevice();
   const form = useFormContext();
   const { field } = useController({ name: 'placeMode' });
+  const hasPostalCodes = useHasPostalCodes(useWatch({ name: 'country' }));
   const { locateDevice, isLocating, notice, clearNotice } = useLocateDevice(({ lat, lng }) =>
     form.setValue('position', { lat, lng }, { shouldDirty: Boolean(form.getValues('position')) }),
   );
@@ -62,14 +64,20 @@ const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
     };
   }, [pendingFixRef]);
 
+  useEffect(() => {
+    if (!hasPostalCodes && field.value === 'postalCode' && !form.getValues('postalCode')) {
+      form.setValue('placeMode', 'town');
+    }
+  }, [field.value, form, hasPostalCodes]);
+
+  const choices = new Map(PLACE_MODE_CHOICES);
+  if (!hasPostalCodes && field.value !== 'postalCode') {
+    choices.delete('postalCode');
+  }
+
   return (
     <FieldFrame label={label} icon="location-outline">
-      <ChoiceField
-        name="placeMode"
-        label={label}
-        choices={PLACE_MODE_CHOICES}
-        onChange={handleModeChange}
-      />
+      <ChoiceField name="placeMode" label={label} choices={choices} onChange={handleModeChange} />
       <DeviceNotice {...notice} />
       {field.value === 'gps' && <GpsPlace isLocating={isLocating} onRefresh={requestPosition} />}
       {field.value === 'postalCode' && <PostalCodePlace />}

@@ -1,7 +1,7 @@
 import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
 import { useQuery } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
-import { fetchPostalCodePlace } from '../../service/places.js';
+import { getPostalCodeQueryOptions } from '../../service/places.js';
 import PostalCodeField from '../ui/PostalCodeField.js';
 import PlaceStatus from './PlaceStatus.js';
 import TypedPlaceRow from './TypedPlaceRow.js';
@@ -11,8 +11,7 @@ const PostalCodePlace = () => {
   const country = useWatch({ name: 'country' });
   const postalCode = getPostalKey(field.value, country);
   const { data: place, error } = useQuery({
-    queryKey: ['places', 'postalCode', country, postalCode],
-    queryFn: ({ signal }) => fetchPostalCodePlace({ postalCode, country }, { signal }),
+    ...getPostalCodeQueryOptions({ postalCode, country }),
     enabled: postalCode !== null,
   });
   // Any other failure is not shown, because the code is looked up again on upload.

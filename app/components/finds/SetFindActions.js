@@ -14,6 +14,9 @@ const VISIBILITY_MESSAGES = {
   unlisted: 'This set is no longer public: its find was deleted. Your own records and photos stay.',
 };
 
+const REJECTION_MESSAGE =
+  'Its logger says that you did not take it, so only you see your purchase.';
+
 const SetFindActions = ({ set }) => {
   const { tw } = useTheme();
   const user = useCurrentUser();
@@ -41,7 +44,10 @@ const SetFindActions = ({ set }) => {
         <Notice
           tone="warning"
           icon="eye-off-outline"
-          message={VISIBILITY_MESSAGES[set.visibility]}
+          message={
+            VISIBILITY_MESSAGES[set.visibility] ??
+            (set.collectionItem?.isRejected && REJECTION_MESSAGE)
+          }
         />
       )}
       {isOpenToAll && (

@@ -1,22 +1,18 @@
 import { MAX_QUERY_LENGTH } from '@scanline-scout/common/limits.js';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { searchTowns } from '../../service/places.js';
+import { useTownSuggestions } from '../../service/places.js';
 import Field from '../ui/Field.js';
 import PlaceStatus from './PlaceStatus.js';
 import SuggestionStrip from './SuggestionStrip.js';
 import TypedPlaceRow from './TypedPlaceRow.js';
-import { useSuggestions } from './useSuggestions.js';
+import { describePrecision } from './placeText.js';
 
 const TownPlace = () => {
   const form = useFormContext();
   const { field, fieldState } = useController({ name: 'town' });
   const [country, townCenter] = useWatch({ name: ['country', 'townCenter'] });
-  const suggestions = useSuggestions({
-    queryKey: ['places', 'towns', country],
-    text: townCenter ? '' : field.value,
-    search: (query, { signal }) => searchTowns({ query, country }, { signal }),
-  });
+  const suggestions = useTownSuggestions({ query: townCenter ? '' : field.value, country });
 
   const handleChangeText = (text) => {
     form.setValue('townCenter', null);
@@ -50,7 +46,7 @@ const TownPlace = () => {
         getLabel={(place) => place.locality}
         onSelect={handleSelect}
       />
-      {townCenter && <PlaceStatus title={field.value} />}
+      {townCenter && <PlaceStatus title={field.value} detail={describePrecision('town')} />}
     </>
   );
 };

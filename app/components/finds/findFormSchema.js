@@ -6,8 +6,10 @@ import {
 } from '@scanline-scout/common/schemas/fields.js';
 import {
   PRICE_RANGE_MESSAGE,
+  TITLE_MESSAGE,
   calendarDateField,
   findChangesSchema,
+  itemDetailKeys,
   notesField,
   titleField,
   townField,
@@ -17,7 +19,6 @@ import { getFormSections } from './formSections.js';
 import { parseHours, parseMonth } from './itemDetails.js';
 
 const MAX_NUMBER_TEXT_LENGTH = 30;
-const TITLE_MESSAGE = 'Add a photo, choose a model or describe the set in a few words.';
 
 const numberTextField = Joi.string().trim().max(MAX_NUMBER_TEXT_LENGTH).allow('');
 
@@ -35,7 +36,7 @@ function createPriceField(currency) {
 function createParsedField(name, parseText, formatMessage) {
   return numberTextField.messages({ 'string.max': formatMessage }).custom((text, helpers) => {
     const value = parseText(text);
-    const { error } = findChangesSchema.extract(name).validate(value, VALIDATION_OPTIONS);
+    const { error } = itemDetailKeys[name].validate(value, VALIDATION_OPTIONS);
     const message = value === null ? formatMessage : error?.message;
     return message ? helpers.message(message) : text;
   });
@@ -67,16 +68,14 @@ function createPlaceKeys({ placeMode }, { isPlaceRequired: isRequired }) {
 
 function createPurchaseKeys({ pricePaidCurrency }) {
   return {
+    ...itemDetailKeys,
     pricePaid: createPriceField(pricePaidCurrency),
-    serialNumber: findChangesSchema.extract('serialNumber'),
     manufacturedOn: createParsedField(
       'manufacturedOn',
       parseMonth,
       'Enter a month or a year, like March 1998.',
     ),
-    itemCondition: findChangesSchema.extract('itemCondition'),
     hours: createParsedField('hours', parseHours, 'Enter whole hours, like 12,400.'),
-    repairNotes: findChangesSchema.extract('repairNotes'),
   };
 }
 

@@ -5,7 +5,8 @@
 export function getFormSections({ type, set, entry, original }, { kind, isPrivate }) {
   const isFind = type === 'find' || type === 'edit';
   const isSighting = type === 'sighting' || entry?.type === 'sighting';
-  const isPurchase = type === 'acquisition' || (isFind && kind === 'bought');
+  const isItem = type === 'acquisition' || (type === 'entry' && 'pricePaidCents' in original);
+  const isPurchase = isItem || (isFind && kind === 'bought');
   const isPublicFind = isFind && !(isPurchase && isPrivate);
   return {
     hasKind: isFind,

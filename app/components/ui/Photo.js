@@ -4,6 +4,7 @@ import { Image, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { getPhotoUri } from '../../utils/photoUri.js';
+import HiddenPhoto from './HiddenPhoto.js';
 import Icon from './Icon.js';
 
 /**
@@ -58,6 +59,9 @@ const Photo = ({
           onError={handleError}
           style={tw`absolute inset-0`}
         />
+      )}
+      {hasFailed && uri !== photo && (
+        <HiddenPhoto photoKey={photo} size={size} label={label} resizeMode={resizeMode} />
       )}
     </View>
   );

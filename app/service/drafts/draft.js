@@ -75,6 +75,11 @@ function readOriginalValues({ type, set, event }) {
   if (type === 'edit') {
     return readFindValues(set);
   }
+  // A merge can leave one person with several purchases of a set.
+  const item = set?.collectionItem?.otherPurchases?.find(({ eventId }) => eventId === event?.id);
+  if (item) {
+    return readItemValues(item);
+  }
   if (type === 'entry') {
     const { date = null, notes = null, photos = [], sighting = null } = event.data;
     return { date, notes, photos, sighting };

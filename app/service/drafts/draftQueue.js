@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError, getErrorMessage } from '../apiClient.js';
 import { deletePickerCopies, importPickedPhotos } from './draftPhotos.js';
 import { createDraftStore } from './draftStore.js';
@@ -43,10 +44,12 @@ export function createDraftQueue({ storage, files, onResult, onError }) {
   }
 
   function publishSnapshot() {
-    snapshot = store
+    const items = store
       .listDrafts(session?.userId)
       .filter((draft) => !draft.isDiscarded && !(draft.form && isPaused(draft)))
       .map((draft) => ({ draft, ...getUploadState(draft) }));
+    // Each keystroke in a form is a write, which must not redraw the lists of drafts.
+    snapshot = replaceEqualDeep(snapshot, items);
     subscribers.forEach((subscriber) => subscriber());
   }
 

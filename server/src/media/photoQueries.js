@@ -16,12 +16,15 @@ export async function insertPhoto(transaction, { key, userId, now }) {
     INSERT INTO photos (key, uploaded_by, uploaded_at) VALUES (${key}, ${userId}, ${now})`);
 }
 
-export async function isPhotoVisible(database, key) {
-  const row = await queryFirstRow(
+/** Returns `{isHidden}`, or null. A hidden photo is visible only to its uploader. */
+export function findVisiblePhoto(database, { key, viewerId = null }) {
+  return queryFirstRow(
     database,
-    sql`SELECT FROM photos WHERE key = ${key} AND status IN ('unattached', 'attached')`,
+    sql`
+      SELECT status = 'hidden' AS "isHidden" FROM photos
+      WHERE key = ${key} AND status <> 'released'
+        AND (status <> 'hidden' OR uploaded_by = ${viewerId})`,
   );
-  return row !== null;
 }
 
 /** Returns those of `keys` that were unattached uploads of `userId`. */

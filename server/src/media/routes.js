@@ -7,7 +7,7 @@ import { convertPhoto } from './convertPhoto.js';
 import { ForeignDirectoryError, verifyMediaDirectory } from './mediaDirectory.js';
 import { createMediaUnavailableError } from './mediaErrors.js';
 import { openPhotoFile } from './photoFiles.js';
-import { isPhotoVisible } from './photoQueries.js';
+import { findVisiblePhoto } from './photoQueries.js';
 import { PHOTO_SIZE_NAMES } from './photoSizes.js';
 import { receivePhoto } from './receivePhoto.js';
 import { PHOTO_KEY_PATTERN, storePhoto } from './storePhoto.js';
@@ -54,8 +54,9 @@ export async function registerMediaRoutes(app, services) {
   app.get(
     '/media/:key',
     { config: { access: 'public' }, schema: photoRequestSchema, compress: false },
-    async ({ params: { key }, query: { size } }, reply) => {
-      if (!(await isPhotoVisible(database, key))) {
+    async ({ params: { key }, query: { size }, user }, reply) => {
+      const photo = await findVisiblePhoto(database, { key, viewerId: user?.id });
+      if (!photo) {
         throw createNotFoundError('photo');
       }
       const file = await openPhotoFile(mediaDirectory, key, size).catch((error) => {
@@ -63,7 +64,10 @@ export async function registerMediaRoutes(app, services) {
       });
       return reply
         .type('image/jpeg')
-        .headers({ 'cache-control': PHOTO_CACHE_CONTROL, 'content-length': file.byteLength })
+        .headers({
+          'cache-control': photo.isHidden ? 'private, no-store' : PHOTO_CACHE_CONTROL,
+          'content-length': file.byteLength,
+        })
         .send(file.stream);
     },
   );

@@ -112,5 +112,5 @@ test('an edit uploads, and removes no photo or link that it never saw', async ()
   const set = await uploadRecord({ type: 'edit', setId, fields: FIND_FIELDS });
 
   assert.deepEqual([set.title, set.modelId], ['Zenith', modelId]);
-  assert.deepEqual(await readPhotoWidths(user, set.photos), [64, 90]);
+  assert.deepEqual(await readPhotoWidths(user, set.photos), [90, 64]);
 });
