@@ -8,14 +8,16 @@ export function getFormSections({ type, set, entry, original }, { kind, isPrivat
   const isItem = type === 'acquisition' || (type === 'entry' && 'pricePaidCents' in original);
   const isPurchase = isItem || (isFind && kind === 'bought');
   const isPublicFind = isFind && !(isPurchase && isPrivate);
+  const hasLeftCollection = isFind && set?.isBoughtFind && !set.isInCollection;
   return {
     hasKind: isFind,
     hasSighting: isSighting && (set.isSpottedFind || Boolean(original?.sighting)),
     hasPhotosAndNotes: entry?.type !== 'sale',
     hasTitle: isFind && !set?.isMerged,
     hasOffer: isFind && !isPurchase,
-    hasPrivacy: isPurchase,
-    hasPurchase: isPurchase && !(isFind && set?.hasLeftCollection),
+    // A bought find is published from its own form, which has the place.
+    hasPrivacy: isPurchase && !(isItem && set.isBoughtFind),
+    hasPurchase: isPurchase && !hasLeftCollection,
     hasPlace: isSighting || isPublicFind,
     // An edit from the offline cache has no `location`, and the server keeps its own.
     isPlaceRequired:

@@ -30,7 +30,7 @@ export function summarizeSet(set) {
     title,
     isSpottedFind: isSpottedFind(set),
     isInCollection: Boolean(collectionItem),
-    hasLeftCollection: ownFind?.kind === 'bought' && !collectionItem,
+    isBoughtFind: ownFind?.kind === 'bought',
     isMerged: Boolean(ownFind?.isMerged),
     hasPlace: Boolean(ownFind?.location ?? ownFind?.locality) || !ownFind?.isPrivate,
   };

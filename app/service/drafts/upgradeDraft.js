@@ -9,7 +9,7 @@ export function upgradeVersion1Draft({ fields: { currency, ...fields }, ...draft
   return {
     ...draft,
     version: 2,
-    set: draft.set && { ...draft.set, hasPlace: true },
+    set: draft.set && { ...draft.set, isBoughtFind: draft.set.hasLeftCollection, hasPlace: true },
     entry: null,
     original: isEdit ? { photos: savedPhotos.map((photo) => photo.key) } : null,
     fields: { ...fields, pricePaidCurrency: currency },

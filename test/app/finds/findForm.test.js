@@ -11,7 +11,7 @@ import {
   applyValuesToDraft,
   convertDraftToValues,
 } from '../../../app/components/finds/findFormValues.js';
-import { mergeCachedDetail } from '../../../app/components/sets/setDetailQuery.js';
+import { mergeSet } from '../../../app/service/setCache.js';
 import { formatPriceInput } from '../../../app/utils/priceInput.js';
 import { createDraft } from '../../../app/service/drafts/draft.js';
 import { createSet, createSetDetail } from '../support/sets.js';
@@ -197,7 +197,7 @@ describe('editing a cached find', () => {
   });
 
   test('a model that was linked after the detail was cached stays linked', () => {
-    const set = mergeCachedDetail(createSet({ modelId: '7', modelNumber: 'KV-1' }), cachedDetail);
+    const set = mergeSet(cachedDetail, createSet({ modelId: '7', modelNumber: 'KV-1' }));
 
     const { fields } = submitForm({ postalCode: '60614' }, { type: 'edit', set });
 
