@@ -1,3 +1,4 @@
+/* global FileReader */
 import { apiClient } from './apiClient.js';
 
 function convertToDataUri(blob) {

@@ -5,7 +5,6 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@scanline-scout/common/durations.js';
 import sql from 'sql-template-tag';
-import { queryFirstRow } from '../../../server/src/database/query.js';
 import { runInTransaction } from '../../../server/src/database/transaction.js';
 import { attachPhotos, deleteReleasedPhotos } from '../../../server/src/media/attachments.js';
 import { getIncomingDirectory } from '../../../server/src/media/photoFiles.js';
