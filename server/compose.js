@@ -28,12 +28,12 @@ export async function loadAdapter(name, environment) {
   }
 }
 
-async function loadShopAdapters(filePath, marketplaceNames) {
+async function loadShopAdapters(filePath) {
   const { parseShopsFile } = await import('@scanline-scout/marketplaces/shops/shopsFile.js');
   const { createShopAdapter } =
     await import('@scanline-scout/marketplaces/shops/createShopAdapter.js');
   try {
-    const shops = parseShopsFile(await readFile(filePath, 'utf8'), marketplaceNames);
+    const shops = parseShopsFile(await readFile(filePath, 'utf8'));
     return shops.map((shop) => createShopAdapter(shop));
   } catch (error) {
     throw new OperatorError(`Invalid SHOPS_FILE ${filePath}: ${error.message}.`, { cause: error });
@@ -44,7 +44,7 @@ async function loadAdapters({ marketplaceNames }, environment) {
   const shopsFilePath = environment.SHOPS_FILE?.trim();
   return [
     ...(await Promise.all(marketplaceNames.map((name) => loadAdapter(name, environment)))),
-    ...(shopsFilePath ? await loadShopAdapters(shopsFilePath, marketplaceNames) : []),
+    ...(shopsFilePath ? await loadShopAdapters(shopsFilePath) : []),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { isCountryCode } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { MAX_PRICE_UNITS } from '@scanline-scout/common/limits.js';
@@ -6,6 +7,8 @@ import { baseUrlSetting, textSetting } from '../core/settings.js';
 
 const MAX_SHOP_COUNT = 50;
 const MAX_LABEL_LENGTH = 30;
+// A shop that took the name of an adapter's directory would take over its stored listings.
+const RESERVED_NAMES = readdirSync(new URL('..', import.meta.url));
 
 const countrySchema = textSetting
   .uppercase()
@@ -47,7 +50,7 @@ const shopSchema = Joi.object({
 }).label('the entry');
 
 /** Returns the shops in the JSON `text`, or throws an Error that names each invalid entry. */
-export function parseShopsFile(text, marketplaceNames) {
+export function parseShopsFile(text) {
   // Trimming also removes the byte order mark that some editors write.
   const entries = JSON.parse(text.trim());
   if (!Array.isArray(entries) || entries.length > MAX_SHOP_COUNT) {
@@ -58,7 +61,7 @@ export function parseShopsFile(text, marketplaceNames) {
   for (const [index, entry] of entries.entries()) {
     const { value, error } = shopSchema.validate(entry, {
       abortEarly: false,
-      context: { usedNames: [...marketplaceNames, ...shops.map((shop) => shop.name)] },
+      context: { usedNames: [...RESERVED_NAMES, ...shops.map((shop) => shop.name)] },
       errors: { wrap: { label: false } },
     });
     if (error) {

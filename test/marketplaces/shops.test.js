@@ -142,7 +142,7 @@ for (const [fieldName, value] of [
       buildShopEntry({ name: 'first-shop' }),
       buildShopEntry({ [fieldName]: value }),
     ];
-    assert.throws(() => parseShopsFile(JSON.stringify(entries), ['reverb']), {
+    assert.throws(() => parseShopsFile(JSON.stringify(entries)), {
       message: new RegExp(`^entry 2 \\(${entries[1].name}\\): ${fieldName}`),
     });
   });
@@ -155,5 +155,5 @@ test('a shops file can have a byte order mark, any letter case and a trailing sl
     currency: 'usd',
     shipsTo: ['us'],
   });
-  assert.deepEqual(parseShopsFile(`\uFEFF${JSON.stringify([entry])}`, []), [buildShopEntry()]);
+  assert.deepEqual(parseShopsFile(`\uFEFF${JSON.stringify([entry])}`), [buildShopEntry()]);
 });

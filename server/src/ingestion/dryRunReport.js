@@ -11,10 +11,10 @@ import {
   formatSection,
 } from './formatReports.js';
 import { parseExternalId, parseText } from './listingFields.js';
+import { validateObservation } from './readTitles.js';
 import { countLastDayRequests } from './runQueries.js';
 import { incrementCount } from './runSummary.js';
 import { getRequestLimit } from './schedule.js';
-import { validateSearchResult } from './validateListing.js';
 
 function formatKeptLine({ searchResult, titleReading }, place) {
   const { title, priceCents, currency } = searchResult;
@@ -56,7 +56,7 @@ export async function buildDryRunReport({ database, clock }, adapter) {
   }
   const rawListingsById = await indexByExternalId(rawListings, rejectListing);
   for (const rawListing of rawListingsById.values()) {
-    const validation = validateSearchResult(rawListing, titleReader);
+    const validation = validateObservation({ adapter, titleReader, now }, { rawListing });
     if (validation.rejectionReason) {
       rejectListing(rawListing, validation.rejectionReason);
     } else {

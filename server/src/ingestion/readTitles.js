@@ -2,7 +2,8 @@ import { visitInTimeSlices } from '../listings/batches.js';
 import { incrementCount } from './runSummary.js';
 import { isLiveResult, validateSearchResult } from './validateListing.js';
 
-function validateObservation({ adapter, titleReader, now }, { rawListing, stored }) {
+/** `validateSearchResult`, which also rejects a shop's product that was never seen in stock. */
+export function validateObservation({ adapter, titleReader, now }, { rawListing, stored }) {
   const validation = validateSearchResult(rawListing, titleReader);
   const { searchResult } = validation;
   const isOldStock =

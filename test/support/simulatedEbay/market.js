@@ -23,7 +23,8 @@ const CATEGORY_WEIGHTS = {
 const WEIGHTED_CATEGORY_IDS = Object.entries(CATEGORY_WEIGHTS).flatMap(([categoryId, weight]) =>
   Array(weight).fill(categoryId),
 );
-const BRANDS = ['Sony', 'RCA', 'Philips', 'Samsung', 'Quasar', 'Hitachi', 'GoldStar'];
+// Two of these match both searches of the TVs category.
+const BRANDS = ['Sony', 'RCA', 'Philips', 'Samsung', 'Quasar', 'Hitachi', 'Toshiba', 'Panasonic'];
 
 /**
  * A seeded market of `matchCount` live items with sales, bids, price drops and relists.
