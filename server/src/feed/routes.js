@@ -4,6 +4,7 @@ import { createFieldError } from '../http/apiError.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { listFeedBrands } from './brandQueries.js';
 import { readFeedPage } from './feedQueries.js';
+import { readFeedWatermark, registerFeedUpdateRoutes } from './feedUpdates.js';
 import { parseCellId } from './mapCells.js';
 import { readMapClusters } from './mapQueries.js';
 import { feedCursorField } from './sortOrders.js';
@@ -41,14 +42,22 @@ export function registerFeedRoutes(app, { database, clock }) {
     now: clock.now(),
   });
 
-  app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
-    const { page, cluster, ...filters } = request.query;
+  const resolveSortedSearch = async (request, filters) => {
     const search = await resolveSearch(request, filters);
     if (SORTS[filters.sort]?.needsOrigin && !search.origin) {
       throw createFieldError('sort', 'Choose a place to sort by distance.');
     }
-    return readFeedPage(database, { ...search, page, cell: cluster });
+    return search;
+  };
+
+  app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
+    const { page, cluster, ...filters } = request.query;
+    const search = await resolveSortedSearch(request, filters);
+    const watermark = page ? undefined : await readFeedWatermark(database, search.now);
+    return { ...(await readFeedPage(database, { ...search, page, cell: cluster })), watermark };
   });
+
+  registerFeedUpdateRoutes(app, { database, resolveSearch: resolveSortedSearch });
 
   app.get('/map', { config, schema: { querystring: mapQuerySchema } }, async (request) => {
     const { west, south, east, north, ...filters } = request.query;
