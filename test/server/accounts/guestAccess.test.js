@@ -29,6 +29,8 @@ const PUBLIC_ROUTES = [
   'GET /sets/:id',
   'GET /sets/:id/comments',
   'GET /sets/:id/events',
+  'GET /sets/arrivals',
+  'GET /sets/current',
   'GET /terms',
   'GET /webhooks/:marketplace',
   'POST /auth/login',
