@@ -120,12 +120,7 @@ export function deriveSet(records) {
   const title = lead.title ?? (model ? `${model.brand} ${model.modelNumber}` : DEFAULT_TITLE);
   const { priceCents = null, currency } = fields;
   return {
-    ...DEFAULT_FIELDS,
-    ...fields,
-    ...facts,
-    ...derivePlace(origins),
     visibility,
-    availableUntil: fields.availableUntil ?? fields.endedAt ?? '-infinity',
     title,
     photos: derivePhotos(origins, shownListing),
     loggedBy: shownListing || lead.isDeleted ? null : lead.userId,
@@ -141,6 +136,11 @@ export function deriveSet(records) {
       modelNumber: model?.modelNumber,
       tubeType: model?.tubeType,
     }),
+    ...DEFAULT_FIELDS,
+    ...fields,
+    ...facts,
+    ...derivePlace(origins),
+    availableUntil: fields.availableUntil ?? fields.endedAt ?? '-infinity',
   };
 }
 

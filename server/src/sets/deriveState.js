@@ -38,8 +38,8 @@ function rankOrigins(origins, { merges, currentPurchases = [] }) {
     );
   return sortByKeys(origins, (origin) => [
     !isOwners(origin),
-    origin.photos.length === 0,
     merges.some((merge) => merge.prefersSurvivor && merge.setId === origin.setId),
+    origin.photos.length === 0,
     origin.firstSeenAt,
     Number(origin.id),
   ]);
