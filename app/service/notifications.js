@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { usePagedQuery } from '../hooks/usePagedQuery.js';
 import { selectIsSignedIn } from '../store/sessionSlice.js';
 import { apiClient } from './apiClient.js';
+import { POLL_INTERVAL_MS } from './queryClient.js';
 import { invalidateSavedSearches } from './savedSearches.js';
 
 const NOTIFICATIONS_KEY = ['me', 'notifications'];
@@ -36,7 +37,14 @@ export function invalidateNotifications(queryClient) {
 }
 
 export function useActivity({ enabled }) {
-  return usePagedQuery({ queryKey: ACTIVITY_KEY, fetchPage: fetchActivity, enabled, staleTime: 0 });
+  return usePagedQuery({
+    queryKey: ACTIVITY_KEY,
+    fetchPage: fetchActivity,
+    enabled,
+    staleTime: 0,
+    // The rows state prices and the time left.
+    refetchInterval: POLL_INTERVAL_MS,
+  });
 }
 
 export function useUnreadActivityCount() {

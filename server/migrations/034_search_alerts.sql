@@ -10,6 +10,7 @@ ALTER TABLE saved_searches
   ADD deleted_at timestamptz(3),
   ADD UNIQUE (user_id, client_id),
   ADD CHECK (deleted_at IS NULL OR NOT alerts_on);
+CREATE INDEX saved_searches_alerting_by_user ON saved_searches (user_id) WHERE alerts_on;
 CREATE INDEX saved_searches_by_deletion ON saved_searches (deleted_at) WHERE deleted_at IS NOT NULL;
 
 UPDATE saved_searches SET last_known_change_id = known.change_id

@@ -19,8 +19,12 @@ const ThreadScreen = ({ navigation, route }) => {
       <Screen title={username ?? 'Conversation'} isScrollable>
         <EmptyState
           icon="person-remove-outline"
-          title={`${username ?? 'This collector'} has left`}
-          hint="They deleted their account, and this conversation went with it."
+          title={username ? `${username} has left` : 'No longer here'}
+          hint={
+            username
+              ? 'They deleted their account, and this conversation went with it.'
+              : 'The other collector has left, or this conversation belongs to another account.'
+          }
           actionLabel="Back to Inbox"
           onAction={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
         />

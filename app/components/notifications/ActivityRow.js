@@ -40,31 +40,18 @@ const ActivityRow = ({ notification, isUnread }) => {
       ) : (
         <IconTile icon={icon} tone={tone} size={52} style={tw`rounded-2xl`} />
       )}
-      <View style={tw`flex-1 gap-1`}>
-        <View style={tw`flex-row items-baseline gap-2`}>
-          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={2} style={tw`flex-1`}>
-            {title}
-          </Text>
-          <Age time={createdAt} color={isUnread ? 'accent' : 'secondary'} />
-        </View>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text
-            variant="small"
-            color={isUnread ? 'primary' : 'secondary'}
-            numberOfLines={2}
-            style={tw`flex-1`}
-          >
+      <View style={tw`flex-1 gap-0.5`}>
+        <Text weight={isUnread ? 'bold' : 'medium'}>{title}</Text>
+        {body !== '' && (
+          <Text variant="small" color={isUnread ? 'primary' : 'secondary'} numberOfLines={2}>
             {body}
           </Text>
-          {isUnread && (
-            <View
-              role="img"
-              aria-label="Unread"
-              style={tw`h-2.5 w-2.5 rounded-full bg-accent-fill`}
-            />
-          )}
-        </View>
+        )}
+        <Age time={createdAt} color={isUnread ? 'accent' : 'secondary'} />
       </View>
+      {isUnread && (
+        <View role="img" aria-label="Unread" style={tw`h-2.5 w-2.5 rounded-full bg-accent-fill`} />
+      )}
     </Container>
   );
 };

@@ -108,10 +108,6 @@ export function markMessagesRead(database, { conversationId, recipientId, lastMe
   );
 }
 
-export function hideMessage(database, { messageId, now }) {
-  return updateMessageVisibility(database, messageId, { hiddenAt: now });
-}
-
 /** A null `hiddenAt` shows the message again. Returns it, or null when it no longer exists. */
 export function updateMessageVisibility(database, messageId, { hiddenAt }) {
   return queryFirstRow(

@@ -22,7 +22,7 @@ export function startScheduler(services, { jobs, tickIntervalMs }) {
   const database = createPool({
     databaseUrl: settings.databaseUrl,
     logger,
-    maxConnections: jobs.length + 2 * adapters.length,
+    maxConnections: 2 * (jobs.length + adapters.length),
     queryTimeoutMs: QUERY_TIMEOUT_MS,
   });
   const session = createJobSession(services, {

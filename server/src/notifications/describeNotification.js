@@ -1,5 +1,7 @@
 import { formatCountdown, formatLastDay } from '@scanline-scout/common/auctionTime.js';
 import { formatMoney } from '@scanline-scout/common/money.js';
+import { getEndedLabel } from '@scanline-scout/common/setFacts.js';
+import { describePrice } from '@scanline-scout/common/setPrice.js';
 import { collapseWhitespace } from '@scanline-scout/common/text.js';
 
 const APP_URL = 'scanlinescout://';
@@ -28,11 +30,9 @@ function formatExcerpt(text) {
 
 function formatOffer(set, now) {
   const { priceCents, currency, auctionEndsAt } = set;
-  if (set.status === 'sold') {
-    return 'Sold';
-  }
-  if (set.status === 'ended') {
-    return 'Ended';
+  const endedLabel = getEndedLabel(set, now);
+  if (endedLabel) {
+    return endedLabel;
   }
   if (auctionEndsAt) {
     const bid = priceCents ? `Bid ${formatMoney(priceCents, currency)}` : 'Open for bids';
@@ -41,11 +41,11 @@ function formatOffer(set, now) {
       : `in ${formatCountdown(auctionEndsAt - now)}`;
     return `${bid}, ends ${end}`;
   }
-  return priceCents === 0 ? 'Free' : priceCents && formatMoney(priceCents, currency);
+  return describePrice(set)?.amount;
 }
 
 function formatSetLine({ set, data }, now) {
-  const hasFallen = set.priceCents !== null && data.previousPriceCents > set.priceCents;
+  const hasFallen = !getEndedLabel(set, now) && data.previousPriceCents > set.priceCents;
   const fall = hasFallen ? ` (was ${formatMoney(data.previousPriceCents, set.currency)})` : '';
   const offer = formatOffer(set, now);
   return offer ? `${offer}${fall} · ${set.title}` : set.title;

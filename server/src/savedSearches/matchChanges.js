@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
 import { runInTransaction } from '../database/transaction.js';
 import { recordNotifications } from '../notifications/recordNotifications.js';
@@ -5,16 +6,18 @@ import { DIGEST_CHANNEL } from './digests.js';
 import { refreshFilterValues } from './filterValues.js';
 import {
   buildSetScope,
-  findSearchRangeEnd,
   insertMatches,
   listCheaperCandidates,
   listEnteringCandidates,
   listLastAlerts,
+  listUserRanges,
   withdrawMatches,
 } from './matchQueries.js';
 
 // One statement compares this many sets and searches, so the first matches are stored early.
 const PAIRS_PER_STATEMENT = 250_000;
+// Ranges share no user, so they cannot store the same match.
+const CONCURRENT_RANGE_COUNT = 3;
 const CANDIDATES_PER_TRANSACTION = 2000;
 
 function getPairKey({ userId, setId }) {
@@ -83,14 +86,16 @@ export async function matchChanges(services, { changeIds, changedSets, signal })
   await recordCandidates(services, cheaperCandidates, setsById);
 
   const searchCount = Math.ceil(PAIRS_PER_STATEMENT / changeIds.length);
-  let afterId = 0;
-  while (!signal.aborted) {
-    const lastId = await findSearchRangeEnd(database, { afterId, searchCount });
-    if (!lastId) {
-      return;
-    }
-    const range = { changeIds, afterId, lastId, now: clock.now() };
-    await recordCandidates(services, await listEnteringCandidates(database, range), setsById);
-    afterId = lastId;
-  }
+  const limitRanges = pLimit(CONCURRENT_RANGE_COUNT);
+  const runs = (await listUserRanges(database, searchCount)).map((range) =>
+    limitRanges(async () => {
+      if (!signal.aborted) {
+        const scope = { ...range, changeIds, now: clock.now() };
+        await recordCandidates(services, await listEnteringCandidates(database, scope), setsById);
+      }
+    }),
+  );
+  // A failure must not end the job, and so release its lock, while other ranges are being written.
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { queryFirstRow, queryRows } from '../database/query.js';
+import { queryRows } from '../database/query.js';
 import { buildColumnFilterCondition } from '../feed/filterConditions.js';
 import {
   VISIBLE_NOTIFICATIONS,
@@ -45,25 +45,28 @@ export function buildNewMatchesSource(searchId, now) {
     AND notifications.opened_at IS NULL AND ${buildAvailableCondition(now)}`;
 }
 
-/** Returns the last id of the next `searchCount` searches, or null when none follows `afterId`. */
-export async function findSearchRangeEnd(database, { afterId, searchCount }) {
-  const row = await queryFirstRow(
+/** Splits the users into ranges that have about `searchCount` alerts each. */
+export async function listUserRanges(database, searchCount) {
+  const rows = await queryRows(
     database,
     sql`
-      SELECT max(id) FROM (
-        SELECT id FROM saved_searches WHERE id > ${afterId} ORDER BY id LIMIT ${searchCount}
-      ) AS searches`,
+      SELECT DISTINCT user_id AS id FROM (
+        SELECT user_id, row_number() OVER (ORDER BY user_id DESC) - 1 AS search_index
+        FROM saved_searches WHERE alerts_on
+      ) AS searches
+      WHERE search_index % ${searchCount} = 0 ORDER BY user_id`,
   );
-  return row.max;
+  return rows.map(({ id }, index) => ({ afterUserId: rows[index - 1]?.id ?? 0, lastUserId: id }));
 }
 
-/** Joins a range of searches with `changeIds`, and returns the candidates that a change brought in. */
-export function listEnteringCandidates(database, { changeIds, afterId, lastId, now }) {
+/** Joins a range of users' searches with `changeIds`. Returns the candidates that a change brought in. */
+export function listEnteringCandidates(database, { changeIds, afterUserId, lastUserId, now }) {
   return queryRows(
     database,
     sql`
       WITH searches AS MATERIALIZED (
-        ${SEARCHES_WITH_FILTER_COLUMNS} WHERE alerts_on AND id > ${afterId} AND id <= ${lastId}
+        ${SEARCHES_WITH_FILTER_COLUMNS}
+        WHERE alerts_on AND user_id > ${afterUserId} AND user_id <= ${lastUserId}
       ), changed_sets AS MATERIALIZED (
         SELECT sets.*, set_changes.id AS change_id,
           coalesce(previous ->> 'visibility' = 'private', true) AS is_new,
