@@ -1,46 +1,84 @@
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
 import { useItemMenu } from '../../hooks/useItemMenu.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { useSignInGate } from '../../hooks/useSignInGate.js';
-import { fetchCollection } from '../../service/collection.js';
-import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
-import { formatPurchase } from '../finds/purchaseText.js';
 import { REMOVE_ACTION, SELL_ACTION, useOwnerActions } from '../finds/useOwnerActions.js';
-import SetRow from '../sets/SetRow.js';
+import SetGrid from '../sets/SetGrid.js';
 import ActionSheet from '../ui/ActionSheet.js';
+import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
-import PagedList from '../ui/PagedList.js';
 import Screen from '../ui/Screen.js';
+import SearchField from '../ui/SearchField.js';
+import CollectionCard from './CollectionCard.js';
+import CollectionMenu from './CollectionMenu.js';
 import CollectionSummary from './CollectionSummary.js';
+import OwnedSetCard from './OwnedSetCard.js';
+import { useCollectionSearch } from './useCollectionSearch.js';
 
 const CollectionScreen = ({ navigation }) => {
-  const runSignedIn = useSignInGate();
+  const { tw } = useTheme();
   const { createMenuItem, isPending } = useOwnerActions();
-  const query = usePagedQuery({
-    queryKey: ['me', 'collection'],
-    fetchPage: fetchCollection,
-    ...PERSISTED_QUERY_OPTIONS,
-  });
+  const { query, drafts, sets, ...search } = useCollectionSearch();
   const menu = useItemMenu();
   const { count, totals } = query.data?.pages[0] ?? {};
+  const items = [...drafts.map((draft) => ({ id: draft.clientId, draft })), ...sets];
 
-  const logBoughtSet = () => runSignedIn(() => navigation.navigate('LogFind', { kind: 'bought' }));
+  const addSet = () =>
+    navigation.navigate('LogFind', { fields: { kind: 'bought', isPrivate: true } });
 
-  const renderSet = ({ item: set }) => (
-    <SetRow
-      set={set}
-      subtitle={formatPurchase(set)}
-      isOwned
-      trailing={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Options for ${set.title}`}
-          color="secondary"
-          isDisabled={isPending}
-          onPress={() => menu.openMenu(set)}
-        />
+  const renderCard = (item, style) =>
+    item.draft ? (
+      <CollectionCard
+        {...item.draft}
+        onPress={() => navigation.navigate('LogFind', { clientId: item.id })}
+        style={style}
+      />
+    ) : (
+      <OwnedSetCard
+        set={item}
+        onOpenMenu={menu.openMenu}
+        isMenuDisabled={isPending}
+        style={style}
+      />
+    );
+
+  const header = (
+    <View style={tw`gap-2 px-2`}>
+      {count > 0 && <CollectionSummary count={count} totals={totals} />}
+      <SearchField
+        label="Search your collection"
+        placeholder="Name, model or serial number"
+        value={search.searchText}
+        onChangeText={search.setSearchText}
+        style={tw`rounded-xl bg-card shadow-card`}
+      />
+    </View>
+  );
+
+  const emptyState = search.isSearching ? (
+    <EmptyState
+      icon="search"
+      title="No sets match"
+      hint={
+        search.isPartial
+          ? "You're offline, so only the sets on this phone were searched."
+          : 'Try a name, a model, a serial number or a word from your notes.'
       }
     />
+  ) : (
+    <EmptyState
+      icon="albums-outline"
+      title="No sets yet"
+      hint="Sets that you add here are seen only by you, unless you make them public."
+      actionLabel="Add a set"
+      onAction={addSet}
+    >
+      <Button
+        label="Import a spreadsheet"
+        variant="text"
+        onPress={() => navigation.navigate('CollectionImport')}
+      />
+    </EmptyState>
   );
 
   return (
@@ -48,28 +86,19 @@ const CollectionScreen = ({ navigation }) => {
       title="My Collection"
       isGrouped
       actions={
-        <IconButton
-          icon="add"
-          label="Add a set"
-          color="accent"
-          iconSize={26}
-          onPress={logBoughtSet}
-        />
+        <>
+          <IconButton icon="add" label="Add a set" color="accent" iconSize={26} onPress={addSet} />
+          <CollectionMenu canExport={count > 0} />
+        </>
       }
     >
-      <PagedList
+      <SetGrid
+        testID="collection-grid"
         query={query}
-        renderItem={renderSet}
-        header={count > 0 ? <CollectionSummary count={count} totals={totals} /> : null}
-        empty={
-          <EmptyState
-            icon="albums-outline"
-            title="No sets yet"
-            hint="Log a set that you bought, or choose Add to collection on any set."
-            actionLabel="Log a set you own"
-            onAction={logBoughtSet}
-          />
-        }
+        items={items}
+        renderCard={renderCard}
+        header={count > 0 || search.isSearching ? header : null}
+        empty={emptyState}
       />
       <ActionSheet
         isVisible={menu.isOpen}

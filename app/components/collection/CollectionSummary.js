@@ -10,7 +10,7 @@ const CollectionSummary = ({ count, totals }) => {
   const totalPaid = totals.map(({ totalCents, currency }) => formatMoney(totalCents, currency));
 
   return (
-    <Card testID="collection-summary" style={tw`mb-1 flex-row items-center gap-4`}>
+    <Card testID="collection-summary" style={tw`flex-row items-center gap-4 py-3`}>
       <IconTile icon="albums" tone="purple" size={44} />
       <View accessible>
         <Text variant="heading">{count.toLocaleString('en-US')}</Text>
