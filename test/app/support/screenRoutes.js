@@ -123,6 +123,7 @@ export const SCREEN_ROUTES = {
   'GET /conversations/unread': () => ({ unreadCount: 0 }),
   'GET /favorites': () => createPage([SET]),
   'GET /favorites/ids': () => createPage([SET.id]),
+  'GET /finds': () => createPage([{ ...SET, loggedAt: '2027-03-01T12:00', visibility: 'hidden' }]),
   'GET /map': () => ({ clusters: [] }),
   'GET /me': () => MODERATOR,
   'GET /me/passkeys': () => createPage([{ id: '1', isSynced: true, createdAt: CREATED_AT }]),
