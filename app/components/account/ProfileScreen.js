@@ -15,6 +15,7 @@ import { PROFILE_QUERY_KEY } from './useProfileRefresh.js';
 
 const COLLECTING_LINKS = [
   { screen: 'Collection', label: 'My Collection', icon: 'albums-outline', tone: 'purple' },
+  { screen: 'MyFinds', label: 'My Finds', icon: 'camera-outline', tone: 'success' },
   { screen: 'Favorites', label: 'Favorites', icon: 'heart-outline', tone: 'pink' },
   { screen: 'SavedSearches', label: 'Saved Searches', icon: 'bookmark-outline', tone: 'warning' },
   { screen: 'Catalog', label: 'Catalog', icon: 'book-outline', tone: 'accent', isPublic: true },
