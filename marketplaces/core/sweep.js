@@ -1,3 +1,4 @@
+import { hasUnidentifiedListing } from './pagination.js';
 import { splitPriceBand } from './priceBands.js';
 
 /**
@@ -28,11 +29,6 @@ export function startSweep(previousSweep, { matchCount, maxResultCount, now }) {
     isTruncated: false,
     isFinished: false,
   };
-}
-
-/** A result with no id could be any stored listing, so its page proves no absence. */
-export function hasUnidentifiedListing(listings) {
-  return listings.some(({ externalId }) => externalId === null);
 }
 
 function isPageTruncated({ listings, nextCursor, isTruncated }) {

@@ -1,19 +1,10 @@
 import { BudgetExhaustedError } from '@scanline-scout/common/requestBudget.js';
 import { MarketplaceError } from './marketplaceError.js';
+import { removeDuplicateListings } from './pagination.js';
 import { getPriceBand } from './priceBands.js';
 import { advanceSweep, startSweep } from './sweep.js';
 
 const LOOKUP_BUDGET_FRACTION = 0.15;
-
-/** Keeps the first listing of each id. Listings with no id stay, so that the server counts them. */
-export function removeDuplicateListings(listings) {
-  const seenIds = new Set();
-  return listings.filter(({ externalId }) => {
-    const isDuplicate = externalId !== null && seenIds.has(externalId);
-    seenIds.add(externalId);
-    return !isDuplicate;
-  });
-}
 
 /** Adds a page to `progress` and returns it. Returns null after a failure or with no budget left. */
 async function readPage({ fetchPage }, progress, position) {

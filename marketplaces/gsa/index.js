@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { createHttpClient } from '../core/httpClient.js';
 import { createInvalidResponseError } from '../core/marketplaceError.js';
-import { hasUnidentifiedListing } from '../core/sweep.js';
-import { removeDuplicateListings } from '../core/sweepSearches.js';
+import { hasUnidentifiedListing, removeDuplicateListings } from '../core/pagination.js';
 import { isPreviewLot, normalizeLot } from './normalize.js';
 import { readSettings } from './settings.js';
 

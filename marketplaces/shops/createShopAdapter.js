@@ -3,7 +3,11 @@ import { convertUnitsToCents } from '@scanline-scout/common/money.js';
 import { appendCrtHint } from '../core/crtHint.js';
 import { readArray, readHtmlText, readId, readText } from '../core/fields.js';
 import { createHttpClient } from '../core/httpClient.js';
-import { sweepSearches } from '../core/sweepSearches.js';
+import {
+  fetchSearchPages,
+  hasUnidentifiedListing,
+  removeDuplicateListings,
+} from '../core/pagination.js';
 import { shopify } from './shopify.js';
 import { woocommerce } from './woocommerce.js';
 
@@ -42,21 +46,25 @@ export function createShopAdapter(shop, httpOptions = {}) {
     ...httpOptions,
   });
 
-  function fetchListings(context) {
-    async function fetchPage(_search, { cursor }) {
-      const { products, ...paging } = await fetchProducts({ httpClient, shop, cursor }, context);
-      return { ...paging, listings: products.map((product) => normalizeProduct(product, shop)) };
-    }
-    const searches = [{ key: shop.collection ?? 'all products' }];
-    return sweepSearches({ searches, fetchPage }, context);
+  async function fetchListings(context) {
+    const { items, complete } = await fetchSearchPages({
+      firstCursors: [{ pageNumber: 1 }],
+      fetchPage: (cursor) => fetchProducts({ httpClient, shop, ...cursor }, context),
+      budget: context.budget,
+    });
+    const listings = items.map((product) => normalizeProduct(product, shop));
+    return {
+      listings: removeDuplicateListings(listings),
+      complete: complete && !hasUnidentifiedListing(listings),
+    };
   }
 
   return {
     name: shop.name,
     label: shop.label,
     attribution: `Products from ${shop.label} (${new URL(shop.url).host}) are shown with the shop's consent.`,
-    // 120 requests an hour cover the 100 pages that Shopify serves.
-    dailyQuota: 2880,
+    // Allows 105 pages a run. Shopify serves 100.
+    dailyQuota: 3600,
     intervalMinutes: 60,
     keepsEndedListings: true,
     fetchListings,

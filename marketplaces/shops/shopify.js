@@ -32,8 +32,7 @@ function readProduct(product, { url, currency }) {
   };
 }
 
-async function fetchProducts({ httpClient, shop, cursor }, context) {
-  const { pageNumber = 1, followsShortPage = false } = cursor ?? {};
+async function fetchProducts({ httpClient, shop, pageNumber, followsShortPage = false }, context) {
   const collectionPath = shop.collection
     ? `/collections/${encodeURIComponent(shop.collection)}`
     : '';
@@ -49,8 +48,7 @@ async function fetchProducts({ httpClient, shop, cursor }, context) {
   const isAtPageCap = !isEmpty && pageNumber === MAX_PAGE_COUNT;
   const isShopEmpty = isEmpty && pageNumber === 1 && !shop.collection;
   return {
-    products,
-    matchCount: null,
+    items: products,
     nextCursor:
       isEmpty || isAtPageCap
         ? null

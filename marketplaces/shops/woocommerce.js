@@ -31,8 +31,7 @@ function readProduct(product) {
   };
 }
 
-async function fetchProducts({ httpClient, shop, cursor }, context) {
-  const pageNumber = cursor ?? 1;
+async function fetchProducts({ httpClient, shop, pageNumber }, context) {
   const url = httpClient.buildUrl('/wp-json/wc/store/v1/products', {
     per_page: PAGE_SIZE,
     page: pageNumber,
@@ -48,9 +47,9 @@ async function fetchProducts({ httpClient, shop, cursor }, context) {
   }
   const remainingCount = matchCount - (pageNumber - 1) * PAGE_SIZE;
   return {
-    products,
-    matchCount,
-    nextCursor: remainingCount > PAGE_SIZE && products.length > 0 ? pageNumber + 1 : null,
+    items: products,
+    nextCursor:
+      remainingCount > PAGE_SIZE && products.length > 0 ? { pageNumber: pageNumber + 1 } : null,
     isTruncated: products.length < Math.min(remainingCount, PAGE_SIZE),
   };
 }
