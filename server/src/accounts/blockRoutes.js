@@ -14,9 +14,6 @@ export function registerBlockRoutes(app, { database, clock }) {
   app.get('/blocks/ids', async (request) => ({
     userIds: await listBlockedUserIds(database, request.user.id),
   }));
-  if (app.hasRoute({ method: 'GET', url: '/blocks' })) {
-    return;
-  }
 
   app.get('/blocks', { schema: { querystring: pageQuerySchema } }, (request) =>
     readBlockedUserPage(database, { blockerId: request.user.id, cursor: request.query.page }),

@@ -11,6 +11,7 @@ import {
 } from '@scanline-scout/common/schemas/accounts.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { homeChangesSchema } from '@scanline-scout/common/schemas/home.js';
+import { registerBlockRoutes } from './blockRoutes.js';
 import { confirmEmailChange, requestEmailChange } from './emailChange.js';
 import { credentialSchema, registerPasskeyRoutes } from './passkeys/routes.js';
 import { changePassword, resetPassword } from './passwords.js';
@@ -112,4 +113,5 @@ export function registerAccountRoutes(app, services) {
   registerProfileRoutes(app, services);
   registerCredentialRoutes(app, services);
   registerPasskeyRoutes(app, services);
+  registerBlockRoutes(app, services);
 }

@@ -1,4 +1,3 @@
-import { registerBlockRoutes } from '../accounts/blockRoutes.js';
 import { SEARCH_LINKS } from '../sites/searchSites.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appAssociation.js';
 import { registerLegalRoutes } from './legalRoutes.js';
@@ -28,7 +27,6 @@ export function registerDeploymentRoutes(app, { database, clock, settings, adapt
 
   registerLegalRoutes(app, settings);
   registerSharePageRoutes(app, { database, clock, settings });
-  registerBlockRoutes(app, { database, clock });
 
   app.get('/.well-known/apple-app-site-association', { config }, async () =>
     buildAppleAssociation(settings),

@@ -3,11 +3,7 @@ import { Linking } from 'react-native';
 import { renderApp } from '../support/renderApp.js';
 import { MARKETPLACES } from '../support/sets.js';
 
-const CONFIG = {
-  marketplaces: MARKETPLACES,
-  termsUrl: 'https://scout.test/terms',
-  privacyUrl: null,
-};
+const CONFIG = { marketplaces: MARKETPLACES, contactUrl: null };
 
 beforeEach(async () => {
   await renderApp({ routes: { 'GET /config': () => CONFIG } });
@@ -16,16 +12,18 @@ beforeEach(async () => {
   await screen.findByText('Help and legal');
 });
 
-test("opens the operator's terms", () => {
+test("opens the server's terms", () => {
   fireEvent.press(screen.getByText('Terms of use'));
 
-  expect(Linking.openURL).toHaveBeenCalledWith(CONFIG.termsUrl);
+  expect(Linking.openURL).toHaveBeenCalledWith('https://scout.test/terms');
 });
 
 test('omits a link that the operator has not configured', () => {
-  expect(screen.queryByText('Privacy policy')).toBeNull();
+  expect(screen.queryByText('Contact us')).toBeNull();
 });
 
 test("shows each marketplace's attribution from the server", () => {
-  expect(screen.getAllByText(/^Listing from/)).toHaveLength(MARKETPLACES.length);
+  for (const { attribution } of MARKETPLACES) {
+    expect(screen.getByText(attribution)).toBeOnTheScreen();
+  }
 });

@@ -66,6 +66,7 @@ Object.assign(globalThis, {
   RN$Bridgeless: true,
   RN$registerCallableModule: () => {},
   RN$LegacyInterop_UIManager_getConstants: () => ({}),
+  RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
   __nativeComponentRegistry__hasComponent: () => true,
   __reanimatedModuleProxy: createInertProxy(),
   __workletsModuleProxy: createInertProxy(),

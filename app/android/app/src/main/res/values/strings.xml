@@ -1,4 +1,4 @@
 <resources>
     <string name="app_name">Scanline Scout</string>
-    <string name="alerts_channel_name">Saved search alerts</string>
+    <string name="alerts_channel_name">Alerts and messages</string>
 </resources>
