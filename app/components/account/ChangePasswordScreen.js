@@ -1,5 +1,6 @@
 import { passwordChangeSchema } from '@scanline-scout/common/schemas/accounts.js';
 import { useToast } from '../../context/ToastContext.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { changePassword } from '../../service/accounts.js';
 import { createSubmitHandler } from '../../utils/forms.js';
@@ -9,13 +10,14 @@ import Text from '../ui/Text.js';
 import SubmitSection from './SubmitSection.js';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
-  FORGOTTEN_PASSWORD_HINT,
   NEW_PASSWORD_INPUT_PROPS,
+  getForgottenPasswordHint,
   getNextFieldProps,
 } from './inputProps.js';
 
 const ChangePasswordScreen = ({ navigation }) => {
   const showToast = useToast();
+  const user = useCurrentUser();
   const form = useJoiForm(passwordChangeSchema, {
     defaultValues: { password: '', newPassword: '' },
   });
@@ -35,7 +37,7 @@ const ChangePasswordScreen = ({ navigation }) => {
         control={form.control}
         name="password"
         label="Current password"
-        hint={FORGOTTEN_PASSWORD_HINT}
+        hint={getForgottenPasswordHint(user)}
         {...CURRENT_PASSWORD_INPUT_PROPS}
         {...getNextFieldProps(form, 'newPassword')}
       />

@@ -2,6 +2,7 @@ import { passwordConfirmationSchema } from '@scanline-scout/common/schemas/accou
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice } from '../../context/DeviceContext.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useJoiForm } from '../../hooks/useJoiForm.js';
 import { reauthenticate } from '../../service/accounts.js';
 import { ApiError } from '../../service/apiClient.js';
@@ -11,13 +12,14 @@ import Button from '../ui/Button.js';
 import Dialog from '../ui/Dialog.js';
 import FormField from '../ui/FormField.js';
 import Notice from '../ui/Notice.js';
-import { CURRENT_PASSWORD_INPUT_PROPS, FORGOTTEN_PASSWORD_HINT } from './inputProps.js';
+import { CURRENT_PASSWORD_INPUT_PROPS, getForgottenPasswordHint } from './inputProps.js';
 
 const DEVICE_ERROR_MESSAGE = "We couldn't use a passkey on this phone. Enter your password.";
 
 /** Asks for the password or a passkey. Calls `onResult(isConfirmed)` once it has closed. */
 const ReauthenticationDialog = ({ onResult }) => {
   const { passkeys: authenticator } = useDevice();
+  const user = useCurrentUser();
   const [isConfirmed, setIsConfirmed] = useState(null);
   const form = useJoiForm(passwordConfirmationSchema, { defaultValues: { password: '' } });
   const passkeys = useQuery(PASSKEYS_QUERY).data?.items ?? [];
@@ -61,7 +63,7 @@ const ReauthenticationDialog = ({ onResult }) => {
         control={form.control}
         name="password"
         label="Password"
-        hint={FORGOTTEN_PASSWORD_HINT}
+        hint={getForgottenPasswordHint(user)}
         enterKeyHint="go"
         onSubmitEditing={handleSubmit}
         {...CURRENT_PASSWORD_INPUT_PROPS}

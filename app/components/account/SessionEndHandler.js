@@ -18,14 +18,14 @@ const SessionEndHandler = () => {
   const isSignedIn = useSelector(selectIsSignedIn);
 
   useEffect(() => {
-    if (ending?.reason === 'account_deleted') {
+    if (isSignedIn && ending?.reason === 'account_deleted') {
       // The session is cleared last, so that the next launch repeats an interrupted removal.
       draftQueue.deleteDrafts().finally(() => {
         dispatch(closeStackScreens());
         dispatch(clearSession());
       });
     }
-  }, [dispatch, draftQueue, ending]);
+  }, [dispatch, draftQueue, ending, isSignedIn]);
 
   useEffect(() => {
     if (ending && !isSignedIn) {

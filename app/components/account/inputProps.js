@@ -26,8 +26,6 @@ export const CURRENT_PASSWORD_INPUT_PROPS = {
   autoComplete: 'current-password',
 };
 
-export const FORGOTTEN_PASSWORD_HINT = 'Forgot it? Sign out, then reset it from Sign in.';
-
 export const NEW_PASSWORD_INPUT_PROPS = {
   ...VERBATIM_INPUT_PROPS,
   hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
@@ -43,4 +41,9 @@ export function getNextFieldProps(form, name) {
     submitBehavior: 'submit',
     onSubmitEditing: () => form.setFocus(name),
   };
+}
+
+/** Shows the address, so that a user with a mistyped one does not sign out. */
+export function getForgottenPasswordHint(user) {
+  return user && `Forgot it? Sign out, then reset it with a code sent to ${user.email}.`;
 }
