@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
-import { deleteUserSessions } from '../../server/src/accounts/sessions.js';
 import { fileReport, resolveReport } from '../support/moderation.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { getButton, openTab, pressButton, waitForHeading } from './support/controls.js';
@@ -45,7 +44,7 @@ async function openFavorites(page) {
 /** Ends the sessions when `urlGlob` is requested, so that no earlier request gets the first 401. */
 function endSessionsOnRequest(page, user, urlGlob) {
   const handleRoute = async (route) => {
-    await deleteUserSessions(app.server.database, user.id);
+    await app.server.database.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
     await route.continue();
   };
   return page.route(urlGlob, handleRoute, { times: 1 });

@@ -1,3 +1,5 @@
 import FavoritesScreen from './FavoritesScreen.js';
 
-export const favoritesScreens = [{ name: 'Favorites', component: FavoritesScreen }];
+export const favoritesScreens = [
+  { name: 'Favorites', component: FavoritesScreen, requiresAccount: true },
+];
