@@ -14,7 +14,12 @@ export const NOTIFICATION_KINDS = {
     label: 'Favorite auctions ending',
     description: 'An hour before the end',
   },
-  comment: { icon: 'chatbubble', tone: 'purple', label: 'Comments on your finds' },
-  sighting: { icon: 'eye', tone: 'pink', label: 'Sightings of your finds' },
+  comment: {
+    icon: 'chatbubble',
+    tone: 'purple',
+    label: 'Comments on your finds',
+    namesActor: true,
+  },
+  sighting: { icon: 'eye', tone: 'pink', label: 'Sightings of your finds', namesActor: true },
   moderation: { icon: 'shield', tone: 'neutral', label: 'Moderator actions on your content' },
 };

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
-import { buildAvailableCondition } from '../notifications/notificationQueries.js';
 import { recordNotifications } from '../notifications/recordNotifications.js';
+import { buildAvailableCondition } from '../notifications/referencedSets.js';
 import { buildMemberSetIds } from '../sets/setQueries.js';
 
 const REMINDER_LEAD = sql`interval '1 hour'`;

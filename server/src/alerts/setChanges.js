@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
-import { buildAvailableCondition } from '../notifications/notificationQueries.js';
+import { buildAvailableCondition, buildSurvivingSetJoin } from '../notifications/referencedSets.js';
 import { matchChanges } from '../savedSearches/matchChanges.js';
 import { recordPriceDrops } from './favoriteAlerts.js';
 
@@ -25,8 +25,7 @@ function readChangedSets(database, changeIds, now) {
         json_build_object('priceCents', previous -> 'price_cents', 'currency', previous -> 'currency')
           AS previous
       FROM set_changes
-      JOIN sets AS recorded_sets ON recorded_sets.id = set_changes.set_id
-      JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+      ${buildSurvivingSetJoin(sql`set_changes.set_id`)}
       WHERE set_changes.id = ANY(${changeIds}::bigint[]) AND ${buildAvailableCondition(now)}
       ORDER BY sets.id, set_changes.id`,
   );

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow } from '../database/query.js';
+import { buildSurvivingSetJoin } from '../notifications/referencedSets.js';
 import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 
 /** Selects the public spotted finds of `userId` that were logged with a position, not a town. */
@@ -9,8 +10,7 @@ function buildExactSpotSelect(userId) {
       (location ->> 'lat')::float8 AS lat, (location ->> 'lng')::float8 AS lng
     FROM finds
     JOIN find_locations ON find_locations.find_id = finds.id
-    JOIN sets AS recorded_sets ON recorded_sets.id = finds.set_id
-    JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+    ${buildSurvivingSetJoin(sql`finds.set_id`)}
     WHERE finds.user_id = ${userId} AND finds.kind = 'spotted' AND finds.deleted_at IS NULL
       AND location ->> 'lat' IS NOT NULL AND ${IS_SET_VISIBLE}`;
 }

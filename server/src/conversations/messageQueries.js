@@ -1,7 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
-import { attachSets } from '../notifications/notificationQueries.js';
+import { attachSets } from '../notifications/referencedSets.js';
 import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 
 // A hidden message stays in its thread with a null body and no attachment.

@@ -5,10 +5,9 @@ import { PUSH_TTL_SECONDS } from '../push/deliveryLimits.js';
 import {
   NOTIFICATION_COLUMNS,
   VISIBLE_NOTIFICATIONS,
-  attachSets,
-  buildAvailableCondition,
   hasRequiredSet,
 } from './notificationQueries.js';
+import { attachSets, buildAvailableCondition } from './referencedSets.js';
 
 // 1, 2, 4 … 32 minutes.
 const RETRY_DELAY = sql`interval '1 minute' * 2 ^ least(attempt_count, 5)`;

@@ -4,19 +4,14 @@ import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { buildUserSummary } from '../accounts/userSummary.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause, buildPage } from '../http/pagination.js';
-import { IS_SET_VISIBLE, readSets } from '../sets/setQueries.js';
+import { IS_SET_VISIBLE } from '../sets/setQueries.js';
 import { describeNotification } from './describeNotification.js';
-
-/** True for a row of `sets` that a collector can still go and get. */
-export function buildAvailableCondition(now) {
-  return sql`(sets.in_feed AND sets.available_until > ${now})`;
-}
+import { attachSets, buildSurvivingSetJoin } from './referencedSets.js';
 
 /** `FROM … WHERE …` without the notifications whose subject was hidden or whose actor was blocked. */
 export const VISIBLE_NOTIFICATIONS = sql`
   FROM notifications
-  LEFT JOIN sets AS recorded_sets ON recorded_sets.id = notifications.set_id
-  LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+  ${buildSurvivingSetJoin(sql`notifications.set_id`)}
   LEFT JOIN comments ON comments.id = notifications.comment_id
   LEFT JOIN sightings ON sightings.id = notifications.sighting_id
   LEFT JOIN purchases ON purchases.id = notifications.purchase_id
@@ -35,14 +30,6 @@ export const NOTIFICATION_COLUMNS = sql`
     ))
     ORDER BY id LIMIT 1
   ) AS "searchName"`;
-
-/** Adds to each of `rows` the `set` of its `setId`, or null when that is not public. */
-export async function attachSets(database, rows, now) {
-  const setIds = [...new Set(rows.flatMap((row) => row.setId ?? []))];
-  const sets = setIds.length > 0 ? await readSets(database, setIds, { now, photoCount: 1 }) : [];
-  const setsById = new Map(sets.map((set) => [set.id, set]));
-  return rows.map((row) => ({ ...row, set: setsById.get(row.setId) ?? null }));
-}
 
 /** False when the set was hidden between the query for `notification` and `attachSets`. */
 export function hasRequiredSet({ kind, setId, set }) {

@@ -5,6 +5,7 @@ import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryRows } from '../database/query.js';
 import { emitOnCommit } from '../realtime/commitEvents.js';
 import { IS_SET_VISIBLE } from '../sets/setQueries.js';
+import { buildSurvivingSetJoin } from './referencedSets.js';
 
 export const DELIVERY_CHANNEL = 'push_deliveries';
 
@@ -26,8 +27,7 @@ function insertNotifications(transaction, notifications, now) {
         "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
         "sightingId" bigint, "purchaseId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
       )
-      LEFT JOIN sets AS recorded_sets ON recorded_sets.id = "setId"
-      LEFT JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+      ${buildSurvivingSetJoin(sql`"setId"`)}
       WHERE "userId" IS NOT NULL AND "userId" IS DISTINCT FROM "actorId" AND (
         input.kind = 'moderation' OR (
           ("setId" IS NULL OR (${IS_SET_VISIBLE}))

@@ -1,10 +1,8 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { buildColumnFilterCondition } from '../feed/filterConditions.js';
-import {
-  VISIBLE_NOTIFICATIONS,
-  buildAvailableCondition,
-} from '../notifications/notificationQueries.js';
+import { VISIBLE_NOTIFICATIONS } from '../notifications/notificationQueries.js';
+import { buildAvailableCondition, buildSurvivingSetJoin } from '../notifications/referencedSets.js';
 import { SEARCHES_WITH_FILTER_COLUMNS } from './filterValues.js';
 
 // A candidate is `{userId, setId, searchIds}`: a set, and those of one user's searches that it meets.
@@ -29,14 +27,13 @@ const STORED_MATCHES = sql`
   FROM saved_search_matches AS matches
   JOIN notifications ON notifications.id = matches.notification_id
   JOIN (${SEARCHES_WITH_FILTER_COLUMNS}) AS searches ON searches.id = matches.search_id
-  JOIN sets AS recorded_sets ON recorded_sets.id = notifications.set_id
-  JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)`;
+  ${buildSurvivingSetJoin(sql`notifications.set_id`)}`;
 
 /** True for a row of `notifications` that is a match of the search `searchId`. */
 export function buildMatchCondition(searchId) {
-  return sql`notifications.id IN (
+  return sql`notifications.id = ANY(ARRAY(
     SELECT notification_id FROM saved_search_matches AS matches WHERE matches.search_id = ${searchId}
-  )`;
+  ))`;
 }
 
 /** Returns `FROM … WHERE …` for the matches of a search that are unopened and still available. */
@@ -72,8 +69,7 @@ export function listEnteringCandidates(database, { changeIds, afterUserId, lastU
           coalesce(previous ->> 'visibility' = 'private', true) AS is_new,
           jsonb_populate_record(NULL::sets, previous) AS previous_set
         FROM set_changes
-        JOIN sets AS recorded_sets ON recorded_sets.id = set_changes.set_id
-        JOIN sets ON sets.id = coalesce(recorded_sets.merged_into, recorded_sets.id)
+        ${buildSurvivingSetJoin(sql`set_changes.set_id`)}
         WHERE set_changes.id = ANY(${changeIds}::bigint[]) AND ${buildAvailableCondition(now)}
       )
       SELECT ${CANDIDATE_COLUMNS}
