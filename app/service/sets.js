@@ -1,3 +1,4 @@
+import { ANY_RADIUS, MAX_RESULT_COUNT } from '@scanline-scout/common/schemas/filters.js';
 import { MAX_POLLED_SET_COUNT } from '@scanline-scout/common/schemas/setIds.js';
 import { apiClient } from './apiClient.js';
 import { getSetKey, markSetsRemoved, updateCachedSets } from './setCache.js';
@@ -11,6 +12,14 @@ export function getFeedKey(params) {
 export async function fetchSets(params, { signal } = {}) {
   const { data } = await apiClient.get('/sets', { params, signal });
   return data;
+}
+
+export function getAvailableSetsOptions(modelId, origin) {
+  const params = { ...origin, modelId, availableOnly: true, radiusMi: ANY_RADIUS };
+  return {
+    queryKey: ['sets', 'alternatives', params],
+    queryFn: ({ signal }) => fetchSets(params, { signal }),
+  };
 }
 
 /** With `origin`, the viewer's place as query parameters, the reply includes `distanceMi`. */
@@ -81,7 +90,14 @@ export async function prependSetsToFeed(queryClient, params, setIds) {
   // A next page in flight would restore the pages that it started from.
   await queryClient.cancelQueries({ queryKey, exact: true });
   queryClient.setQueryData(queryKey, ({ pages: [firstPage, ...laterPages], pageParams }) => ({
-    pages: [{ ...firstPage, items: [...newItems, ...firstPage.items] }, ...laterPages],
+    pages: [
+      {
+        ...firstPage,
+        items: [...newItems, ...firstPage.items],
+        totalCount: Math.min(firstPage.totalCount + newItems.length, MAX_RESULT_COUNT),
+      },
+      ...laterPages,
+    ],
     pageParams,
   }));
 }

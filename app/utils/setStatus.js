@@ -75,8 +75,8 @@ function appendLastPrice(outcome, { priceCents, currency }) {
 export function describeOutcome(set, now) {
   if (hasLapsed(set, now)) {
     return {
-      title: appendLastPrice('Lapsed', set),
-      detail: `Nobody has confirmed it since ${formatDate(set.lastSeenAt)}. It may still be there.`,
+      title: appendLastPrice('Unconfirmed', set),
+      detail: `Nobody has seen it since ${formatDate(set.lastSeenAt)}. It may still be there.`,
     };
   }
   const endedAt = getEndedAt(set, now);

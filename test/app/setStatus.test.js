@@ -20,7 +20,7 @@ const OUTCOME_CASES = [
     { source: 'community', status: 'ended', lastSighting: 'gone', priceCents: null },
     'Reported gone',
   ],
-  ['a cached find past its lapse', createCurbFindFields(3 * DAY_MS), 'Lapsed'],
+  ['a cached find past its lapse', createCurbFindFields(3 * DAY_MS), 'Unconfirmed'],
   ['a suspended listing', { isSuspended: true }, 'No longer checked, last seen at $210'],
 ];
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { isInFeed } from '@scanline-scout/common/lifecycle.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -7,11 +8,14 @@ import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { fetchSets, getFeedKey } from '../../service/sets.js';
 import { getResultsKey } from '../../utils/filters.js';
 
-// A refetch requests every loaded page and shifts the cards, so a long list is not refetched.
+// A refetch requests every loaded page and shifts the cards, so the polls cover a list that is
+// long or was loaded lately.
 const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
+const MIN_AUTO_REFETCH_AGE_MS = 15 * MINUTE_MS;
 
 function canRefetchAutomatically(query) {
-  return (query.state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
+  const pageCount = query.state.data?.pages.length ?? 0;
+  return pageCount <= MAX_AUTO_REFETCH_PAGE_COUNT && query.isStaleByTime(MIN_AUTO_REFETCH_AGE_MS);
 }
 
 /** Returns the pages on screen if `filterParams` changes only their distances, as a sign-in does. */

@@ -1,9 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { hasEnded } from '@scanline-scout/common/lifecycle.js';
-import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
+import { isAvailable } from '@scanline-scout/common/lifecycle.js';
 import { useQuery } from '@tanstack/react-query';
 import { getServerNow } from '../../service/serverClock.js';
-import { fetchSets } from '../../service/sets.js';
+import { getAvailableSetsOptions } from '../../service/sets.js';
 import SetRow from '../sets/SetRow.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import Button from '../ui/Button.js';
@@ -14,18 +13,14 @@ import Text from '../ui/Text.js';
 const MAX_ROW_COUNT = 3;
 
 function selectAvailableSets({ items }) {
-  return items
-    .filter((set) => set.status !== 'owned' && !hasEnded(set, getServerNow()))
-    .slice(0, MAX_ROW_COUNT);
+  return items.filter((set) => isAvailable(set, getServerNow())).slice(0, MAX_ROW_COUNT);
 }
 
 /** Points from an ended `set` to live sets of the same model. */
 const LiveAlternatives = ({ set }) => {
   const navigation = useNavigation();
-  const params = { ...useViewerOrigin(), modelId: set.modelId, radiusMi: ANY_RADIUS };
   const query = useQuery({
-    queryKey: ['sets', 'alternatives', params],
-    queryFn: ({ signal }) => fetchSets(params, { signal }),
+    ...getAvailableSetsOptions(set.modelId, useViewerOrigin()),
     select: selectAvailableSets,
   });
 

@@ -15,7 +15,7 @@ const LastCheckNote = ({ sets, style }) => {
   }
   return (
     <Text variant="small" color="secondary" style={style}>
-      The oldest check of these listings was {age}.
+      Oldest check of a listing: {age}.
     </Text>
   );
 };

@@ -13,7 +13,8 @@ const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
   const { tw } = useTheme();
   const { country } = useViewerOrigin();
   const price = describePrice(set, isEnded);
-  const shippingCost = formatShippingCost(set, country);
+  // A no-break space keeps the plus sign with its amount.
+  const shippingCost = formatShippingCost(set, country)?.replace(' ', '\u00a0');
   const noteProps = { variant: isLarge ? 'body' : 'caption', color: 'secondary' };
 
   if (!price) {

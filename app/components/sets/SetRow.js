@@ -15,15 +15,11 @@ import SetPrice from './SetPrice.js';
 import SetThumbnail from './SetThumbnail.js';
 import ShippingTag from './ShippingTag.js';
 import SourceTag from './SourceTag.js';
-import TypeTag from './TypeTag.js';
 import { useEndedLabel } from './useEndedLabel.js';
 import { useOpenSet } from './useOpenSet.js';
 
-/**
- * A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it.
- * With `isOwned`, the set's type replaces its price and listing status.
- */
-const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false }) => {
+/** A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it. */
+const SetRow = ({ set, onPress, subtitle, trailing }) => {
   const { tw } = useTheme();
   const openSet = useOpenSet(set);
   const endedLabel = useEndedLabel(set);
@@ -43,25 +39,15 @@ const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false }) => {
     );
   }
 
-  const statusTags = (
-    <>
-      <SourceTag set={set} />
-      <ForPartsTag set={set} />
-      {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
-      {!isEnded && set.auctionEndsAt && <CountdownTag set={set} />}
-      {!isEnded && <ShippingTag set={set} />}
-    </>
-  );
-
   return (
     <View
       testID="set-row"
       style={tw`flex-row items-center rounded-xl border border-border bg-card`}
     >
       <Touchable onPress={onPress ?? openSet} style={tw`flex-1 flex-row items-center gap-3 p-2`}>
-        <SetThumbnail set={set} isEnded={isEnded && !isOwned} style={tw`h-24 w-24 rounded-lg`} />
+        <SetThumbnail set={set} isEnded={isEnded} style={tw`h-24 w-24 rounded-lg`} />
         <View style={tw`flex-1 gap-0.5`}>
-          {!isOwned && <SetPrice set={set} isEnded={isEnded} />}
+          <SetPrice set={set} isEnded={isEnded} />
           <Text variant="small" weight="semibold" numberOfLines={2}>
             {set.title}
           </Text>
@@ -71,7 +57,11 @@ const SetRow = ({ set, onPress, subtitle, trailing, isOwned = false }) => {
           </Text>
           {!subtitle && set.status === 'spotted' && <SetAge set={set} />}
           <View style={tw`mt-0.5 flex-row flex-wrap gap-1`}>
-            {isOwned ? <TypeTag set={set} /> : statusTags}
+            <SourceTag set={set} />
+            <ForPartsTag set={set} />
+            {isEnded && <Tag label={endedLabel} icon="flag" isSolid />}
+            {!isEnded && set.auctionEndsAt && <CountdownTag set={set} />}
+            {!isEnded && <ShippingTag set={set} />}
           </View>
         </View>
       </Touchable>

@@ -1,7 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../../app/components/navigation/navigationRef.js';
 import { HttpError, createPage } from '../support/fakeApi.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
+import { SCREEN_ROUTES } from '../support/screenRoutes.js';
 import { createSet, createSetDetail } from '../support/sets.js';
 
 const SET = createSet();
@@ -54,6 +56,19 @@ describe('polling', () => {
     await waitForPoll();
 
     expect(screen.getByTestId('set-card')).toHaveTextContent(/Survivor/);
+  });
+
+  test("a model's sets take a new price", async () => {
+    const pollSets = ({ params }) =>
+      createPage(params.ids.map((id) => createSet({ id, requestedId: id, priceCents: 77700 })));
+    await renderApp({ routes: { ...SCREEN_ROUTES, 'GET /sets/current': pollSets } });
+    await screen.findByRole('tab', { name: 'Feed' });
+    act(() => navigationRef.navigate('ModelDetail', { modelId: '1' }));
+    await screen.findAllByTestId('set-row');
+
+    await waitForPoll();
+
+    expect(screen.getAllByTestId('set-row')[0]).toHaveTextContent(/\$777/);
   });
 
   test('the cards of a covered screen are not polled', async () => {
