@@ -65,7 +65,7 @@ test('a form that is not continued at launch waits under Drafts', async () => {
   await openLogFind(page, 'Half typed');
   await restartApp(page);
 
-  await pressButton(page, 'Not now');
+  await pressButton(page, 'Later');
   await getDraftsBanner(page).click();
 
   await page.getByTestId('draft-row').getByText('Half typed').waitFor();
@@ -73,13 +73,13 @@ test('a form that is not continued at launch waits under Drafts', async () => {
 
 test('a discarded form is not stored', async () => {
   const { page } = await openSignedInPhone(app);
-  await openLogFind(page, 'Half typed');
+  await openLogFind(page, 'Only a microwave');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Discard');
   await getButton(page, 'Save find').waitFor({ state: 'detached' });
 
-  assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /Half typed/);
+  assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /Only a microwave/);
 });
 
 test('a pasted link is saved without its tracking parameters', async () => {

@@ -69,7 +69,7 @@ test('acceptance 6: a bought find shows its photos and events, joins the collect
   }
   await pressButton(page, 'Back');
   await openCollection(page);
-  await page.getByTestId('set-row').getByText('Thrift store Trinitron').waitFor();
+  await page.getByTestId('collection-card').getByText('Thrift store Trinitron').waitFor();
   await page.getByTestId('collection-summary').getByText('$1,250').waitFor();
   assert.equal(await readPoints(user), 1);
 });

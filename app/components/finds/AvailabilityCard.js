@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
@@ -7,7 +8,7 @@ import { createDraft, isSpottedFind } from '../../service/drafts/draft.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Notice from '../ui/Notice.js';
-import { useDraftQueue } from './DraftQueueContext.js';
+import { useDraftQueue, useQueueItems } from './DraftQueueContext.js';
 import { SIGHTING_CHOICES } from './choices.js';
 import { useSaveDraft } from './useSaveDraft.js';
 
@@ -41,6 +42,12 @@ const AvailabilityCard = ({ set, isInCollection, onLogSighting }) => {
   const queue = useDraftQueue();
   const [lastDraft, setLastDraft] = useState(null);
   const { saveDraft, isSaving } = useSaveDraft(setLastDraft);
+  const isTakenOffline = useQueueItems().some(
+    ({ draft }) => draft.type === 'acquisition' && draft.set.id === set.id,
+  );
+
+  // On another screen the entry may gain notes and photos, which Undo would delete unasked.
+  useFocusEffect(useCallback(() => () => setLastDraft(null), []));
 
   const sendReport = ({ type, fields }) =>
     runSignedIn((user) => saveDraft(createDraft({ type, userId: user.id, set, fields })));
@@ -59,7 +66,7 @@ const AvailabilityCard = ({ set, isInCollection, onLogSighting }) => {
       />
     );
   }
-  if (!isSpottedFind(set) || isInCollection) {
+  if (!isSpottedFind(set) || isInCollection || isTakenOffline) {
     return null;
   }
   return (

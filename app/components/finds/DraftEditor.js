@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createDraft, isPurchaseOfDeletedSet } from '../../service/drafts/draft.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
@@ -34,6 +34,12 @@ const DraftEditor = ({ userId, params }) => {
   const queue = useDraftQueue();
   const [draft, setDraft] = useState(() => selectDraft(queue, userId, params));
   const [savedDraft, setSavedDraft] = useState(null);
+
+  useEffect(() => {
+    if (draft && !savedDraft) {
+      return queue.pauseDraft(draft.clientId);
+    }
+  }, [draft, queue, savedDraft]);
 
   const handleRefused = (refusedDraft) => {
     setDraft(refusedDraft);

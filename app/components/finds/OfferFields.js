@@ -15,13 +15,13 @@ const OfferFields = ({ isNewFind }) => {
   const [isPriceSuggested, setIsPriceSuggested] = useState(false);
 
   const handleVenueChange = (venue) => {
-    const { price, url, placeMode } = form.getValues();
+    const { price, url, placeMode, postalCode } = form.getValues();
     if (price === '' || (isPriceSuggested && price === FREE_PRICE_TEXT)) {
       form.setValue('price', venue === 'curb' ? FREE_PRICE_TEXT : '');
       setIsPriceSuggested(venue === 'curb');
     }
     // The phone is not where a set on another site is.
-    if (venue === 'online' && isNewFind && placeMode === 'gps') {
+    if (venue === 'online' && isNewFind && (placeMode === 'gps' || !postalCode)) {
       form.setValue('placeMode', 'town');
     }
     setHadLink(Boolean(url));

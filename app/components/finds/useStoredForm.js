@@ -3,8 +3,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useDraftQueue } from './DraftQueueContext.js';
 
 /**
- * Stores the values of `form` with `draft` as they change, so that they outlive a killed app, and
- * holds back the draft's upload while the form is open. Only saving or discarding removes them.
+ * Stores the values of `form` with `draft` as they change, so that they outlive a killed app.
+ * Only saving or discarding removes them.
  */
 export function useStoredForm(form, draft) {
   const queue = useDraftQueue();
@@ -36,7 +36,6 @@ export function useStoredForm(form, draft) {
     queue.prunePhotos(clientId);
   });
 
-  useEffect(() => queue.pauseDraft(clientId), [clientId, queue]);
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => handleChange() }),
     [subscribe],

@@ -7,7 +7,7 @@ const OFFER_PROMPT = {
   icon: 'create-outline',
   title: 'Pick up where you left off?',
   message: 'The app closed before you saved. What you entered is still here, under Drafts.',
-  cancelLabel: 'Not now',
+  cancelLabel: 'Later',
   confirmLabel: 'Continue',
 };
 
