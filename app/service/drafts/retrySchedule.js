@@ -20,10 +20,13 @@ export function createRetrySchedule(onDue) {
     recordFailure(clientId, error) {
       const count = (failuresByClientId.get(clientId)?.count ?? 0) + 1;
       const failure = { count, error };
-      failure.timeoutId = setTimeout(() => {
-        failure.timeoutId = null;
-        onDue();
-      }, getRetryDelayMs(count));
+      failure.timeoutId = setTimeout(
+        () => {
+          failure.timeoutId = null;
+          onDue();
+        },
+        (error.retryAfterMs ?? 0) + getRetryDelayMs(count),
+      );
       failuresByClientId.set(clientId, failure);
     },
 
