@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import { waitUntil } from '../support/waitUntil.js';
 import { getButton, getTextbox, openTab, pressButton } from './support/controls.js';
 import { getSetCard, readOfflineCache, waitForOfflineCache } from './support/feed.js';
-import { waitUntil } from '../support/waitUntil.js';
 import {
   applyFilters,
   openFilters,
@@ -71,7 +71,7 @@ describe('home', () => {
 
   test('a dismissed first-run card stays away', async () => {
     const page = await app.openPhone();
-    await pressButton(page, 'Not now');
+    await pressButton(page, 'Dismiss');
     await restartApp(page);
     await waitForFeed(page, ALL_LISTINGS);
 

@@ -11,6 +11,7 @@ import {
 } from './support/controls.js';
 import { applyFilters, getFiltersSheet, openFiltersWithPostalCode } from './support/filters.js';
 import { restartApp } from './support/phone.js';
+import { submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -103,6 +104,24 @@ describe('map', () => {
     await applyFilters(sheet);
 
     await page.getByText('2 sets in this area').waitFor();
+  });
+
+  test("signing in to favorite a pin's set leaves the map on that pin", async () => {
+    const user = await app.server.signUp();
+    await user.patch('/me', { homePostalCode: '60614' });
+    const page = await app.openPhone();
+    await openTab(page, 'Map');
+    await pressButton(page, 'Show 1 set');
+    await page.getByTestId('set-row').click();
+    await pressButton(page, /to favorites/i);
+    await submitSignIn(page, user);
+    await pressButton(page, 'Back');
+
+    await page
+      .getByTestId('set-row')
+      .getByText(/1,7\d\d mi/)
+      .waitFor();
+    await page.getByText('5 sets in this area').waitFor();
   });
 
   test('acceptance 5: an auction is off the Map 24 hours after it ends', async () => {

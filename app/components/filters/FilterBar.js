@@ -94,7 +94,12 @@ const FilterBar = ({ children }) => {
       <View style={tw`flex-1`}>
         {children}
         {isSuggesting && (
-          <SearchSuggestions ref={suggestionsRef} text={text} onSelect={closeSuggestions} />
+          <SearchSuggestions
+            ref={suggestionsRef}
+            text={text}
+            onSelect={closeSuggestions}
+            onRemove={() => inputRef.current.focus()}
+          />
         )}
       </View>
     </>

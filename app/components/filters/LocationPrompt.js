@@ -31,7 +31,7 @@ const LocationPrompt = ({ title, hint, locator, onEnterPlace, onDismiss, style }
             </Text>
           )}
         </View>
-        <IconButton icon="close" label="Not now" color="secondary" onPress={onDismiss} />
+        <IconButton icon="close" label="Dismiss" color="secondary" onPress={onDismiss} />
       </View>
       <DeviceNotice {...locator.notice} />
       <View style={tw`flex-row flex-wrap gap-2`}>

@@ -7,7 +7,7 @@ import Touchable from '../ui/Touchable.js';
 import { useSearchSuggestions } from './useSearchSuggestions.js';
 
 /** The list under the focused search field. `onSelect` is called before a suggestion is run. */
-const SearchSuggestions = ({ ref, text, onSelect }) => {
+const SearchSuggestions = ({ ref, text, onSelect, onRemove }) => {
   const { tw } = useTheme();
   const suggestions = useSearchSuggestions(text);
 
@@ -19,7 +19,7 @@ const SearchSuggestions = ({ ref, text, onSelect }) => {
           onSelect();
           run();
         }}
-        style={tw`min-h-11 flex-1 flex-row items-center gap-2.5 px-3`}
+        style={tw`min-h-11 flex-1 flex-row items-center gap-2 pl-5 pr-3`}
       >
         <Icon name={icon} size={18} color="secondary" />
         <Text numberOfLines={1} style={tw`flex-1`}>
@@ -39,7 +39,10 @@ const SearchSuggestions = ({ ref, text, onSelect }) => {
           iconSize={18}
           label={`Forget ${label}`}
           color="secondary"
-          onPress={remove}
+          onPress={() => {
+            remove();
+            onRemove();
+          }}
         />
       )}
     </View>
@@ -53,7 +56,7 @@ const SearchSuggestions = ({ ref, text, onSelect }) => {
       ref={ref}
       testID="search-suggestions"
       // The keyboard covers the lower part of the screen.
-      style={tw`absolute inset-x-2 top-0 max-h-2/5 rounded-xl border border-border bg-card shadow-floating`}
+      style={tw`absolute inset-x-0 top-0 max-h-2/5 border-b border-t border-border bg-card shadow-floating`}
     >
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={tw`py-1`}>
         {suggestions.map(renderSuggestion)}

@@ -9,7 +9,8 @@ const THROTTLE_INTERVAL_MS = 400;
 /** Holds the search input's text, and copies it to the `query` filter at a throttled rate. */
 export function useSearchText() {
   const dispatch = useDispatch();
-  const query = useSelector((state) => selectFilterParams(state).query ?? '');
+  const filters = useSelector(selectFilterParams);
+  const { query = '' } = filters;
   const [text, setText] = useState(query);
   const dispatchedQueryRef = useRef(query);
   const [dispatchQuery] = useState(() =>
@@ -23,14 +24,15 @@ export function useSearchText() {
     ),
   );
 
-  // A pill, a saved search or the other tab's search row can change the query too.
+  // A suggestion, a saved search or the other tab's search row can change the query too, even back to
+  // its last rendered value, so every change of the filters is checked.
   useEffect(() => {
     if (query !== dispatchedQueryRef.current) {
       dispatchQuery.cancel();
       dispatchedQueryRef.current = query;
       setText(query);
     }
-  }, [dispatchQuery, query]);
+  }, [dispatchQuery, filters, query]);
 
   useEffect(() => dispatchQuery.cancel, [dispatchQuery]);
 

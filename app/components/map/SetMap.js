@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { hasOrigin } from '@scanline-scout/common/schemas/filters.js';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { BOTTOM_BAR_OVERHANG } from '../../constants/layout.js';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useFiltersSheet } from '../../context/FiltersSheetContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
+import { selectFiltersUserId } from '../../store/filtersSlice.js';
 import LocationPrompt from '../filters/LocationPrompt.js';
 import MapControls from './MapControls.js';
 import MapPin from './MapPin.js';
@@ -38,7 +40,14 @@ const SetMap = ({ filters }) => {
   const [selection, setSelection] = useState(null);
   const [isPromptAnswered, setIsPromptAnswered] = useState(false);
   const { pins, query } = usePins(filters, region);
-  const selectedPin = selection?.filters === filters ? selection.pin : null;
+  const userId = useSelector(selectFiltersUserId);
+  const selectedPin = selection?.pin;
+
+  // A sign-in can add the home to the filters. The open pin stays, and keeps the map where it is.
+  if (selection && (selection.filters !== filters || selection.userId !== userId)) {
+    const hasSignedIn = !selection.userId && Boolean(userId);
+    setSelection(hasSignedIn ? { ...selection, filters, userId } : null);
+  }
 
   const locator = useLocateDevice((position) => {
     setIsPromptAnswered(true);
@@ -51,9 +60,11 @@ const SetMap = ({ filters }) => {
   useEffect(() => {
     if (isFocused && searchedRegion !== shownRegionRef.current) {
       shownRegionRef.current = searchedRegion;
-      mapRef.current?.animateToRegion(searchedRegion);
+      if (!selectedPin) {
+        mapRef.current?.animateToRegion(searchedRegion);
+      }
     }
-  }, [isFocused, searchedRegion]);
+  }, [isFocused, searchedRegion, selectedPin]);
 
   const clearSelection = useCallback(() => setSelection(null), []);
 
@@ -63,7 +74,7 @@ const SetMap = ({ filters }) => {
       clearSelection();
       mapRef.current.animateToRegion(getClusterRegion(pin.bounds, region));
     } else {
-      setSelection({ pin, filters });
+      setSelection({ pin, filters, userId });
     }
   };
 

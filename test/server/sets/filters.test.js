@@ -102,3 +102,15 @@ test("a CA$50 set near Detroit passes a $500 maximum, with the seller's price", 
     [[5000, 'CAD']],
   );
 });
+
+test('modelId follows a merge of that model', async () => {
+  const moderator = await server.signUpModerator();
+  const findModelId = async (query) =>
+    (await server.guest.get('/sets', { query })).body.items[0].modelId;
+  const modelId = await findModelId('20l2');
+
+  await moderator.post(`/models/${modelId}/merge`, { intoModelId: await findModelId('20m2u') });
+
+  const expectedIds = ['hyphenated', 'joined', 'otherModel', 'spaced'];
+  assert.deepEqual(await fetchExternalIds({ modelId }), expectedIds);
+});
