@@ -62,12 +62,12 @@ export function getRemnantsOptions(modelId) {
   };
 }
 
-export function fetchSnapshotManifest() {
-  return fetchData('/models/snapshot');
+export function fetchSnapshotManifest({ signal }) {
+  return fetchData('/models/snapshot', { signal });
 }
 
-export function fetchSnapshotPart(partId) {
-  return fetchData(`/models/snapshot/${partId}`);
+export function fetchSnapshotPart(partId, { signal }) {
+  return fetchData(`/models/snapshot/${partId}`, { signal });
 }
 
 /** Refreshes one model with its sets and prices. */

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
-import { findModelByNumber } from '../server/models/support.js';
-import { getTextbox, openTab, pressButton } from './support/controls.js';
+import { addModel, editModel, findModelByNumber } from '../server/models/support.js';
+import { logFind } from '../support/finds.js';
+import { fileReport, resolveReport } from '../support/moderation.js';
+import { openCatalog } from './support/catalog.js';
+import { chooseOption, getButton, getTextbox, openTab, pressButton } from './support/controls.js';
 import { restartApp } from './support/phone.js';
-import { submitSignIn } from './support/signIn.js';
+import { openPhoneAs, submitSignIn } from './support/signIn.js';
 import { setUpTestApp } from './support/testApp.js';
 
 const app = setUpTestApp();
@@ -45,9 +48,7 @@ test('acceptance 7: an edited tube type is listed as a revision and earns 5 poin
 
 test('a guest finds a model by a loosely typed number and sees its sets', async () => {
   await app.server.addListings([{ title: 'Sony PVM-14M4U from an edit suite' }]);
-  const page = await app.openPhone();
-  await openTab(page, 'Profile');
-  await pressButton(page, /Catalog/);
+  const page = await openCatalog(await app.openPhone());
 
   await getTextbox(page, 'Search the catalog').fill('pvm14m4');
   await pressButton(page, /Sony PVM-14M4U/);
@@ -108,5 +109,120 @@ test('a model added from a set is linked to that set', async () => {
   await getTextbox(page, 'Other inputs').fill('Twin lead');
   await pressButton(page, 'Add to catalog');
 
-  await page.getByTestId('set-detail').getByText('Twin lead').waitFor();
+  await page
+    .getByTestId('set-detail')
+    .getByText(/Twin lead/)
+    .first()
+    .waitFor();
 });
+
+test('the Catalog is browsed by brand and type', async () => {
+  const page = await openCatalog(await app.openPhone());
+
+  await page.getByRole('checkbox', { name: 'Computer' }).click();
+  await pressButton(page, 'Brand');
+  await chooseOption(page, 'Sony');
+
+  await getButton(page, /Sony GDM-FW900/).waitFor();
+  assert.equal(await getButton(page, /Apple|Sony (PVM|BVM)/).count(), 0);
+});
+
+test('"Add this model" keeps what was typed', async () => {
+  const page = await openCatalog(await app.openPhone());
+  await getTextbox(page, 'Search the catalog').fill('b&o Beocenter 9');
+
+  await pressButton(page, 'Add this model');
+  await submitSignIn(page, await app.server.signUp());
+
+  assert.equal(await getTextbox(page, 'Brand').inputValue(), 'Bang & Olufsen');
+  assert.equal(await getTextbox(page, 'Model number').inputValue(), 'Beocenter 9');
+});
+
+test('a collector fills in a model that came from a listing', async () => {
+  await app.server.addListings([{ title: 'Sony KV-36HS510 CRT TV' }]);
+  const page = await openCatalog(await app.openPhone());
+  await pressButton(page.getByTestId('models-to-fill-in'), /KV-36HS510.*1 for sale/);
+  const overview = page.getByTestId('model-overview');
+  await overview.getByText('36″From the model number').waitFor();
+
+  await pressButton(page, 'Edit');
+  await submitSignIn(page, await app.server.signUp());
+  await getTextbox(page, 'Weight (lb)').fill('230');
+  await pressButton(page, 'Save changes');
+
+  await waitForSpec(page, '230 lb');
+  assert.equal(await overview.getByText(/Unconfirmed/).count(), 0);
+});
+
+test('"Want this" saves an alert for the model at any distance', async () => {
+  const collector = await app.server.signUp();
+  const model = await findModelByNumber(app.server, 'PVM-20M4U');
+  const page = await app.openPhone({ path: `/models/${model.id}` });
+
+  await pressButton(page, 'Want this');
+  await submitSignIn(page, collector);
+  await getButton(page, 'Wanted').waitFor();
+
+  const [{ filters, alertsOn }] = (await collector.get('/saved-searches')).body.items;
+  assert.deepEqual([filters.modelId, filters.postalCode, alertsOn], [model.id, undefined, true]);
+});
+
+test('a revert that no longer fits offers an edit', async () => {
+  const { page } = await openEditForm('PVM-14M2U');
+  await getTextbox(page, 'Model number').fill('PVM-14M2X');
+  await pressButton(page, 'Save changes');
+  await waitForSpec(page, 'PVM-14M2X');
+  await addModel(await app.server.signUp(), { brand: 'Sony', modelNumber: 'PVM-14M2U' });
+
+  await pressButton(page, 'Revert');
+  await pressButton(page, 'Revert edit');
+  await pressButton(page, 'Edit model');
+
+  assert.equal(await getTextbox(page, 'Model number').inputValue(), 'PVM-14M2X');
+});
+
+test('a moderator strikes what is left of a hidden edit', async () => {
+  const [moderator, vandal] = [await app.server.signUpModerator(), await app.server.signUp()];
+  const model = await addModel(moderator);
+  const revision = await editModel(vandal, model, { notes: 'Visit spam.example.' });
+  await editModel(moderator, model, { notes: 'Visit spam.example. It has one speaker.' });
+  await resolveReport(moderator, await fileReport(moderator, 'revision', revision.id), 'hide');
+  const page = await openPhoneAs(app, moderator);
+  await page.goto(`/models/${model.id}`);
+
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Strike from model and history');
+
+  await waitForSpec(page, 'It has one speaker.');
+  await page.getByText('spam.example').first().waitFor({ state: 'detached' });
+});
+
+test('a moderator merges a model into another', async () => {
+  const moderator = await app.server.signUpModerator();
+  const [duplicate, survivor] = [await addModel(moderator), await addModel(moderator)];
+  const page = await openPhoneAs(app, moderator);
+  await page.goto(`/models/${duplicate.id}`);
+
+  await pressButton(page, 'Merge into another model');
+  await pressButton(page, new RegExp(survivor.modelNumber));
+  await pressButton(page, 'Merge models');
+
+  await waitForSpec(page, survivor.modelNumber);
+  await page.getByText(`Merged in Zenith ${duplicate.modelNumber}`).waitFor();
+});
+
+for (const [viewer, openPhone] of [
+  ['a guest', () => app.openPhone()],
+  ['another collector', async () => openPhoneAs(app, await app.server.signUp())],
+]) {
+  test(`${viewer} is not offered "Wrong model?" on a find whose logger chose the model`, async () => {
+    const model = await findModelByNumber(app.server, 'PVM-20M4U');
+    const find = await logFind(await app.server.signUp(), { modelId: model.id });
+    const page = await openPhone();
+
+    await page.goto(`/sets/${find.id}`);
+
+    await page.getByText(/800 TV lines/).waitFor();
+    assert.equal(await getButton(page, 'Wrong model?').count(), 0);
+  });
+}

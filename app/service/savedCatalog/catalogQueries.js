@@ -11,8 +11,8 @@ const LOCAL_OPTIONS = { networkMode: 'always', staleTime: Infinity };
 export function getCatalogSyncOptions({ queryClient, storage }) {
   return {
     queryKey: ['catalogSync'],
-    queryFn: async () => {
-      await syncSavedCatalog(storage);
+    queryFn: async ({ signal }) => {
+      await syncSavedCatalog(storage, { signal });
       await queryClient.invalidateQueries({ queryKey: [ROOT_KEY, 'manifest'] });
       return null;
     },

@@ -22,8 +22,8 @@ export async function readSavedModels(storage, manifest) {
  * Downloads the parts of the catalog that changed. The manifest is written after them, so an
  * interrupted download leaves the previous catalog whole, and the next one resumes it.
  */
-export async function syncSavedCatalog(storage) {
-  const manifest = await fetchSnapshotManifest();
+export async function syncSavedCatalog(storage, { signal } = {}) {
+  const manifest = await fetchSnapshotManifest({ signal });
   const savedManifest = await readSavedManifest(storage);
   const storedKeys = new Set(await storage.getAllKeys());
 
@@ -38,7 +38,10 @@ export async function syncSavedCatalog(storage) {
 
   await removePartsExcept([...manifest.parts, ...(savedManifest?.parts ?? [])]);
   for (const part of manifest.parts.filter((candidate) => !storedKeys.has(getPartKey(candidate)))) {
-    await storage.setItem(getPartKey(part), JSON.stringify(await fetchSnapshotPart(part.id)));
+    await storage.setItem(
+      getPartKey(part),
+      JSON.stringify(await fetchSnapshotPart(part.id, { signal })),
+    );
   }
   await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
   await removePartsExcept(manifest.parts);

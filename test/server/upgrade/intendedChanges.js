@@ -5,10 +5,9 @@ function getPhotoKey(subject) {
   return RECORDED_REPLIES.find(({ name }) => name === `the photo of ${subject}`).path.split('/')[2];
 }
 
-/** Of two merged finds, the one with photos describes the set. Its photos move to the gallery. */
-function describeByMergedFind(set, { logger, photo, loggedAt, ...fields }) {
-  Object.assign(set, fields, { photos: [photo], listedAt: loggedAt, firstSeenAt: loggedAt });
-  Object.assign(set, { loggedBy: logger?.id ?? null }, 'logger' in set && { logger });
+/** A find without a photo shows that of the find that was merged into it. */
+function movePhotoToGallery(set, photoSubject) {
+  set.photos = [getPhotoKey(photoSubject)];
   set.events?.forEach((event) => delete event.data.photos);
 }
 
@@ -19,21 +18,9 @@ const SET_CHANGES = {
     Object.assign(set, { status: 'ended', endedAt: set.listedAt });
     set.events &&= set.events.filter((event) => event.kind !== 'acquired');
   },
-  'Newer find without a photo': (set) =>
-    describeByMergedFind(set, {
-      title: 'Older find with a photo',
-      lat: 41.92,
-      logger: { id: '2', username: 'ben' },
-      photo: getPhotoKey('a find merged into a newer one'),
-      loggedAt: '2027-01-06T15:30:00.000Z',
-    }),
+  'Newer find without a photo': (set) => movePhotoToGallery(set, 'a find merged into a newer one'),
   'Security monitor at the flea market': (set) =>
-    describeByMergedFind(set, {
-      title: 'Small CCTV monitor',
-      logger: null,
-      photo: getPhotoKey("a deleted account's merged find"),
-      loggedAt: '2027-01-06T15:46:00.000Z',
-    }),
+    movePhotoToGallery(set, "a deleted account's merged find"),
 };
 
 /** By the reply's name. Each edits the recorded body in place. */
