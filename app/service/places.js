@@ -6,7 +6,7 @@ import { useThrottledValue } from '../hooks/useThrottledValue.js';
 import { apiClient } from './apiClient.js';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient.js';
 
-const BUNDLED_POSTAL_COUNTRIES = ['US', 'CA', ...US_TERRITORIES];
+export const BUNDLED_POSTAL_COUNTRIES = ['US', 'CA', ...US_TERRITORIES];
 const MIN_TOWN_QUERY_LENGTH = 2;
 
 export async function fetchPostalCodePlace({ postalCode, country }, { signal } = {}) {

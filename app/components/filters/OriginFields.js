@@ -1,5 +1,6 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { roundCoordinates } from '@scanline-scout/common/distance.js';
+import { getPostalKey } from '@scanline-scout/common/postalCodes.js';
 import { MAX_DISPLAY_NAME_LENGTH, hasOrigin } from '@scanline-scout/common/schemas/filters.js';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -9,7 +10,11 @@ import { MIN_FIELD_WIDTH } from '../../constants/layout.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import { useWrappingColumnStyle } from '../../hooks/useWrappingColumnStyle.js';
-import { fetchPositionOrigin, useHasPostalCodes } from '../../service/places.js';
+import {
+  BUNDLED_POSTAL_COUNTRIES,
+  fetchPositionOrigin,
+  useHasPostalCodes,
+} from '../../service/places.js';
 import Button from '../ui/Button.js';
 import CountryField from '../ui/CountryField.js';
 import DeviceNotice from '../ui/DeviceNotice.js';
@@ -50,6 +55,15 @@ const OriginFields = ({ home, onSubmitEditing }) => {
     setOrigin(await fetchPositionOrigin(position));
   });
 
+  const handleCountryChange = (nextCountry) => {
+    // The code may have been typed before its country was chosen.
+    const doesCodeFit =
+      BUNDLED_POSTAL_COUNTRIES.includes(nextCountry) && getPostalKey(postalCode, nextCountry);
+    if (nextCountry !== country) {
+      setOrigin({ country: nextCountry, postalCode: doesCodeFit ? postalCode : null });
+    }
+  };
+
   const handleTownSelect = (town) => {
     setOrigin({ ...town, ...roundCoordinates(town) });
     Keyboard.dismiss();
@@ -79,7 +93,7 @@ const OriginFields = ({ home, onSubmitEditing }) => {
         <CountryField
           icon="earth-outline"
           value={country}
-          onChange={(nextCountry) => nextCountry !== country && setOrigin({ country: nextCountry })}
+          onChange={handleCountryChange}
           style={columnStyle}
         />
         {isTown ? (

@@ -20,6 +20,16 @@ html,
   overflow: clip;
 }
 
+/* A phone keeps a detached screen's layout. Without one, a scrolled list comes back blank. */
+#root [style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+
+  &,
+  * {
+    visibility: hidden !important;
+  }
+}
+
 /* A phone's scroll indicators take no space, and its text fields have no browser focus ring. */
 * {
   scrollbar-width: none;
