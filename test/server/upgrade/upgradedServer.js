@@ -30,7 +30,7 @@ export const RECORDED_REPLIES = readFixture('replies.jsonl')
   .split('\n')
   .map((line) => JSON.parse(line));
 
-async function restoreReleasedDatabase(databaseUrl) {
+async function restoreReleasedDatabase(databaseUrl, additionalSql) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await runMigrations({
@@ -41,17 +41,17 @@ async function restoreReleasedDatabase(databaseUrl) {
     migrationsTable: 'migrations',
     log() {},
   });
-  await client.query(readFixture('database.sql'));
+  await client.query(readFixture('database.sql') + additionalSql);
   await client.end();
 }
 
 /** Starts the current server on the fixture and runs its jobs. Adds `getClient(username)`. */
-export async function startUpgradedServer() {
+export async function startUpgradedServer({ additionalSql = '' } = {}) {
   const { recordedAt, tokens, listings } = RECORDED_STATE;
   const { url: databaseUrl, drop: dropDatabase } = await createEmptyDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'scanline-scout-upgrade-'));
   await cp(path.join(FIXTURE_DIRECTORY, 'media'), mediaDirectory, { recursive: true });
-  await restoreReleasedDatabase(databaseUrl);
+  await restoreReleasedDatabase(databaseUrl, additionalSql);
 
   const logger = createLogger('silent');
   const database = createPool({ databaseUrl, logger, maxConnections: 6 });
