@@ -1,5 +1,5 @@
 import { navigationRef } from './navigationRef.js';
-import { ACCOUNT_SCREEN_NAMES } from './stackScreens.js';
+import { STACK_SCREENS } from './stackScreens.js';
 
 const SIGN_IN_SCREEN = 'SignIn';
 
@@ -32,7 +32,8 @@ function getScreenKeys() {
 }
 
 function isAccountScreenFocused() {
-  return ACCOUNT_SCREEN_NAMES.includes(getRoutes().at(-1)?.name);
+  const focusedName = getRoutes().at(-1)?.name;
+  return STACK_SCREENS.some(({ name, requiresAccount }) => requiresAccount && name === focusedName);
 }
 
 function closeAccountScreen() {

@@ -22,13 +22,3 @@ export const STACK_SCREENS = [
   ...moderationScreens,
   ...savedSearchesScreens,
 ];
-
-export const ACCOUNT_SCREEN_NAMES = [
-  ...STACK_SCREENS.filter(({ requiresAccount }) => requiresAccount).map(({ name }) => name),
-  'BlockedUsers',
-  'Collection',
-  'Favorites',
-  'ModerationQueue',
-  'SavedSearches',
-  'Thread',
-];

@@ -1,6 +1,7 @@
 import { endUserSessions } from '../accounts/sessions.js';
 import { deleteUser, lockUser } from '../accounts/userQueries.js';
 import { deleteUserComments } from '../comments/commentQueries.js';
+import { prepareDepartureEvents } from '../conversations/messageEvents.js';
 import { runInTransaction } from '../database/transaction.js';
 import { removeUserRecords } from '../finds/removeUserRecords.js';
 import { deleteReleasedPhotos } from '../media/attachments.js';
@@ -9,6 +10,7 @@ import { lockAllSets } from '../sets/setLocks.js';
 /** Public contributions stay without an author, except photos and comments with `shouldDeleteContent`. */
 export async function deleteAccount(services, { userId, shouldDeleteContent }) {
   const now = services.clock.now();
+  const emitDepartureEvents = await prepareDepartureEvents(services, userId);
   await runInTransaction(services.database, async (transaction) => {
     await lockAllSets(transaction);
     await lockUser(transaction, userId);
@@ -20,5 +22,6 @@ export async function deleteAccount(services, { userId, shouldDeleteContent }) {
     await deleteUser(transaction, userId);
   });
   services.realtime.disconnectUser(userId);
+  emitDepartureEvents();
   await deleteReleasedPhotos(services);
 }

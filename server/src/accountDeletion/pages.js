@@ -7,7 +7,7 @@ const INTRODUCTION = `
 <p>This permanently deletes your profile, points, messages, favorites, saved searches, collection
 and private sets. It can't be undone.</p>
 <p>Public sets you logged, your sightings, photos and comments, and your catalog edits stay, without
-your name. Text of yours that was reported stays in that report. See the
+your name. Text of yours that was reported stays in that report until it is resolved. See the
 <a href="privacy">privacy policy</a>.</p>`;
 
 function renderClientIdInput() {

@@ -78,10 +78,6 @@ export function endUserSessions(database, { userId, keptSessionId = null, reason
   return endSessions(database, condition, { reason, now });
 }
 
-export async function deleteUserSessions(database, userId) {
-  await database.query(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
-}
-
 export async function insertSessionEnding(database, { token, reason, now }) {
   await database.query(sql`
     INSERT INTO session_endings (token_hash, reason, ended_at)

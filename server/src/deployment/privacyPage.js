@@ -17,31 +17,37 @@ don't sell your data. "We" are the operator of this server.</p>
 <ul>
   <li>Your email address, a hash of your password, the public keys of your passkeys, and your
   sessions and points.</li>
-  <li>Your home postal code and country, favorites, saved searches, notifications, notification
-  settings and the people you have blocked.</li>
+  <li>Your home: a postal code, a town, or a position rounded to about 1 km.</li>
+  <li>Your favorites, saved searches, notification settings and the people you have blocked.</li>
+  <li>Your Activity and when you read it, for 90 days.</li>
   <li>The exact position of your finds, unless you send it to someone in a message.</li>
-  <li>Your private sets, and your collection's prices paid, serial numbers and other details.</li>
+  <li>Your private sets, and your collection's prices paid, serial numbers and other details. We keep
+  the rows that you import from a spreadsheet, but not the file.</li>
   <li>Your messages. They aren't end-to-end encrypted. A moderator sees one only when its recipient
   reports it.</li>
-  <li>Your reports, which moderators see with your username.</li>
+  <li>Your reports, which moderators see with your username, and their actions on your content.</li>
   <li>Your phone's push address, if you allow notifications.</li>
 </ul>
 
 <h2>Location and photos</h2>
-<p>The app reads your location only with your permission and only while you use it. It sends the
-position to our server to search nearby or to place a find. A search's position is stored only if you
-save the search. Location data and other metadata are removed from photos before they are uploaded.
-Anyone who has a photo's address, which can't be guessed, can open that photo.</p>
+<p>The app reads your location only with your permission and only while you use it. To search nearby,
+it sends our server a position rounded to about 1 km, which we store only as your home or in a search
+that you save. To place a find or a sighting, it can send the exact position. Of a sighting's place we
+keep only the town.</p>
+<p>Location data and other metadata are removed from photos. Anyone who has a photo's address, which
+can't be guessed, can open that photo, even if its set is private. The app reads your clipboard only
+when you tap Paste.</p>
 
 <h2>Logs</h2>
 <p>The server logs each request's time, path and result, without your IP address, search terms or
-position. To limit abuse, it counts attempts to sign in under a hash of your IP address, which it
-keeps for about two hours.</p>
+position. To limit abuse, it counts some requests under a hash of your account, email address or IP
+address, and deletes each count soon after it expires.</p>
 
 <h2>Other services</h2>
 <ul>
   <li>Apple or Google delivers push notifications and draws the map, and so learns which area you
-  look at. A notification can hold a username and the start of a message or comment.</li>
+  look at. A notification can hold a username, a set and the start of a message or comment. Apple can
+  read it. On Android it is encrypted.</li>
   <li>Google's Firebase Crashlytics receives crash reports, with your phone's model, its system
   version and an installation id.</li>
   <li>Our email provider delivers the codes and notices that we send you.</li>
@@ -50,19 +56,22 @@ keeps for about two hours.</p>
 </ul>
 
 <h2>On your phone</h2>
-<p>The app keeps your session in encrypted storage. It also keeps your settings, your drafts and a
-copy of what you viewed recently, so that it works offline.</p>
+<p>The app keeps your session in encrypted storage. It also keeps your settings, home, recent
+searches and drafts, and a copy of what you viewed recently so that it works offline. A guest's home
+is stored only there.</p>
 
 <h2>Keeping and deleting your data</h2>
 <p>We keep your data until you delete it. You can change your email address and password, and export
 your collection, in the app. You can delete your account in your Profile or
 <a href="delete-account">on the web</a>.</p>
 <ul>
-  <li>That deletes everything under "What we store and don't publish" at once, except your reports,
-  which stay without your name.</li>
+  <li>That deletes everything under "What we store and don't publish" at once, except reports and
+  moderators' actions, which stay without your name. Your conversations are deleted for the other
+  member too.</li>
   <li>What you published stays without your name. You can choose to delete your photos and comments
   too.</li>
-  <li>Text of yours that was reported stays in that report, for moderators.</li>
+  <li>Text of yours that was reported stays in that report until a moderator resolves it.</li>
+  <li>A photo that you uploaded but never saved is deleted within a day.</li>
   <li>Backups keep deleted data until they are replaced.</li>
 </ul>`,
 };

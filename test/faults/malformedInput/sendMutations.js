@@ -18,7 +18,7 @@ const REPLY_TIMEOUT_MS = 60_000;
 const EARLY_REFUSAL_PATTERN =
   /^{"error":"(invalid_input|bad_request|not_found|unauthorized|forbidden)"/;
 // The API's error, or a web page's.
-const ERROR_SHAPE_PATTERN = /^{"error":"[a-z_]+","message":"|<p role="alert">/;
+const ERROR_SHAPE_PATTERN = /^{"error":"[a-z_]+","message":"|^<!doctype html>/;
 const INTERNAL_DETAIL_PATTERN = /\.js:\d+|node_modules|FST_ERR|call stack|is not a function/;
 
 export async function sendRequest({ server, user, role }, route, request, mutation) {
