@@ -4,13 +4,12 @@ import { createSession } from '../../../../server/src/accounts/sessions.js';
 import { replaceCode } from '../../../../server/src/accounts/verificationCodeQueries.js';
 import { createSoftwareAuthenticator } from '../../../server/accounts/support/softwareAuthenticator.js';
 import { signUpUser } from '../../../support/httpClient.js';
-import { FILTERS, PAGE_QUERY, PUBLIC_URL, PUSH_HOST, createUniqueName } from './fixtures.js';
+import { PUBLIC_URL, createUniqueName } from './fixtures.js';
 
 const CODE = '12345678';
 const codeHash = await hashSecret(CODE);
 // The token of a lost reply cannot be sent again, so a retry starts another session.
 const NEW_SESSION = { tablesChangedByRetry: ['sessions'] };
-const SAVED_SEARCH = { name: 'Nearby PVMs', filters: FILTERS, alertsOn: true };
 
 /** Returns a new user for whom `CODE` is valid, because the request changes or deletes its user. */
 async function createUserWithCode({ database, server }, purpose) {
@@ -48,10 +47,6 @@ async function buildPasskeyCredential({ database, server, user, role }) {
     return authenticator.getCredential(await fetchPasskeyOptions(server.guest));
   }
   return createSoftwareAuthenticator(PUBLIC_URL).createCredential(await fetchPasskeyOptions(user));
-}
-
-async function createSearchParams(user) {
-  return { id: (await user.post('/saved-searches', SAVED_SEARCH)).body.id };
 }
 
 export const ACCOUNT_REQUESTS = {
@@ -116,32 +111,4 @@ export const ACCOUNT_REQUESTS = {
     await registerPasskey(user);
     return { params: { id: (await user.get('/me/passkeys')).body.items[0].id } };
   },
-  'POST /devices': [
-    () => ({ body: { platform: 'ios', token: 'ab'.repeat(32) } }),
-    () => ({
-      body: {
-        platform: 'android',
-        subscription: {
-          endpoint: `https://${PUSH_HOST}/push`,
-          keys: { p256dh: 'a'.repeat(87), auth: 'a'.repeat(22) },
-        },
-      },
-    }),
-  ],
-  'GET /saved-searches': () => ({ query: PAGE_QUERY }),
-  'POST /saved-searches': async ({ database, user }) => {
-    // Stays below the limit of saved searches per user.
-    await database.query('DELETE FROM saved_searches WHERE user_id = $1', [user.id]);
-    return { body: SAVED_SEARCH };
-  },
-  'GET /saved-searches/:id': async ({ user }) => ({ params: await createSearchParams(user) }),
-  'PATCH /saved-searches/:id': async ({ user }) => {
-    const [search] = (await user.get('/saved-searches')).body.items;
-    return {
-      params: search ? { id: search.id } : await createSearchParams(user),
-      body: SAVED_SEARCH,
-    };
-  },
-  'POST /saved-searches/:id/seen': async ({ user }) => ({ params: await createSearchParams(user) }),
-  'DELETE /saved-searches/:id': async ({ user }) => ({ params: await createSearchParams(user) }),
 };
