@@ -7,6 +7,7 @@ import IconTile from '../ui/IconTile.js';
 import Notice from '../ui/Notice.js';
 import Photo from '../ui/Photo.js';
 import Text from '../ui/Text.js';
+import { addDecodedValues } from './addDecodedValues.js';
 import ModelAttributes from './ModelAttributes.js';
 
 const ModelOverview = ({ model }) => {
@@ -34,7 +35,7 @@ const ModelOverview = ({ model }) => {
           </Text>
         </View>
       </View>
-      <ModelAttributes model={model} />
+      <ModelAttributes model={addDecodedValues(model)} />
       {Boolean(model.notes) && <Text selectable>{model.notes}</Text>}
       {model.isConfirmed === false && (
         <Notice

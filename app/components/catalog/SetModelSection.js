@@ -1,3 +1,4 @@
+import { MODEL_FIELDS } from '@scanline-scout/common/modelFields.js';
 import { canChangeModel } from '@scanline-scout/common/schemas/models.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -8,6 +9,7 @@ import { formatYears } from '../../utils/modelText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Text from '../ui/Text.js';
+import { addDecodedValues } from './addDecodedValues.js';
 import ModelPicker from './ModelPicker.js';
 import ModelRow from './ModelRow.js';
 import { useLinkModel } from './useLinkModel.js';
@@ -16,6 +18,12 @@ import { useLinkModel } from './useLinkModel.js';
 function describeModel(model) {
   const specs = [model.tubeType, model.tvLines && `${model.tvLines} TV lines`, formatYears(model)];
   return specs.filter(Boolean).join(' · ') || 'Specs, prices and other sets';
+}
+
+/** Names the set's facts that only the number supports. */
+function describeDecodedFields(model) {
+  const labels = addDecodedValues(model).decodedFields.map((field) => MODEL_FIELDS[field].label);
+  return labels.length > 0 ? `From the model number: ${labels.join(', ').toLowerCase()}.` : null;
 }
 
 /** The model card of Set Detail. `set.model` is undefined until the set's details have loaded. */
@@ -28,6 +36,7 @@ const SetModelSection = ({ set }) => {
   const [isPicking, setIsPicking] = useState(false);
 
   const model = set.model ?? set;
+  const decodedText = set.model && describeDecodedFields(set.model);
   const canRelink = set.model && currentUser && canChangeModel(currentUser, set);
   const pickerButtonProps = {
     isCompact: true,
@@ -67,6 +76,11 @@ const SetModelSection = ({ set }) => {
           </Text>
           <Button label="Link a model" icon="link" variant="soft" {...pickerButtonProps} />
         </>
+      )}
+      {decodedText && (
+        <Text variant="caption" color="secondary">
+          {decodedText}
+        </Text>
       )}
       <ModelPicker
         isVisible={isPicking}

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { buildNotBlockedCondition } from '../accounts/blockConditions.js';
 import { queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, buildCursorClause } from '../http/pagination.js';
@@ -55,15 +55,17 @@ export async function addSetSummaries(database, models, readContext) {
 
 /** Returns one page of a model's sets: those of `group`, or else all. */
 export async function readModelSetsPage(database, { modelId, group, cursor }, readContext) {
+  const [timeColumn, timeKey] =
+    group === 'past' ? [sql`ends_at`, 'endedAt'] : [sql`listed_at`, 'listedAt'];
   const rows = await queryRows(
     database,
     sql`
-      SELECT id, listed_at AS "listedAt" FROM sets
+      SELECT id, ${timeColumn} AS "${raw(timeKey)}" FROM sets
       WHERE ${buildSetCondition(modelId, { ...readContext, group })}
-        ${buildCursorClause(cursor, sql`listed_at`, sql`id`)}
-      ORDER BY listed_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+        ${buildCursorClause(cursor, timeColumn, sql`id`)}
+      ORDER BY ${timeColumn} DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return readSetPage(database, rows, { timeKey: 'listedAt', ...readContext });
+  return readSetPage(database, rows, { timeKey, ...readContext });
 }
 
 /** Lists one price for each sold or ended set of a model, newest first: its sale, or else its last. */

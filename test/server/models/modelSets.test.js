@@ -73,6 +73,16 @@ test('each set is in one group', async () => {
   }
 });
 
+test('sold and ended sets are ordered by their ending', async () => {
+  const auctionEndsAt = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
+  const setIds = [
+    await addListing({ auctionEndsAt }),
+    await addPastListing('sold', { words: 'tube TV' }),
+  ];
+  await server.advanceClock(HOUR_MS);
+  assert.deepEqual(await listSetIds({ group: 'past' }), setIds);
+});
+
 test('an auction leaves the count at its end time, before any job has run', async () => {
   await addListing({
     auctionEndsAt: new Date(server.clock.now().getTime() + HOUR_MS).toISOString(),
