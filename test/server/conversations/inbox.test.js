@@ -24,7 +24,7 @@ test('a conversation without messages is not in the inbox', async () => {
 
 test('an inbox row has the other user, the last message and the unread count', async () => {
   await chat.send('First');
-  const lastMessage = await chat.send('Second');
+  const { set, ...lastMessage } = await chat.send('Second');
 
   assert.deepEqual(await readInbox(chat.recipient), [
     {
@@ -32,6 +32,7 @@ test('an inbox row has the other user, the last message and the unread count', a
       memberIds: [chat.sender.id, chat.recipient.id],
       otherUser: { id: chat.sender.id, username: chat.sender.username },
       isOtherUserBlocked: false,
+      hasOtherUserLeft: false,
       unreadCount: 2,
       lastMessageAt: lastMessage.createdAt,
       lastMessage,
