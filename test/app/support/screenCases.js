@@ -13,6 +13,8 @@ export const SCREEN_CASES = [
   ['ChangeEmail', {}, 'New email'],
   ['ChangePassword', {}, 'Current password'],
   ['Collection', {}, 'Free · Mar 1, 2027'],
+  ['CollectionImport', {}, 'Choose a file'],
+  ['MyFinds', {}, 'Logged Mar 1, 2027 · No longer public'],
   ['ConfirmEmail', { email: MODERATOR.email }, 'Confirm email'],
   ['Drafts', {}, 'No drafts'],
   ['Favorites', {}, 'Sony PVM-20M2U'],
