@@ -9,7 +9,7 @@ import { PERSISTED_QUERY_OPTIONS } from './queryClient.js';
 export const BUNDLED_POSTAL_COUNTRIES = ['US', 'CA', ...US_TERRITORIES];
 const MIN_TOWN_QUERY_LENGTH = 2;
 
-export async function fetchPostalCodePlace({ postalCode, country }, { signal } = {}) {
+async function fetchPostalCodePlace({ postalCode, country }, { signal } = {}) {
   const params = { postalCode, country };
   const { data } = await apiClient.get('/places/postal-code', { params, signal });
   return data;
@@ -34,7 +34,7 @@ export async function fetchTown({ place, country }) {
   return data;
 }
 
-export async function searchTowns({ query, country }, { signal } = {}) {
+async function searchTowns({ query, country }, { signal } = {}) {
   const { data } = await apiClient.get('/places', { params: { query, country }, signal });
   return data;
 }
