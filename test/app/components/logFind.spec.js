@@ -36,6 +36,11 @@ async function openForm({ routes, ...deviceOverrides } = {}) {
   return { device, postFind };
 }
 
+async function chooseOption(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime(1);
+}
+
 async function saveWithPostalCode() {
   fireEvent.changeText(screen.getByPlaceholderText('e.g. 60614'), '60614');
   await pressButton('Save find');
@@ -114,16 +119,16 @@ test('a failed update of the position keeps the earlier one', async () => {
 test('Curb starts as Free', async () => {
   await openForm();
 
-  await pressButton('Curb');
+  await chooseOption('Curb');
 
   expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('Free');
 });
 
 test('another venue takes back the Free that Curb filled in', async () => {
   await openForm();
-  await pressButton('Curb');
+  await chooseOption('Curb');
 
-  await pressButton('Shop');
+  await chooseOption('Shop');
 
   expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('');
 });
@@ -132,7 +137,7 @@ test('Curb keeps a typed price', async () => {
   await openForm();
   fireEvent.changeText(screen.getByLabelText('Asking price'), '20');
 
-  await pressButton('Curb');
+  await chooseOption('Curb');
 
   expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('20');
 });
@@ -142,7 +147,7 @@ test("Online asks for a town instead of using the phone's position", async () =>
   await openForm({ location });
   location.resolveFix({ status: 'located', ...POSITION });
 
-  await pressButton('Online');
+  await chooseOption('Online');
   await pressButton('Save find');
 
   expect(await screen.findByText(/^Enter a town/)).toBeOnTheScreen();
@@ -151,7 +156,7 @@ test("Online asks for a town instead of using the phone's position", async () =>
 test('Paste takes nothing from a clipboard without a link', async () => {
   const { device } = await openForm();
   device.clipboard.readText.mockResolvedValue('my password');
-  await pressButton('Online');
+  await chooseOption('Online');
 
   await pressButton('Paste');
 
