@@ -22,8 +22,8 @@ test('omits a link that the operator has not configured', () => {
   expect(screen.queryByText('Contact us')).toBeNull();
 });
 
-test("shows each marketplace's attribution from the server", () => {
+test("shows each marketplace's attribution from the server", async () => {
   for (const { attribution } of MARKETPLACES) {
-    expect(screen.getByText(attribution)).toBeOnTheScreen();
+    expect(await screen.findByText(attribution)).toBeOnTheScreen();
   }
 });

@@ -52,14 +52,15 @@ describe('across the background', () => {
   });
 
   test('an open set is current on resume, without waiting for its poll', async () => {
-    const { routes } = await openScreen('SetDetail', { setId: '1' });
+    const receiptRoutes = { 'POST /notifications/read': () => ({ unreadCount: 0 }) };
+    const { routes } = await openScreen('SetDetail', { setId: '1' }, receiptRoutes);
     const set = SCREEN_ROUTES['GET /sets/1']();
     await suspendApp(HOUR_MS);
     routes['GET /sets/1'].mockReturnValue({ ...set, title: 'Renamed' });
 
     await setAppState('active');
 
-    expect(await screen.findByText('Renamed')).toBeOnTheScreen();
+    expect(await screen.findAllByText('Renamed')).not.toEqual([]);
   });
 
   test.each([
@@ -102,11 +103,9 @@ test.each([
 ])(
   'a refused %s permission on %s %j links to Settings',
   async (_permission, name, params, label) => {
-    const { device } = await openScreen(name, params, {
-      'GET /config': () => ({ marketplaces: [], pushPlatforms: ['ios'] }),
-    });
+    const { device } = await openScreen(name, params);
 
-    fireEvent.press(screen.getByText(label));
+    fireEvent.press(await screen.findByText(label));
     await advanceTime(1);
     await pressButton('Open Settings');
 
