@@ -77,3 +77,15 @@ test('a read receipt covers its message and earlier ones', () => {
 
   assert.deepEqual(coveredIds, [9, 10]);
 });
+
+test('an update shows a hidden message again', () => {
+  const thread = { items: [buildMessage(1, { body: null })] };
+
+  assert.equal(updateMessage(thread, buildMessage(1)).items[0].body, 'Message 1');
+});
+
+test("an update keeps a message's set card", () => {
+  const thread = { items: [buildMessage(1, { set: { id: '9' } })] };
+
+  assert.deepEqual(updateMessage(thread, buildMessage(1)).items[0].set, { id: '9' });
+});
