@@ -18,8 +18,8 @@ import SourceTag from './SourceTag.js';
 import { useEndedLabel } from './useEndedLabel.js';
 import { useOpenSet } from './useOpenSet.js';
 
-/** A set as a list row. `subtitle` replaces the location, and `trailing` is a control beside it. */
-const SetRow = ({ set, onPress, subtitle, trailing }) => {
+/** A set as a list row. `subtitle` replaces the location. */
+const SetRow = ({ set, onPress, subtitle }) => {
   const { tw } = useTheme();
   const openSet = useOpenSet(set);
   const endedLabel = useEndedLabel(set);
@@ -65,7 +65,6 @@ const SetRow = ({ set, onPress, subtitle, trailing }) => {
           </View>
         </View>
       </Touchable>
-      {trailing}
     </View>
   );
 };
