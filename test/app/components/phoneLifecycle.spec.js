@@ -56,7 +56,7 @@ describe('across the background', () => {
     const { routes } = await openScreen('SetDetail', { setId: '1' }, receiptRoutes);
     const set = SCREEN_ROUTES['GET /sets/1']();
     await suspendApp(HOUR_MS);
-    routes['GET /sets/1'].mockReturnValue({ ...set, title: 'Renamed' });
+    routes['GET /sets/1'].mockReturnValue({ ...set, title: 'Renamed', version: set.version + 1 });
 
     await setAppState('active');
 
