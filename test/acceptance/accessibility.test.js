@@ -55,7 +55,7 @@ for (const colorScheme of ['light', 'dark']) {
     await getSetCard(page, SET_TITLE).first().click();
     await assertAccessible(page.getByText(/^No comments yet/));
 
-    await page.getByRole('button', { name: 'Specs, notes and other sets' }).click();
+    await page.getByRole('button', { name: /TV lines/ }).click();
     await assertAccessible(page.getByTestId('set-row'));
   });
 

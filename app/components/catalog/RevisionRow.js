@@ -16,7 +16,11 @@ import Text from '../ui/Text.js';
 import RevertButton from './RevertButton.js';
 
 function describeRevision({ kind, mergedModelName }) {
-  return { create: 'Added the model', edit: 'Edited', merge: `Merged in ${mergedModelName}` }[kind];
+  return {
+    create: 'Added the model',
+    edit: 'Edited',
+    merge: `Merged in ${mergedModelName ?? 'a model'}`,
+  }[kind];
 }
 
 const RevisionRow = ({ revision }) => {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { queryRows } from '../database/query.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
 
 export async function markModelMerged(transaction, modelId, survivorId) {
   await transaction.query(sql`
@@ -25,4 +25,14 @@ export async function markModelUnmerged(transaction, modelId) {
 export async function listMemberModelIds(database, modelId) {
   const rows = await queryRows(database, sql`SELECT id FROM models WHERE merged_into = ${modelId}`);
   return [modelId, ...rows.map((row) => row.id)];
+}
+
+/** Returns `{id}` of the unconfirmed model that was absorbed to free `nameKey`, or null. */
+export function findAbsorbedModel(database, nameKey) {
+  return queryFirstRow(
+    database,
+    sql`
+      SELECT id FROM models
+      WHERE name_key = ${nameKey} AND merged_into IS NOT NULL AND removed_at IS NOT NULL`,
+  );
 }

@@ -5,9 +5,19 @@ import { updateModelLinkPoints } from './linkPoints.js';
 import { markModelUnmerged } from './mergeQueries.js';
 import { lockCatalog, readModelRow, updateRemovalTime } from './modelQueries.js';
 import { hasOrderedYears } from './modelRules.js';
-import { listRevisionHistory, readRevision, updateRevisionStatus } from './revisionQueries.js';
+import {
+  listLiveMerges,
+  listRevisionHistory,
+  readRevision,
+  updateRevisionStatus,
+} from './revisionQueries.js';
 import { buildRevertChanges } from './revisionRules.js';
-import { omitConflictingChanges, refreshModel, saveModelChanges } from './saveModel.js';
+import {
+  omitConflictingChanges,
+  refreshModel,
+  releaseModelName,
+  saveModelChanges,
+} from './saveModel.js';
 
 /** Stores values from a model's history. Throws a 409 when they no longer fit its other values. */
 export async function restoreValues(context, model, values) {
@@ -23,18 +33,19 @@ export async function restoreValues(context, model, values) {
  */
 export async function undoRevision(context, revision, { shouldSkipConflicts }) {
   const { transaction, now } = context;
-  const history = await listRevisionHistory(transaction, revision.modelId);
   if (revision.kind === 'create') {
-    // The models that were merged into this one must not disappear with it.
-    for (const merge of history.filter(
-      ({ kind, status }) => kind === 'merge' && status === 'live',
-    )) {
+    // Otherwise its number would live on in a survivor, and models merged into it would disappear.
+    for (const merge of await listLiveMerges(transaction, revision.modelId)) {
       await undoRevision(context, merge, { shouldSkipConflicts: true });
+      await refreshModel(context, merge.modelId);
     }
-    await updateRemovalTime(transaction, revision.modelId, now);
+    const model = await readModelRow(transaction, revision.modelId);
+    await updateRemovalTime(transaction, model.id, now);
+    await releaseModelName(context, model);
     await updateModelLinkPoints(transaction, revision.modelId, { isRemoved: true, now });
   } else {
     const model = await readModelRow(transaction, revision.modelId);
+    const history = await listRevisionHistory(transaction, revision.modelId);
     const values = buildRevertChanges(history, revision.id);
     await restoreValues(
       context,

@@ -47,14 +47,27 @@ export function listRevisionHistory(database, modelId) {
   );
 }
 
+/** Lists the live revisions that merged `modelId` into another model, or another into it. */
+export function listLiveMerges(database, modelId) {
+  return queryRows(
+    database,
+    sql`
+      SELECT ${ALL_COLUMNS} FROM model_revisions
+      WHERE kind = 'merge' AND status = 'live' AND ${modelId} IN (model_id, merged_model_id)
+      ORDER BY id DESC`,
+  );
+}
+
 /** Returns one page of a model's public revisions, newest first. */
 export async function readRevisionPage(database, { modelId, cursor }) {
   const revisions = await queryRows(
     database,
     sql`
       SELECT ${PUBLIC_COLUMNS}, ${buildUserSummary(sql`model_revisions.user_id`)} AS "user",
-        (SELECT brand || ' ' || model_number FROM models WHERE id = merged_model_id)
-          AS "mergedModelName"
+        (
+          SELECT brand || ' ' || model_number FROM models
+          WHERE id = merged_model_id AND removed_at IS NULL
+        ) AS "mergedModelName"
       FROM model_revisions
       WHERE model_id = ${modelId} AND hidden_at IS NULL
         ${buildCursorClause(cursor, sql`created_at`, sql`id`)}

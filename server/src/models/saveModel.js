@@ -1,7 +1,12 @@
 import { YEAR_ORDER_MESSAGE } from '@scanline-scout/common/schemas/modelValues.js';
 import { ApiError, createFieldError } from '../http/apiError.js';
 import { reconcileEditPoints } from './editPoints.js';
-import { listMemberModelIds, markModelMerged } from './mergeQueries.js';
+import {
+  findAbsorbedModel,
+  listMemberModelIds,
+  markModelMerged,
+  markModelUnmerged,
+} from './mergeQueries.js';
 import {
   findModel,
   listModelsByName,
@@ -12,6 +17,7 @@ import {
 import {
   NAME_FIELDS,
   buildDiff,
+  getModelKey,
   hasOrderedYears,
   omitFields,
   omitUnorderedYears,
@@ -58,6 +64,16 @@ export async function claimModelName({ transaction, now }, model) {
   await updateRemovalTime(transaction, holder.id, now);
 }
 
+/** Undoes `claimModelName` once `model` has been renamed or removed. */
+export async function releaseModelName({ transaction, now }, model) {
+  const absorbedModel = await findAbsorbedModel(transaction, getModelKey(model));
+  if (absorbedModel && !model.isRemoved) {
+    await markModelUnmerged(transaction, absorbedModel.id);
+    await updateRemovalTime(transaction, absorbedModel.id, null);
+    await propagateModelChanges(transaction, [absorbedModel.id], now);
+  }
+}
+
 /** Validates and stores `changes` to `model`. */
 export async function saveModelChanges(context, model, changes) {
   if (Object.keys(buildDiff(model, changes)).length === 0) {
@@ -69,6 +85,9 @@ export async function saveModelChanges(context, model, changes) {
   }
   await claimModelName(context, changedModel);
   await updateModels(context.transaction, [changedModel]);
+  if (getModelKey(changedModel) !== getModelKey(model)) {
+    await releaseModelName(context, model);
+  }
 }
 
 /**

@@ -151,6 +151,12 @@ test('reverting the last merge of a chain keeps the first', async () => {
   assert.equal((await readModel(server, duplicate)).id, survivor.id);
 });
 
+test('removing a merged model takes its values out of the survivor', async () => {
+  await mergeModel();
+  await moderator.post(`/revisions/${duplicate.revisions[0].id}/revert`);
+  assert.equal((await readModel(server, survivor)).tubeType, null);
+});
+
 test('removing the survivor brings the merged model back', async () => {
   await editModel(moderator, duplicate, { notes: 'Kept' });
   await mergeModel();

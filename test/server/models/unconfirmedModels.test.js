@@ -175,6 +175,19 @@ test("a model that is renamed to an unconfirmed one's name takes its sets", asyn
   );
 });
 
+test("reverting a rename to an unconfirmed model's name gives that model its sets back", async () => {
+  const { model, setId } = await listUnknownModel();
+  const linkedFind = await logFind(collector, { modelId: model.id });
+  const revision = await editModel(collector, await addModel(collector, { brand: 'Sony' }), {
+    modelNumber,
+  });
+  await moderator.post(`/revisions/${revision.id}/revert`);
+  assert.deepEqual(
+    [await readModelId(server, setId), await readModelId(server, linkedFind.id)],
+    [model.id, model.id],
+  );
+});
+
 test('the sets of a removed model fall back to an unconfirmed one', async () => {
   const { revisions } = await addModel(collector, { brand: 'Sony', modelNumber, notes: 'Spam' });
   const { setId } = await listUnknownModel();
