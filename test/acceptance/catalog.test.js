@@ -33,6 +33,14 @@ async function openModelPicker(title) {
   return page;
 }
 
+async function reportCoveredSpam() {
+  const [moderator, vandal] = [await app.server.signUpModerator(), await app.server.signUp()];
+  const model = await addModel(moderator);
+  const revision = await editModel(vandal, model, { notes: 'Visit spam.example.' });
+  await editModel(moderator, model, { notes: 'Visit spam.example. It has one speaker.' });
+  return { moderator, model, report: await fileReport(moderator, 'revision', revision.id) };
+}
+
 test('acceptance 7: an edited tube type is listed as a revision and earns 5 points after 48 h', async () => {
   const { page } = await openEditForm('PVM-20M2U');
 
@@ -181,12 +189,21 @@ test('a revert that no longer fits offers an edit', async () => {
   assert.equal(await getTextbox(page, 'Model number').inputValue(), 'PVM-14M2X');
 });
 
+test('hiding an edit in the queue shows what a later edit kept of it', async () => {
+  const { moderator } = await reportCoveredSpam();
+  const page = await openPhoneAs(app, moderator);
+  await openTab(page, 'Profile');
+  await pressButton(page, /Moderation Queue/);
+
+  await pressButton(page, 'Hide');
+  await pressButton(page.getByRole('dialog'), /^Hide/);
+
+  await page.getByText('Striking it leaves “It has one speaker.”').waitFor();
+});
+
 test('a moderator strikes what is left of a hidden edit', async () => {
-  const [moderator, vandal] = [await app.server.signUpModerator(), await app.server.signUp()];
-  const model = await addModel(moderator);
-  const revision = await editModel(vandal, model, { notes: 'Visit spam.example.' });
-  await editModel(moderator, model, { notes: 'Visit spam.example. It has one speaker.' });
-  await resolveReport(moderator, await fileReport(moderator, 'revision', revision.id), 'hide');
+  const { moderator, model, report } = await reportCoveredSpam();
+  await resolveReport(moderator, report, 'hide');
   const page = await openPhoneAs(app, moderator);
   await page.goto(`/models/${model.id}`);
 
