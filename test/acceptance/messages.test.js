@@ -27,7 +27,7 @@ function sendToUser(body) {
 
 async function openThread(page, { username }) {
   await openTab(page, 'Inbox');
-  await page.getByRole('button', { name: username }).click();
+  await page.getByRole('button', { name: new RegExp(`^${username}`) }).click();
   await page.getByTestId('message-list').waitFor();
 }
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import PersonMenu from '../people/PersonMenu.js';
 import Age from '../ui/Age.js';
 import Avatar from '../ui/Avatar.js';
 import Badge from '../ui/Badge.js';
@@ -17,34 +18,37 @@ const ConversationRow = ({ conversation, onPress }) => {
   const name = isUnread ? `${otherUser.username}, ${unreadCount} unread` : otherUser.username;
 
   return (
-    <Touchable
-      aria-label={`${name}. ${preview}`}
-      onPress={onPress}
-      style={tw`flex-row items-center gap-3 rounded-xl bg-card p-3 shadow-card`}
-    >
-      <Avatar username={otherUser.username} size={52} />
-      <View style={tw`flex-1 gap-1`}>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} style={tw`flex-1`}>
-            {otherUser.username}
-          </Text>
-          <Age time={conversation.lastMessageAt} color={isUnread ? 'accent' : 'secondary'} />
+    <View style={tw`flex-row items-center rounded-xl bg-card shadow-card`}>
+      <Touchable
+        aria-label={`${name}. ${preview}`}
+        onPress={onPress}
+        style={tw`flex-1 flex-row items-center gap-3 p-3`}
+      >
+        <Avatar username={otherUser.username} size={52} />
+        <View style={tw`flex-1 gap-1`}>
+          <View style={tw`flex-row items-center gap-2`}>
+            <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} style={tw`flex-1`}>
+              {otherUser.username}
+            </Text>
+            <Age time={conversation.lastMessageAt} color={isUnread ? 'accent' : 'secondary'} />
+          </View>
+          <View style={tw`flex-row items-center gap-2`}>
+            <Text
+              variant="small"
+              color={isUnread ? 'primary' : 'secondary'}
+              weight={isUnread ? 'semibold' : 'regular'}
+              numberOfLines={1}
+              style={tw`flex-1`}
+            >
+              {preview}
+            </Text>
+            {isOtherUserBlocked && <Tag label="Blocked" />}
+            <Badge count={unreadCount} />
+          </View>
         </View>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text
-            variant="small"
-            color={isUnread ? 'primary' : 'secondary'}
-            weight={isUnread ? 'semibold' : 'regular'}
-            numberOfLines={1}
-            style={tw`flex-1`}
-          >
-            {preview}
-          </Text>
-          {isOtherUserBlocked && <Tag label="Blocked" />}
-          <Badge count={unreadCount} />
-        </View>
-      </View>
-    </Touchable>
+      </Touchable>
+      <PersonMenu user={otherUser} style={tw`-ml-3`} />
+    </View>
   );
 };
 
