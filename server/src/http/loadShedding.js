@@ -1,7 +1,10 @@
 import underPressure from '@fastify/under-pressure';
 
 // Whether Node or PostgreSQL is the bottleneck, excess requests pile up waiting for a connection.
-const MAX_WAITING_QUERY_COUNT = 100;
+// An overload begins when the queue stays long for half a second, and it is then kept short.
+const LONG_QUEUE_LENGTH = 100;
+const SHORT_QUEUE_LENGTH = 40;
+const OVERLOAD_SAMPLE_COUNT = 10;
 const SAMPLE_INTERVAL_MS = 50;
 const RETRY_AFTER_SECONDS = 2;
 // A refused probe would make a load balancer drop the server, and the app report no connection.
@@ -12,23 +15,28 @@ const OVERLOADED_REPLY = {
   message: 'Scanline Scout is very busy. Try again in a moment.',
 };
 
-/** Answers 503 before any work is done while the request pool's queue is over its limit. */
+/** Answers 503, before any work is done, to the requests that the server cannot keep up with. */
 export async function registerLoadShedding(app, { database, logger }) {
-  const isQueueFull = () => database.waitingCount > MAX_WAITING_QUERY_COUNT;
+  let longSampleCount = 0;
   let shedCount = 0;
 
   await app.register(underPressure, {
     healthCheckInterval: SAMPLE_INTERVAL_MS,
     async healthCheck() {
-      if (shedCount > 0 && database.waitingCount === 0) {
-        logger.warn({ shedCount }, 'Requests were shed during an overload');
+      if (database.waitingCount > LONG_QUEUE_LENGTH) {
+        longSampleCount += 1;
+      } else if (database.waitingCount === 0) {
+        if (shedCount > 0) {
+          logger.warn({ shedCount }, 'Requests were shed during an overload');
+        }
+        longSampleCount = 0;
         shedCount = 0;
       }
-      // Once it has begun, an overload lasts until the queue is empty.
-      return shedCount === 0 && !isQueueFull();
+      return longSampleCount < OVERLOAD_SAMPLE_COUNT;
     },
     pressureHandler(request, reply) {
-      if (!isQueueFull() || PROBE_URLS.includes(request.routeOptions.url)) {
+      const isProbe = PROBE_URLS.includes(request.routeOptions.url);
+      if (isProbe || database.waitingCount <= SHORT_QUEUE_LENGTH) {
         return null;
       }
       shedCount += 1;

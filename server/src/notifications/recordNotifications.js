@@ -13,9 +13,14 @@ export const DELIVERY_CHANNEL = 'push_deliveries';
 const MESSAGE_PUSH_DELAY_MS = 3 * SECOND_MS;
 
 function insertNotifications(transaction, notifications, now) {
+  const setIds = [...new Set(notifications.map(({ setId }) => setId))];
   return queryRows(
     transaction,
     sql`
+      WITH notified_sets AS MATERIALIZED (
+        SELECT requested.id, sets.price_cents, sets.currency, (${IS_SET_VISIBLE}) AS is_visible
+        FROM unnest(${setIds}::bigint[]) AS requested(id) ${buildSurvivingSetJoin(sql`requested.id`)}
+      )
       INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, sighting_id,
         purchase_id, message_id, search_id, data, price_cents, currency, awaits_digest, created_at)
       SELECT "userId", input.kind, "setId",
@@ -27,10 +32,10 @@ function insertNotifications(transaction, notifications, now) {
         "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
         "sightingId" bigint, "purchaseId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
       )
-      ${buildSurvivingSetJoin(sql`"setId"`)}
+      LEFT JOIN notified_sets AS sets ON sets.id = "setId"
       WHERE "userId" IS NOT NULL AND "userId" IS DISTINCT FROM "actorId" AND (
         input.kind = 'moderation' OR (
-          ("setId" IS NULL OR (${IS_SET_VISIBLE}))
+          ("setId" IS NULL OR sets.is_visible)
           AND ${buildNotBlockedCondition(sql`"userId"`, sql`"actorId"`)}
         )
       )

@@ -52,10 +52,10 @@ async function recordMatches(transaction, candidates, { setsById, now }) {
   const matches = candidates.flatMap((candidate) => {
     const notificationId = alertsByPair.get(getPairKey(candidate))?.id;
     return notificationId
-      ? candidate.searchIds.map((searchId) => ({ searchId, notificationId }))
+      ? [...new Set(candidate.searchIds)].map((searchId) => ({ searchId, notificationId }))
       : [];
   });
-  await insertMatches(transaction, matches, now);
+  await insertMatches(transaction, matches, { mayExist: lastAlerts.length > 0, now });
   await transaction.query(sql`SELECT pg_notify(${DIGEST_CHANNEL}, '')`);
 }
 

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { buildColumnFilterCondition } from '../feed/filterConditions.js';
 import { VISIBLE_NOTIFICATIONS } from '../notifications/notificationQueries.js';
@@ -119,8 +119,11 @@ export function listLastAlerts(database, candidates) {
   );
 }
 
-/** Stores `matches`, each `{searchId, notificationId}`, and queues the searches that have a phone. */
-export async function insertMatches(transaction, matches, now) {
+/**
+ * Stores `matches`, each `{searchId, notificationId}`, and queues the searches that have a phone.
+ * ON CONFLICT slows every row, so it applies only when some of them `mayExist`.
+ */
+export async function insertMatches(transaction, matches, { mayExist, now }) {
   await transaction.query(sql`
     WITH inserted AS (
       INSERT INTO saved_search_matches (search_id, notification_id)
@@ -128,7 +131,7 @@ export async function insertMatches(transaction, matches, now) {
         ${matches.map(({ searchId }) => searchId)}::bigint[],
         ${matches.map(({ notificationId }) => notificationId)}::bigint[]
       )
-      ON CONFLICT DO NOTHING RETURNING search_id
+      ${mayExist ? sql`ON CONFLICT DO NOTHING` : empty} RETURNING search_id
     )
     INSERT INTO waiting_searches (search_id, due_at)
     SELECT id, ${now} FROM saved_searches
