@@ -59,9 +59,9 @@ test("a cached map pin does not show its logger's private fields to the next acc
   await signIn(page, await app.server.signUp());
   await getButton(page, /^Location:/).waitFor();
   await openTab(page, 'Map');
-  await getButton(page, 'Show 1 set').waitFor();
-  await goOffline(page);
   await pressButton(page, 'Show 1 set');
+  await page.getByTestId('set-row').waitFor();
+  await goOffline(page);
   await page.getByTestId('set-row').click();
   await page.getByTestId('set-summary').waitFor();
 
