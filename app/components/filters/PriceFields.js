@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import CurrencyButton from '../ui/CurrencyButton.js';
-import FormField from '../ui/FormField.js';
+import RangeFields from './RangeFields.js';
 import StepSlider from './StepSlider.js';
 import { parsePriceUnits } from './filterFormValues.js';
 
@@ -26,11 +26,10 @@ const PRICE_STEPS = [
   5000,
   Infinity,
 ];
-const MAX_PRICE_TEXT_LENGTH = 20;
 
 const PriceFields = () => {
   const { tw } = useTheme();
-  const { control, setValue, clearErrors } = useFormContext();
+  const { setValue, clearErrors } = useFormContext();
   const { field: currencyField } = useController({ name: 'currency' });
   const maxPriceText = useWatch({ name: 'priceMax' });
   const currency = currencyField.value;
@@ -41,25 +40,14 @@ const PriceFields = () => {
     clearErrors(['priceMin', 'priceMax']);
   };
 
-  const renderField = (name, fieldProps) => (
-    <FormField
-      control={control}
-      name={name}
-      placeholder="Any"
-      inputMode="decimal"
-      maxLength={MAX_PRICE_TEXT_LENGTH}
-      onChangeText={(text) => setPriceText(name, text)}
-      style={tw`flex-1`}
-      {...fieldProps}
-    />
-  );
-
   return (
     <View style={tw`gap-1`}>
-      <View style={tw`flex-row gap-3`}>
-        {renderField('priceMin', { label: 'Min price', icon: 'pricetag-outline' })}
-        {renderField('priceMax', { label: 'Max price' })}
-      </View>
+      <RangeFields
+        name="price"
+        icon="pricetag-outline"
+        placeholder="Any"
+        onChangeText={setPriceText}
+      />
       <View style={tw`flex-row items-center gap-4`}>
         <View style={tw`flex-1`}>
           <StepSlider
