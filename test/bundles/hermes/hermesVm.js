@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -44,6 +45,9 @@ export function startHermesVm(handleNativeCall) {
     ['-prompt=', '-prompt2='],
     { stdio: ['pipe', 'pipe', 'inherit'] },
   );
+  child.on('exit', (exitCode, signal) => {
+    assert.ok(child.killed, `Hermes exited with ${signal ?? exitCode}`);
+  });
   let queuedTasks = [];
   let runningTasks = null;
 
