@@ -12,6 +12,7 @@ import {
   omitUnorderedYears,
 } from './modelRules.js';
 import { propagateModelChanges, relinkQueuedSets } from './relinkSets.js';
+import { invalidateManifest } from './snapshotQueries.js';
 
 const ORIGIN_NAMES = ['importedNameKey', 'isConfirmed', 'decodedFields'];
 
@@ -98,6 +99,7 @@ export async function saveModelRows(transaction, rows, { now, shouldOverwrite })
 
   const newModelIds = await insertModels(transaction, plan.newModels, ORIGIN_NAMES);
   await updateModels(transaction, plan.changedModels, ORIGIN_NAMES);
+  await invalidateManifest(transaction);
   const counts = {
     addedCount: plan.newModels.length + plan.confirmedCount,
     updatedCount: plan.changedModels.length - plan.confirmedCount,

@@ -1,4 +1,5 @@
 import { runInTransaction } from '../database/transaction.js';
+import { deleteUnusedModels } from './deleteUnusedModels.js';
 import { reconcileEditPoints } from './editPoints.js';
 import { lockCatalog } from './modelQueries.js';
 import { refreshOutdatedSets } from './refreshOutdatedSets.js';
@@ -20,4 +21,5 @@ export const modelJobs = [
   { name: 'award-edit-points', run: awardEditPoints },
   { name: 'relink-queued-sets', run: relinkQueuedSets },
   { name: 'refresh-outdated-sets', run: refreshOutdatedSets },
+  { name: 'delete-unused-models', run: deleteUnusedModels },
 ];

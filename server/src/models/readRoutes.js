@@ -7,7 +7,7 @@ import { readModelDetail, readVisibleModel } from './modelDetail.js';
 import { SET_GROUPS, listModelPrices, readModelSetsPage } from './modelSets.js';
 import { readRevisionPage } from './revisionQueries.js';
 import { searchModels } from './searchModels.js';
-import { readSnapshotManifest, readSnapshotPart } from './snapshotQueries.js';
+import { createManifestReader, readSnapshotPart } from './snapshotQueries.js';
 
 const MAX_PAGE_NUMBER = 10_000;
 
@@ -31,6 +31,7 @@ const setsQuerySchema = pageQuerySchema.keys({
 export function registerModelReadRoutes(app, { database, clock }) {
   const config = { access: 'public' };
   const params = createIdParamsSchema('id');
+  const readManifest = createManifestReader({ database, clock });
   const getReadContext = ({ user }) => ({ viewerId: user?.id ?? null, now: clock.now() });
   const resolveModelId = async (request) =>
     (await readVisibleModel(database, request.params.id, getReadContext(request))).id;
@@ -39,7 +40,7 @@ export function registerModelReadRoutes(app, { database, clock }) {
     searchModels(database, request.query, getReadContext(request)),
   );
 
-  app.get('/models/snapshot', { config }, () => readSnapshotManifest(database));
+  app.get('/models/snapshot', { config }, () => readManifest());
 
   app.get('/models/snapshot/:id', { config, schema: { params } }, (request) =>
     readSnapshotPart(database, request.params.id),

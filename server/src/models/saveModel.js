@@ -25,6 +25,7 @@ import {
 import { propagateModelChanges } from './relinkSets.js';
 import { listRevisionHistory, updateRevisionDiffs } from './revisionQueries.js';
 import { redactHistory } from './revisionRules.js';
+import { invalidateManifest } from './snapshotQueries.js';
 
 // `context` is `{transaction, user, now}`, and its transaction holds the catalog lock.
 
@@ -102,6 +103,7 @@ export async function refreshModel(
   const history = await listRevisionHistory(transaction, modelId);
   await updateRevisionDiffs(transaction, redactHistory(history));
   await reconcileEditPoints(transaction, modelId, now);
+  await invalidateManifest(transaction);
   const isConfirmationChanged = await updateConfirmation(transaction, modelId);
   if (isSetDataChanged || isConfirmationChanged) {
     await propagateModelChanges(transaction, await listMemberModelIds(transaction, modelId), now);

@@ -1,12 +1,16 @@
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { packModels } from '@scanline-scout/common/modelSnapshot.js';
 import sql from 'sql-template-tag';
-import { queryRows } from '../database/query.js';
+import { queryFirstRow, queryRows } from '../database/query.js';
 import { KNOWN_BRANDS } from '../titles/brands.js';
 import { MODEL_COLUMNS } from './modelQueries.js';
 import { IS_MODEL_LISTED } from './modelSets.js';
 
 // A part is a range of ids. At the limits of every field, it fits one async-storage value of 2 MB.
 const PART_ID_COUNT = 500;
+
+/** Unconfirmed models come and go with their sets, which is not counted as a write. */
+export const MANIFEST_MAX_AGE_MS = 10 * MINUTE_MS;
 
 const LISTED_MODELS = sql`(
   SELECT models.*, models.id / ${PART_ID_COUNT} + 1 AS part_id, merged_numbers
@@ -36,7 +40,7 @@ async function listBrands(database) {
 }
 
 /** Returns `{brands, parts}`. A part is `{id, hash}`, and its hash changes with its content. */
-export async function readSnapshotManifest(database) {
+async function buildManifest(database) {
   const parts = await queryRows(
     database,
     sql`
@@ -44,6 +48,33 @@ export async function readSnapshotManifest(database) {
       FROM ${LISTED_MODELS} GROUP BY part_id ORDER BY part_id`,
   );
   return { brands: await listBrands(database), parts };
+}
+
+/** Call in every transaction in which a person or an import changes a model. */
+export async function invalidateManifest(transaction) {
+  await transaction.query(sql`UPDATE catalog_state SET write_count = write_count + 1`);
+}
+
+/** Returns `readManifest()`, which caches the manifest: every launch asks, and it reads every model. */
+export function createManifestReader({ database, clock }) {
+  let cache = null;
+
+  return async function readManifest() {
+    const { writeCount } = await queryFirstRow(
+      database,
+      sql`SELECT write_count AS "writeCount" FROM catalog_state`,
+    );
+    const now = clock.now();
+    if (cache?.writeCount !== writeCount || now - cache.builtAt >= MANIFEST_MAX_AGE_MS) {
+      // Concurrent requests share the promise.
+      const manifest = buildManifest(database).catch((error) => {
+        cache = null;
+        throw error;
+      });
+      cache = { writeCount, builtAt: now, manifest };
+    }
+    return cache.manifest;
+  };
 }
 
 export async function readSnapshotPart(database, partId) {

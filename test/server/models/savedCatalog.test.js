@@ -6,9 +6,11 @@ import {
   readSavedModels,
   syncSavedCatalog,
 } from '../../../app/service/savedCatalog/catalogStorage.js';
+import { MANIFEST_MAX_AGE_MS } from '../../../server/src/models/snapshotQueries.js';
 import { readStarterCatalog } from '../../../server/src/models/starterCatalog.js';
 import { createMemoryStorage } from '../../app/support/memoryStorage.js';
 import { startFaultProxy } from '../../support/faultProxy.js';
+import { logFind } from '../../support/finds.js';
 import { startTestServer } from '../../support/testServer.js';
 import { addModel, editModel, findModelByNumber, importModelRows } from './support.js';
 
@@ -93,6 +95,18 @@ test('a removed model leaves the saved catalog', async () => {
   await editor.post(`/revisions/${model.revisions[0].id}/revert`);
   await syncSavedCatalog(storage);
   assert.equal(await findSavedModel(model), undefined);
+});
+
+test('an unconfirmed model leaves the saved catalog after its last set', async () => {
+  const isSavedAfterManifestExpiry = async (model) => {
+    await server.advanceClock(MANIFEST_MAX_AGE_MS);
+    await syncSavedCatalog(storage);
+    return Boolean(await findSavedModel(model));
+  };
+  const find = await logFind(editor, { title: 'Sony KV-32HS777' });
+  assert.equal(await isSavedAfterManifestExpiry(find.model), true);
+  await editor.delete(`/sets/${find.id}`);
+  assert.equal(await isSavedAfterManifestExpiry(find.model), false);
 });
 
 test('an interrupted refresh leaves the previous catalog whole', async () => {

@@ -1,5 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
+import {
+  UNUSED_MODEL_RETENTION_MS,
+  deleteUnusedModels,
+} from '../../../server/src/models/deleteUnusedModels.js';
+import { readModelRow } from '../../../server/src/models/modelQueries.js';
 import { logFind, readSet } from '../../support/finds.js';
 import { fileReport, resolveReport } from '../../support/moderation.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -43,6 +48,14 @@ async function assertNotInCatalog(modelId) {
   assert.deepEqual(await searchModelNumbers(server, { query: modelNumber }), []);
   const { body: part } = await server.guest.get('/models/snapshot/1');
   assert.ok(!part.id.values.includes(modelId));
+}
+
+/** Runs the job `delayMs` from now, and returns whether the row of `modelId` is left. */
+async function isModelStoredAfter(delayMs, modelId) {
+  const now = new Date(server.clock.now().getTime() + delayMs);
+  await deleteUnusedModels(server.services);
+  await deleteUnusedModels({ database: server.database, clock: { now: () => now } });
+  return Boolean(await readModelRow(server.database, modelId));
 }
 
 test('a listing that names an unknown model is linked to one with the decoded values', async () => {
@@ -141,6 +154,33 @@ test('a model that returns with a new set keeps its id', async () => {
   const find = await logUnknownModel();
   await collector.delete(`/sets/${find.id}`);
   assert.equal((await listUnknownModel()).model.id, find.modelId);
+});
+
+test('the row of an unused model is kept during the retention period', async () => {
+  const find = await logUnknownModel();
+  await collector.delete(`/sets/${find.id}`);
+  assert.equal(await isModelStoredAfter(UNUSED_MODEL_RETENTION_MS / 2, find.modelId), true);
+});
+
+test('the row of an unused model is deleted after the retention period', async () => {
+  const find = await logUnknownModel();
+  const [setId] = await server.addListings([{ title: 'Old CRT TV' }]);
+  await collector.put(`/sets/${setId}/model`, { modelId: find.modelId });
+  await collector.put(`/sets/${setId}/model`, { modelId: null });
+  await collector.delete(`/sets/${find.id}`);
+  assert.equal(await isModelStoredAfter(2 * UNUSED_MODEL_RETENTION_MS, find.modelId), false);
+});
+
+test('the row of a model with only a private set is kept', async () => {
+  const { modelId } = await logUnknownModel({ kind: 'bought', isPrivate: true });
+  assert.equal(await isModelStoredAfter(2 * UNUSED_MODEL_RETENTION_MS, modelId), true);
+});
+
+test('the row of an unused model is kept while a saved search names it', async () => {
+  const { id, modelId } = await logUnknownModel();
+  await collector.post('/saved-searches', { name: modelNumber, filters: { modelId } });
+  await collector.delete(`/sets/${id}`);
+  assert.equal(await isModelStoredAfter(2 * UNUSED_MODEL_RETENTION_MS, modelId), true);
 });
 
 test('a person can add a model that is unconfirmed', async () => {
