@@ -12,7 +12,7 @@ function buildExactSpotSelect(userId) {
     JOIN find_locations ON find_locations.find_id = finds.id
     ${buildSurvivingSetJoin(sql`finds.set_id`)}
     WHERE finds.user_id = ${userId} AND finds.kind = 'spotted' AND finds.deleted_at IS NULL
-      AND location ->> 'lat' IS NOT NULL AND ${IS_SET_VISIBLE}`;
+      AND location ->> 'lat' IS NOT NULL AND location ->> 'place' IS NULL AND ${IS_SET_VISIBLE}`;
 }
 
 /** Returns `{lat, lng}` where `userId` spotted the set `setId`, or null. */

@@ -95,6 +95,8 @@ for (const [description, createFind] of Object.entries({
   "another collector's find": () => logFind(chat.recipient, { location: SPOT }),
   'a bought find': () => logFind(chat.sender, { kind: 'bought', location: SPOT }),
   'a find with only a postal code': () => logFind(chat.sender),
+  'a find at a suggested town': () =>
+    logFind(chat.sender, { location: { ...SPOT, place: 'Chicago, IL', country: 'US' } }),
   'a set that does not exist': () => ({ id: '999999' }),
 })) {
   test(`the exact spot of ${description} is refused`, async () => {
