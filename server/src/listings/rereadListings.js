@@ -1,15 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import { UNCONFIRMED_AFTER_MS, hasEnded } from '@scanline-scout/common/lifecycle.js';
 import sql from 'sql-template-tag';
-import { queryFirstRow, queryRows } from '../database/query.js';
 import { addUnconfirmedModels } from '../models/unconfirmedModels.js';
+import { defineVersionScan } from '../models/versionScan.js';
 import { geocodeLocations } from '../places/geocodeLocations.js';
-import { DERIVATION_VERSION } from '../sets/derivationVersion.js';
-import { REFRESH_BATCH_SIZE, refreshInBatches } from '../sets/refreshInBatches.js';
+import { refreshInBatches } from '../sets/refreshInBatches.js';
 import { lockAllSetsShared, lockSets } from '../sets/setLocks.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
 import { applyPlace } from './listingPlace.js';
 import { lockListings, updateListings } from './listingWrites.js';
+
+const LISTING_SCAN = defineVersionScan({
+  table: 'listings',
+  columns: sql`id, set_id AS "setId", title`,
+  progressTable: 'listing_rereads',
+  cursorColumn: 'next_listing_id',
+});
 
 /** Ends a live listing that is no CRT set, and restores one that only its title had ended. */
 function applyVerdict(listing, { isSet }, now) {
@@ -27,33 +33,9 @@ function applyVerdict(listing, { isSet }, now) {
   return listing;
 }
 
-/** Returns the next listings to read, newest first, and moves the stored progress past them. */
-async function claimListings(transaction) {
-  const progress = await queryFirstRow(
-    transaction,
-    sql`
-      SELECT next_listing_id AS "nextListingId" FROM listing_rereads
-      WHERE version = ${DERIVATION_VERSION} AND next_listing_id > 0 FOR UPDATE SKIP LOCKED`,
-  );
-  if (!progress) {
-    return [];
-  }
-  const listings = await queryRows(
-    transaction,
-    sql`
-      SELECT id, set_id AS "setId", title FROM listings
-      WHERE id <= ${progress.nextListingId} ORDER BY id DESC LIMIT ${REFRESH_BATCH_SIZE}`,
-  );
-  const nextListingId = listings.length === REFRESH_BATCH_SIZE ? listings.at(-1).id - 1 : 0;
-  await transaction.query(
-    sql`UPDATE listing_rereads SET next_listing_id = ${nextListingId} WHERE version = ${DERIVATION_VERSION}`,
-  );
-  return listings;
-}
-
 /** Reads one batch of listings again, and returns their sets. */
 async function rereadBatch(transaction, now) {
-  const claimedListings = await claimListings(transaction);
+  const claimedListings = await LISTING_SCAN.claimRows(transaction);
   if (claimedListings.length === 0) {
     return [];
   }
@@ -91,9 +73,7 @@ async function rereadBatch(transaction, now) {
  * changed. A trigger on those tables deletes the stored progress.
  */
 export async function rereadListings(services, { signal } = {}) {
-  await services.database.query(sql`
-    INSERT INTO listing_rereads SELECT ${DERIVATION_VERSION}, coalesce(max(id), 0) FROM listings
-    ON CONFLICT DO NOTHING`);
+  await LISTING_SCAN.startScan(services.database);
   await refreshInBatches(services, {
     signal,
     claimBatch: (transaction) => rereadBatch(transaction, services.clock.now()),
