@@ -106,7 +106,7 @@ test('a user reports a message and a moderator bans its sender', async () => {
   await sendMessage(app.server.url, { sender: author, recipient: reporter, body: 'Wire $500' });
   const page = await openPhoneAs(app, reporter);
   await openTab(page, 'Inbox');
-  await page.getByRole('button', { name: author.username }).click();
+  await page.getByRole('button', { name: new RegExp(`^${author.username}`) }).click();
   await page.getByTestId('message-bubble').click();
   await pressButton(page, 'Report message');
   await chooseOption(page, 'Scam');
