@@ -15,6 +15,7 @@ const FIND_COLUMNS = defineColumns({
   lng: 'float8',
   locality: 'text',
   country: 'text',
+  isTownOnly: 'boolean',
   venue: 'venue',
   priceCents: 'integer',
   currency: 'text',

@@ -19,14 +19,17 @@ async function resolveRoundedPlace(database, location) {
   return { ...roundCoordinates(place), locality: place.locality, country: place.country };
 }
 
-/** Returns the only form of `location` that may be published: `{lat, lng, locality, country}`. */
+/**
+ * Returns the only form of `location` that may be published: `{lat, lng, locality, country,
+ * isTownOnly}`. With `isTownOnly`, the position is the center of a town or a postal code.
+ */
 export async function resolvePublicPlace(database, location) {
   const place = await resolveRoundedPlace(database, location);
   if (location.precision !== 'town') {
-    return place;
+    return { ...place, isTownOnly: location.lat === undefined || Boolean(location.place) };
   }
   const town = await findNearestPlace(database, place);
   // Far from every town, whole degrees reveal as little.
   const center = town ?? { lat: Math.round(place.lat), lng: Math.round(place.lng) };
-  return { ...place, ...roundCoordinates(center) };
+  return { ...place, ...roundCoordinates(center), isTownOnly: true };
 }

@@ -42,6 +42,12 @@ function getShownNotes(set, records, viewerId) {
   return !isHidden && (isOpenToAll(set) || userId === viewerId) ? notes : null;
 }
 
+/** True when the set's position is where a collector saw it, rounded, and not a town's center. */
+function hasRoughPosition(set, records) {
+  const origin = deriveState(records).origins.find(({ lat }) => lat !== null);
+  return set.lat !== null && origin?.isTownOnly === false;
+}
+
 /** Returns the reply of `GET /sets/:id`. `viewerId` selects the private fields to add. */
 export function readSetDetail(database, { setId, viewerId, origin, now }) {
   return runInSnapshot(database, async (snapshot) => {
@@ -52,6 +58,7 @@ export function readSetDetail(database, { setId, viewerId, origin, now }) {
     return {
       ...set,
       notes: getShownNotes(set, records, viewerId),
+      hasRoughPosition: hasRoughPosition(set, records),
       model: modelId && (await findModel(snapshot, modelId)),
       isModelLocked: isModelLocked(set, records),
       logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),
