@@ -28,6 +28,8 @@ async function migrateSchema({ database, logger }) {
       direction: 'up',
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
+      // A failed upgrade leaves a database that the previous release can still open.
+      singleTransaction: true,
       log: (message) => logger.debug(message),
     });
   } finally {
