@@ -109,7 +109,7 @@ test('any mix of cuts, restarts and edits ends with the last edit, or nothing if
         await failAndEdit({ phone, draft }, attempt, `Edit ${index + 1}`);
       }
       if (isDiscarded) {
-        await phone.queue.discardDraft(draft.clientId);
+        await phone.queue.discardDraft(draft);
       }
 
       await phone.drainQueue();
