@@ -65,6 +65,7 @@ const FeedScreen = () => {
         <SetGrid
           ref={listRef}
           query={query}
+          onTouchStart={query.preventReloads}
           header={header}
           empty={<NoMatches filters={filterParams} firstPage={firstPage} />}
           footer={
