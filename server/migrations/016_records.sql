@@ -210,5 +210,7 @@ ALTER TABLE submissions
   ADD CHECK (type IN ('find', 'sighting', 'acquisition', 'edit')),
   ADD find_id bigint UNIQUE REFERENCES finds ON DELETE SET NULL,
   ADD sighting_id bigint UNIQUE REFERENCES sightings ON DELETE SET NULL,
-  ADD purchase_id bigint UNIQUE REFERENCES purchases ON DELETE SET NULL,
+  -- Not unique: a later submission can restore a dormant purchase.
+  ADD purchase_id bigint REFERENCES purchases ON DELETE SET NULL,
   ADD CHECK (num_nonnulls(find_id, sighting_id, purchase_id) <= 1);
+CREATE INDEX submissions_by_purchase ON submissions (purchase_id);

@@ -1,4 +1,4 @@
--- Converts the sets and events of format version 1 to records. Every event keeps its id.
+-- Converts the sets and events of format version 1 to records. Events keep their ids.
 
 SET CONSTRAINTS ALL IMMEDIATE;
 
@@ -114,8 +114,9 @@ WHERE kind = 'logged' AND NOT EXISTS (SELECT FROM finds WHERE finds.id = entries
 INSERT INTO sales (id, date, logged_at, hidden_at)
 SELECT id, date, at, hidden_at FROM version_1.entries WHERE kind = 'sold';
 
+-- A bought find's purchase returns with it from the survivor of a merge.
 INSERT INTO purchases (id, set_id, user_id, find_id, sale_id, date, notes, photos, logged_at, hidden_at)
-SELECT entries.id, entries.set_id, entries.user_id, logged_event_id,
+SELECT entries.id, coalesce(find_events.set_id, entries.set_id), entries.user_id, logged_event_id,
   (
     SELECT min(id) FROM version_1.entries AS sale
     WHERE sale.kind = 'sold' AND sale.set_id = entries.set_id AND sale.id > entries.id
@@ -127,10 +128,16 @@ LEFT JOIN version_1.find_events ON find_events.acquired_event_id = entries.id
 LEFT JOIN version_1.collection_items AS items ON items.acquired_event_id = entries.id
 WHERE kind = 'acquired';
 
--- The event outlived an item that its owner had removed.
-UPDATE purchases SET is_dormant = true
+-- The event outlived an item that its owner had removed, or that a merge had dropped.
+UPDATE purchases SET is_dormant = true, find_id = NULL
 WHERE user_id IS NOT NULL AND sale_id IS NULL
   AND NOT EXISTS (SELECT FROM version_1.collection_items WHERE acquired_event_id = purchases.id);
+
+-- Its notes and photos stay while its author owns the set. The new id sorts it after their item.
+UPDATE purchases SET is_dormant = false, id = nextval('event_ids')
+FROM version_1.entries JOIN version_1.collection_items USING (set_id, user_id)
+WHERE is_dormant AND entries.id = purchases.id
+  AND (entries.notes IS NOT NULL OR entries.photos <> '{}');
 
 -- Switching a sold find to spotted deleted its purchase and kept its sale.
 INSERT INTO purchases (set_id, user_id, sale_id, date, is_dormant, logged_at)

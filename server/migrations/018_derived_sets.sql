@@ -81,6 +81,9 @@ ORDER BY candidates.id;
 
 DROP SCHEMA version_1 CASCADE;
 
+-- The first refresh starts before autovacuum has seen the new tables and columns.
+ANALYZE sets, listings, finds, sightings, purchases, sales, model_links, set_merges, hidden_sets;
+
 -- The progress of refreshing every set under one version of the rules. 0 means finished.
 CREATE TABLE set_refreshes (
   version text PRIMARY KEY,

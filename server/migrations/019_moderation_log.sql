@@ -32,7 +32,10 @@ CREATE INDEX reports_by_action ON reports (action_id) WHERE action_id IS NOT NUL
 UPDATE reports SET reported_text = CASE target_type
   WHEN 'comment' THEN (SELECT body FROM comments WHERE id = target_id)
   WHEN 'message' THEN (SELECT body FROM messages WHERE id = target_id)
-  WHEN 'set' THEN (SELECT title FROM sets WHERE id = target_id)
+  WHEN 'set' THEN (
+    SELECT concat_ws(E'\n', sets.title, notes)
+    FROM sets LEFT JOIN finds ON set_id = sets.id AND hidden_at IS NULL WHERE sets.id = target_id
+  )
   WHEN 'entry' THEN (
     SELECT notes FROM finds WHERE id = target_id
     UNION ALL SELECT notes FROM sightings WHERE id = target_id
