@@ -8,8 +8,7 @@ import { readSetRecords } from './recordQueries.js';
 import { resolveModels } from './resolveModels.js';
 import { lockSets } from './setLocks.js';
 
-const SET_COLUMNS = defineColumns({
-  id: 'bigint',
+const DERIVED_TYPES = {
   mergedInto: 'bigint',
   visibility: 'text',
   isExpired: 'boolean',
@@ -53,7 +52,10 @@ const SET_COLUMNS = defineColumns({
   lapsesAt: 'timestamptz',
   endedAt: 'timestamptz',
   availableUntil: 'timestamptz',
-});
+};
+const SET_COLUMNS = defineColumns({ id: 'bigint', ...DERIVED_TYPES });
+// Assigning `id` would lock the row against foreign key checks, which follow no lock order.
+const DERIVED_COLUMNS = defineColumns(DERIVED_TYPES);
 
 /** Writes the `rows` that differ from the stored ones, and queues those that are in the Feed. */
 async function upsertSets(transaction, rows, { now, isSilent }) {
@@ -63,10 +65,10 @@ async function upsertSets(transaction, rows, { now, isSilent }) {
       INSERT INTO sets (${SET_COLUMNS.names}, changed_at)
       SELECT *, ${now} FROM (${SET_COLUMNS.selectRows(rows)}) AS derived
       ON CONFLICT (id) DO UPDATE
-      SET ${SET_COLUMNS.conflictAssignments}, version = sets.version + 1,
+      SET ${DERIVED_COLUMNS.conflictAssignments}, version = sets.version + 1,
         changed_at = CASE WHEN ${isSilent} THEN sets.changed_at ELSE excluded.changed_at END
-      WHERE (${SET_COLUMNS.qualifyNames('sets')})
-        IS DISTINCT FROM (${SET_COLUMNS.qualifyNames('excluded')})
+      WHERE (${DERIVED_COLUMNS.qualifyNames('sets')})
+        IS DISTINCT FROM (${DERIVED_COLUMNS.qualifyNames('excluded')})
       RETURNING id, in_feed, version
     )
     INSERT INTO set_changes (set_id, previous, queued_at)
