@@ -1,45 +1,17 @@
 import { ApiError } from '../http/apiError.js';
 import { refreshSets } from '../sets/refreshSets.js';
-import { readSet } from '../sets/setQueries.js';
-import { updateFindRecord } from './editFind.js';
 import { allocateEventIds } from './entryQueries.js';
 import { pickFields, resolveEntryDate } from './entryValues.js';
+import { updateOwnPrivacy } from './findUpdates.js';
 import { ITEM_FIELDS, applyItemChanges, createEmptyItem } from './itemValues.js';
 import { notifyLoggers } from './notifyLoggers.js';
-import { findLatestOwnSale, findOwnFind, listHeldPurchases, listOwnFinds } from './ownRecords.js';
-import {
-  deletePurchases,
-  insertSale,
-  readItems,
-  saveItems,
-  savePurchases,
-} from './purchaseRecords.js';
+import { findLatestOwnSale, findOwnFind, listHeldPurchases } from './ownRecords.js';
+import { deletePurchases, insertSale, readItems, saveItems } from './purchaseRecords.js';
 import { resolveChanges } from './resolveChanges.js';
 import { lockReadableRecords, lockRecords } from './userWrite.js';
 
 function createNotInCollectionError() {
   return new ApiError(404, 'not_in_collection', "That set isn't in your collection.");
-}
-
-/** Gives the owner's finds and other purchases of the set the privacy of `item`. */
-async function sharePrivacy(context, records, item) {
-  const { transaction, user, now } = context;
-  const { isPrivate } = item;
-  const { modelId } = await readSet(transaction, records.setId, { now, viewerId: user.id });
-  for (const find of listOwnFinds(records, user.id)) {
-    await updateFindRecord(context, find, {
-      modelId,
-      isPrivate,
-      ...(isPrivate && { kind: 'bought' }),
-    });
-  }
-  const otherPurchases = records.purchases.filter(
-    ({ id, userId }) => userId === user.id && id !== item.id,
-  );
-  await savePurchases(
-    transaction,
-    otherPurchases.map((purchase) => ({ ...purchase, isPrivate })),
-  );
 }
 
 /** Ties `item` to the user's find, if that is or becomes a bought one and has no purchase yet. */
@@ -59,7 +31,7 @@ export async function editPurchase(context, records, purchase, input) {
   const item = await applyItemChanges(context, stored, changes);
   await saveItems(context.transaction, [linkToOwnFind(records, item)]);
   if (changes.isPrivate !== undefined) {
-    await sharePrivacy(context, records, item);
+    await updateOwnPrivacy(context, records.setId, item);
   }
 }
 
@@ -85,7 +57,7 @@ async function addPurchase(context, records, input) {
   const item = await applyItemChanges(context, initial, input);
   await saveItems(context.transaction, [linkToOwnFind(records, item)]);
   if (item.isPrivate !== initial.isPrivate) {
-    await sharePrivacy(context, records, item);
+    await updateOwnPrivacy(context, records.setId, item);
   }
   if (!item.isPrivate) {
     await notifyLoggers(context, records, { purchaseId: item.id, status: 'taken' });

@@ -5,9 +5,9 @@ import { refreshSets } from '../sets/refreshSets.js';
 import { readSet } from '../sets/setQueries.js';
 import { allocateEventIds } from './entryQueries.js';
 import { pickFields } from './entryValues.js';
-import { awardFindPoint, revokeFindPoints } from './findPoints.js';
-import { readFindLocation, saveFindLocation, saveFinds } from './findRecords.js';
-import { FIND_FIELDS, applyFindChanges, prepareModels } from './findValues.js';
+import { readFindLocation } from './findRecords.js';
+import { updateFindRecord, updateOwnPrivacy } from './findUpdates.js';
+import { FIND_FIELDS, prepareModels } from './findValues.js';
 import {
   FIND_ITEM_FIELDS,
   PRIVATE_ITEM_FIELDS,
@@ -37,41 +37,23 @@ async function readStoredValues({ transaction, user, now }, { find, item }) {
   };
 }
 
-/** Writes `changes` to a stored find, and returns the result. A private find earns no point. */
-export async function updateFindRecord(context, stored, changes) {
-  const { transaction, now } = context;
-  const find = await applyFindChanges(context, stored, changes);
-  await saveFinds(transaction, [find], now);
-  if (changes.location) {
-    await saveFindLocation(transaction, find, changes.location);
+/** Switching to bought restores an earlier purchase, with its date, price and sale. */
+async function restoreOrCreateItem(context, { records, find, item }) {
+  const { id: findId, setId, date, isPrivate } = find;
+  if (item) {
+    const isLinked = item.findId || records.purchases.some((other) => other.findId === findId);
+    return { ...item, ...(!isLinked && { findId, setId }), isPrivate, isDormant: false };
   }
-  if (find.isPrivate !== stored.isPrivate) {
-    await (find.isPrivate ? revokeFindPoints : awardFindPoint)(context, find);
-  }
-  return find;
+  const [id] = await allocateEventIds(context.transaction, 1);
+  return { ...createEmptyItem(context, { id, setId, findId }), date, isPrivate };
 }
 
-/** Switching to bought restores an earlier purchase, with its date, price and sale. */
-async function savePurchaseOfFind(context, { find, item, changes }) {
-  const { transaction } = context;
-  let stored = item;
-  if (changes.kind && item) {
-    stored = {
-      ...item,
-      ...(!item.findId && { findId: find.id, setId: find.setId }),
-      isDormant: false,
-    };
-  } else if (changes.kind) {
-    const [id] = await allocateEventIds(transaction, 1);
-    stored = {
-      ...createEmptyItem(context, { id, setId: find.setId, findId: find.id }),
-      date: find.date,
-    };
-  }
+async function savePurchaseOfFind(context, { records, find, item, changes }) {
+  const stored = changes.kind ? await restoreOrCreateItem(context, { records, find, item }) : item;
   // An edit must not bring back an item that was removed from the collection.
   if (stored) {
-    const itemChanges = { ...pickFields(changes, FIND_ITEM_FIELDS), isPrivate: find.isPrivate };
-    await saveItems(transaction, [await applyItemChanges(context, stored, itemChanges)]);
+    const itemChanges = pickFields(changes, FIND_ITEM_FIELDS);
+    await saveItems(context.transaction, [await applyItemChanges(context, stored, itemChanges)]);
   }
 }
 
@@ -101,7 +83,8 @@ export async function editFind(context, { setId, findId }, input) {
   }
 
   const { modelId = values.modelId } = changes;
-  if (modelId !== values.modelId) {
+  const hasModelChanged = modelId !== values.modelId;
+  if (hasModelChanged) {
     if (!isLeadingFind(records, stored)) {
       throw createFieldError(
         'modelId',
@@ -117,13 +100,18 @@ export async function editFind(context, { setId, findId }, input) {
   });
   if (find.kind === 'bought') {
     const itemChanges = { ...changes, ...(!isAskingCurrency && { currency }) };
-    await savePurchaseOfFind(context, { find, item, changes: itemChanges });
-  } else if (item?.findId === find.id && input.deletePurchase) {
-    await deletePurchases(transaction, [item]);
-  } else if (item?.findId === find.id) {
-    await savePurchases(transaction, [{ ...item, isDormant: true }]);
+    await savePurchaseOfFind(context, { records, find, item, changes: itemChanges });
+  } else if (item && (item.findId === find.id || (changes.kind && !item.findId))) {
+    await (input.deletePurchase
+      ? deletePurchases(transaction, [item])
+      : savePurchases(transaction, [{ ...item, isDormant: true }]));
+  }
+  if (changes.isPrivate !== undefined) {
+    await updateOwnPrivacy(context, records.setId, find);
   }
   await refreshSets(transaction, [records.setId], { now });
-  await reconcileLinkPoints(transaction, records.memberIds, now);
+  if (hasModelChanged) {
+    await reconcileLinkPoints(transaction, records.memberIds, now);
+  }
   return { setId: records.setId };
 }

@@ -1,12 +1,13 @@
 import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
+import { deriveState } from '../sets/deriveState.js';
 import { refreshSets } from '../sets/refreshSets.js';
 import { lockSets } from '../sets/setLocks.js';
+import { resolveSetId } from '../sets/setQueries.js';
 import { editPurchase } from './collectionWrites.js';
 import { getEntryPermissions, listClaimedPurchases } from './entryPermissions.js';
 import { listEntries, listEntrySetIds } from './entryQueries.js';
 import { resolveEntryDate } from './entryValues.js';
 import { updateFindVisibility } from './findRecords.js';
-import { isLeadingFind } from './ownRecords.js';
 import {
   deletePurchases,
   deleteSale,
@@ -66,6 +67,8 @@ async function changeEntry(context, eventId, operation) {
 /** Edits the user's sighting, purchase or sale. Returns `{setId}`. */
 export async function editEntry(context, { eventId, ...input }) {
   const setId = await changeEntry(context, eventId, async ({ records, entry }) => {
+    // The reply is the set, so an edit must not be saved on one that the user cannot open.
+    await resolveSetId(context.transaction, records.setId, { viewerId: context.user.id });
     if (!getEntryPermissions(records, entry, context.user.id).canEdit) {
       throw createForbiddenError();
     }
@@ -96,14 +99,14 @@ export async function deleteEntry(context, eventId) {
 }
 
 /**
- * Hides an entry, or shows it again. A find that describes its set loses only its row in the
- * history. Any other find is shown only there, so its title, photos and place go with that row.
+ * Hides an entry, or shows it again. A find that alone describes its set loses only its row in the
+ * history. In a merged set, its title, photos and place go with that row.
  */
 export function updateEntryVisibility(context, eventId, { isHidden }) {
   return changeEntry(context, eventId, ({ records, entry }) =>
     ENTRY_TYPES[entry.entryType].updateVisibility(context.transaction, eventId, {
       hiddenAt: isHidden ? context.now : null,
-      isContentHidden: isHidden && !isLeadingFind(records, entry),
+      isContentHidden: isHidden && deriveState(records).origins.length > 1,
     }),
   );
 }

@@ -1,4 +1,5 @@
 import { deriveState } from '../sets/deriveState.js';
+import { sortByKeys } from '../sortByKeys.js';
 
 // Pure selections from `SetRecords`.
 
@@ -29,11 +30,14 @@ export function findLatestOwnSale(records, userId) {
   return records.sales.findLast((sale) => sale.userId === userId) ?? null;
 }
 
-/** The purchase that `find` has or would have as a bought find, sold and dormant ones included. */
+/** The purchase that an edit of `find` changes: its own, unless that was sold and bought again. */
 export function findPurchaseOfFind({ purchases }, find) {
-  return (
-    purchases.find(({ findId }) => findId === find.id) ??
-    purchases.findLast(({ userId }) => userId === find.userId) ??
-    null
-  );
+  const ownPurchases = purchases.filter(({ userId }) => userId === find.userId);
+  const [purchase = null] = sortByKeys(ownPurchases, ({ id, findId, saleId }) => [
+    findId !== null && findId !== find.id,
+    saleId !== null,
+    findId === null,
+    -id,
+  ]);
+  return purchase;
 }

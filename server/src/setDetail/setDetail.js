@@ -37,9 +37,13 @@ function listPublicListings({ listings }, now) {
 }
 
 /** The notes of the find that describes the set, for those who may read its entry. */
-function getShownNotes(set, records, viewerId) {
-  const [{ notes = null, isHidden, userId }] = deriveState(records).origins;
-  return !isHidden && (isOpenToAll(set) || userId === viewerId) ? notes : null;
+async function readShownNotes(database, { set, records, viewerId }) {
+  const [{ notes, isHidden, userId }] = deriveState(records).origins;
+  if (!notes || isHidden || !(isOpenToAll(set) || userId === viewerId)) {
+    return null;
+  }
+  const unblockedAuthors = await readAuthors(database, { userIds: [userId], viewerId });
+  return userId === null || unblockedAuthors.has(userId) ? notes : null;
 }
 
 /** True when the set's position is where a collector saw it, rounded, and not a town's center. */
@@ -57,8 +61,8 @@ export function readSetDetail(database, { setId, viewerId, origin, now }) {
     const history = await readHistoryPage(snapshot, records, { viewerId });
     return {
       ...set,
-      notes: getShownNotes(set, records, viewerId),
       hasRoughPosition: hasRoughPosition(set, records),
+      notes: await readShownNotes(snapshot, { set, records, viewerId }),
       model: modelId && (await findModel(snapshot, modelId)),
       isModelLocked: isModelLocked(set, records),
       logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),

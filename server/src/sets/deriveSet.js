@@ -39,14 +39,24 @@ function findFirstValue(origins, getValue) {
   return origins.map(getValue).find((value) => value != null) ?? null;
 }
 
-/** A person's link beats the titles: one made after the merges, else the leading record's. */
+/** Returns those of `links` that were made on `setId`, or on a set after `setId` had joined it. */
+function listLinksCovering(setId, { links, merges }, joinedAt = 0) {
+  const merge = merges.find((other) => other.setId === setId);
+  const laterLinks = merge
+    ? listLinksCovering(merge.intoSetId, { links, merges }, merge.mergedAt)
+    : [];
+  return [
+    ...links.filter((link) => link.setId === setId && link.linkedAt >= joinedAt),
+    ...laterLinks,
+  ];
+}
+
+/** A person's link beats the titles: the latest that covers the leading record, else the latest. */
 function chooseModel({ modelLinks, merges }, origins) {
-  const validLinks = modelLinks.filter((link) => link.model || link.modelId === null);
-  const [link] = sortByKeys(validLinks, ({ setId, linkedAt }) => [
-    merges.some((merge) => merge.setId === setId || merge.mergedAt > linkedAt),
-    setId !== origins[0].setId,
-    -linkedAt,
-  ]);
+  const links = modelLinks.filter((link) => link.model || link.modelId === null);
+  const link =
+    listLinksCovering(origins[0].setId, { links, merges }).at(-1) ??
+    sortByKeys(links, ({ linkedAt }) => [linkedAt]).at(-1);
   return link ? link.model : findFirstValue(origins, (origin) => origin.model);
 }
 

@@ -147,3 +147,11 @@ test('My Finds lists finds and sightings with a note, newest first', async () =>
     [noted.id, own.id],
   );
 });
+
+test("Set Detail leaves out a blocked logger's notes", async () => {
+  const { id } = await logFind(otherUser, { notes: 'Unwelcome words' });
+
+  await user.put(`/blocks/${otherUser.id}`);
+
+  assert.doesNotMatch(JSON.stringify(await readSet(user, id)), /Unwelcome/);
+});

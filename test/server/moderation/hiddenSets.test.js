@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { logFind, readCollection, readSet, uploadPhotos } from '../../support/finds.js';
-import { hideTarget, mergeSets } from '../../support/moderation.js';
+import {
+  findEvent,
+  logFind,
+  logSighting,
+  readCollection,
+  readSet,
+  uploadPhotos,
+} from '../../support/finds.js';
+import { hideTarget, mergeSets, undoAction } from '../../support/moderation.js';
 import { setUpModeration } from './support.js';
 
 const fixture = setUpModeration();
@@ -68,4 +75,27 @@ test('making a hidden set private and public again does not show it', async () =
   await author.patch(`/sets/${id}`, { isPrivate: false });
 
   assert.equal((await server.guest.get(`/sets/${id}`)).status, 404);
+});
+
+test('hiding the entry of the find that leads a merged set hides its title', async () => {
+  const { server, author, reporter, moderator } = fixture;
+  const offensive = await logFind(author, { title: 'Offensive words' });
+  const original = await logFind(reporter);
+  await mergeSets(moderator, offensive.id, original.id);
+
+  await hideTarget(moderator, 'entry', offensive.ownFind.eventId);
+
+  assert.equal((await readSet(server.guest, original.id)).title, original.title);
+});
+
+test('a refused edit of a sighting on a hidden set saves nothing', async () => {
+  const { server, author, moderator, setId } = fixture;
+  const sighting = findEvent(await logSighting(author, setId, { notes: 'Before' }), 'sighting');
+  const logItem = await hideTarget(moderator, 'set', setId);
+
+  const { status } = await author.patch(`/entries/${sighting.id}`, { notes: 'After' });
+
+  await undoAction(moderator, logItem);
+  const { data } = findEvent(await readSet(server.guest, setId), 'sighting');
+  assert.deepEqual([status, data.notes], [404, 'Before']);
 });

@@ -185,3 +185,27 @@ test("a merge and the deletion of its logger's account both succeed", async () =
     );
   }
 });
+
+test('"Only me" covers both of a logger\'s merged finds', async () => {
+  const { server, author, moderator } = fixture;
+  const spotted = await logFind(author);
+  const bought = await logFind(author, { kind: 'bought' });
+  await mergeSets(moderator, bought.id, spotted.id);
+
+  await author.patch(`/sets/${spotted.id}`, { kind: 'bought', isPrivate: true });
+
+  assert.equal((await server.guest.get(`/sets/${spotted.id}`)).status, 404);
+});
+
+test("a correction of a merged set's model survives a further merge", async () => {
+  const { server, author, reporter, moderator } = fixture;
+  const [wrongModel, model] = (await server.guest.get('/models', { query: 'PVM' })).body.items;
+  const leading = await logFind(author, { modelId: wrongModel.id });
+  const survivor = await logFind(reporter);
+  await mergeSets(moderator, leading.id, survivor.id);
+  await author.patch(`/sets/${survivor.id}`, { modelId: model.id });
+
+  await mergeSets(moderator, (await logFind(reporter)).id, survivor.id);
+
+  assert.equal((await readSet(server.guest, survivor.id)).modelId, model.id);
+});
