@@ -46,7 +46,10 @@ describe('an edit from an old screen', () => {
       expected: { pricePaidCents: 4000 },
     });
 
-    assert.deepEqual([body.error, body.conflicts], ['edit_conflict', { pricePaidCents: 5500 }]);
+    assert.deepEqual(
+      [body.error, body.conflicts],
+      ['edit_conflict', { pricePaidCents: 5500, currency: 'USD' }],
+    );
   });
 
   test('saves nothing when one field conflicts', async () => {

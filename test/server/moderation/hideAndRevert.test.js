@@ -102,7 +102,7 @@ test('a hidden message no longer counts as unread', async () => {
 });
 
 test('a connected member is told that a message was hidden', async () => {
-  const message = await fixture.sendToReporter('Offensive message');
+  const { set, ...message } = await fixture.sendToReporter('Offensive message');
   const client = await connectClient(fixture.server.url, fixture.reporter.token);
 
   await fixture.reportAndResolve('message', message.id, 'hide');
