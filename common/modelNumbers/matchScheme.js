@@ -27,6 +27,7 @@ const SCHEMES_BY_BRAND = {
 
 // What may follow a pattern's match: the rest of a number, but no word.
 const REMAINDER_PATTERN = /^(?!.*[a-z]{5})[a-z\d+]{0,9}$/;
+const GROUP_START_PATTERN = /\((\?<\w+>|(?!\?))/g;
 
 export const SCHEME_BRANDS = Object.keys(SCHEMES_BY_BRAND);
 
@@ -39,8 +40,8 @@ const RULES = SCHEME_BRANDS.flatMap((brand) =>
 /** Most codes in titles follow no scheme, and `anyPattern` rules them out in one test. */
 function createRuleSet(predicate) {
   const rules = RULES.filter(predicate);
-  const sources = rules.map(({ pattern }) => pattern.source.replace(/\(\?<\w+>/g, '('));
-  return { rules, anyPattern: new RegExp(`^(${sources.join('|')})`) };
+  const sources = rules.map(({ pattern }) => pattern.source.replace(GROUP_START_PATTERN, '(?:'));
+  return { rules, anyPattern: new RegExp(`^(?:${sources.join('|')})`) };
 }
 
 const RULE_SETS_BY_BRAND = new Map([

@@ -1,5 +1,7 @@
 // Most makers of PC monitors start a number with the last digit of the size.
 const SIZES_BY_FIRST_DIGIT = { 5: 15, 7: 17, 9: 19 };
+// Numbers in the 800s were given to tubes of 20, 21 and 22 inches.
+const VIEWSONIC_SIZES = { ...SIZES_BY_FIRST_DIGIT, 79: 19 };
 
 const VGA_MONITOR = { type: 'computer', scanType: '31khz', sizes: SIZES_BY_FIRST_DIGIT };
 const AMSTRAD_MONITOR = {
@@ -175,10 +177,15 @@ export const COMPUTER_SCHEMES = {
     { nonCrt: 'flatPanel', patterns: [/^(v[aegptx]|n|td|xg)\d{3}/] },
     {
       ...VGA_MONITOR,
-      sizes: { ...SIZES_BY_FIRST_DIGIT, 8: 21 },
-      patterns: [/^(pf|gs|[aegp])(?<size>\d)\d{1,2}[a-z]{0,2}\+?$/],
+      sizes: VIEWSONIC_SIZES,
+      patterns: [/^(pf|gs|[aegp])(?<size>79|\d)\d{1,2}[a-z]{0,2}\+?$/],
     },
-    { ...VGA_MONITOR, isShared: true, patterns: [/^(ea|g[aft]|mb?|p[st])(?<size>\d)\d{1,2}$/] },
+    {
+      ...VGA_MONITOR,
+      isShared: true,
+      sizes: VIEWSONIC_SIZES,
+      patterns: [/^(ea|g[aft]|mb?|p[st])(?<size>79|\d)\d{1,2}$/],
+    },
     {
       type: 'computer',
       scanType: '31khz',

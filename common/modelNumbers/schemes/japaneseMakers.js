@@ -21,6 +21,7 @@ export const JAPANESE_SCHEMES = {
       patterns: [
         /^(?<prefix>[tb]m)h(?<size>1[3-9]|20)\d/,
         /^(?<prefix>tm)a(?<size>9|1[0347]|21)\d?[a-z]/,
+        /^(?<prefix>[tb]m)(?<size>1[0457]|2[01])\d\d(p[ns]|su)/,
       ],
     },
     {
@@ -30,6 +31,7 @@ export const JAPANESE_SCHEMES = {
     },
     { type: 'broadcast', patterns: [/^(?<prefix>tm)[a-z]?\d\d/] },
     { type: 'tv', isSeries: true, patterns: [/^(?<prefix>av)(?<size>[1-3]\d)[a-z]?$/] },
+    { type: 'tv', isSeries: true, isShared: true, patterns: [/^d[1-8]0\d$/] },
     {
       type: 'tv',
       scanType: 'upscaling',
@@ -59,7 +61,11 @@ export const JAPANESE_SCHEMES = {
   Panasonic: [
     {
       nonCrt: 'flatPanel',
-      patterns: [/^(th\d\d|btlh)/, /^t[cx][lp]\d\d/, /^t[cx]\d\d(l|[a-m][sx]?w?\d{3})/],
+      patterns: [
+        /^(th(3[7-9]|[4-9]\d|\d\d[lp])|btlh)/,
+        /^t[cx][lp]\d\d/,
+        /^t[cx](?!(14|2[1589])l[bdk]?\d)\d\d(l|[a-m][sx]?w?\d{3})/,
+      ],
     },
     { nonCrt: 'projection', patterns: [/^pt[4-6]\d/] },
     {
@@ -76,16 +82,23 @@ export const JAPANESE_SCHEMES = {
         /^(?<prefix>wv)[bc]m(?<size>9|1[0479]|20)\d/,
       ],
     },
+    { type: 'broadcast', isExclusive: true, patterns: [/^(?<prefix>wv)([bc]m\d\d|5\d{3})/] },
     {
       type: 'broadcast',
       patterns: [
         /^(?<prefix>bt)[dhsm]\d{3}/,
-        /^(?<prefix>wv)([bc]m\d\d|5\d{3})/,
         /^(?<prefix>tr)(?<size>9)\d\d/,
         /^(?<prefix>ct|tc)(?<size>[12]\d)\d\dv?[my]d?$/,
       ],
     },
-    { type: 'tv', isSeries: true, patterns: [/^(?<prefix>ct)(?<size>[1-3]\d)[a-z]{1,2}$/] },
+    {
+      type: 'tv',
+      isSeries: true,
+      patterns: [
+        /^(?<prefix>ct)(?<size>[1-3]\d)[a-z]{0,2}$/,
+        /^(?<prefix>t[cx])(?<size>14|2[1589])$/,
+      ],
+    },
     {
       type: 'tv',
       scanType: 'upscaling',
@@ -116,7 +129,7 @@ export const JAPANESE_SCHEMES = {
       type: 'tv',
       patterns: [
         /^(?<prefix>ct[a-z]?)(?<size>[1-3]?\d)[a-z]/,
-        /^(?<prefix>ct[a-z]?)\d{4}/,
+        /^(?<prefix>ct[a-z]?)[1-9]\d{3}/,
         /^(?<prefix>t[cx])(?<size>2[589])[a-z]/,
         /^(?<prefix>tx)w?(?<size>28|3[26])(p[a-z]|[dr]\d)/,
       ],
@@ -134,6 +147,12 @@ export const JAPANESE_SCHEMES = {
       patterns: [/^\d\d([b-ehjkmr-z]l|[abcdklrxz]v|[df]t|ux)[a-z]?\d/, /^\d\d[celsv]f?\d{3}/],
     },
     { nonCrt: 'projection', patterns: [/^[4-7]\d(a|h|hm|hx|hdx)\d\d/] },
+    {
+      type: 'tv',
+      isSeries: true,
+      isShared: true,
+      patterns: [/^(?<size>[1-3]\d)[ah]f$/, /^[ah]f\d\d$/],
+    },
     {
       type: 'tv',
       scanType: 'upscaling',
@@ -227,7 +246,7 @@ export const JAPANESE_SCHEMES = {
     },
   ],
   NEC: [
-    { nonCrt: 'flatPanel', patterns: [/^(ea|pa|ex|as)\d{3}[a-z]/] },
+    { nonCrt: 'flatPanel', patterns: [/^(ea|pa|ex|as)[1-3]\d\d[a-z]/] },
     { type: 'broadcast', scanType: 'multiformat', patterns: [/^x[mp](?<size>29|37)/] },
     { type: 'broadcast', patterns: [/^xv(?<size>29|37)/] },
     {

@@ -2,7 +2,7 @@
 export const PROFESSIONAL_SCHEMES = {
   Ikegami: [
     { nonCrt: 'flatPanel', patterns: [/^[hu]lm\d/] },
-    { type: 'broadcast', isSeries: true, patterns: [/^h?tm(?<size>[1-3]?\d)$/] },
+    { type: 'broadcast', isSeries: true, patterns: [/^(h?tm|pm)(?<size>[1-3]?\d)$/] },
     {
       type: 'broadcast',
       scanType: 'multiformat',

@@ -4,7 +4,12 @@ export const SONY_SCHEMES = [
   {
     nonCrt: 'flatPanel',
     isExclusive: true,
-    patterns: [/^pvm(74[01]|1741|25[45]1|[alx]\d{3})/, /^bvm(hx|[eflx])\d{3}/, /^(kdl|klv)\d\d/],
+    patterns: [
+      /^pvm(74[01]|1741|25[45]1|[alx]\d{3})/,
+      /^bvm(hx|[eflx])\d{3}/,
+      /^(kdl|klv)\d\d/,
+      /^cpd[lm]1\d\d/,
+    ],
   },
   {
     nonCrt: 'flatPanel',
@@ -19,7 +24,10 @@ export const SONY_SCHEMES = [
     type: 'broadcast',
     isExclusive: true,
     isSeries: true,
-    patterns: [/^(?<prefix>[pb]vm)[ad]?(?<size>[589]|1[349]|2[04579]|32)[a-z]?$/],
+    patterns: [
+      /^(?<prefix>[pb]vm)[ad]?(?<size>[5689]|1[349]|2[04579]|32)[a-z]?$/,
+      /^(?<prefix>[pb]vm)[1-3]?\d$/,
+    ],
   },
   {
     type: 'broadcast',
@@ -47,7 +55,11 @@ export const SONY_SCHEMES = [
       /^(?<prefix>pvm|ssm)(?<size>9|1[2-47])\d(?!\d)/,
     ],
   },
-  { type: 'broadcast', isExclusive: true, patterns: [/^(?<prefix>[pb]vm)[adf]?\d/] },
+  {
+    type: 'broadcast',
+    isExclusive: true,
+    patterns: [/^(?<prefix>[pb]vm)[adf]?\d/, /^(?<prefix>ssm)\d{3}(?!\d)/],
+  },
   {
     type: 'broadcast',
     patterns: [
@@ -56,6 +68,7 @@ export const SONY_SCHEMES = [
     ],
   },
 
+  { type: 'computer', isSeries: true, patterns: [/^(?<prefix>gdm|cpd)(?<size>[12]\d)$/] },
   {
     type: 'computer',
     scanType: '31khz',
@@ -78,7 +91,7 @@ export const SONY_SCHEMES = [
     isExclusive: true,
     patterns: [
       /^(?<prefix>gdm|cpd)(?<size>1[34679]|20)(\d\d|[a-z])/,
-      /^(?<prefix>gdm|cpd)[a-z]{0,2}\d/,
+      /^(?<prefix>gdm|cpd)[a-z]{0,2}\d\d[a-z\d]/,
     ],
   },
   {
@@ -138,7 +151,7 @@ export const SONY_SCHEMES = [
     type: 'tv',
     scanType: '15khz',
     patterns: [
-      /^(?<prefix>fd)\d{1,3}[a-z]{0,2}$/,
+      /^(?<prefix>fd)(?!(13|2[47]|3[246])$)\d{1,3}[a-z]{0,2}$/,
       /^(?<prefix>kx)(?<size>1[2469]|2[0157])(\d\d|[a-z]{2}\d)/,
     ],
   },
@@ -151,7 +164,8 @@ export const SONY_SCHEMES = [
   },
 
   // Without its prefix, a number could be a KV or a KD, or a PVM or an SSM.
-  { type: 'tv', isSeries: true, patterns: [/^(?<size>[1-3]\d)(f[msvqx]|hs|xbr)\d/] },
+  { type: 'tv', isSeries: true, patterns: [/^(?<size>[1-3]\d)(f[msvqx]|hs|xbr)(\d|$)/] },
+  { type: 'tv', isSeries: true, isShared: true, patterns: [/^(f[svqx]|hs|xs|xbr)\d{2,3}$/] },
   {
     type: 'broadcast',
     isSeries: true,

@@ -5,7 +5,7 @@ export const TELEVISION_SCHEMES = {
       nonCrt: 'flatPanel',
       patterns: [
         /^(u[nea]|l[nea]|q[ne]|p[ns])[rst]?\d\d/,
-        /^l?[stcu]\d\d[a-h]\d{3}/,
+        /^l?[stcu](19|[2-4]\d)[a-h]\d{3}/,
         /^l[tw][a-z]?\d\d/,
       ],
     },
@@ -76,6 +76,7 @@ export const TELEVISION_SCHEMES = {
   Philips: [
     { nonCrt: 'flatPanel', patterns: [/^\d\d(p[fh]|pus|hf)/, /^(1[5-9]|2[2-7])\d[bcelpsv]\d/] },
     { nonCrt: 'projection', patterns: [/^[4-6]\dp[pl]\d/] },
+    { type: 'tv', isSeries: true, isShared: true, patterns: [/^(?<size>[1-3]\d)p[tvw]$/] },
     {
       type: 'computer',
       scanType: '15khz',
@@ -107,6 +108,7 @@ export const TELEVISION_SCHEMES = {
   Magnavox: [
     { nonCrt: 'flatPanel', patterns: [/^\d\dm[defv]\d{3}/] },
     { type: 'computer', patterns: [/^\d?[bc]m\d{3}/] },
+    { type: 'tv', patterns: [/^(?<size>27|3\d)mt[6-9]\d\d/] },
     {
       type: 'tv',
       scanType: '15khz',
@@ -127,13 +129,14 @@ export const TELEVISION_SCHEMES = {
     {
       type: 'tv',
       scanType: 'upscaling',
-      patterns: [/^mm(?<size>27|3[26])1\d\d/, /^d(?<size>27|3[246])[fw]\d\d/, /^f(?<size>38)310/],
+      patterns: [/^d(?<size>27|3[246])[fw]\d\d/, /^f(?<size>38)310/],
     },
     {
       type: 'tv',
       scanType: '15khz',
       patterns: [/^(?<size>[1-3]\d)[fv]\d{3}t/, /^[efgt](?<size>09|[1-3]\d)\d{3}[a-z]{0,2}$/],
     },
+    { type: 'tv', patterns: [/^mm(?<size>27|3[26])1\d\d/] },
   ],
   Zenith: [
     { nonCrt: 'flatPanel', patterns: [/^[lp]\d\d[vw]\d\d/, /^z\d\d[lp][a-z]\d/] },

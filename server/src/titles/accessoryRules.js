@@ -37,7 +37,7 @@ function hasModelAndSize(terms) {
 function isTubeSetName(terms, index) {
   // Bare tubes are mostly sold for broadcast monitors, so "PVM tube" is a part.
   const isSetName = ({ role, type }) =>
-    role === 'display' || (role === 'productLine' && type !== 'broadcast');
+    role === 'display' || type === 'tv' || (role === 'productLine' && type !== 'broadcast');
   const namesSet =
     terms.slice(0, index).some(isSetName) || (hasRole(terms, 'brand') && hasRole(terms, 'size'));
   const isSpareTube = terms[index + 1]?.role === 'for' || hasRole(terms, 'spareMarker');
@@ -79,7 +79,11 @@ function isIncludedBeforeSet(terms, index) {
   const mentionIndex = terms.findIndex(
     (term, termIndex) => termIndex > index && isSetMention(term),
   );
-  if (mentionIndex === -1 || terms[index].role === 'part') {
+  // "EGA card and monitor" offers both, but "board and CRT" are two parts of one set.
+  if (
+    mentionIndex === -1 ||
+    (terms[index].role === 'part' && terms[mentionIndex].role !== 'display')
+  ) {
     return false;
   }
   const headTerm = findHeadTerm(terms, mentionIndex);
@@ -183,6 +187,16 @@ function isInMixedLot(terms, index) {
   );
 }
 
+/** German and Spanish titles start with what they offer: "TV Philips 14PT1556 mando original". */
+function followsLeadingSetNoun(terms, index) {
+  return (
+    terms[index].role === 'accessory' &&
+    terms[0].role === 'display' &&
+    hasRole(terms.slice(0, index), 'brand') &&
+    !hasRole(terms, 'spareMarker')
+  );
+}
+
 /** `13" CRT TV Retro Gaming Remote Tested` is a set, but `13" CRT TV Remote` is a remote. */
 function isListedAsKeyword(terms, index) {
   const precedingTerms = terms.slice(0, index);
@@ -197,10 +211,13 @@ function isListedAsKeyword(terms, index) {
   const evidence = [
     hasRole(precedingTerms, 'size'),
     hasRole(terms, 'gaming'),
+    ['crt', 'gaming', 'modelNumber'].every((role) => hasRole(precedingTerms, role)),
     isDetachedFromSet(terms, index),
     startsAccessoryList(terms, index),
     isFullyNamed && terms[index].role === 'accessory' && index < terms.length - 1,
     /[,.(]/.test(clauseStartTerm.separator),
+    // "PC with CRT monitor keyboard mouse" is a list from its connector on.
+    precedingTerms.slice(0, terms.findIndex(isSetMention)).some(isConnector),
   ];
   const followsDescription = ['display', 'crt', 'gaming'].some((role) =>
     hasRole(precedingTerms, role),
@@ -226,6 +243,7 @@ export function findOfferedItem(terms) {
     if (
       followsSet &&
       (isIncludedAfterSet(terms, index, mentionIndex) ||
+        followsLeadingSetNoun(terms, index) ||
         isListedAsKeyword(terms, index) ||
         isInMixedLot(terms, index))
     ) {
@@ -243,7 +261,9 @@ export function isMerchandise(terms) {
   return terms.some(
     (term, index) =>
       term.role === 'merchandise' &&
-      !(terms[index - 1]?.role === 'with' && terms.slice(0, index).some(isSetMention)),
+      !(
+        hasRole(terms.slice(0, index).slice(-2), 'with') && terms.slice(0, index).some(isSetMention)
+      ),
   );
 }
 

@@ -10,14 +10,20 @@ function isWantedPost(terms) {
   return firstRole === 'wantedPrefix' || (!isOffer && hasRole(terms, 'wanted'));
 }
 
-/** "CRT and LCD monitors" offers at least one CRT. */
-function isMixedLot(terms) {
+/** "CRT and LCD monitors" and "lot: 2 CRT, 1 LCD" offer a CRT beside the display with `otherRole`. */
+function isMixedLot(terms, otherRole) {
   const crtIndex = terms.findIndex(
     (term) => term.isCrt && ['crt', 'tube', 'display'].includes(term.role),
   );
-  const flatPanelIndex = terms.findIndex((term) => term.role === 'flatPanel');
-  const [firstIndex, lastIndex] = [crtIndex, flatPanelIndex].sort((a, b) => a - b);
-  return crtIndex !== -1 && hasRole(terms.slice(firstIndex, lastIndex), 'and');
+  if (crtIndex === -1) {
+    return false;
+  }
+  const otherIndex = terms.findIndex((term) => term.role === otherRole);
+  const [firstIndex, lastIndex] = [crtIndex, otherIndex].sort((a, b) => a - b);
+  const isLotList =
+    terms.some((term) => term.text === 'lot') &&
+    terms[firstIndex].clauseIndex !== terms[lastIndex].clauseIndex;
+  return isLotList || hasRole(terms.slice(firstIndex, lastIndex), 'and');
 }
 
 function isOversized(terms) {
@@ -40,10 +46,10 @@ export function findRejectionReason(terms) {
   if (isOfferedForSet(terms) || hasRole(terms, 'spareNumber')) {
     return 'part_or_accessory';
   }
-  if (hasRole(terms, 'projection')) {
+  if (hasRole(terms, 'projection') && !isMixedLot(terms, 'projection')) {
     return 'projection';
   }
-  if (hasRole(terms, 'flatPanel') && !isMixedLot(terms)) {
+  if (hasRole(terms, 'flatPanel') && !isMixedLot(terms, 'flatPanel')) {
     return 'flat_panel';
   }
   const isCrt = hasCrtEvidence(terms) || hasEraEvidence(terms);

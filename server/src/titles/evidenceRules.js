@@ -1,11 +1,12 @@
+import { listScreenSizes } from './readFacts.js';
 import { getClauseNeighbor, hasRole, isConnector } from './terms.js';
 
 // Flat-panel TVs were rarely made in these sizes.
-const CRT_TV_SIZES_IN = new Set([13, 14, 21, 25, 35, 36]);
+const CRT_TV_SIZES_IN = new Set([5, 13, 14, 21, 25, 31, 33, 35, 36]);
 // Some were made in these, so a number that follows no CRT scheme is probably a flat panel's.
-const MOSTLY_CRT_TV_SIZES_IN = new Set([5, 9, 20, 27]);
+const MOSTLY_CRT_TV_SIZES_IN = new Set([9, 20, 27]);
 const CRT_MONITOR_SIZES_IN = new Set([13, 14]);
-const NUMBER_LIKE_PATTERN = /\d[a-z]+\d|[a-z]\d\d|^-\d{3}/;
+const NUMBER_LIKE_PATTERN = /\d[a-z]+\d|[a-z]\d\d|^-\d\d/;
 const MAX_UNKNOWN_WORD_COUNT = 1;
 const MAX_UNKNOWN_WORD_COUNT_WITH_CONTEXT = 2;
 
@@ -62,22 +63,58 @@ export function hasCrtEvidence(terms) {
   );
 }
 
-function hasCrtTvSize(terms) {
-  const hasUnlistedNumber = terms.some(
+function hasUnlistedNumber(terms) {
+  return terms.some(
     (term) => term.role === 'code' && NUMBER_LIKE_PATTERN.test(term.separator + term.text),
   );
+}
+
+function hasCrtTvSize(terms) {
   return terms.some(({ sizeIn }) => {
     const wholeSizeIn = sizeIn < 10 ? Math.floor(sizeIn) : sizeIn;
     return (
       CRT_TV_SIZES_IN.has(wholeSizeIn) ||
-      (MOSTLY_CRT_TV_SIZES_IN.has(wholeSizeIn) && !hasUnlistedNumber)
+      (MOSTLY_CRT_TV_SIZES_IN.has(wholeSizeIn) && !hasUnlistedNumber(terms))
     );
   });
 }
 
-/** LCDs are also sold as "color monitors", but hardly in these sizes. */
-function isSmallColorMonitor(terms) {
-  return hasRole(terms, 'era') && terms.some((term) => CRT_MONITOR_SIZES_IN.has(term.sizeIn));
+/** LCDs are also sold as "color", "VGA" or "broadcast" monitors, but hardly in these sizes. */
+function hasCrtMonitorSize(terms) {
+  return (
+    terms.some(
+      ({ role, type, text }) => role === 'era' || type === 'broadcast' || text === 'vga',
+    ) && terms.some((term) => CRT_MONITOR_SIZES_IN.has(term.sizeIn))
+  );
+}
+
+/** Without a display noun, two clues must agree: `Panasonic Tau 32"`, "Dell UltraScan P780". */
+function isEraModelWithoutNoun(terms) {
+  const clues = [
+    terms.some((term) => term.role === 'modelNumber' && term.isEra),
+    terms.some(
+      ({ role, isEra, makesComputers }, index) =>
+        role === 'productLine' && !makesComputers && (isEra || terms[index + 1]?.schemeMatch),
+    ),
+    listScreenSizes(terms).length > 0,
+  ];
+  return clues.filter(Boolean).length >= 2 && countUnknownWords(terms) <= MAX_UNKNOWN_WORD_COUNT;
+}
+
+/** CRTs were also sold as "flat screen" or with DVI, so their name or year outweighs such a hint. */
+function outweighsHints(terms, displayIndex) {
+  const sizesIn = listScreenSizes(terms);
+  const hasOtherSize = ({ schemeMatch }) =>
+    schemeMatch?.screenSizeIn && sizesIn.some((sizeIn) => sizeIn !== schemeMatch.screenSizeIn);
+  return (
+    terms.some((term) => term.role === 'productLine' && term.isEra) ||
+    getNounPhrase(terms, displayIndex).some(
+      (term) => term.role === 'modelNumber' && !hasOtherSize(term),
+    ) ||
+    (terms[displayIndex].type === 'tv' &&
+      terms.some((term) => term.role === 'year' && term.text.startsWith('19')) &&
+      hasRole(terms, 'brand'))
+  );
 }
 
 /** "1966 Batman TV" and "Bonanza TV VHS" date a program, and say nothing of a device. */
@@ -102,23 +139,25 @@ function isAboutProgram(terms) {
 export function hasEraEvidence(terms) {
   const displayIndex = terms.findLastIndex((term) => term.role === 'display');
   if (displayIndex === -1) {
-    return false;
+    return isEraModelWithoutNoun(terms);
   }
-  if (hasRole(terms, 'nonCrtHint')) {
-    return terms.some((term) => term.role === 'productLine' && term.isEra);
+  if (hasRole(terms, 'nonCrtHint') && !outweighsHints(terms, displayIndex)) {
+    return false;
   }
   const hasBrand = terms.some((term) => term.brand);
   const isTv = terms.some((term) => term.role === 'display' && term.type === 'tv');
   const isDated =
     terms.some((term) => term.isEra || term.role === 'year') ||
-    (isTv ? hasRole(terms, 'era') || hasCrtTvSize(terms) : isSmallColorMonitor(terms));
+    (isTv ? hasRole(terms, 'era') || hasCrtTvSize(terms) : hasCrtMonitorSize(terms));
   // Without a brand or a use, a "vintage monitor" is as likely to be a loudspeaker.
   const isVideoDisplay = hasBrand || terms[displayIndex].isEra || terms.some((term) => term.type);
   // In "vintage TV snack plates", the display noun only modifies an unknown one.
   const isHeadNoun = getClauseNeighbor(terms, displayIndex, 1)?.role !== 'unknown';
-  const unknownWordCount = countUnknownWords(getNounPhrase(terms, displayIndex));
+  const nounPhrase = getNounPhrase(terms, displayIndex);
+  // Beside a size or number, unknown words are probably a brand that the vocabulary lacks.
+  const isSpecific = hasRole(terms, 'size') || hasUnlistedNumber(nounPhrase);
   const isSubject = hasBrand
     ? isHeadNoun || ['size', 'code', 'modelNumber'].some((role) => hasRole(terms, role))
-    : isHeadNoun && (hasRole(terms, 'size') || unknownWordCount <= MAX_UNKNOWN_WORD_COUNT);
+    : isHeadNoun && (isSpecific || countUnknownWords(nounPhrase) <= MAX_UNKNOWN_WORD_COUNT);
   return isDated && isVideoDisplay && isSubject && !isAboutProgram(terms);
 }

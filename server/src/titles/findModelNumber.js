@@ -1,9 +1,9 @@
 import { findUnlistedNumber } from './findUnlistedNumber.js';
 import { YEAR_PATTERN } from './parseTerms.js';
-import { hasRole } from './terms.js';
+import { hasRole, isConnector, isSetMention } from './terms.js';
 
-// The second number of "PVM-20M2U/20M4U" or "PVM-14L2 or 20L2".
-const ALTERNATIVE_NUMBER_PATTERN = /^[a-z]?\d{1,2}[a-z]{1,3}\d/;
+// The second number of "PVM-20M2U/20M4U", "PVM-14L2 or 20L2" or "PVM-9041QM/9044QM".
+const ALTERNATIVE_NUMBER_PATTERN = /^([a-z]?\d{1,2}[a-z]{1,3}\d|\d{4}[a-rt-z])/;
 
 /** True when the term at `index` adds a second number to one for which `isNumber` holds. */
 export function isAlternativeNumber(terms, index, isNumber) {
@@ -28,11 +28,18 @@ function isWordWithYear({ terms: [firstTerm, secondTerm, ...otherTerms] }) {
   );
 }
 
+/** In "Dell E520 with CRT monitor", a number that other products share is another item's. */
+function isOtherItemNumber(terms, match) {
+  const precedingTerms = terms.slice(0, Math.max(terms.findIndex(isSetMention), 0));
+  const connectorIndex = precedingTerms.findLastIndex(isConnector);
+  return match.scheme.isShared && terms.indexOf(match.terms.at(-1)) < connectorIndex;
+}
+
 /** Returns the scheme match of the title's one number of `brand`, or null for none or several. */
 export function chooseSchemeMatch(terms, brand) {
   const matches = terms
     .map((term) => term.schemeMatch)
-    .filter((match) => match && !isWordWithYear(match));
+    .filter((match) => match && !isWordWithYear(match) && !isOtherItemNumber(terms, match));
   const match = matches.find(({ scheme }) => !scheme.isSeries) ?? matches[0];
   if (match?.brand !== brand) {
     return null;

@@ -1,14 +1,17 @@
 import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import { SET_DESCRIPTION_ROLES, findEndIndex, formatTerms } from './numberSpans.js';
-import { getClauseNeighbor, isConnector } from './terms.js';
+import { getClauseNeighbor, isConnector, isSetMention } from './terms.js';
 import { NUMBERED_LINES } from './vocabulary/brands.js';
-import { MEASUREMENT_PATTERN } from './vocabulary/codes.js';
+import { MEASUREMENT_PATTERN, ORDER_NUMBER_PATTERNS } from './vocabulary/codes.js';
 
 const MIXED_NUMBER_PATTERN = /^(?=.*[A-Z])(?=.*\d.*\d|.*-).{3,16}$/;
+const TV_NUMBER_PATTERN = /^[A-Z]{2,5}[- ]?\d{3,5}[A-Z]{0,4}$/;
 const DIGITS_ONLY_PATTERN = /^\d[\d-]{2,11}$/;
 // Four digits that are no year.
 const FOUR_DIGIT_PATTERN = /^(?!19[3-9]|20[0-3])\d{4}$/;
 const MAX_PREFIX_LENGTH = 3;
+// Shorter ones may be postcodes or shelf marks: "SE14".
+const MIN_DETACHED_NUMBER_LENGTH = 5;
 
 const LINE_NAMES_BY_KEY = new Map(
   NUMBERED_LINES.split(',').map((name) => [getNameKey(name), name.trim()]),
@@ -21,7 +24,8 @@ function hasLetterPrefix(terms, index) {
     return false;
   }
   const { separator, text } = terms[index];
-  return separator === '-' || (previousTerm.role === 'unknown' && text.length > 2);
+  const isLongNumber = text.length > 2 || terms[index + 1]?.separator === '-';
+  return separator === '-' || (previousTerm.role === 'unknown' && isLongNumber);
 }
 
 /** True directly after the brand, or one describing term later: "Loewe Profi P115". */
@@ -33,12 +37,27 @@ function followsBrand(terms, index, brand) {
   return brandTerm?.brand === brand && !brandTerm.makesComputers;
 }
 
+/** True for "Symphonic Minni TPS-5050 TV", where a name stands between brand and number. */
+function precedesTvNoun(terms, endIndex) {
+  const nextTerm = getClauseNeighbor(terms, endIndex, 1);
+  return nextTerm?.role === 'display' && nextTerm.type === 'tv';
+}
+
 function readNumber(terms, index, brand) {
   const startIndex = hasLetterPrefix(terms, index) ? index - 1 : index;
   const endIndex = findEndIndex(terms, index);
   const number =
     terms[startIndex].text.toUpperCase() + formatTerms(terms.slice(startIndex + 1, endIndex + 1));
   const previousTerm = terms[startIndex - 1];
+  const isIncomplete =
+    terms[endIndex + 1]?.separator === '.' && terms[endIndex + 1].role === 'code';
+  if (
+    isIncomplete ||
+    previousTerm?.role === 'otherLabel' ||
+    ORDER_NUMBER_PATTERNS.get(brand)?.test(number)
+  ) {
+    return null;
+  }
   const lineName = LINE_NAMES_BY_KEY.get(previousTerm?.text);
   const isMixed = MIXED_NUMBER_PATTERN.test(number);
   if (lineName || previousTerm?.role === 'modelLabel') {
@@ -46,8 +65,11 @@ function readNumber(terms, index, brand) {
     return isMixed || DIGITS_ONLY_PATTERN.test(number) ? name : null;
   }
   if (isMixed) {
-    const containsSize = terms.some((term) => term.sizeIn >= 10 && number.includes(term.sizeIn));
-    return followsBrand(terms, startIndex, brand) || containsSize ? number : null;
+    const containsSize =
+      number.length >= MIN_DETACHED_NUMBER_LENGTH &&
+      terms.some((term) => term.sizeIn >= 10 && number.includes(term.sizeIn));
+    const isTvNumber = TV_NUMBER_PATTERN.test(number) && precedesTvNoun(terms, endIndex);
+    return followsBrand(terms, startIndex, brand) || containsSize || isTvNumber ? number : null;
   }
   // "IBM 6317 monitor", but not "IBM 5150 computer".
   const nextRole = terms[endIndex + 1]?.role ?? 'display';
@@ -61,21 +83,37 @@ function readNumber(terms, index, brand) {
 function isCandidate(term, previousTerm) {
   const isSuffix = term.separator === '-' && previousTerm?.role === 'code';
   const isStockNumber = term.separator.endsWith('#') && previousTerm?.role !== 'modelLabel';
-  return (
-    term.role === 'code' && !isSuffix && !isStockNumber && !MEASUREMENT_PATTERN.test(term.text)
+  const hasPrefix =
+    (term.separator === '-' && previousTerm?.role === 'unknown') ||
+    LINE_NAMES_BY_KEY.has(previousTerm?.text);
+  const isMeasurement = !hasPrefix && MEASUREMENT_PATTERN.test(term.text);
+  return term.role === 'code' && !isSuffix && !isStockNumber && !isMeasurement;
+}
+
+/** Returns the terms up to the next item, which starts at a connector or repeats the brand. */
+function listFirstItemTerms(terms, brand) {
+  const brandIndex = terms.findIndex((term) => term.brand === brand);
+  const displayIndex = terms.findIndex((term) => term.role === 'display');
+  const endIndex = terms.findIndex(
+    (term, index) =>
+      index > brandIndex &&
+      (isConnector(term) ||
+        (term.role === 'brand' && brandIndex < displayIndex && displayIndex < index)),
   );
+  return endIndex === -1 ? terms : terms.slice(0, endIndex);
 }
 
 /**
  * Returns the one number of `brand` that follows no known scheme, or null. Such a number counts
- * only after the brand, a product line or "model", or when it repeats the size.
+ * only after the brand, a product line or "model", before "TV", or when it repeats the size.
  */
 export function findUnlistedNumber(terms, brand) {
-  const brandIndex = terms.findIndex((term) => term.brand === brand);
-  // What follows "with" or "and" is another item.
-  const connectorIndex = terms.findIndex((term, index) => index > brandIndex && isConnector(term));
-  const numbers = terms
-    .slice(0, connectorIndex === -1 ? undefined : connectorIndex)
+  const itemTerms = listFirstItemTerms(terms, brand);
+  // "Sony SLV-N51 VCR and Trinitron TV" gives only the other item's number.
+  if (!itemTerms.some(isSetMention) && terms.some(isSetMention)) {
+    return null;
+  }
+  const numbers = itemTerms
     .map((term, index) =>
       isCandidate(term, terms[index - 1]) ? readNumber(terms, index, brand) : null,
     )

@@ -9,6 +9,8 @@ import {
   TUBE_NUMBER_PATTERN,
 } from './vocabulary/codes.js';
 
+const SERIES_LETTERS_PATTERN = /^(?!(tv|no|or|of|de|in|[aowxy])$)([a-z]{1,2}|xbr)$/;
+
 /** Returns the scheme match for `terms` from `startIndex` to `endIndex`, with those terms. */
 function matchSpan(terms, { startIndex, endIndex, brands }) {
   const spanTerms = terms.slice(startIndex, endIndex + 1);
@@ -22,17 +24,24 @@ function matchSpan(terms, { startIndex, endIndex, brands }) {
   return null;
 }
 
+/** Returns the index of the digits that complete a series: "TM14 17R", "KV 29 LS 35". */
+function findSeriesEndIndex(terms, index) {
+  const nextTerm = getClauseNeighbor(terms, index, 1);
+  const offset = nextTerm && SERIES_LETTERS_PATTERN.test(nextTerm.text) ? 2 : 1;
+  const digitsTerm = getClauseNeighbor(terms, index, offset);
+  const completesSeries =
+    digitsTerm?.role === 'code' &&
+    digitsTerm.separator === ' ' &&
+    !MEASUREMENT_PATTERN.test(digitsTerm.text);
+  return completesSeries ? index + offset : index;
+}
+
 /** Adds the suffixes, and to a series such as "TM14" the rest of its number after a space. */
 function matchWholeNumber(terms, span) {
   const { endIndex } = span;
   const shortMatch = matchSpan(terms, span);
-  const nextTerm = getClauseNeighbor(terms, endIndex, 1);
-  const continuesSeries =
-    shortMatch?.scheme.isSeries &&
-    nextTerm?.role === 'code' &&
-    nextTerm.separator === ' ' &&
-    !MEASUREMENT_PATTERN.test(nextTerm.text);
-  const lastIndex = findEndIndex(terms, continuesSeries ? endIndex + 1 : endIndex);
+  const digitsIndex = shortMatch?.scheme.isSeries ? findSeriesEndIndex(terms, endIndex) : endIndex;
+  const lastIndex = findEndIndex(terms, digitsIndex);
   if (lastIndex === endIndex) {
     return shortMatch;
   }
@@ -126,7 +135,9 @@ export function markModelNumbers(terms) {
   terms.forEach((term, index) => {
     // A product line's models may have no digits: "MultiSync II".
     const isModelName =
-      terms[index - 1]?.role === 'productLine' && ['unknown', 'and'].includes(term.role);
+      terms[index - 1]?.role === 'productLine' &&
+      ['unknown', 'and'].includes(term.role) &&
+      terms[index + 1]?.separator !== '-';
     if (term.role === 'code' || term.role === 'year' || isModelName) {
       markCode(terms, index, brands);
     }

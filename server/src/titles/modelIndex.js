@@ -61,6 +61,9 @@ function hasSuffix(terms, endIndex) {
   if (nextTerm?.text === '+') {
     return nextTerm.separator === '' && terms[endIndex + 2]?.separator !== '';
   }
+  if (nextTerm?.schemeMatch) {
+    return nextTerm.separator === '-' && nextTerm.schemeMatch === terms[endIndex].schemeMatch;
+  }
   if (nextTerm?.role !== 'unknown' && nextTerm?.role !== 'code') {
     return false;
   }

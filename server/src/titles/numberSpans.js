@@ -5,8 +5,10 @@ const MAX_AFFIX_TERM_COUNT = 2;
 // "KV", or the "13N" of "13N-M100".
 const PREFIX_PATTERN = /^\d{0,2}[a-z]{1,4}$/;
 // The "PN" of "TM-1010 PN".
-const SPACED_SUFFIX_PATTERN = /^([a-z]{1,2}|md[a-z])$/;
+const SPACED_SUFFIX_PATTERN = /^([a-z]{1,2}|md[a-z]|vts|ift|dfx)$/;
 const HYPHENATED_SUFFIX_PATTERN = /^([a-z]{1,3}|[a-z]{0,3}\d[a-z\d]{0,5})$/;
+const COMPLETE_NUMBER_PATTERN = /^(?=.{4})[a-z]*\d+[a-z]/;
+const TWO_PART_SUFFIX_PATTERN = /^ [A-Z][ -][A-Z]\d$/;
 export const SET_DESCRIPTION_ROLES = new Set(['display', 'crt', 'size', 'qualifier']);
 
 export function joinTermTexts(terms) {
@@ -23,10 +25,13 @@ export function formatTerms(terms) {
 
 function isPrefix(term, nextTerm) {
   const isWord = term.role === 'productLine' || nextTerm.separator === '-';
+  // The "21" of "21 PT 5322".
+  const isSizeDigits =
+    nextTerm.role === 'unknown' && /^\d\d [a-z]{1,2}$/.test(`${term.text} ${nextTerm.text}`);
   return (
     term.role !== 'modelNumber' &&
     term.role !== 'size' &&
-    (isWord || PREFIX_PATTERN.test(term.text))
+    (isWord || isSizeDigits || PREFIX_PATTERN.test(term.text))
   );
 }
 
@@ -49,7 +54,20 @@ function isPlusVariant(terms, index) {
   if (terms[index].text === '+') {
     return terms[index].separator === '' && nextTerm?.separator !== '';
   }
-  return terms[index].text === 'plus' && (!nextTerm || SET_DESCRIPTION_ROLES.has(nextTerm.role));
+  const addsNothing =
+    !nextTerm ||
+    SET_DESCRIPTION_ROLES.has(nextTerm.role) ||
+    ['with', 'without'].includes(nextTerm.role);
+  return terms[index].text === 'plus' && addsNothing;
+}
+
+/** The letters of "KV-1442 RM-694" and "KV-1442 P/R", but not those of "1084 S-P1". */
+function startsOtherName(terms, index) {
+  const nextTerm = getClauseNeighbor(terms, index, 1);
+  if (!nextTerm || TWO_PART_SUFFIX_PATTERN.test(formatTerms([terms[index], nextTerm]))) {
+    return false;
+  }
+  return ['-', '/'].includes(nextTerm.separator) || nextTerm.role === 'code';
 }
 
 function isFollowedBySuffix(terms, index) {
@@ -59,16 +77,16 @@ function isFollowedBySuffix(terms, index) {
   }
   if (term.separator === '-') {
     const isWord = !['unknown', 'code', 'year'].includes(term.role) && term.text.length > 2;
-    return !isWord && HYPHENATED_SUFFIX_PATTERN.test(term.text);
+    // A hyphen may also be punctuation: "KV-1380R-1986".
+    const isDate = term.role === 'year' && COMPLETE_NUMBER_PATTERN.test(terms[index].text);
+    return !isWord && !isDate && HYPHENATED_SUFFIX_PATTERN.test(term.text);
   }
   const isSpacedSuffix =
     term.separator === ' ' &&
     term.role === 'unknown' &&
     SPACED_SUFFIX_PATTERN.test(term.text) &&
     (term.text.length === 1 || /\d$/.test(terms[index].text)) &&
-    // In "KV-1442 RM-694" and "KV-1442 P/R", the letters start something else.
-    !['-', '/'].includes(terms[index + 2]?.separator) &&
-    getClauseNeighbor(terms, index, 2)?.role !== 'code';
+    !startsOtherName(terms, index + 1);
   return isSpacedSuffix || isPlusVariant(terms, index + 1);
 }
 

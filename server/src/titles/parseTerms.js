@@ -1,6 +1,7 @@
 import { convertToNominalInches } from '@scanline-scout/common/modelNumbers/screenSizes.js';
 import { findCompoundMeaning, findPhrase } from './phraseIndex.js';
 import { createTerm } from './terms.js';
+import { UNIT_VALUE_PATTERN } from './vocabulary/codes.js';
 
 const SIZE_PATTERN = /^(\d{1,3}(?:\.\d)?)("|in|inch|inches|zoll|pulgadas|pulg|cm)$/;
 const SIZE_UNITS = ['"', 'inch', 'inches', 'zoll', 'pulgadas', 'pulg', 'cm'];
@@ -12,6 +13,7 @@ const PRICE_PREFIX_PATTERN = /[$£€]$/;
 const UNKNOWN = { role: 'unknown' };
 const SIZE = { role: 'size' };
 const PRICE = { role: 'price' };
+const MEASUREMENT = { role: 'measurement' };
 const YEAR = { role: 'year' };
 const CODE = { role: 'code' };
 
@@ -29,33 +31,56 @@ function findSize(tokens, index) {
   return { meaning: SIZE, tokenCount: hasSeparateUnit ? 2 : 1, text: amount, sizeIn };
 }
 
-function getNumberMeaning({ text, separator }) {
+/** "PVM 600TVL", "PVM 600 TVL" and "TV 100% working", but not "PVM-1350 hours unknown". */
+function isMeasurement(tokens, index, phraseIndex) {
+  const { text, separator } = tokens[index];
+  const nextToken = tokens[index + 1];
+  const precedesUnit =
+    nextToken?.isClauseStart === false &&
+    separator !== '-' &&
+    /^\d+$/.test(text) &&
+    (nextToken.separator.startsWith('%') ||
+      findPhrase(phraseIndex, tokens, index + 1)?.meaning.isUnit);
+  return precedesUnit || UNIT_VALUE_PATTERN.test(text);
+}
+
+function getNumberMeaning(tokens, index, phraseIndex) {
+  const { text, separator } = tokens[index];
   if (separator !== ' ' && PRICE_PREFIX_PATTERN.test(separator)) {
     return PRICE;
+  }
+  if (isMeasurement(tokens, index, phraseIndex)) {
+    return MEASUREMENT;
   }
   return YEAR_PATTERN.test(text) ? YEAR : CODE;
 }
 
-function matchUnlistedToken(tokens, index) {
+function matchUnlistedToken(tokens, index, phraseIndex) {
   const { text } = tokens[index];
   if (!/\d/.test(text)) {
     return { meaning: findCompoundMeaning(text) ?? UNKNOWN, tokenCount: 1, text };
   }
   return (
-    findSize(tokens, index) ?? { meaning: getNumberMeaning(tokens[index]), tokenCount: 1, text }
+    findSize(tokens, index) ?? {
+      meaning: getNumberMeaning(tokens, index, phraseIndex),
+      tokenCount: 1,
+      text,
+    }
   );
 }
 
 /**
  * Groups `tokens` into terms: vocabulary phrases, sizes and single words. Beside the roles of
- * `PHRASE_GROUPS`, a term can be a brand, productLine, size, year, price, code or unknown.
+ * `PHRASE_GROUPS`, a term can be a brand, productLine, size, year, price, measurement, code or
+ * unknown.
  */
 export function parseTerms(tokens, phraseIndex) {
   const terms = [];
   let clauseIndex = 0;
   let index = 0;
   while (index < tokens.length) {
-    const match = findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index);
+    const match =
+      findPhrase(phraseIndex, tokens, index) ?? matchUnlistedToken(tokens, index, phraseIndex);
     const { text, sizeIn = 0 } = match;
     const { separator, isClauseStart } = tokens[index];
     if (isClauseStart) {

@@ -5,6 +5,7 @@ import { PRODUCT_LINES } from './vocabulary/brands.js';
 import { ENGLISH_PHRASES } from './vocabulary/english.js';
 import { GERMAN_COMPOUND_HEADS, GERMAN_PHRASES } from './vocabulary/german.js';
 import { PHRASE_GROUPS } from './vocabulary/groups.js';
+import { OTHER_LANGUAGE_PHRASES } from './vocabulary/otherLanguages.js';
 import { SPANISH_PHRASES } from './vocabulary/spanish.js';
 
 const UMLAUT_DIGRAPHS = { ä: 'ae', ö: 'oe', ü: 'ue' };
@@ -28,7 +29,12 @@ function createBrandEntry(phrase, { name, isEra, makesComputers }) {
   return { phrase, meaning: { role: 'brand', brand: name, isEra, makesComputers } };
 }
 
-const LANGUAGE_ENTRIES = [ENGLISH_PHRASES, GERMAN_PHRASES, SPANISH_PHRASES].flatMap(listEntries);
+const LANGUAGE_ENTRIES = [
+  ENGLISH_PHRASES,
+  GERMAN_PHRASES,
+  SPANISH_PHRASES,
+  OTHER_LANGUAGE_PHRASES,
+].flatMap(listEntries);
 
 // The first entry for a phrase wins, so generated plurals come last.
 const VOCABULARY_ENTRIES = [

@@ -18,18 +18,19 @@ const DIMENSION_PATTERN =
 
 function isScreenSize(terms, index) {
   const { role, sizeIn } = terms[index];
+  if (role !== 'size' || sizeIn < 1 || sizeIn > MAX_SCREEN_SIZE_IN) {
+    return false;
+  }
   const isProductFactor = [-1, 1].some(
     (offset) => terms[index + offset]?.text === 'x' && terms[index + 2 * offset]?.role === 'size',
   );
   const nextTerm = getClauseNeighbor(terms, index, 1);
   const isDimension = nextTerm?.role !== 'with' && DIMENSION_PATTERN.test(nextTerm?.text ?? '');
-  return (
-    role === 'size' &&
-    sizeIn >= 1 &&
-    sizeIn <= MAX_SCREEN_SIZE_IN &&
-    !isProductFactor &&
-    !isDimension
-  );
+  return !isProductFactor && !isDimension;
+}
+
+export function listScreenSizes(terms) {
+  return terms.filter((_, index) => isScreenSize(terms, index)).map((term) => term.sizeIn);
 }
 
 /** "Trinitron 27 TV", but not "lot of 27 TVs" or "TV 20 miles away". */
@@ -49,9 +50,7 @@ function isUnitlessSize(terms, index) {
 }
 
 function readScreenSize(terms, { schemeMatch, isLot }) {
-  const statedSizes = terms
-    .filter((_, index) => isScreenSize(terms, index))
-    .map((term) => term.sizeIn);
+  const statedSizes = listScreenSizes(terms);
   if (isLot && new Set(statedSizes).size > 1) {
     return null;
   }

@@ -70,16 +70,14 @@ function listLocationTerms(terms) {
     .flat();
 }
 
-/** Lists product lines in their everyday sense: "Night Watchman nutcracker", "BVM rosary". */
-function listEverydayTerms(terms) {
-  if (!hasRole(terms, 'unknown')) {
-    return [];
+/** False for a word in its everyday sense: "Night Watchman nutcracker", "BVM rosary", "52 Tele". */
+function hasSetContext(terms, term) {
+  if (term.role === 'display') {
+    return terms.some((other) => other.brand || other.isCrt || other.role === 'size');
   }
-  const isSupportedBy = (term, other) =>
+  const isContext = (other) =>
     SET_CONTEXT_ROLES.has(other.role) || (other.brand === term.brand && other.text !== term.text);
-  return terms.filter(
-    (term) => term.isEverydayWord && !terms.some((other) => isSupportedBy(term, other)),
-  );
+  return !hasRole(terms, 'unknown') || terms.some(isContext);
 }
 
 /** Removes the terms that do not describe the item for sale. */
@@ -87,7 +85,7 @@ export function removeAsides(terms) {
   const asideTerms = [
     ...listExcludedTerms(terms),
     ...listLocationTerms(terms),
-    ...listEverydayTerms(terms),
+    ...terms.filter((term) => term.isEverydayWord && !hasSetContext(terms, term)),
   ];
   return terms.filter((term) => !asideTerms.includes(term));
 }

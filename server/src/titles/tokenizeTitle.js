@@ -7,12 +7,17 @@ const INCH_MARKS = /[”“]|′′|''|’’|['’](?<=\d ?.)(?!\w)/g;
 // "TV's" becomes "tvs", but "1084's" must not become the model number "1084s".
 const APOSTROPHES = /['’]((?<=\d{3}.)s\b)?/g;
 const CLAUSE_SEPARATOR = /[,;:()[\]|!*~•]|\s-|[-.]\s/;
+// The hyphen of "KV - 21T1D" does not end a clause.
+const SPACED_PREFIX_HYPHENS = /\b(kv|[pb]vm|ssm|gdm|cpd|tm) ?- ?(?=[a-z]\d{3}|\d\d[a-z]+\d|\d{4})/g;
+const ASPECT_RATIOS = /\b(4|16):([39])\b/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 function normalizeTitle(title) {
   // Folding would expand the trademark sign to "tm", and "5½" to "51⁄2".
   return foldText(title.replaceAll('™', '').replace(/ ?½| 1\/2(?=["”])/g, '.5'))
     .replace(DASHES, '-')
+    .replace(SPACED_PREFIX_HYPHENS, '$1-')
+    .replace(ASPECT_RATIOS, '$1x$2')
     .replace(SIZE_DECIMAL_MARKS, '.')
     .replace(INCH_MARKS, '"')
     .replace(APOSTROPHES, '');

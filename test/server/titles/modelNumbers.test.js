@@ -31,6 +31,10 @@ for (const [brand, modelNumber, type, screenSizeIn, scanType] of [
   ['Grundig', 'ST70-700', 'tv', 28, null],
   ['Dell', 'M992', 'computer', 19, '31khz'],
   ['ViewSonic', 'PF775', 'computer', 17, '31khz'],
+  ['ViewSonic', 'PF790', 'computer', 19, '31khz'],
+  ['ViewSonic', 'PF815', 'computer', null, '31khz'],
+  ['RCA', 'MM36100', 'tv', 36, null],
+  ['Magnavox', '27MT6005D', 'tv', 27, null],
   ['Commodore', '1084S-D1', 'computer', null, '15khz'],
 ]) {
   test(`${brand} ${modelNumber} decodes to ${type}, size ${screenSizeIn}, scan ${scanType}`, () => {

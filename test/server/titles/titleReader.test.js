@@ -25,6 +25,16 @@ test('each set title gives its brand, type and model', () => {
   }
 });
 
+test('each set title links to its model number, or to none', () => {
+  for (const [title, expectedNumber] of readFixtureRows('links.txt')) {
+    const { reason, model, modelNumber } = readTitle(title);
+    assert.deepEqual(
+      [title, reason, model?.modelNumber ?? modelNumber],
+      [title, null, expectedNumber],
+    );
+  }
+});
+
 test('no look-alike is a set', () => {
   const titles = readFixtureRows('look-alikes.txt').flat();
   assert.deepEqual(

@@ -23,6 +23,18 @@ export const SPARE_NUMBER_PATTERNS = [
 export const TUBE_NUMBER_PATTERN =
   /^([amw]\d\d[a-z]{3}\d\d|\d{1,2}[a-z]{1,4}p([147]|22|31)a?$|(p[ly]|[ep]c[cfl])\d{2,3}$|(6|12)[a-z]{1,2}\d(gt[ab]?|a)$)/;
 
-/** Measurements, counts and standards, which mix letters and digits as model numbers do. */
+/** Makers' order numbers of whole monitors, which labels show more prominently than the model. */
+export const ORDER_NUMBER_PATTERNS = new Map([
+  ['Compaq', /^PE-?\d{4}/],
+  ['Dell', /^([A-Z]{2}-)?0?[A-Z\d]{2}\d{3}\b|^0?\d\d[A-Z]{3}$/],
+  ['HP', /^[A-Z]{2}\d{3}AA?$/],
+  ['ViewSonic', /^VCDTS/],
+]);
+
+/** Values with a unit that ends no model number: "15khz", "480i", "120v". */
+export const UNIT_VALUE_PATTERN =
+  /^([\d.]+([kmg]?hz|hertz|vac|vdc|volts?|watts?|lbs|kg|oz|tvl|lines?|hrs|hours|pcs|pk|pin|bit|yrs?|obo|eur|euros?|usd)|(240|288|480|576|720|1080)[ip]|(1[12]|2[234])0v|4x3|16x9)$/;
+
+/** Other measurements, counts and standards. Unlike those above, they may end a model number. */
 export const MEASUREMENT_PATTERN =
-  /^([\d.]+([kmg]?hz|v|vac|vdc|volts?|w|watts?|lbs?|kg|oz|mm|m|ft|tvl|h|hrs?|pcs?|pin|ch|bit|k|x|st|nd|rd|th|er|s|obo|eur|euros?|usd)|(240|288|480|576|720|1080)[ip]|[a-z]*[\d.]+x[\dx.]+|(x|qty|lot|no|rs|ps|mp|db|win|mk)\d+)$/;
+  /^([\d.]+(v|w|lb|mm|m|ft|h|hr|pc|ch|ct|k|x|st|nd|rd|th|er)|(19|20)?\d0s|[a-z]*[\d.]+x[\dx.]+|(x|qty|lot|no|rs|ps|mp|db|win|mk|sn|sku|pal|ntsc)\d+|[ad]c\d+v)$/;

@@ -18,7 +18,8 @@ export const GERMAN_PHRASES = {
   tube: `röhre, röhren, röhrengerät`,
   pictureTube: `bildröhre, bildröhren, farbbildröhre`,
   era: `antik, antiker, nostalgie, ddr, schwarz weiß, schwarzweiß, sw, s w, antikes, nostalgischer,
-    historischer, uralter, uralt, veb, udssr, monochrom, bernstein`,
+    historischer, uralter, uralt, veb, udssr, monochrom, bernstein, kein flachbild,
+    kein flachbildschirm, kein flachbildfernseher`,
   tvEra: `videorecorder, videorekorder`,
   gaming: `retrokonsolen, konsolen, zocken, retrokonsole, retrospiele, retrogamer, spielekonsolen`,
 
@@ -73,12 +74,13 @@ export const GERMAN_PHRASES = {
   comparisonPrefix: `kein, nicht, wie, ähnlich, ähnl, baugleich, vergleichbar, gegen, statt`,
   comparisonSuffix: `optik, stil`,
   modelLabel: `modell, typ`,
+  otherLabel: `nr, art nr, artikelnummer, seriennummer`,
   article: `ein, eine, einen, der, die, das, oder`,
   descriptor: `für bastler, für sammler, für selbstabholer, für ersatzteile, als ersatzteil,
     nur abholung, nur selbstabholung, abholung, wie neu, nicht getestet, aus den, zu verschenken,
     zu verkaufen, funktioniert, funktionsfähig, voll, gebraucht, alt, alter, klein, kleiner, großer,
-    tragbar, tragbarer, selten, silber, schwarz, weiß, grau, jahre, zustand, top,
-    sammler, siehe foto, siehe fotos, siehe bilder, rarität, bastler, versand, möglich, getestet,
+    tragbar, tragbarer, selten, silber, schwarz, weiß, grau, jahre, zustand, top, sammler,
+    siehe foto, siehe fotos, siehe bilder, rarität, bastler, versand, möglich, getestet,
     funktionstüchtig, abzugeben, von, marke, ovp, deko, requisite, kombi, videotext, anschluss,
     diagonale, schöner, kompakter, seltener, sehr, gut, erhalten, für teile, an, am, im, zu, zum,
     ab, bis, ist, hat, noch, auch, wegen, da, mein, meinen, ich, wir, zwei, drei, stück, diverse,
@@ -87,7 +89,8 @@ export const GERMAN_PHRASES = {
     funktionstüchtiger, erhaltener, farbe, gerät, konsole, spiele, bj, baujahr, ca, vb, rot, grün,
     strahlungsarm, flimmerarm, sucht, zuhause, komplett, kindersicherung,
     ersatzteile oder reparatur, oder ersatzteile, muss, weg, oma, opa, keller, leider, mehr, super,
-    klassischer, originaler, schön, ersatzteilspender, dachbodenfund, kellerfund, kassette, uhr`,
+    klassischer, originaler, schön, ersatzteilspender, dachbodenfund, kellerfund, kassette, uhr,
+    ersatzteile bastler, bastler ersatzteile, wg`,
 };
 
 /** The last element of a compound noun decides its group: "Scartkabel" is a "Kabel". */

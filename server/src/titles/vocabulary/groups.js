@@ -4,9 +4,12 @@
  */
 export const PHRASE_GROUPS = {
   tv: { role: 'display', type: 'tv', isNoun: true },
+  // Has another meaning too, so it counts only beside a brand, a size or a CRT word.
+  ambiguousTv: { role: 'display', type: 'tv', isEverydayWord: true },
   monitor: { role: 'display', isNoun: true },
   videoMonitor: { role: 'display', defaultType: 'broadcast', isNoun: true },
   terminal: { role: 'display', type: 'other', isNoun: true },
+  eraTerminal: { role: 'display', type: 'other', isEra: true, isNoun: true },
   eraTv: { role: 'display', type: 'tv', isEra: true, isNoun: true },
   eraMonitor: { role: 'display', isEra: true, isNoun: true },
   eraVideoMonitor: { role: 'display', defaultType: 'broadcast', isEra: true, isNoun: true },
@@ -41,7 +44,7 @@ export const PHRASE_GROUPS = {
   offerPrefix: { role: 'offerPrefix' },
   salePrefix: { role: 'salePrefix' },
 
-  // The item for sale, unless it directly follows "<set> with".
+  // The item for sale, unless it closely follows "<set> with".
   merchandise: { role: 'merchandise', isNoun: true },
   // The item for sale, unless the title says that it comes with a set.
   equipment: { role: 'equipment', isNoun: true },
@@ -66,6 +69,11 @@ export const PHRASE_GROUPS = {
   comparisonPrefix: { role: 'comparisonPrefix' },
   comparisonSuffix: { role: 'comparisonSuffix' },
   modelLabel: { role: 'modelLabel' },
+  // The number after one of these is a seller's, a serial or a part number, and never a model's.
+  otherLabel: { role: 'otherLabel' },
+  // The number before one of these is a measurement: "PVM 600 TVL".
+  unit: { role: 'descriptor', isUnit: true },
+  broadcastUnit: { role: 'qualifier', type: 'broadcast', isUnit: true },
   article: { role: 'article' },
   // Known and neutral. A longer phrase here masks a misleading word ("cable ready").
   descriptor: { role: 'descriptor' },

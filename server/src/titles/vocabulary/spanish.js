@@ -1,7 +1,8 @@
 /** Comma-separated phrases for each group of `PHRASE_GROUPS`. Accents are optional in titles. */
 export const SPANISH_PHRASES = {
-  // "Tele" alone is also a guitar.
   tv: `televisor, televisores, televisiones, minitelevisor, tele portátil, tele pequeña`,
+  // "Tele" is also a guitar.
+  ambiguousTv: `tele`,
   monitor: `monitores, pantalla`,
   videoMonitor: `monitor de vídeo, monitor de estudio, monitor de referencia`,
   eraTv: `tele antigua, tele retro, televisor antiguo, televisión antigua, tv antigua, tv antiguo`,
@@ -60,5 +61,5 @@ export const SPANISH_PHRASES = {
     buena, perfecto, perfecta, perfectamente, impecable, portátil, pequeño, pequeña, grande, negro,
     negra, blanco, blanca, gris, plata, plateado, rojo, naranja, lote, unidades, envío, recogida,
     solo recogida, en mano, solo en mano, euroconector, imagen, sonido, colección, coleccionista,
-    coleccionistas, decoración, año, marca, plano, plana, y c`,
+    coleccionistas, decoración, año, marca, plano, plana, y c, se, es un, es una`,
 };
