@@ -19,6 +19,10 @@ async function readTitle(title) {
   return (await loadTitleReader(server.database)).readTitle(title);
 }
 
+test("a set's title is parsed once for one version of the catalog", async () => {
+  assert.equal(await readTitle('Sony PVM-20M2U'), await readTitle('Sony PVM-20M2U'));
+});
+
 test('an unconfirmed model is no evidence of a CRT', async () => {
   const reading = await readTitle('Funai F3813 CRT TV');
   await runInTransaction(server.database, async (transaction) => {
