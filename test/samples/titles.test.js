@@ -21,8 +21,8 @@ const TARGETS = {
   brand: 0.9,
   type: 0.9,
 };
-// The held-out part misses these two targets. The test keeps their scores from falling further.
-const HELD_OUT_MINIMUMS = { ...TARGETS, recall: 0.96, correctLinks: 0.95 };
+// The held-out part misses this target. The test keeps its score from falling further.
+const HELD_OUT_MINIMUMS = { ...TARGETS, correctLinks: 0.95 };
 const FIRST_RECENT_YEAR = 2022;
 
 function readSample(relativePath) {
