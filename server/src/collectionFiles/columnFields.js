@@ -55,3 +55,9 @@ export function guessColumnFields(headers) {
 export function countKnownHeaders(cells) {
   return guessColumnFields(cells).filter((field) => field !== IGNORED_COLUMN).length;
 }
+
+export function hasNameHeader(cells) {
+  return guessColumnFields(cells).some((field) =>
+    ['title', 'brand', 'modelNumber'].includes(field),
+  );
+}

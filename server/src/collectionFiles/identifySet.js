@@ -23,7 +23,13 @@ export function identifySet({ title = '', brand: brandText = '', modelNumber = '
   if (model && title) {
     return { title, model };
   }
-  const name = containsName(title, modelNumber) ? title : joinNames(title, modelNumber);
-  const fullName = titleReading.brand || containsName(name, brand) ? name : joinNames(brand, name);
+  // The reader takes a number of no known scheme only after the brand or the word "model".
+  const names = containsName(title, modelNumber)
+    ? [title]
+    : [joinNames(title, modelNumber), joinNames(title, 'model', modelNumber)];
+  const fullNames = names.map((name) =>
+    titleReading.brand || containsName(name, brand) ? name : joinNames(brand, name),
+  );
+  const fullName = fullNames.find((name) => model || readTitle(name).modelNumber) ?? fullNames[0];
   return { title: fullName.length > MAX_TITLE_LENGTH && title ? title : fullName, model };
 }

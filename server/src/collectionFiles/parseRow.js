@@ -16,7 +16,7 @@ import { parseDate } from './parseDates.js';
 
 const FREE_PATTERN = /^(free|gift|gratis|kostenlos|geschenkt?|regalo)$/i;
 const HOURS_PATTERN =
-  /^(?:~|ca\.? )?(\d{1,3}(?:[,.'’\s]\d{3})+|\d+)(?:[.,](\d{1,2}))? ?(k?) ?(?:h|hrs?|hours?|std|stunden|horas)?\.?$/i;
+  /^(\d{1,3}(?:[,.'’\s]\d{3})+|\d+)(?:[.,](\d{1,2}))? ?(k?) ?(?:h|hrs?|hours?|std|stunden|horas)?\.?$/i;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt)\b[\s:\d]*$/i;
 // Spreadsheets turn a long serial number, or a model number such as 107E5, into 1.07E+07.
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;

@@ -5,7 +5,7 @@ import {
 } from '@scanline-scout/common/schemas/collectionFiles.js';
 import { parse } from 'csv-parse/sync';
 import { createFieldError } from '../http/apiError.js';
-import { countKnownHeaders } from './columnFields.js';
+import { countKnownHeaders, hasNameHeader } from './columnFields.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // A sheet may have a title and notes above its header.
@@ -66,14 +66,17 @@ function findLayout(text, delimiter) {
     to: SAMPLE_ROW_COUNT,
     skip_records_with_error: true,
   });
-  const countHeaders = (row) => countKnownHeaders(row.cells.slice(0, MAX_IMPORT_COLUMN_COUNT));
+  const listHeaders = (row) => row.cells.slice(0, MAX_IMPORT_COLUMN_COUNT);
+  const countHeaders = (row) => countKnownHeaders(listHeaders(row));
   const splitRows = sampleRows.filter((row) => row.cells.filter(Boolean).length > 1);
   const isSplit = splitRows.length * 2 >= sampleRows.length;
   const namedRow = findMaximum(
     sampleRows.filter((row) => countHeaders(row) > 1),
     countHeaders,
   );
-  const firstRow = namedRow ?? (isSplit ? splitRows[0] : sampleRows[0]);
+  // One known header is weaker evidence, so only a title may stand above it.
+  const headedRow = sampleRows.slice(0, 2).find((row) => hasNameHeader(listHeaders(row)));
+  const firstRow = namedRow ?? headedRow ?? (isSplit ? splitRows[0] : sampleRows[0]);
   return {
     delimiter,
     firstRowNumber: firstRow?.rowNumber ?? 1,

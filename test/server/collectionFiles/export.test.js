@@ -89,14 +89,14 @@ test('no exported cell starts a formula, whichever separator a spreadsheet assum
     title: '=HYPERLINK("x")',
     serialNumber: '+1',
     itemCondition: '@SUM(A1)',
-    notes: 'fine;=1+1\t-2\n=3,=4',
+    notes: 'fine;=1+1\t-2\n=3,=4;"=5"',
   });
 
-  assert.doesNotMatch(await exportCsv(user), /(^|[,;\t\n])"?[=+\-@]/);
+  assert.doesNotMatch(await exportCsv(user), /(^|[,;\t\n])"*[=+\-@]/);
 });
 
 test('escaping formulas is reversible', () => {
-  const text = fc.string({ unit: fc.constantFrom(..."=+-@' ,;\na") });
+  const text = fc.string({ unit: fc.constantFrom(...`=+-@'" ,;\na`) });
   fc.assert(
     fc.property(text, (value) => unescapeFormulas(escapeFormulas(value)) === value),
     { seed: 19, numRuns: 2000 },

@@ -58,6 +58,10 @@ for (const [header, cell, field, expected] of [
   ['Year', '1998.0', 'manufacturedOn', '1998'],
   ['Price', '$1,250.50', 'pricePaidCents', 125_050],
   ['Price', '￥１２，０００', 'pricePaidCents', 12_000],
+  ['Year', 'c. 2004', 'manufacturedOn', '2004'],
+  ['Price', '~$50', 'pricePaidCents', 5000],
+  ['Price', '$ -', 'pricePaidCents', null],
+  ['Hours', 'ca. 300', 'hours', 300],
   ['Price', 'free', 'pricePaidCents', 0],
   ['Price (GBP)', '40', 'currency', 'GBP'],
   ['Preis in €', '40,-', 'currency', 'EUR'],
@@ -133,6 +137,18 @@ test('a list with no header keeps its first row', () => {
   assert.deepEqual(listValues(result, 'title'), ['Sony PVM-14L2', 'Zenith TV', 'RCA TV']);
 });
 
+for (const content of ['My CRTs\nName\nZenith TV', 'My CRTs, 2024\nName,Room\nZenith TV,Attic']) {
+  test(`a title above one known header is skipped in ${JSON.stringify(content)}`, () => {
+    assert.deepEqual(listValues(parseFile(content), 'title'), ['Zenith TV']);
+  });
+}
+
+test('a Model cell of no known scheme stays readable as a model number', () => {
+  const [item] = parseFile('Name,Model\nTRS-80 Video Display,26-1201').items;
+
+  assert.equal(readTitle(item.title).modelNumber, '26-1201');
+});
+
 test('unknown headers can be declared and assigned', () => {
   const result = parseFile('Prix;Poste\n40;Thomson TV', {
     hasHeader: true,
@@ -151,7 +167,7 @@ test('a total is not a set', () => {
 test('a model that the catalog lacks is kept in the title', () => {
   const result = parseFile('Name,Manufacturer,Model\nKitchen TV,Zenith Radio Corp.,K820Y');
 
-  assert.deepEqual(listValues(result, 'title'), ['Zenith Kitchen TV K820Y']);
+  assert.deepEqual(listValues(result, 'title'), ['Zenith Kitchen TV model K820Y']);
 });
 
 for (const [description, content, message] of [
