@@ -50,6 +50,30 @@ for (const [state, setConnection] of [
   });
 }
 
+test('a search filters the loaded sets before the server replies', async () => {
+  const { page } = await openOwnCollection((user) => importCsv(user, SHEET));
+  await getCard(page, '1702').waitFor();
+  await page.route(/\/collection\?.*query=pvm/, () => {});
+
+  await getTextbox(page, 'Search your collection').fill('pvm');
+
+  await getCard(page, '1702').waitFor({ state: 'detached' });
+  await getCard(page, 'PVM-20M2U').waitFor();
+});
+
+test('a waiting draft does not hide that the collection has not loaded', async () => {
+  const page = await openPhoneAs(app, await app.server.signUp());
+  await goOffline(page);
+  await openCollection(page);
+
+  await getButton(page, 'Add a set').click();
+  await getTextbox(page, 'Model or description').fill('Attic Zenith');
+  await page.getByRole('button', { name: /^Save/ }).click();
+
+  await getCard(page, 'Attic Zenith').waitFor({ state: 'attached' });
+  assert.equal(await page.getByTestId('collection-grid').getByText("You're offline").count(), 1);
+});
+
 test("a collected set shows its owner's photo first", async () => {
   const logger = await app.server.signUp();
   const set = await logFind(logger, { photos: await uploadPhotos(logger, 1) });

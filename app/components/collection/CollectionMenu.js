@@ -19,6 +19,7 @@ const CollectionMenu = ({ canExport }) => {
   const exportMutation = useMutation({
     mutationFn: async () =>
       documents.saveCsvFile({ fileName: EXPORT_FILE_NAME, text: await fetchCollectionCsv() }),
+    onMutate: () => showToast('Preparing your file…'),
     onSuccess: (isSaved) => isSaved && showToast('Your collection was exported.'),
     onError: showErrorToast,
   });

@@ -7,6 +7,7 @@ import ActionSheet from '../ui/ActionSheet.js';
 import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
+import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
 import SearchField from '../ui/SearchField.js';
 import CollectionCard from './CollectionCard.js';
@@ -98,7 +99,9 @@ const CollectionScreen = ({ navigation }) => {
         items={items}
         renderCard={renderCard}
         header={count > 0 || search.isSearching ? header : null}
-        empty={emptyState}
+        // Drafts fill the list, which would hide that the stored sets have not loaded.
+        footer={query.data ? null : <QueryFallback query={query} />}
+        empty={query.isPlaceholderData ? <QueryFallback query={query} /> : emptyState}
       />
       <ActionSheet
         isVisible={menu.isOpen}

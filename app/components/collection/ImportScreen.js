@@ -64,17 +64,14 @@ const ImportScreen = ({ navigation }) => {
         />
       );
     }
-    const action = REFUSED_FILE_STATUSES.includes(error.status)
-      ? { actionLabel: 'Choose another file', onAction: pickFile }
-      : { actionLabel: 'Try again', onAction: reloadPreview };
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="We couldn't read that file"
-        hint={getErrorMessage(error)}
-        {...action}
-      />
-    );
+    const errorProps = REFUSED_FILE_STATUSES.includes(error.status)
+      ? {
+          title: "We couldn't read that file",
+          actionLabel: 'Choose another file',
+          onAction: pickFile,
+        }
+      : { title: "The preview didn't load", actionLabel: 'Try again', onAction: reloadPreview };
+    return <EmptyState icon="alert-circle-outline" hint={getErrorMessage(error)} {...errorProps} />;
   };
 
   if (preview === null) {

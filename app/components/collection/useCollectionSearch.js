@@ -25,7 +25,7 @@ function filterItems(items, searchTerm) {
   );
 }
 
-/** Returns the waiting `drafts` and stored `sets` that match. Offline, it searches the loaded pages. */
+/** Returns the `drafts` and `sets` that match. Without the server's reply, it searches loaded pages. */
 export function useCollectionSearch() {
   const isOnline = useIsOnline();
   const drafts = useCollectionDrafts();
@@ -43,6 +43,6 @@ export function useCollectionSearch() {
     isPartial: !isOnline && query.hasNextPage,
     query,
     drafts: filterItems(drafts, searchTerm),
-    sets: isOnline ? query.items : filterItems(query.items, searchTerm),
+    sets: isOnline && !query.isPlaceholderData ? query.items : filterItems(query.items, searchTerm),
   };
 }
