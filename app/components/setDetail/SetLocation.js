@@ -7,14 +7,16 @@ import SetFact from '../sets/SetFact.js';
 import Tag from '../ui/Tag.js';
 
 // The circle spans half of the map's height, about 1.6 km, which covers a rounded position's error.
-const MAP_SPAN_DEGREES = 0.03;
+const ROUGH_AREA_SPAN_DEGREES = 0.03;
+const TOWN_SPAN_DEGREES = 0.15;
 
-/** The town and distance of `set`. `hasMap` adds a fixed map of its rough area. */
+/** The town and distance of `set`. `hasMap` adds a fixed map of its rough area, or of its town. */
 const SetLocation = ({ set, hasMap }) => {
   const { tw, isDark } = useTheme();
   const { MapView } = useDevice().map;
   const { formatDistance } = useUnits();
-  const { lat, lng, distanceMi, isLocationApproximate } = set;
+  const { lat, lng, distanceMi, isLocationApproximate, hasRoughPosition } = set;
+  const spanDegrees = hasRoughPosition ? ROUGH_AREA_SPAN_DEGREES : TOWN_SPAN_DEGREES;
   const distance = formatDistance(distanceMi, isLocationApproximate);
 
   return (
@@ -34,22 +36,31 @@ const SetLocation = ({ set, hasMap }) => {
           style={tw`h-32 items-center justify-center overflow-hidden rounded-xl border border-border`}
         >
           <MapView
-            key={`${lat},${lng}`}
+            key={`${lat},${lng},${spanDegrees}`}
             initialRegion={{
               latitude: lat,
               longitude: lng,
-              latitudeDelta: MAP_SPAN_DEGREES,
-              longitudeDelta: MAP_SPAN_DEGREES,
+              latitudeDelta: spanDegrees,
+              longitudeDelta: spanDegrees,
             }}
             onRegionChangeComplete={() => {}}
             pins={[]}
             isDark={isDark}
             style={tw`absolute inset-0`}
           />
-          <View style={tw`h-16 w-16 overflow-hidden rounded-full border-2 border-pink-fill`}>
-            <View style={tw`flex-1 bg-pink-fill opacity-25`} />
-          </View>
-          <Tag label="Rough area" tone="overlay" style={tw`absolute left-2 top-2`} />
+          {hasRoughPosition && (
+            <View style={tw`h-16 w-16 overflow-hidden rounded-full border-2 border-pink-fill`}>
+              <View style={tw`flex-1 bg-pink-fill opacity-25`} />
+            </View>
+          )}
+          {/* A card's data, which is shown until the detail has loaded, lacks the field. */}
+          {hasRoughPosition !== undefined && (
+            <Tag
+              label={hasRoughPosition ? 'Rough area' : 'Somewhere in this town'}
+              tone="overlay"
+              style={tw`absolute left-2 top-2`}
+            />
+          )}
         </View>
       )}
     </>

@@ -197,6 +197,15 @@ describe('the summary', () => {
 
     expect(screen.queryAllByTestId('rough-area-map')).toHaveLength(expectedCount);
   });
+
+  test.each([
+    [true, 'Rough area'],
+    [false, 'Somewhere in this town'],
+  ])('of a find with hasRoughPosition=%s labels its map "%s"', async (hasRoughPosition, label) => {
+    await openSetDetail({ ...createCurbFindFields(0), hasRoughPosition });
+
+    expect(screen.getByTestId('rough-area-map')).toHaveTextContent(label);
+  });
 });
 
 test("a collector's link is marked as such, and opens its site", async () => {
