@@ -2,9 +2,10 @@ import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { shareFetchedSets } from './setCache.js';
 
-const STALE_TIME_MS = 30 * SECOND_MS;
+export const STALE_TIME_MS = 30 * SECOND_MS;
 const MAX_RETRY_COUNT = 1;
 const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
+const POLL_QUERY_ROOTS = ['polledSets', 'feedArrivals'];
 const SET_QUERY_ROOTS = ['sets', 'set', 'map'];
 
 /** How often a visible screen asks for the current state of what it shows. */
@@ -16,10 +17,10 @@ export const PERSISTED_QUERY_OPTIONS = { meta: { persist: true }, gcTime: Infini
 /** For a poll that follows data which a screen has just loaded, and so first waits an interval. */
 export const POLLING_QUERY_OPTIONS = {
   initialData: [],
-  staleTime: Infinity,
+  staleTime: POLL_INTERVAL_MS,
   gcTime: 0,
   retry: false,
-  refetchInterval: POLL_INTERVAL_MS,
+  refetchInterval: getPollInterval,
   refetchOnWindowFocus: 'always',
   refetchOnReconnect: 'always',
 };
@@ -40,6 +41,11 @@ export function getRecoveryInterval({ state: { error, fetchMeta } }) {
     !fetchMeta?.fetchMore &&
     Math.max(RECOVERY_INTERVAL_MS, error.retryAfterMs)
   );
+}
+
+/** A `refetchInterval` for a poll. It is shorter after a failure. */
+export function getPollInterval(query) {
+  return getRecoveryInterval(query) || POLL_INTERVAL_MS;
 }
 
 export function createQueryClient() {
@@ -63,8 +69,15 @@ export function createQueryClient() {
   return queryClient;
 }
 
-/** Refreshes the Feed, the Map and every set detail. */
+export function refetchPolls(queryClient) {
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => POLL_QUERY_ROOTS.includes(queryKey[0]),
+  });
+}
+
+/** Refreshes the Feed, the Map and every set detail. A Feed that is in use is only polled. */
 export function invalidateSets(queryClient) {
+  refetchPolls(queryClient);
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => SET_QUERY_ROOTS.includes(queryKey[0]),
   });

@@ -7,6 +7,7 @@ import { useSignInGate } from '../../hooks/useSignInGate.js';
 import { getModelQueryOptions, invalidateModel } from '../../service/models.js';
 import { getLocalModelOptions } from '../../service/savedCatalog/catalogQueries.js';
 import { formatModelName } from '../../utils/modelText.js';
+import PollFailureNotice from '../sets/PollFailureNotice.js';
 import Button from '../ui/Button.js';
 import QueryFallback from '../ui/QueryFallback.js';
 import Screen from '../ui/Screen.js';
@@ -81,6 +82,7 @@ const ModelDetailScreen = ({ navigation, route }) => {
         <ModelSetsSection model={model} group="owned" />
         {model.revisions && <RecentRevisions model={model} />}
       </ScrollView>
+      {!query.isError && <PollFailureNotice />}
     </Screen>
   );
 };

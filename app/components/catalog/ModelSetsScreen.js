@@ -1,5 +1,6 @@
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { getModelSetsOptions } from '../../service/models.js';
+import PollFailureNotice from '../sets/PollFailureNotice.js';
 import SetRow from '../sets/SetRow.js';
 import EmptyState from '../ui/EmptyState.js';
 import PagedList from '../ui/PagedList.js';
@@ -18,6 +19,7 @@ const ModelSetsScreen = ({ route }) => {
         renderItem={({ item: set }) => <SetRow set={set} subtitle={getSubtitle?.(set)} />}
         empty={<EmptyState title="No sets here" hint="Go back to see this model's other sets." />}
       />
+      {!query.isError && <PollFailureNotice />}
     </Screen>
   );
 };

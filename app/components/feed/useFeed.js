@@ -7,6 +7,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { PERSISTED_QUERY_OPTIONS } from '../../service/queryClient.js';
 import { fetchSets, getFeedKey } from '../../service/sets.js';
 import { getResultsKey } from '../../utils/filters.js';
+import { useReloadGuard } from '../sets/useReloadGuard.js';
 
 // A refetch requests every loaded page and shifts the cards, so the polls cover a list that is
 // long or was loaded lately.
@@ -29,12 +30,15 @@ function findEquivalentPages(queryClient, filterParams) {
 /** The paged query for `filterParams`. Its `items` drop ended sets on time, also while offline. */
 export function useFeed(filterParams) {
   const queryClient = useQueryClient();
+  const queryKey = getFeedKey(filterParams);
+  const { preventReloads, getStaleTime } = useReloadGuard(queryKey);
   const query = usePagedQuery({
-    queryKey: getFeedKey(filterParams),
+    queryKey,
     fetchPage: ({ page, signal }) => fetchSets({ ...filterParams, page }, { signal }),
     ...PERSISTED_QUERY_OPTIONS,
     initialData: () => findEquivalentPages(queryClient, filterParams),
     initialDataUpdatedAt: 0,
+    staleTime: getStaleTime,
     refetchOnWindowFocus: canRefetchAutomatically,
     // A reconnect can come in the middle of a scroll, so the polls cover it where they can.
     refetchOnReconnect: ({ state }) => state.isInvalidated || !state.data,
@@ -53,5 +57,5 @@ export function useFeed(filterParams) {
     return query.items.filter((set) => !expiredIds.has(set.id));
   }, [query.items, expiredIdList]);
 
-  return { ...query, items };
+  return { ...query, items, preventReloads };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { POLL_INTERVAL_MS, getRecoveryInterval } from '../../service/queryClient.js';
+import { getPollInterval } from '../../service/queryClient.js';
 import { mergeSet } from '../../service/setCache.js';
 import { getSetQueryOptions } from '../../service/sets.js';
 import { useViewerOrigin } from '../sets/useViewerOrigin.js';
@@ -22,7 +22,7 @@ const SetDetailScreen = ({ route }) => {
   const isFocused = useIsFocused();
   const query = useQuery({
     ...getSetQueryOptions(setId, origin),
-    refetchInterval: (setQuery) => isFocused && (getRecoveryInterval(setQuery) || POLL_INTERVAL_MS),
+    refetchInterval: (setQuery) => isFocused && getPollInterval(setQuery),
   });
   const [initialUpdatedAt] = useState(query.dataUpdatedAt);
   const hasFreshDetail = Boolean(query.data) && query.dataUpdatedAt !== initialUpdatedAt;

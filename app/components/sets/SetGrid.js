@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import PagedList from '../ui/PagedList.js';
+import PollFailureNotice from './PollFailureNotice.js';
 import SetCard from './SetCard.js';
 import SetGridSkeleton from './SetGridSkeleton.js';
 
@@ -27,7 +28,7 @@ function renderSetCard(set, style) {
 }
 
 /** A virtualized grid of set cards. It takes the props of `PagedList`. */
-const SetGrid = ({ renderCard = renderSetCard, ...listProps }) => {
+const SetGrid = ({ query, renderCard = renderSetCard, ...listProps }) => {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = getColumnCount(width, fontScale);
@@ -41,19 +42,23 @@ const SetGrid = ({ renderCard = renderSetCard, ...listProps }) => {
   );
 
   return (
-    <PagedList
-      // FlatList cannot change numColumns without remounting.
-      key={columnCount}
-      testID="set-grid"
-      numColumns={columnCount}
-      renderItem={renderItem}
-      loading={<SetGridSkeleton cardCount={columnCount * ROWS_PER_BATCH} cardStyle={cardStyle} />}
-      initialNumToRender={ROWS_PER_BATCH}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
-      windowSize={RENDERED_VIEWPORT_COUNT}
-      contentContainerStyle={tw`max-w-full px-0 pt-2`}
-      {...listProps}
-    />
+    <>
+      <PagedList
+        // FlatList cannot change numColumns without remounting.
+        key={columnCount}
+        testID="set-grid"
+        query={query}
+        numColumns={columnCount}
+        renderItem={renderItem}
+        loading={<SetGridSkeleton cardCount={columnCount * ROWS_PER_BATCH} cardStyle={cardStyle} />}
+        initialNumToRender={ROWS_PER_BATCH}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
+        windowSize={RENDERED_VIEWPORT_COUNT}
+        contentContainerStyle={tw`max-w-full px-0 pt-2`}
+        {...listProps}
+      />
+      {!query.isError && <PollFailureNotice />}
+    </>
   );
 };
 

@@ -6,6 +6,7 @@ import { pollSets } from '../../service/sets.js';
 import { useViewerOrigin } from './useViewerOrigin.js';
 
 const MountedSetsContext = createContext(null);
+export const PollFailureContext = createContext(false);
 
 /** Keeps every card and row of the focused screen current, with one request for all of them. */
 export const SetPollingProvider = ({ children }) => {
@@ -16,13 +17,17 @@ export const SetPollingProvider = ({ children }) => {
   const listVisibleSetIds = () =>
     [...mountedSets].filter(({ navigation }) => navigation.isFocused()).map(({ setId }) => setId);
 
-  useQuery({
+  const { isError } = useQuery({
     ...POLLING_QUERY_OPTIONS,
     queryKey: ['polledSets'],
     queryFn: ({ signal }) => pollSets(queryClient, listVisibleSetIds(), { origin, signal }),
   });
 
-  return <MountedSetsContext value={mountedSets}>{children}</MountedSetsContext>;
+  return (
+    <MountedSetsContext value={mountedSets}>
+      <PollFailureContext value={isError}>{children}</PollFailureContext>
+    </MountedSetsContext>
+  );
 };
 
 /** Includes `setId` in the polls while the caller is mounted. Lists mount only the rows near the viewport. */

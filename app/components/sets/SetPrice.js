@@ -8,41 +8,50 @@ import { useViewerOrigin } from './useViewerOrigin.js';
 
 const AMOUNT_COLORS = { asking: 'accent', bid: 'accent', free: 'success', none: 'secondary' };
 
-/** The price and shipping cost of `set`, or the state of a find that has no price. */
+/**
+ * The price and shipping cost of `set`, or the state of a find that has no price. In a list, its
+ * height does not depend on the price or on `isEnded`, so that an update moves no card.
+ */
 const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
   const { tw } = useTheme();
   const { country } = useViewerOrigin();
   const price = describePrice(set, isEnded);
-  // A no-break space keeps the plus sign with its amount.
-  const shippingCost = formatShippingCost(set, country)?.replace(' ', '\u00a0');
-  const noteProps = { variant: isLarge ? 'body' : 'caption', color: 'secondary' };
+  const shippingCost = formatShippingCost(set, country);
+  const noteProps = { variant: isLarge ? 'body' : 'caption', color: 'secondary', numberOfLines: 1 };
 
   if (!price) {
     return <FindHeadline set={set} variant={isLarge ? 'label' : 'small'} />;
   }
   return (
-    <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
-      <Text
-        variant={isLarge ? 'title' : 'subheading'}
-        weight={price.kind === 'none' ? 'medium' : 'bold'}
-        color={isEnded ? 'secondary' : AMOUNT_COLORS[price.kind]}
-      >
-        {price.amount}
-        {shippingCost && !isEnded && <Text {...noteProps}> {shippingCost}</Text>}
-      </Text>
-      {price.note && <Text {...noteProps}>{price.note}</Text>}
-      {price.previousAmount && !isEnded && (
-        <View style={tw`flex-row items-baseline gap-1.5`}>
-          <Text
-            aria-label={`Reduced from ${price.previousAmount}`}
-            style={tw`line-through`}
-            {...noteProps}
-          >
-            {price.previousAmount}
+    <View>
+      <View style={tw.style('flex-row items-baseline gap-x-0.5', isLarge && 'flex-wrap')}>
+        <Text
+          variant={isLarge ? 'title' : 'subheading'}
+          weight={price.kind === 'none' ? 'medium' : 'bold'}
+          color={isEnded ? 'secondary' : AMOUNT_COLORS[price.kind]}
+          style={tw`max-w-full`}
+        >
+          {price.amount}{' '}
+        </Text>
+        {price.note && (
+          <Text {...noteProps} style={tw`shrink`}>
+            {price.note}
           </Text>
-          <Icon name="trending-down" size={16} color="success" style={tw`self-center`} />
-        </View>
-      )}
+        )}
+        {price.previousAmount && !isEnded && (
+          <>
+            <Text
+              aria-label={`Reduced from ${price.previousAmount}`}
+              style={tw`shrink line-through`}
+              {...noteProps}
+            >
+              {price.previousAmount}
+            </Text>
+            <Icon name="trending-down" size={16} color="success" style={tw`ml-1 self-center`} />
+          </>
+        )}
+      </View>
+      {shippingCost && <Text {...noteProps}>{shippingCost}</Text>}
     </View>
   );
 };

@@ -16,7 +16,7 @@ export function useNewSets(params, feedQuery) {
   const pages = feedQuery.data?.pages ?? [];
   const watermark = pages[0]?.watermark;
 
-  const { data: arrivalIds } = useQuery({
+  const { data: arrivalIds, isError } = useQuery({
     ...POLLING_QUERY_OPTIONS,
     queryKey: ['feedArrivals', params, watermark],
     queryFn: ({ signal }) =>
@@ -36,7 +36,7 @@ export function useNewSets(params, feedQuery) {
   });
 
   return {
-    newSetCount: feedQuery.isRefetching || isPending ? 0 : newSetIds.length,
+    newSetCount: feedQuery.isRefetching || isPending || isError ? 0 : newSetIds.length,
     showNewSets: () => mutate(),
   };
 }
