@@ -13,10 +13,14 @@ const ENDING_SORT_BASE = 9_000_000_000;
 /** Each order's sort time, given `now`. */
 export const FAVORITE_SORTS = {
   newest: () => sql`favorites.created_at`,
-  ending: (now) => sql`
-    CASE WHEN ${IS_SET_VISIBLE} AND sets.available_until > ${now} AND isfinite(sets.ends_at)
-      THEN to_timestamp(${ENDING_SORT_BASE} - extract(epoch FROM sets.ends_at))::timestamptz(3)
-      ELSE favorites.created_at END`,
+  // A subquery, because a join of thousands of favorites scans every set.
+  ending: (now) => sql`coalesce(
+    (
+      SELECT to_timestamp(${ENDING_SORT_BASE} - extract(epoch FROM ends_at))::timestamptz(3) FROM sets
+      WHERE id = favorites.set_id AND ${IS_SET_VISIBLE} AND available_until > ${now} AND isfinite(ends_at)
+    ),
+    favorites.created_at
+  )`,
 };
 
 /** A favorite keeps the id that it was made with. This follows merges, with one row per set. */
@@ -34,10 +38,13 @@ export async function readFavoritePage(database, { userId, sort, cursor, now, or
   const rows = await queryRows(
     database,
     sql`
-      SELECT set_id AS id, favorites.created_at AS "favoritedAt", ${sortTime} AS "sortTime"
-      FROM ${buildFavoritesRelation(userId)} LEFT JOIN sets ON sets.id = favorites.set_id
-      WHERE TRUE ${buildCursorClause(cursor, sortTime, sql`set_id`)}
-      ORDER BY "sortTime" DESC, set_id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
+      WITH timed_favorites AS MATERIALIZED (
+        SELECT set_id AS id, favorites.created_at AS "favoritedAt", ${sortTime} AS "sortTime"
+        FROM ${buildFavoritesRelation(userId)}
+      )
+      SELECT * FROM timed_favorites
+      WHERE TRUE ${buildCursorClause(cursor, sql`"sortTime"`, sql`id`)}
+      ORDER BY "sortTime" DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
   const { items, nextPage } = buildPage(rows, 'sortTime');
   const favorites = items.map(({ id, favoritedAt }) => ({ id, favoritedAt }));

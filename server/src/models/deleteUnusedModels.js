@@ -8,7 +8,7 @@ import { lockCatalog } from './modelQueries.js';
 export const UNUSED_MODEL_RETENTION_MS = 30 * DAY_MS;
 
 const IS_UNUSED = sql`(
-  NOT is_confirmed AND NOT EXISTS (SELECT FROM sets WHERE model_id = models.id)
+  NOT is_confirmed AND NOT EXISTS (SELECT FROM sets WHERE model_id = models.id OFFSET 0)
 )`;
 
 const HAS_NO_USER_RECORD = sql`

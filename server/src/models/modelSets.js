@@ -8,16 +8,19 @@ import { IS_SET_VISIBLE, buildMemberSetIds, readSetPage } from '../sets/setQueri
 
 const MAX_PRICE_COUNT = 200;
 
-/** An unconfirmed model is in the catalog only while a public set refers to it. */
+/**
+ * An unconfirmed model is in the catalog only while a public set refers to it. Without OFFSET 0, the
+ * planner scans every set to build a hash table.
+ */
 export const IS_MODEL_LISTED = sql`
   models.removed_at IS NULL AND models.merged_into IS NULL AND (
-    is_confirmed OR EXISTS (SELECT FROM sets WHERE model_id = models.id AND ${IS_SET_VISIBLE})
+    is_confirmed OR EXISTS (SELECT FROM sets WHERE model_id = models.id AND ${IS_SET_VISIBLE} OFFSET 0)
   )`;
 
 /** A live listing of a marketplace that is switched off is in no group. */
 const GROUP_CONDITIONS = {
   for_sale: (now) => sql`available_until > ${now}`,
-  past: (now) => sql`greatest(ends_at, available_until) <= ${now} AND sets.status <> 'owned'`,
+  past: (now) => sql`ends_at <= ${now} AND available_until <= ${now} AND sets.status <> 'owned'`,
   owned: () => sql`sets.status = 'owned'`,
 };
 export const SET_GROUPS = Object.keys(GROUP_CONDITIONS);
