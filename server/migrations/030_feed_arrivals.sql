@@ -1,2 +1,3 @@
--- Every open Feed asks each minute for the sets that changed lately.
-CREATE INDEX sets_in_feed_by_change ON sets (changed_at) WHERE in_feed;
+-- Every open Feed asks each minute for the sets that changed lately. With `WHERE in_feed`, the
+-- planner would prefer this small index to the covering ones, and read every row of the Feed.
+CREATE INDEX sets_by_change ON sets (changed_at);
