@@ -41,7 +41,11 @@ function buildFoldedText(text) {
 function buildSearchCondition(query) {
   const searchedText = buildFoldedText(sql`concat(
     sets.title, sets.brand, (SELECT model_number FROM models WHERE id = sets.model_id),
-    serial_number, item_condition, repair_notes, notes
+    serial_number, item_condition, repair_notes, notes, (
+      SELECT string_agg(concat(finds.title, finds.notes), '') FROM finds
+      WHERE finds.set_id = purchases.set_id AND finds.user_id = purchases.user_id
+        AND finds.deleted_at IS NULL
+    )
   )`);
   const words = query.split(/\s+/);
   return join(
