@@ -47,6 +47,15 @@ test('a number that the catalog lacks links to an unconfirmed model', async () =
   assert.deepEqual([set.modelNumber, set.screenSizeIn], ['KV-32S10', 32]);
 });
 
+test('a word of the imported notes finds its set', async () => {
+  const sets = await listCollection(await signUpAndImport(), 'bright');
+
+  assert.deepEqual(
+    sets.map((set) => set.title),
+    ['Sony PVM-20M2U'],
+  );
+});
+
 test('nobody else sees an imported set', async () => {
   const [set] = await listCollection(await signUpAndImport());
 
