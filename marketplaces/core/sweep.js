@@ -8,6 +8,7 @@ import { splitPriceBand } from './priceBands.js';
  * @property {number} bandIndex The band of the next page.
  * @property {*} cursor The adapter's name for the next page. Null for the first page of a band.
  * @property {number} readCount The results before the next page.
+ * @property {number} failureCount The cycles in which the next page has failed.
  * @property {boolean} isTruncated Some results were unreachable or unreadable.
  * @property {boolean} isFinished
  */
@@ -15,7 +16,8 @@ import { splitPriceBand } from './priceBands.js';
 // Leaves a band room to grow while it is read.
 const MAX_BAND_FILL = 0.95;
 // Price bands omit results that have no price, and a search's `matchCount` can be an estimate.
-const MIN_BANDED_COVERAGE = 0.9;
+const MIN_COVERAGE = 0.9;
+const MAX_PAGE_FAILURE_COUNT = 3;
 
 /** The bands of `previousSweep` are reused while they are needed, since each split costs a request. */
 export function startSweep(previousSweep, { matchCount, maxResultCount, now }) {
@@ -26,6 +28,7 @@ export function startSweep(previousSweep, { matchCount, maxResultCount, now }) {
     bandIndex: 0,
     cursor: null,
     readCount: 0,
+    failureCount: 0,
     isTruncated: false,
     isFinished: false,
   };
@@ -47,14 +50,24 @@ export function advanceSweep(sweep, page, { matchCount, maxResultCount }) {
   const readCount = sweep.readCount + page.listings.length;
   const bandIndex = sweep.bandIndex + (page.nextCursor === null ? 1 : 0);
   const isFinished = bandIndex > sweep.priceBounds.length;
-  const hasUnbandedResults =
-    isFinished && sweep.priceBounds.length > 0 && readCount < matchCount * MIN_BANDED_COVERAGE;
+  // The adapter checks a last page against its own total, which can contradict the newest page's.
+  const reachedCount = sweep.priceBounds.length > 0 ? readCount : page.matchCount;
+  const hasUnreachedResults = isFinished && reachedCount < matchCount * MIN_COVERAGE;
   return {
     ...sweep,
     bandIndex,
     cursor: page.nextCursor,
     readCount,
-    isTruncated: sweep.isTruncated || isPageTruncated(page) || hasUnbandedResults,
+    failureCount: 0,
+    isTruncated: sweep.isTruncated || isPageTruncated(page) || hasUnreachedResults,
     isFinished,
   };
+}
+
+/** A page that keeps failing truncates the sweep, since its stored cursor may no longer be valid. */
+export function recordPageFailure(sweep) {
+  const failureCount = sweep.failureCount + 1;
+  return failureCount === MAX_PAGE_FAILURE_COUNT
+    ? { ...sweep, failureCount, isTruncated: true, isFinished: true }
+    : { ...sweep, failureCount };
 }

@@ -1,10 +1,13 @@
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { BudgetExhaustedError } from '@scanline-scout/common/requestBudget.js';
 import { MarketplaceError } from './marketplaceError.js';
 import { removeDuplicateListings } from './pagination.js';
 import { getPriceBand } from './priceBands.js';
-import { advanceSweep, startSweep } from './sweep.js';
+import { advanceSweep, recordPageFailure, startSweep } from './sweep.js';
 
 const LOOKUP_BUDGET_FRACTION = 0.15;
+// The server discards a fetch that takes 6 minutes, and one page with its retries can take 2.
+const MAX_SWEEP_DURATION_MS = 3.5 * MINUTE_MS;
 
 /** Adds a page to `progress` and returns it. Returns null after a failure or with no budget left. */
 async function readPage({ fetchPage }, progress, position) {
@@ -13,22 +16,25 @@ async function readPage({ fetchPage }, progress, position) {
     progress.listings.push(...page.listings);
     return page;
   } catch (error) {
-    if (error instanceof MarketplaceError) {
-      progress.error = error;
-    } else if (!(error instanceof BudgetExhaustedError)) {
+    const isBudgetExhausted = error instanceof BudgetExhaustedError;
+    if (!isBudgetExhausted && !(error instanceof MarketplaceError)) {
       throw error;
+    }
+    // A sweep can wait for the next cycle's budget, but the newest page cannot.
+    if (!isBudgetExhausted || !progress.newestPage) {
+      progress.error = error;
     }
     return null;
   }
 }
 
-/** Continues the sweep of one search, or starts its next one, while `hasBudget()`. */
-async function continueSweep(source, progress, { hasBudget, now }) {
+/** Continues the sweep of one search, or starts its next one, while `canContinue()`. */
+async function continueSweep(source, progress, { canContinue, now }) {
   const { newestPage } = progress;
   const { maxResultCount = Infinity } = source;
   const limits = { matchCount: newestPage.matchCount, maxResultCount };
   const fitsOnePage = newestPage.nextCursor === null && !newestPage.isTruncated;
-  if (!fitsOnePage && !hasBudget()) {
+  if (!fitsOnePage && !canContinue()) {
     return;
   }
 
@@ -40,10 +46,11 @@ async function continueSweep(source, progress, { hasBudget, now }) {
     }
   }
   const earlierSweeps = [];
-  while (!sweep.isFinished && hasBudget()) {
+  while (!sweep.isFinished && canContinue()) {
     const position = { priceBand: getPriceBand(sweep), cursor: sweep.cursor };
     const page = await readPage(source, progress, position);
     if (!page) {
+      sweep = recordPageFailure(sweep);
       break;
     }
     earlierSweeps.push(sweep);
@@ -78,7 +85,8 @@ function buildSearchReport({ search, listings, newestPage, sweep, error }, store
 
 /**
  * Implements `fetchListings`: reads the newest page of every search, then continues their sweeps
- * in turn until only the lookups' share of the budget remains. It throws only if no page was read.
+ * in turn until only the lookups' share of the budget remains, or the time is up. It throws only if
+ * no page was read.
  *
  * `source` is `{searches, fetchPage, maxResultCount?}`. Each search has a unique `key`, and one with
  * more than `maxResultCount` matches is split by price. `fetchPage(search, {priceBand, cursor})`
@@ -86,7 +94,8 @@ function buildSearchReport({ search, listings, newestPage, sweep, error }, store
  */
 export async function sweepSearches(source, { budget, sweeps = new Map(), now = new Date() }) {
   const reservedCount = Math.floor(budget.getRemainingCount() * LOOKUP_BUDGET_FRACTION);
-  const hasBudget = () => budget.getRemainingCount() > reservedCount;
+  const deadlineMs = Date.now() + MAX_SWEEP_DURATION_MS;
+  const canContinue = () => budget.getRemainingCount() > reservedCount && Date.now() < deadlineMs;
   const searchesByKey = new Map(source.searches.map((search) => [search.key, search]));
   const progresses = [...searchesByKey].map(([key, search]) => ({
     search,
@@ -104,7 +113,7 @@ export async function sweepSearches(source, { budget, sweeps = new Map(), now = 
   }
   readableProgresses.sort((first, second) => getSweepRank(first) - getSweepRank(second));
   for (const progress of readableProgresses) {
-    await continueSweep(source, progress, { hasBudget, now });
+    await continueSweep(source, progress, { canContinue, now });
   }
 
   const searches = progresses.map((progress) =>

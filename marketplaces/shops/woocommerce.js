@@ -31,7 +31,7 @@ function readProduct(product) {
   };
 }
 
-async function fetchProducts({ httpClient, shop, pageNumber }, context) {
+async function fetchProducts({ httpClient, shop, pageNumber, previousMatchCount = 0 }, context) {
   const url = httpClient.buildUrl('/wp-json/wc/store/v1/products', {
     per_page: PAGE_SIZE,
     page: pageNumber,
@@ -46,11 +46,13 @@ async function fetchProducts({ httpClient, shop, pageNumber }, context) {
     throw createInvalidResponseError('WooCommerce response has no array or no X-WP-Total header');
   }
   const remainingCount = matchCount - (pageNumber - 1) * PAGE_SIZE;
+  const hasNextPage = remainingCount > PAGE_SIZE && products.length > 0;
+  const isPageShort = products.length < Math.min(remainingCount, PAGE_SIZE);
   return {
     items: products,
-    nextCursor:
-      remainingCount > PAGE_SIZE && products.length > 0 ? { pageNumber: pageNumber + 1 } : null,
-    isTruncated: products.length < Math.min(remainingCount, PAGE_SIZE),
+    nextCursor: hasNextPage ? { pageNumber: pageNumber + 1, previousMatchCount: matchCount } : null,
+    // When the total falls between two pages, products may have moved onto the one already read.
+    isTruncated: isPageShort || matchCount < previousMatchCount,
   };
 }
 

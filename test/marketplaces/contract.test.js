@@ -219,6 +219,15 @@ for (const fixture of SEARCH_FIXTURES) {
       await assertProvesNoAbsence(adapter);
     });
 
+    test('proves no absence when a later page says that the search has no matches', async (t) => {
+      const handler = createSequenceHandler(
+        createPagingHandler(fixture, 3),
+        createJsonHandler(buildPage([])),
+      );
+      const { adapter } = await startAdapter(t, fixture, handler);
+      await assertProvesNoAbsence(adapter);
+    });
+
     test('proves no absence when the only page is cut short', async (t) => {
       const page = { ...buildPage([fixture.buildItem(1)]), [fixture.totalKey]: 40 };
       const { adapter } = await startAdapter(t, fixture, createJsonHandler(page));

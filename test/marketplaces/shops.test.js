@@ -106,6 +106,14 @@ test('a Shopify product whose variants state no stock does not end', async (t) =
   assert.deepEqual(listing, { externalId: '1' });
 });
 
+test('a WooCommerce total that falls between two pages proves no absence', async (t) => {
+  const { buildProduct, createHandler } = woocommerceFixture;
+  const products = Array.from({ length: 300 }, (_, index) => buildProduct({ id: index + 1 }));
+  const handler = createSequenceHandler(createHandler(products), createHandler([]));
+  const { adapter } = await startShopAdapter(t, woocommerceFixture, handler);
+  await assertProvesNoAbsence(adapter);
+});
+
 test('a WooCommerce name is decoded', async (t) => {
   const { listing } = await fetchProduct(t, woocommerceFixture, { title: 'B&amp;O 20&#8243; CRT' });
   assert.equal(listing.title, 'B&O 20″ CRT');

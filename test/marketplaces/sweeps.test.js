@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { createRequestBudget } from '@scanline-scout/common/requestBudget.js';
 import fc from 'fast-check';
 import { createInvalidResponseError } from '../../marketplaces/core/marketplaceError.js';
@@ -16,7 +17,7 @@ function buildResults(key, count, getPrice = (index) => index * 7.01) {
 }
 
 /** `resultsByKey` holds each search's results, or null for a search that fails. */
-function createMarket(resultsByKey) {
+function createMarket(resultsByKey, onRequest = () => {}) {
   const sweeps = new Map();
   let cycleCount = 0;
 
@@ -44,6 +45,7 @@ function createMarket(resultsByKey) {
     function fetchPage(search, position) {
       budget.spendRequest();
       requestedPages.push(`${search.key}@${position.cursor ?? 0}`);
+      onRequest(position);
       return getPage(search, position);
     }
     cycleCount += 1;
@@ -113,6 +115,23 @@ test('one failing search fails alone', async () => {
       [null, true],
     ],
   );
+});
+
+test('a sweep whose next page fails in three cycles starts again', async () => {
+  const market = createMarket({ a: buildResults('a', 30) }, ({ cursor }) => {
+    if (cursor === 10) {
+      throw createInvalidResponseError('The cursor has expired');
+    }
+  });
+  const { isComplete } = await market.finishSweep(100);
+  const { requestedPages } = await market.runCycle(100);
+  assert.deepEqual([isComplete, requestedPages], [false, ['a@0', 'a@5', 'a@10']]);
+});
+
+test('a slow API returns its first pages before the fetch times out', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'] });
+  const market = createMarket({ a: buildResults('a', 35) }, () => t.mock.timers.tick(MINUTE_MS));
+  assert.deepEqual((await market.runCycle(100)).requestedPages, ['a@0', 'a@5', 'a@10', 'a@15']);
 });
 
 test('the next sweep reuses the price bands', async () => {

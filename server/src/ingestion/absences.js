@@ -12,6 +12,7 @@ import { getSlotStart } from './schedule.js';
 
 const MIN_MASS_ABSENCE_COUNT = 5;
 const MIN_LIVE_SAMPLE_FRACTION = 0.25;
+const MIN_GROUP_SAMPLE_SIZE = 3;
 
 /** A slot counts one miss at most, also when a crashed run is repeated. */
 export function canCountMiss({ adapter, isRepeat, now }, stored) {
@@ -56,12 +57,22 @@ export function groupBySearches(absences) {
 
 /** Counts no misses where many listings vanished at once and lookups found a sample of them live. */
 export function withdrawRefutedMisses({ summary }, observations, absences) {
-  for (const group of groupBySearches(absences.filter((absence) => absence.isMissed))) {
-    const missedObservations = group.map(({ externalId }) => observations.get(externalId));
-    const states = missedObservations.flatMap(({ detail }) => detail?.state ?? []);
+  const listSampleStates = (group) =>
+    group.flatMap(({ externalId }) => observations.get(externalId).detail?.state ?? []);
+
+  function isRefuted(group) {
+    const states = listSampleStates(group);
     const liveFraction = states.filter((state) => state === 'live').length / states.length;
-    if (group.length >= MIN_MASS_ABSENCE_COUNT && liveFraction >= MIN_LIVE_SAMPLE_FRACTION) {
-      missedObservations.forEach((observation) => (observation.presence = 'omitted'));
+    return group.length >= MIN_MASS_ABSENCE_COUNT && liveFraction >= MIN_LIVE_SAMPLE_FRACTION;
+  }
+
+  const misses = absences.filter((absence) => absence.isMissed);
+  // There can be more groups than lookups, so the run's sample stands in for one that is too small.
+  const isRunRefuted = isRefuted(misses);
+  for (const group of groupBySearches(misses)) {
+    const isSampleTooSmall = listSampleStates(group).length < MIN_GROUP_SAMPLE_SIZE;
+    if (isRefuted(group) || (isRunRefuted && isSampleTooSmall)) {
+      group.forEach(({ externalId }) => (observations.get(externalId).presence = 'omitted'));
       summary.refutedMissCount += group.length;
     }
   }

@@ -21,6 +21,13 @@ async function fetchDetail(run, { externalId, searchResult, stored }, deadlineMs
   return validateDetail(rawDetail);
 }
 
+/** A detail whose title offers no CRT set is dropped, because its price is not that of the set. */
+function readDetailTitle({ title }, titleReader) {
+  const titleReading = titleReader.readTitle(title);
+  const rejection = findTitleRejection(title, titleReading);
+  return rejection ? { detail: null, ...rejection } : { detailTitle: title, titleReading };
+}
+
 /** Returns what a lookup adds to `observation`, or null when the quota is spent. */
 async function lookUpListing(run, observation, deadlineMs) {
   const { marketplace, titleReader, logger, summary } = run;
@@ -28,11 +35,9 @@ async function lookUpListing(run, observation, deadlineMs) {
   summary.lookupCount += 1;
   try {
     const detail = await fetchDetail(run, observation, deadlineMs);
-    // A listing that is retitled as something else usually drops out of the searches.
+    // A retitled listing usually drops out of the searches.
     const hasNewerTitle = presence !== 'seen' && detail.state === 'live' && detail.title;
-    const rejection =
-      hasNewerTitle && findTitleRejection(detail.title, titleReader.readTitle(detail.title));
-    return { isLookedUp: true, detail: rejection ? null : detail, ...rejection };
+    return { isLookedUp: true, detail, ...(hasNewerTitle && readDetailTitle(detail, titleReader)) };
   } catch (error) {
     run.signal?.throwIfAborted();
     logger.warn({ err: error, marketplace, externalId }, 'Listing lookup failed');

@@ -38,11 +38,11 @@ export async function planLookups(run, { observations, absences, relists }) {
     await listDetailBacklog(run, limit),
     sortByLastCheck(absences.filter((absence) => absence.isUnswept)),
   ];
+  const finalMisses = sampleEachSearch(
+    ({ isMissed, stored }) => isMissed && stored.missCount + 1 >= MISS_COUNT_TO_END,
+  );
   const listings = [
-    ...sampleEachSearch(
-      ({ isMissed, stored }) => isMissed && stored.missCount + 1 >= MISS_COUNT_TO_END,
-    ),
-    ...listRelistLookups(relists).slice(0, limit),
+    ...interleaveQueues([finalMisses, listRelistLookups(relists)], limit),
     ...sampleEachSearch(({ isMissed, stored }) => isMissed || stored.missCount > 0),
     ...interleaveQueues(sharedQueues, limit),
   ];

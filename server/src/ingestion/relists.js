@@ -3,6 +3,7 @@ import { hasEnded } from '@scanline-scout/common/lifecycle.js';
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { groupByKey } from '../groupByKey.js';
+import { sortByKeys } from '../sortByKeys.js';
 import { isLiveResult } from './validateListing.js';
 
 // A new listing continues the set of an ended or absent one at the same place when two of three
@@ -40,7 +41,7 @@ function listCandidates({ connection, marketplace, now }, searchResults) {
   );
 }
 
-/** Returns a `{key, isStated}` for each pair of signs. `isStated` marks the marketplace's word. */
+/** Returns a `{key, isStated, sharesPhoto}` per pair of signs. `isStated` marks the marketplace's word. */
 function listMatchKeys({ title, photos, thumbnailUrl, originListedAt }, { hasOrigin, isRepost }) {
   const titleSign = title.toLowerCase();
   // A detail can replace the first photo with another size of it, which leaves the thumbnail.
@@ -51,10 +52,11 @@ function listMatchKeys({ title, photos, thumbnailUrl, originListedAt }, { hasOri
       : []),
     ...(isRepost ? [['repost', titleSign]] : []),
   ];
-  return [
-    ...statedPairs.map((pair) => ({ key: pair.join('\n'), isStated: true })),
-    ...photoSigns.map((sign) => ({ key: `${titleSign}\n${sign}`, isStated: false })),
-  ];
+  return [...statedPairs, ...photoSigns.map((sign) => [titleSign, sign])].map((pair) => ({
+    key: pair.join('\n'),
+    isStated: statedPairs.includes(pair),
+    sharesPhoto: photoSigns.includes(pair[1]),
+  }));
 }
 
 /** True when this run's search or lookup, or else its stored state, says that `candidate` is over. */
@@ -65,18 +67,24 @@ function isKnownEnded(candidate, observation, now) {
   if (observation?.detail?.state) {
     return observation.detail.state !== 'live';
   }
-  return hasEnded(candidate, now) && observation?.presence !== 'seen';
+  const isAuctionOver = hasEnded({ auctionEndsAt: candidate.auctionEndsAt }, now);
+  return isAuctionOver || (candidate.endedAt !== null && observation?.presence !== 'seen');
+}
+
+function isOnlyOmitted(absence) {
+  return absence !== undefined && !absence.isMissed && absence.stored.missCount === 0;
 }
 
 /** True when an absent listing that no sweep has missed was seen after `searchResult` was listed. */
 function wasLiveAtOnce(absence, { listedAt }) {
-  const isOnlyOmitted = absence && !absence.isMissed && absence.stored.missCount === 0;
-  return isOnlyOmitted && listedAt !== null && absence.lastSeenAt - listedAt > SEARCH_LAG_MS;
+  return (
+    isOnlyOmitted(absence) && listedAt !== null && absence.lastSeenAt - listedAt > SEARCH_LAG_MS
+  );
 }
 
 /**
  * Returns `{observation, matches}` for each new listing that may be a relist. A match is
- * `{candidate, absence, isStated}`, where `absence` is set while the candidate is stored as live.
+ * `{candidate, absence, isStated, sharesPhoto}`. It has an `absence` while the candidate is live.
  */
 export async function findRelists(run, observations, absences) {
   const newObservations = [...observations.values()].filter(({ stored }) => !stored);
@@ -102,10 +110,10 @@ export async function findRelists(run, observations, absences) {
     const { originListedAt, listedAt, isRepost } = searchResult;
     const hasOrigin = originListedAt !== null && originListedAt < (listedAt ?? run.now);
     const matches = listMatchKeys(searchResult, { hasOrigin, isRepost })
-      .flatMap(({ key, isStated }) =>
+      .flatMap(({ key, ...signs }) =>
         (entriesByKey.get(key) ?? [])
           .slice(0, MAX_MATCHES_PER_KEY)
-          .map((entry) => ({ ...entry, isStated })),
+          .map((entry) => ({ ...entry, ...signs })),
       )
       .filter(({ absence }) => !wasLiveAtOnce(absence, searchResult));
     return matches.length > 0 ? [{ observation, matches }] : [];
@@ -115,7 +123,8 @@ export async function findRelists(run, observations, absences) {
 /** Lists the listings whose lookup decides a relist: by its place, or by its predecessor's state. */
 export function listRelistLookups(relists) {
   return relists.flatMap(({ observation, matches }) => {
-    const undecidedMatches = matches.some((match) => match.isStated) ? [] : matches;
+    const isCertain = matches.some((match) => match.isStated && match.sharesPhoto);
+    const undecidedMatches = isCertain ? [] : matches;
     return [
       ...(observation.searchResult.location ? [] : [observation]),
       ...undecidedMatches.flatMap((match) => match.absence ?? []),
@@ -144,19 +153,22 @@ export async function linkRelists({ geocodeLocations, summary, now }, relists, o
       ({ observation }) => observation.detail?.location ?? observation.searchResult.location,
     ),
   );
+  const pairings = relists.flatMap(({ observation, matches }, index) =>
+    matches
+      .filter(({ candidate }) => isSamePlace(candidate, places[index]))
+      .filter((match) => isReplaced(match, observations.get(match.candidate.externalId), now))
+      .map((match) => ({ observation, ...match })),
+  );
+  // A dealer's bulk upload gives many sets one title and origin time, so the surest pairs go first.
+  const surestFirst = sortByKeys(pairings, ({ sharesPhoto, absence }) => [
+    !sharesPhoto,
+    isOnlyOmitted(absence),
+  ]);
   const continuedSetIds = new Set();
-  for (const [index, { observation, matches }] of relists.entries()) {
-    const predecessorMatch = matches.find((match) => {
-      const { candidate } = match;
-      return (
-        !continuedSetIds.has(candidate.setId) &&
-        isSamePlace(candidate, places[index]) &&
-        isReplaced(match, observations.get(candidate.externalId), now)
-      );
-    });
-    if (predecessorMatch) {
-      observation.predecessor = predecessorMatch.candidate;
-      continuedSetIds.add(predecessorMatch.candidate.setId);
+  for (const { observation, candidate } of surestFirst) {
+    if (!observation.predecessor && !continuedSetIds.has(candidate.setId)) {
+      observation.predecessor = candidate;
+      continuedSetIds.add(candidate.setId);
     }
   }
   summary.relistCount = continuedSetIds.size;

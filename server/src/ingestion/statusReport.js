@@ -1,11 +1,10 @@
-import { UNCONFIRMED_AFTER_MS } from '@scanline-scout/common/lifecycle.js';
-import { countLiveListings } from '../listings/listingQueries.js';
+import { summarizeLiveListings } from '../listings/listingQueries.js';
 import { listMarketplaces, readLastSuccessAt } from '../listings/marketplaceQueries.js';
+import { findProblem } from './findProblem.js';
 import {
   buildSearchRow,
   buildSummaryRows,
   buildWarningRows,
-  formatAge,
   formatCounts,
   formatSection,
   formatTime,
@@ -16,23 +15,6 @@ import { isOverdue } from './schedule.js';
 import { listSearches } from './searchQueries.js';
 
 const MAX_WARNING_COUNT = 3;
-
-/** Returns why a marketplace is failing or too far behind, or null. */
-function findProblem({ recentRuns, latestRun, searches }, now) {
-  const lastOutcome = recentRuns.find(({ status }) => ['succeeded', 'failed'].includes(status));
-  if ((lastOutcome ?? latestRun).status === 'failed') {
-    return 'failing';
-  }
-  const failedCount = searches.filter((search) => search.error).length;
-  if (failedCount > 0) {
-    return `failing in ${failedCount} of ${searches.length} searches`;
-  }
-  const sweepTimes = searches.map((search) => search.sweptAt ?? search.createdAt);
-  const oldestSweepMs = Math.min(latestRun.startedAt, ...sweepTimes);
-  return now - oldestSweepMs > UNCONFIRMED_AFTER_MS
-    ? `behind by ${formatAge(oldestSweepMs, now)}`
-    : null;
-}
 
 function describeHealth(adapter, latestRun, now) {
   if (!adapter) {
@@ -60,11 +42,12 @@ async function buildMarketplaceSection({ database, clock, adapters }, name) {
   const adapter = adapters.find((candidate) => candidate.name === name);
   const latestRun = await findLatestRun(database, name);
   const lastSuccessAt = await readLastSuccessAt(database, name);
-  const { liveCount, backlogCount } = await countLiveListings(database, name);
+  const { liveCount, backlogCount, oldestSeenAt } = await summarizeLiveListings(database, name);
   const requestCount = await countLastDayRequests(database, name, now);
   const recentRuns = await listLastDayRuns(database, name, now);
   const searches = await listSearches(database, name);
-  const problem = adapter && latestRun && findProblem({ recentRuns, latestRun, searches }, now);
+  const problem =
+    adapter && latestRun && findProblem({ recentRuns, latestRun, searches, oldestSeenAt }, now);
   const runCounts = {};
   recentRuns.forEach((run) => incrementCount(runCounts, run.status));
 

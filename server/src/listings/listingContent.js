@@ -49,7 +49,7 @@ function selectBase(stored, searchResult) {
 }
 
 /** Returns the content fields of `stored` after a changed search result, a detail, or both. */
-export function mergeContent(stored, { searchResult, detail }) {
+export function mergeContent(stored, { searchResult, detail, detailTitle }) {
   const base = selectBase(stored, searchResult);
   const detailFields = DETAIL_FIELD_NAMES.filter(
     (name) => detail?.[name] || stored.detailFields.includes(name),
@@ -64,7 +64,7 @@ export function mergeContent(stored, { searchResult, detail }) {
   const isPickupOnly = shipsTo?.length === 0;
 
   return {
-    title: searchResult?.title ?? stored.title,
+    title: searchResult?.title ?? detailTitle ?? stored.title,
     externalUrl: searchResult?.externalUrl ?? stored.externalUrl ?? detail?.externalUrl ?? null,
     thumbnailUrl:
       detail?.thumbnailUrl ??

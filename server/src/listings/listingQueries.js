@@ -48,11 +48,13 @@ export async function findListings(database, marketplace, externalIds) {
   return new Map(rows.map((row) => [row.externalId, row]));
 }
 
-export function countLiveListings(database, marketplace) {
+/** `oldestSeenAt` is null when the previous run saw every live listing. */
+export function summarizeLiveListings(database, marketplace) {
   return queryFirstRow(
     database,
     sql`
-      SELECT count(*) AS "liveCount", count(*) FILTER (WHERE needs_lookup) AS "backlogCount"
+      SELECT count(*) AS "liveCount", count(*) FILTER (WHERE needs_lookup) AS "backlogCount",
+        min(last_seen_at) AS "oldestSeenAt"
       FROM listings WHERE marketplace = ${marketplace} AND status = 'active'`,
   );
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { hasEnded } from '@scanline-scout/common/lifecycle.js';
 import { isOtherVariation, mergeContent } from './listingContent.js';
 import { resolveStatus } from './listingStatus.js';
 
@@ -10,6 +11,7 @@ import { resolveStatus } from './listingStatus.js';
  * @property {string[]} [searchKeys] Every search that has returned it.
  * @property {object} [searchResult] The validated result, when it is new or changed.
  * @property {string} [contentHash]
+ * @property {string} [detailTitle] The title that a lookup gave an absent listing.
  * @property {object} [titleReading]
  * @property {string} [rejectionReason] In place of `searchResult`, when that was rejected.
  * @property {string} [rejectedTitle] Its current title, when that offers no CRT set.
@@ -76,6 +78,8 @@ export function reconcileListing(stored, observation, now) {
     now,
   });
   const { status } = lifecycle;
+  const canReturn =
+    status !== 'active' && observation.presence !== 'seen' && !hasEnded(content, now);
   return {
     ...stored,
     ...content,
@@ -83,8 +87,9 @@ export function reconcileListing(stored, observation, now) {
     rejectedTitle:
       searchResult || status === 'active' ? null : (rejectedTitle ?? stored.rejectedTitle),
     searchKeys: searchKeys ?? stored.searchKeys,
-    // A rejected result is read again in every run, since a new model can change the verdict.
-    contentHash: rejectionReason ? null : (contentHash ?? stored.contentHash),
+    // Without a hash, the next result is read even if it is unchanged. A new model can reverse a
+    // rejection, and a listing that ended while absent can be restocked or published again.
+    contentHash: rejectionReason || canReturn ? null : (contentHash ?? stored.contentHash),
     needsLookup: isLookupDue(stored, observation, { status, now }),
     lookedUpAt: observation.isLookedUp ? now : stored.lookedUpAt,
   };

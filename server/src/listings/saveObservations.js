@@ -76,8 +76,10 @@ export async function saveObservations(transaction, observations, context) {
 
   const storedObservations = observations.filter(({ stored }) => stored);
   const newObservations = observations.filter(({ stored }) => !stored);
+  // A relist goes first, because it dates its predecessor's ending before its own listing.
+  const insertions = await saveNewListings(transaction, newObservations, context);
   const updates = await saveStoredListings(transaction, storedObservations, context);
-  const changes = [...updates, ...(await saveNewListings(transaction, newObservations, context))];
+  const changes = [...insertions, ...updates];
 
   const getSetId = ({ after }) => after.setId;
   const separatedSetIds = await separateLiveRelists(

@@ -141,6 +141,24 @@ for (const [state, expectedEventKinds] of [
   });
 }
 
+for (const state of ['ended', 'sold']) {
+  test(`a listing that a lookup found ${state} is active again when it returns unchanged`, async () => {
+    const { scenario, answer, listing } = await ingestListings();
+    answer.detail = { state };
+    await scenario.runCycle([]);
+    answer.detail = LIVE_DETAIL;
+    await scenario.runCycle([listing]);
+    assert.deepEqual(await scenario.readEventKinds(listing), ['listed']);
+  });
+}
+
+test('a listing that left the searches takes its new title from a lookup', async () => {
+  const { scenario, answer, listing } = await ingestListings();
+  answer.detail = { state: 'live', title: 'Toshiba 14AF43 Tube TV' };
+  await scenario.runCycle([]);
+  assert.equal((await scenario.readSet(listing)).title, answer.detail.title);
+});
+
 test('an ending is looked up once, at the first miss', async () => {
   const { scenario, answer } = await ingestListings();
   answer.detail = { state: 'ended' };

@@ -136,3 +136,51 @@ for (const [state, isContinued] of [
     assert.equal(await isSameSet(scenario, original, relist), isContinued);
   });
 }
+
+test('a relist follows an ending that a lookup reports in the same cycle', async () => {
+  const { scenario, original, relist } = await ingestOriginal({
+    getDetail: () => ({ state: 'ended' }),
+  });
+  await scenario.runCycle([relist]);
+  assert.deepEqual(await scenario.readEventKinds(original), ['listed', 'ended', 'listed']);
+});
+
+/** Stores a dealer's two sets, which were listed at one time under one title. */
+async function ingestBulkListings(scenarioOptions) {
+  const scenario = createScenario(scenarioOptions);
+  const listedAt = scenario.getTime(-DAY_MS);
+  const originals = [PHOTOS, OTHER_PHOTOS].map((photos) => buildListing({ photos, listedAt }));
+  await scenario.runCycle(originals);
+  const buildRelist = (photos) => buildListing({ photos, originListedAt: listedAt });
+  return { scenario, originals, buildRelist };
+}
+
+test('relists with one title and origin time each continue the set with their photo', async () => {
+  const { scenario, originals, buildRelist } = await ingestBulkListings();
+  const relists = originals.map(({ photos }) => buildRelist(photos));
+  await scenario.runCycle(relists);
+  assert.deepEqual(
+    await Promise.all(relists.map(scenario.findSetId)),
+    await Promise.all(originals.map(scenario.findSetId)),
+  );
+});
+
+test('a relist does not end a live set that shares only its title and origin time', async () => {
+  const { scenario, buildRelist } = await ingestBulkListings({
+    getDetail: () => ({ state: 'live' }),
+  });
+  scenario.setRequestLimit(2);
+  await scenario.runCappedCycle([buildRelist(['https://photos.example/third.jpg'])]);
+  assert.equal((await scenario.readFeed()).length, 3);
+});
+
+test('a relist continues a finished auction that a lagging search returns beside it', async () => {
+  const scenario = createScenario();
+  const auction = buildListing({ photos: PHOTOS, auctionEndsAt: scenario.getTime(44 * MINUTE_MS) });
+  const relist = buildListing({ photos: PHOTOS });
+  await scenario.runCycle([auction]);
+  await scenario.runCappedCycle([]);
+  await scenario.advanceTo(auction.auctionEndsAt);
+  await scenario.runCycle([auction, relist]);
+  assert.equal(await isSameSet(scenario, auction, relist), true);
+});

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@scanline-scout/common/durations.js';
+import { runIngestion } from '../../../server/src/ingestion/runIngestion.js';
+import { MAX_ATTEMPTS_PER_SLOT } from '../../../server/src/ingestion/schedule.js';
 import { buildStatusReport } from '../../../server/src/ingestion/statusReport.js';
 import { buildListing } from '../../support/fixedMarketplace.js';
 import { setUpScenarios } from './support/scenario.js';
@@ -54,6 +56,30 @@ for (const [hours, hasProblem] of [
     assert.equal((await buildStatusReport(scenario.services)).hasProblem, hasProblem);
   });
 }
+
+test('a marketplace whose results are mostly unreadable is failing', async () => {
+  const scenario = createScenario();
+  await scenario.runCycle([buildListing(), { externalId: 'a' }, { externalId: 'b' }]);
+  assert.match(await readStatusSection(scenario), /: failing, 2 of 3 results are invalid/);
+});
+
+test('a marketplace whose every attempt crashes is failing', async () => {
+  const scenario = createScenario();
+  for (let count = 0; count < MAX_ATTEMPTS_PER_SLOT; count += 1) {
+    await assert.rejects(
+      runIngestion(scenario.services, scenario.adapter, { signal: AbortSignal.abort() }),
+    );
+  }
+  assert.equal((await buildStatusReport(scenario.services)).hasProblem, true);
+});
+
+test('sweeps that return none of the live listings leave a marketplace behind', async () => {
+  const scenario = createScenario({ requestLimit: 1, getDetail: () => ({ state: 'live' }) });
+  await scenario.runCycle(Array.from({ length: 6 }, () => buildListing()));
+  scenario.adapter.answer = { listings: [] };
+  await scenario.advanceTo(scenario.getTime(7 * HOUR_MS));
+  assert.match(await readStatusSection(scenario), /: behind by 7 h 0 min/);
+});
 
 test('a mass vanish is still shown after later runs', async () => {
   const scenario = createScenario();

@@ -138,6 +138,41 @@ for (const [sampleState, itemResponse, expectedLiveCount] of [
   });
 }
 
+test('a live sample of one search spares the listings of another that no lookup reached', async (t) => {
+  const { scenario, api } = await ingestItems(t, { 1: buildItems(10), 2: buildItems(10) });
+  api.itemsByCategory = {};
+  api.getItemResponse = () => [{ itemId: 'any' }];
+  scenario.setRequestLimit(3);
+  await runCycles(scenario, 4);
+  assert.equal(await countLiveSets(scenario), 20);
+});
+
+test('sales between the pages of every sweep end no live listing', async (t) => {
+  const items = buildItems(12);
+  const { scenario, api } = await ingestItems(t, { 1: items });
+  api.getItemResponse = (itemId) =>
+    items.some((item) => item.itemId === itemId) ? [{ itemId }] : [{}, 404];
+  // Each sale moves the same live item onto the page that was just read.
+  api.editPage = (page, categoryId) => {
+    if (categoryId === '1' && page.offset === 0) {
+      items.shift();
+    }
+    return page;
+  };
+  for (const newItem of buildItems(3)) {
+    items.unshift(newItem);
+    await scenario.runCycle();
+  }
+  assert.deepEqual(await Promise.all(items.map(scenario.readStatus)), Array(12).fill('active'));
+});
+
+test('a run that has no request left fails', async (t) => {
+  const { scenario } = await ingestItems(t, { 1: buildItems(1) });
+  scenario.setRequestLimit(0);
+  await scenario.runCycle();
+  assert.deepEqual(await scenario.readRunStatuses(), ['succeeded', 'failed']);
+});
+
 for (const [cycleCount, expectedStatus] of [
   [1, 'active'],
   [2, 'ended'],
