@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
-import { splitIntoBatches, visitInTimeSlices } from '../listings/batches.js';
+import { splitIntoBatches } from '../listings/batches.js';
 import { findListings, listTrackedListings } from '../listings/listingQueries.js';
 import { markListingsSeen, markListingsUnseen } from '../listings/listingWrites.js';
+import { visitInTimeSlices } from '../visitInTimeSlices.js';
 import { indexByExternalId } from './fetchListings.js';
 import { incrementCount } from './runSummary.js';
 

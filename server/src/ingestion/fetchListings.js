@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
-import { visitInTimeSlices } from '../listings/batches.js';
+import { visitInTimeSlices } from '../visitInTimeSlices.js';
 import { parseExternalId } from './listingFields.js';
 import { runWithTimeout } from './runWithTimeout.js';
 

@@ -11,10 +11,12 @@ export async function queueDuplicates(transaction, setIds, now) {
   // Held until commit: of two concurrent runs, the second then sees the sets of the first.
   await transaction.query(sql`SELECT pg_advisory_xact_lock(hashtext('queue-duplicates'))`);
   const latitudeMargin = convertToDegrees(SAME_PLACE_ANGLE);
+  // MATERIALIZED keeps the planner from also scanning an index of the whole Feed for each batch.
   await transaction.query(sql`
+    WITH batch AS MATERIALIZED (SELECT * FROM sets WHERE id = ANY(${setIds}::bigint[]))
     INSERT INTO reports (target_type, target_id, duplicate_of_set_id, is_automatic, reason, created_at)
     SELECT 'set', sets.id, counterpart.id, true, ${REPORT_REASON}, ${now}
-    FROM sets, LATERAL (
+    FROM batch AS sets, LATERAL (
       SELECT other.id FROM sets AS other
       WHERE other.model_id = sets.model_id AND other.status = 'active' AND other.in_feed
         AND other.price_cents = sets.price_cents AND other.currency = sets.currency
@@ -24,6 +26,6 @@ export async function queueDuplicates(transaction, setIds, now) {
         AND NOT other.marketplaces && sets.marketplaces
       ORDER BY other.first_seen_at, other.id LIMIT 1
     ) AS counterpart
-    WHERE sets.id = ANY(${setIds}::bigint[]) AND sets.ended_at IS NULL AND sets.in_feed
+    WHERE sets.ended_at IS NULL AND sets.in_feed
     ON CONFLICT DO NOTHING`);
 }

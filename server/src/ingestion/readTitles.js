@@ -1,4 +1,4 @@
-import { visitInTimeSlices } from '../listings/batches.js';
+import { visitInTimeSlices } from '../visitInTimeSlices.js';
 import { incrementCount } from './runSummary.js';
 import { isLiveResult, validateSearchResult } from './validateListing.js';
 

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { groupByKey } from '../groupByKey.js';
 import { sortByKeys } from '../sortByKeys.js';
+import { visitInTimeSlices } from '../visitInTimeSlices.js';
 import { isLiveResult } from './validateListing.js';
 
 // A new listing continues the set of an ended or absent one at the same place when two of three
@@ -105,7 +106,8 @@ export async function findRelists(run, observations, absences) {
   });
   const entriesByKey = groupByKey(entries, (entry) => entry.key);
 
-  return newObservations.flatMap((observation) => {
+  const relists = [];
+  await visitInTimeSlices(newObservations, (observation) => {
     const { searchResult } = observation;
     const { originListedAt, listedAt, isRepost } = searchResult;
     const hasOrigin = originListedAt !== null && originListedAt < (listedAt ?? run.now);
@@ -116,8 +118,11 @@ export async function findRelists(run, observations, absences) {
           .map((entry) => ({ ...entry, ...signs })),
       )
       .filter(({ absence }) => !wasLiveAtOnce(absence, searchResult));
-    return matches.length > 0 ? [{ observation, matches }] : [];
+    if (matches.length > 0) {
+      relists.push({ observation, matches });
+    }
   });
+  return relists;
 }
 
 /** Lists the listings whose lookup decides a relist: by its place, or by its predecessor's state. */

@@ -80,10 +80,8 @@ export function reconcileListing(stored, observation, now) {
   const { status } = lifecycle;
   const canReturn =
     status !== 'active' && observation.presence !== 'seen' && !hasEnded(content, now);
-  return {
-    ...stored,
-    ...content,
-    ...lifecycle,
+  // V8 takes 20 times as long to add these properties to a literal that starts with a spread.
+  return Object.assign({}, stored, content, lifecycle, {
     rejectedTitle:
       searchResult || status === 'active' ? null : (rejectedTitle ?? stored.rejectedTitle),
     searchKeys: searchKeys ?? stored.searchKeys,
@@ -92,5 +90,5 @@ export function reconcileListing(stored, observation, now) {
     contentHash: rejectionReason || canReturn ? null : (contentHash ?? stored.contentHash),
     needsLookup: isLookupDue(stored, observation, { status, now }),
     lookedUpAt: observation.isLookedUp ? now : stored.lookedUpAt,
-  };
+  });
 }

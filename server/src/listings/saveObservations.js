@@ -28,7 +28,6 @@ async function saveNewListings(transaction, observations, context) {
   const listings = await reconcileListings(context, observations, () => EMPTY_LISTING);
   const newSetIds = await allocateSetIds(transaction, listings.length);
   const rows = listings.map((listing, index) => ({
-    ...listing,
     setId: observations[index].predecessor?.setId ?? newSetIds[index],
     marketplace,
     externalId: observations[index].externalId,
@@ -37,14 +36,20 @@ async function saveNewListings(transaction, observations, context) {
     initialPriceCents: listing.priceCents,
     initialCurrency: listing.currency,
     initialIsBid: listing.auctionEndsAt !== null,
+    ...listing,
   }));
   await insertListings(transaction, rows);
   const predecessorIds = observations.flatMap(({ predecessor }) => predecessor?.id ?? []);
-  await endReplacedListings(transaction, predecessorIds, now);
+  if (predecessorIds.length > 0) {
+    await endReplacedListings(transaction, predecessorIds, now);
+  }
   return rows.map((after) => ({ before: null, after }));
 }
 
 async function saveStoredListings(transaction, observations, context) {
+  if (observations.length === 0) {
+    return [];
+  }
   const lockedListings = await lockListings(
     transaction,
     observations.map(({ stored }) => stored.id),
@@ -82,10 +87,9 @@ export async function saveObservations(transaction, observations, context) {
   const changes = [...insertions, ...updates];
 
   const getSetId = ({ after }) => after.setId;
-  const separatedSetIds = await separateLiveRelists(
-    transaction,
-    updates.filter(isRevival).map(getSetId),
-  );
+  const revivedSetIds = updates.filter(isRevival).map(getSetId);
+  const separatedSetIds =
+    revivedSetIds.length > 0 ? await separateLiveRelists(transaction, revivedSetIds) : [];
   await refreshSets(transaction, [...changes.map(getSetId), ...separatedSetIds], { now });
   return changes;
 }
