@@ -1,4 +1,5 @@
 import { runInTransaction } from '../database/transaction.js';
+import { deleteUserChallenges } from './passkeys/challengeQueries.js';
 import { listPasskeys } from './passkeys/passkeyQueries.js';
 import { ACCOUNT_LIMITS } from './rateLimits.js';
 import { createWrongPasswordError } from './reauthentication.js';
@@ -10,30 +11,32 @@ import { consumeCode, deleteUnusedCodes } from './verificationCodeQueries.js';
 import { createInvalidCodeError, verifyCode } from './verificationCodes.js';
 
 /**
- * Stores `password` and ends every session except `keptSessionId`. Returns false, and changes
- * nothing, when `resetCode` is given and has been used.
+ * Stores `password`, ends every session except `keptSessionId`, and returns `{id, passwordHash}`.
+ * Returns null, and changes nothing, unless `isAuthorized(transaction, lockedUser)` resolves to true.
  */
-async function replacePassword(services, { userId, password, resetCode, keptSessionId }) {
+async function replacePassword(services, { userId, password, isAuthorized, keptSessionId }) {
   const { database, clock, rateLimiter, realtime } = services;
   const passwordHash = await hashSecret(password);
   const endedSessionIds = await runInTransaction(database, async (transaction) => {
-    await lockUser(transaction, userId);
-    if (resetCode && !(await consumeCode(transaction, resetCode))) {
+    const lockedUser = await lockUser(transaction, userId);
+    if (!lockedUser || !(await isAuthorized(transaction, lockedUser))) {
       return null;
     }
     await updatePasswordHash(transaction, userId, passwordHash);
     await deleteUnusedCodes(transaction, userId);
+    // A passkey whose registration is in flight would otherwise arrive after the user's review.
+    await deleteUserChallenges(transaction, userId);
     const ending = { userId, keptSessionId, reason: 'password_changed', now: clock.now() };
     return endUserSessions(transaction, ending);
   });
   if (!endedSessionIds) {
-    return false;
+    return null;
   }
   for (const sessionId of endedSessionIds) {
     realtime.disconnectSession(sessionId);
   }
   await rateLimiter.clearAttempts(ACCOUNT_LIMITS.signIn, userId);
-  return true;
+  return { id: userId, passwordHash };
 }
 
 /** Changes the password, ends every existing session and returns `{token, user, passkeyCount}`. */
@@ -44,20 +47,29 @@ export async function resetPassword(services, { email, code, password }) {
   if (!resetCode) {
     throw createInvalidCodeError(401);
   }
-  const isReplaced = await replacePassword(services, { userId, password, resetCode });
-  // A retry has a used code and the current password.
-  if (!isReplaced && !(await verifyPassword(services, { login: email, password }))) {
+  const isAuthorized = (transaction) => consumeCode(transaction, resetCode);
+  const verifiedUser =
+    (await replacePassword(services, { userId, password, isAuthorized })) ??
+    // A retry has a used code and the current password.
+    (await verifyPassword(services, { login: user.username, password }));
+  if (!verifiedUser) {
     throw createInvalidCodeError(401);
   }
-  const session = await startSession(services, userId);
+  const session = await startSession(services, verifiedUser);
   return { ...session, passkeyCount: (await listPasskeys(services.database, userId)).length };
 }
 
 export async function changePassword(services, { user, sessionId, password, newPassword }) {
   const login = user.username;
-  if (await verifyPassword(services, { login, password })) {
-    const change = { userId: user.id, password: newPassword, keptSessionId: sessionId };
-    await replacePassword(services, change);
+  const verifiedUser = await verifyPassword(services, { login, password });
+  const change = {
+    userId: user.id,
+    password: newPassword,
+    keptSessionId: sessionId,
+    // A reset can commit while `password` is being verified.
+    isAuthorized: (_transaction, { passwordHash }) => passwordHash === verifiedUser.passwordHash,
+  };
+  if (verifiedUser && (await replacePassword(services, change))) {
     return;
   }
   const isRetry = await verifyPassword(services, { login, password: newPassword });

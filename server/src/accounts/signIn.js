@@ -1,9 +1,10 @@
+import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/apiError.js';
 import { ACCOUNT_LIMITS } from './rateLimits.js';
 import { readProfile } from './profile.js';
 import { hashSecret, verifySecret } from './secretHashing.js';
 import { createSession } from './sessions.js';
-import { findUserByLogin, insertUser } from './userQueries.js';
+import { findUserByLogin, insertUser, lockUser } from './userQueries.js';
 
 const TAKEN_MESSAGES = {
   email: 'An account with this email already exists.',
@@ -33,13 +34,22 @@ export async function verifyPassword({ database, rateLimiter }, { login, passwor
   return user;
 }
 
-/** Returns `{token, user}` for a user who has proved their identity. Throws a 401 after a ban. */
-export async function startSession({ database, clock }, userId) {
-  const user = await readProfile(database, userId);
-  if (user.bannedAt) {
-    throw new ApiError(401, 'banned', 'This account has been banned by a moderator.');
-  }
-  return { token: await createSession(database, userId, clock.now()), user };
+/**
+ * Returns `{token, user}` for a user who has proved their identity. Throws a 401 after a ban, or when
+ * the optional `passwordHash` was replaced during its verification: the session would outlive a reset.
+ */
+export function startSession({ database, clock }, { id: userId, passwordHash }) {
+  return runInTransaction(database, async (transaction) => {
+    const lockedUser = await lockUser(transaction, userId);
+    if (passwordHash && passwordHash !== lockedUser?.passwordHash) {
+      throw createInvalidCredentialsError();
+    }
+    const user = await readProfile(transaction, userId);
+    if (user.bannedAt) {
+      throw new ApiError(401, 'banned', 'This account has been banned by a moderator.');
+    }
+    return { token: await createSession(transaction, userId, clock.now()), user };
+  });
 }
 
 export async function signUp(services, { email, username, password }) {
@@ -47,16 +57,17 @@ export async function signUp(services, { email, username, password }) {
   const passwordHash = await hashSecret(password);
   const userId = await insertUser(database, { email, username, passwordHash, now: clock.now() });
   if (userId) {
-    return startSession(services, userId);
+    return startSession(services, { id: userId, passwordHash });
   }
   const existingUser = await findUserByLogin(database, email);
-  const isRetry =
+  // A retry has the existing account's email, username and password.
+  const verifiedUser =
     existingUser?.username === username &&
     (await verifyPassword(services, { login: email, password }));
-  if (!isRetry) {
+  if (!verifiedUser) {
     throw createTakenError(existingUser ? 'email' : 'username');
   }
-  return startSession(services, existingUser.id);
+  return startSession(services, verifiedUser);
 }
 
 export async function signInWithPassword(services, credentials) {
@@ -64,5 +75,5 @@ export async function signInWithPassword(services, credentials) {
   if (!user) {
     throw createInvalidCredentialsError();
   }
-  return startSession(services, user.id);
+  return startSession(services, user);
 }

@@ -49,9 +49,12 @@ export async function updateHomeLocation(database, userId, home) {
     WHERE id = ${userId}`);
 }
 
-/** Serializes the changes of one user's credentials. */
-export async function lockUser(transaction, userId) {
-  await transaction.query(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+/** Serializes one user's sign-ins and credential changes. Returns `{passwordHash}`, or null. */
+export function lockUser(transaction, userId) {
+  return queryFirstRow(
+    transaction,
+    sql`SELECT password_hash AS "passwordHash" FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
 }
 
 export async function updateEmail(database, userId, email) {

@@ -102,7 +102,10 @@ for (const field of ['email', 'username']) {
 }
 
 test('concurrent sign-ups with one username create one account', async () => {
-  const responses = await Promise.all([postSignUp('contested'), postSignUp('contested')]);
+  const responses = await Promise.all([
+    postSignUp('contested'),
+    postSignUp('contested', { email: 'another@example.com' }),
+  ]);
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
 });

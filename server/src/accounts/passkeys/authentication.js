@@ -51,5 +51,5 @@ export async function signInWithPasskey(services, response) {
     const message = "That passkey didn't work. Try again, or sign in with your password.";
     throw new ApiError(401, 'invalid_passkey', message);
   }
-  return startSession(services, userId);
+  return startSession(services, { id: userId });
 }

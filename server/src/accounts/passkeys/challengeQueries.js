@@ -22,3 +22,7 @@ export async function consumeChallenge(database, { challenge, userId, now }) {
 export async function deleteExpiredChallenges(database, now) {
   await database.query(sql`DELETE FROM passkey_challenges WHERE expires_at <= ${now}`);
 }
+
+export async function deleteUserChallenges(database, userId) {
+  await database.query(sql`DELETE FROM passkey_challenges WHERE user_id = ${userId}`);
+}
