@@ -37,6 +37,7 @@ if (error) {
 
 console.log(
   JSON.stringify({
+    apiUrl: variables.API_URL,
     appId: variables.APP_ID,
     appleTeamId: variables.APPLE_TEAM_ID,
     domain: new URL(variables.API_URL).hostname,
