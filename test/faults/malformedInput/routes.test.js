@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
+import { updateRole } from '../../../server/src/accounts/userQueries.js';
 import { ebayFixture } from '../../marketplaces/fixtures/ebay.js';
 import { createJsonHandler, startLocalServer } from '../../marketplaces/support/localServer.js';
-import { signUpUser } from '../../support/httpClient.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createDeployment } from '../support/deployment.js';
 import {
@@ -12,7 +12,7 @@ import {
   assertEveryJobSucceeds,
   listLoggedErrors,
 } from '../support/serverState.js';
-import { PUBLIC_URL, PUSH_HOST } from './requests/fixtures.js';
+import { PUBLIC_URL, PUSH_HOST, createUser } from './requests/fixtures.js';
 import { VALID_REQUESTS } from './requests/validRequests.js';
 import { ROLES, sendConcurrentCopies, sendMutations } from './sendMutations.js';
 import { createSharedRows } from './sharedRows.js';
@@ -67,15 +67,17 @@ test('every route has a valid request to mutate', () => {
 });
 
 test('on a production server', { concurrency: 3 }, async (context) => {
-  const { database, startServer, signUpModerator } = await createDeployment(context);
+  const { database, startServer } = await createDeployment(context);
   const environment = await startOutsideServices(context);
   await disableRateLimits(database);
   const server = await startServer(environment);
   const sharedRows = await createSharedRows(server);
 
   async function collectFailures(route, role, sendRequests) {
-    const user =
-      role === 'moderator' ? await signUpModerator(server) : await signUpUser(server.url);
+    const user = await createUser({ database, server });
+    if (role === 'moderator') {
+      await updateRole(database, user.id, role);
+    }
     const scenario = { ...sharedRows, database, server, role, user };
     const failures = [];
     for (const buildRequest of VALID_REQUESTS[formatRoute(route)]) {

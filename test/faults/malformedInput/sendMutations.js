@@ -71,26 +71,34 @@ export async function sendConcurrentCopies(scenario, route, buildRequest) {
 export async function sendMutations(scenario, route, buildRequest) {
   const { role } = scenario;
   const allowedRoles = ALLOWED_ROLES_BY_ACCESS[route.access];
-  if (allowedRoles.includes(role)) {
-    const validRequest = await buildRequest(scenario);
-    const { ok, status, text } = await sendRequest(scenario, route, validRequest);
-    assert.ok(ok || status === validRequest.expectedStatus, `Valid request as ${role}: ${text}`);
-  }
-
-  const failures = [];
   let request = await buildRequest(scenario);
-  for (const mutation of selectMutations(request, allowedRoles, role)) {
+  let isRequestConsumed = false;
+
+  async function sendNextRequest(mutation) {
+    if (isRequestConsumed) {
+      request = await buildRequest(scenario);
+    }
     const reply = await sendRequest(scenario, route, request, mutation).catch((error) => ({
       text: String(error.cause ?? error),
     }));
+    // A write can consume the request's rows, such as a photo, a challenge or the row that it deletes.
+    isRequestConsumed = route.method !== 'GET' && !EARLY_REFUSAL_PATTERN.test(reply.text);
+    return reply;
+  }
+
+  if (allowedRoles.includes(role)) {
+    const { ok, status, text } = await sendNextRequest();
+    const hasExpectedStatus = status !== undefined && status === request.expectedStatus;
+    assert.ok(ok || hasExpectedStatus, `Valid request as ${role}: ${text}`);
+  }
+
+  const failures = [];
+  for (const mutation of selectMutations(request, allowedRoles, role)) {
+    const reply = await sendNextRequest(mutation);
     if (!isAcceptableReply(reply)) {
       failures.push(
         `${role} ${formatMutation(mutation)}: ${reply.status} ${reply.text.slice(0, 100)}`,
       );
-    }
-    // A write can use up the request's rows, such as a photo, a challenge or the row that it deletes.
-    if (route.method !== 'GET' && !EARLY_REFUSAL_PATTERN.test(reply.text)) {
-      request = await buildRequest(scenario);
     }
   }
   return failures;

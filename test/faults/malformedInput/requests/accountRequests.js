@@ -3,8 +3,7 @@ import { hashSecret } from '../../../../server/src/accounts/secretHashing.js';
 import { createSession } from '../../../../server/src/accounts/sessions.js';
 import { replaceCode } from '../../../../server/src/accounts/verificationCodeQueries.js';
 import { createSoftwareAuthenticator } from '../../../server/accounts/support/softwareAuthenticator.js';
-import { signUpUser } from '../../../support/httpClient.js';
-import { PUBLIC_URL, createUniqueName } from './fixtures.js';
+import { PUBLIC_URL, createUniqueName, createUser } from './fixtures.js';
 
 const CODE = '12345678';
 const codeHash = await hashSecret(CODE);
@@ -13,7 +12,7 @@ const NEW_SESSION = { tablesChangedByRetry: ['sessions'] };
 
 /** Returns a new user for whom `CODE` is valid, because the request changes or deletes its user. */
 async function createUserWithCode({ database, server }, purpose) {
-  const user = await signUpUser(server.url);
+  const user = await createUser({ database, server });
   const now = new Date();
   await replaceCode(database, {
     userId: user.id,
@@ -82,8 +81,8 @@ export const ACCOUNT_REQUESTS = {
   'GET /me': () => ({}),
   'PATCH /me': () => ({ body: { homeCountry: 'US', homePostalCode: '60614' } }),
   'POST /me/reauthentication': ({ user }) => ({ body: { password: user.password } }),
-  'PUT /me/password': async ({ server }) => {
-    const { token, password } = await signUpUser(server.url);
+  'PUT /me/password': async (scenario) => {
+    const { token, password } = await createUser(scenario);
     return { token, body: { password, newPassword: createUniqueName() } };
   },
   'POST /me/email': ({ user }) => ({
@@ -95,8 +94,8 @@ export const ACCOUNT_REQUESTS = {
     body: { code: CODE },
     tablesChangedByRetry: ['verification_codes'],
   }),
-  'DELETE /me': async ({ server }) => {
-    const { token, password } = await signUpUser(server.url);
+  'DELETE /me': async (scenario) => {
+    const { token, password } = await createUser(scenario);
     return { token, body: { password, deleteContent: true } };
   },
   'GET /delete-account': () => ({}),

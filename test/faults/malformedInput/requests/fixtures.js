@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { hashSecret } from '../../../../server/src/accounts/secretHashing.js';
+import { createSession } from '../../../../server/src/accounts/sessions.js';
+import { insertUser } from '../../../../server/src/accounts/userQueries.js';
 import { insertPhoto } from '../../../../server/src/media/photoQueries.js';
 import { logFind } from '../../../support/finds.js';
+import { createHttpClient } from '../../../support/httpClient.js';
 
 export const PUBLIC_URL = 'https://scout.example';
 export const PUSH_HOST = '127.0.0.1';
@@ -22,6 +26,19 @@ export const FILTERS = {
 
 export function createUniqueName() {
   return `a${randomBytes(6).toString('hex')}`;
+}
+
+const password = createUniqueName();
+const passwordHash = await hashSecret(password);
+
+/** Returns what `signUpUser` does, without the cost of an Argon2 hash for each of several hundred users. */
+export async function createUser({ database, server }) {
+  const username = createUniqueName();
+  const email = `${username}@example.com`;
+  const now = new Date();
+  const id = await insertUser(database, { email, username, passwordHash, now });
+  const token = await createSession(database, id, now);
+  return { ...createHttpClient(server.url, token), id, token, username, email, password };
 }
 
 export async function createSetId(user, overrides) {
