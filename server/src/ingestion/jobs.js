@@ -32,16 +32,22 @@ async function ingestMarketplace(services, adapter, signal) {
   }
 }
 
-async function ingestMarketplaces(services, { signal } = {}) {
-  await pLimit(MAX_CONCURRENT_RUN_COUNT).map(services.adapters, (adapter) =>
-    ingestMarketplace(services, adapter, signal),
-  );
+function createIngestionJob(name, includesAdapter) {
+  async function ingestMarketplaces(services, { signal } = {}) {
+    const adapters = services.adapters.filter(includesAdapter);
+    await pLimit(MAX_CONCURRENT_RUN_COUNT).map(adapters, (adapter) =>
+      ingestMarketplace(services, adapter, signal),
+    );
+  }
+  return { name, run: ingestMarketplaces, runsOnEveryServer: true };
 }
 
 export const ingestionJobs = [
   { name: 'register-marketplaces', run: registerMarketplaces, runsOnEveryServer: true },
   { name: 'suspend-marketplaces', run: suspendMarketplaces },
   { name: 'reread-listings', run: rereadListings },
-  { name: 'ingest-marketplaces', run: ingestMarketplaces, runsOnEveryServer: true },
+  createIngestionJob('ingest-marketplaces', (adapter) => !adapter.intervalMinutes),
+  // A job never overlaps itself, and dozens of slow shops can take longer than a 15-minute slot.
+  createIngestionJob('ingest-shops', (adapter) => adapter.intervalMinutes),
   { name: 'end-auctions', run: endAuctions },
 ];

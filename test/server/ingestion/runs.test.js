@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { queryRows } from '../../../server/src/database/query.js';
+import { ingestionJobs } from '../../../server/src/ingestion/jobs.js';
 import { runIngestion } from '../../../server/src/ingestion/runIngestion.js';
 import { RUN_RETENTION_MS } from '../../../server/src/ingestion/runQueries.js';
 import { runWithTimeout } from '../../../server/src/ingestion/runWithTimeout.js';
@@ -131,6 +132,13 @@ test('a hanging marketplace does not delay the cycles of another', async () => {
   finishFetch([]);
   await pendingJobs;
   assert.equal(feed.length, 1);
+});
+
+test("a slow shop cannot hold up the marketplaces' job", async () => {
+  const scenario = createScenario();
+  scenario.adapter.intervalMinutes = 60;
+  await ingestionJobs.find(({ name }) => name === 'ingest-marketplaces').run(scenario.services);
+  assert.deepEqual(await scenario.readRuns(), []);
 });
 
 test('marketplaces in one tick run concurrently', async () => {
