@@ -138,13 +138,13 @@ export function deriveSet(records) {
     listedAt: getEarliestTime(origins, 'listedAt'),
     firstSeenAt: getEarliestTime(origins, 'firstSeenAt'),
     searchTokens: buildSearchTokens({
-      ...facts,
       title,
       otherTitles: otherOrigins
         .filter(({ status }) => status === 'active')
         .map((origin) => origin.title),
       modelNumber: model?.modelNumber,
       tubeType: model?.tubeType,
+      ...facts,
     }),
     ...DEFAULT_FIELDS,
     ...fields,

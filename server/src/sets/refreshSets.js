@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { defineColumns } from '../database/columns.js';
 import { queryRows } from '../database/query.js';
 import { updatePhotoVisibility } from '../media/photoQueries.js';
+import { visitInTimeSlices } from '../visitInTimeSlices.js';
 import { derivePhotoStates, deriveSet } from './deriveSet.js';
 import { readSetRecords } from './recordQueries.js';
 import { resolveModels } from './resolveModels.js';
@@ -103,7 +104,7 @@ export async function refreshSets(transaction, setIds, { now, isSilent = false }
 
   const rows = [];
   const deletedIds = [];
-  for (const records of recordGroups) {
+  await visitInTimeSlices(recordGroups, (records) => {
     const set = deriveSet(records);
     for (const id of records.memberIds) {
       if (set) {
@@ -113,7 +114,7 @@ export async function refreshSets(transaction, setIds, { now, isSilent = false }
         deletedIds.push(id);
       }
     }
-  }
+  });
 
   await upsertSets(transaction, rows, { now, isSilent });
   if (deletedIds.length > 0) {

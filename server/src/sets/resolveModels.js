@@ -10,6 +10,7 @@ function getUnknownModelKey({ model, brand, modelNumber }) {
 
 /** Reads the surviving model of each of `modelIds` and `nameKeys`. A removed one is left out. */
 function readSurvivingModels(database, { modelIds, nameKeys }) {
+  // LIMIT keeps the join an index probe per model, where a hash join would read the whole catalog.
   return queryRows(
     database,
     sql`
@@ -17,7 +18,9 @@ function readSurvivingModels(database, { modelIds, nameKeys }) {
         models.brand, models.model_number AS "modelNumber", models.type,
         models.screen_size_in AS "screenSizeIn", models.tube_type AS "tubeType", models.inputs,
         models.scan_type AS "scanType", models.weight_kg AS "weightKg"
-      FROM models AS requested JOIN models ON models.id = coalesce(requested.merged_into, requested.id)
+      FROM models AS requested, LATERAL (
+        SELECT * FROM models WHERE id = coalesce(requested.merged_into, requested.id) LIMIT 1
+      ) AS models
       WHERE models.removed_at IS NULL AND (
         requested.id = ANY(${modelIds}::bigint[])
         OR (requested.name_key = ANY(${nameKeys}::text[]) AND requested.removed_at IS NULL)
