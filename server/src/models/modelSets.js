@@ -73,7 +73,7 @@ export async function readModelSetsPage(database, { modelId, group, cursor }, re
 
 /** Lists one price for each sold or ended set of a model, newest first: its sale, or else its last. */
 export function listModelPrices(database, modelId, readContext) {
-  // A bid that did not end in a sale is neither a sale nor an asking price.
+  // A bid that did not end in a sale is neither a sale nor an asking price. A starting bid is one.
   return queryRows(
     database,
     sql`
@@ -82,7 +82,9 @@ export function listModelPrices(database, modelId, readContext) {
         FROM listings WHERE set_id = ANY(${buildMemberSetIds(sql`sets.id`)}) AND status = 'sold'
         UNION ALL
         SELECT sets.price_cents, sets.currency, ends_at, false
-        WHERE NOT EXISTS (SELECT FROM listings WHERE id = sets.listing_id AND bid_count > 0)
+        WHERE sets.auction_ends_at IS NULL OR EXISTS (
+          SELECT FROM listings WHERE id = sets.listing_id AND bid_count = 0 AND price_cents > 0
+        )
         ORDER BY "isSale" DESC, at DESC LIMIT 1
       ) AS price
       WHERE ${buildSetCondition(modelId, { ...readContext, group: 'past' })}

@@ -135,11 +135,18 @@ for (const words of ['CRT TV for parts', 'CRT TVs, lot of 3']) {
   });
 }
 
-test('a bid that did not end in a sale has no price', async () => {
-  const auctionEndsAt = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
-  await addPastListing('ended', { auctionEndsAt, bidCount: 3 });
-  assert.deepEqual(await listPrices(), []);
-});
+for (const [name, fields, expectedCount] of [
+  ['with bids', { bidCount: 3 }, 0],
+  ['with an unknown number of bids', { bidCount: null }, 0],
+  ['with a starting bid of zero', { bidCount: 0, priceCents: 0 }, 0],
+  ['with only a starting bid', { bidCount: 0, priceCents: 5000 }, 1],
+]) {
+  test(`an unsold auction ${name} gives ${expectedCount} prices`, async () => {
+    const auctionEndsAt = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
+    await addPastListing('ended', { auctionEndsAt, ...fields });
+    assert.equal((await listPrices()).length, expectedCount);
+  });
+}
 
 test("a collector's purchase and sale give no price", async () => {
   const find = await logFind(collector, {
