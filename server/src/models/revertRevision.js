@@ -4,7 +4,7 @@ import { ApiError, createForbiddenError } from '../http/apiError.js';
 import { updateModelLinkPoints } from './linkPoints.js';
 import { markModelUnmerged } from './mergeQueries.js';
 import { lockCatalog, readModelRow, updateRemovalTime } from './modelQueries.js';
-import { hasOrderedYears } from './modelRules.js';
+import { affectsSets, hasOrderedYears } from './modelRules.js';
 import {
   listLiveMerges,
   listRevisionHistory,
@@ -73,6 +73,7 @@ export async function revertRevision(transaction, { revisionId, user, now }) {
   }
   if (revision.status === 'live') {
     await undoRevision(context, revision, { shouldSkipConflicts: false });
-    await refreshModel(context, revision.modelId);
+    const isSetDataChanged = revision.kind !== 'edit' || affectsSets(revision.diff);
+    await refreshModel(context, revision.modelId, { isSetDataChanged });
   }
 }
