@@ -149,7 +149,9 @@ test('a card on a later page shows what Set Detail has just loaded', async () =>
 
 test('a price drop leaves a card with a shipping cost at its height', async () => {
   const title = 'Sony BVM-D24E1WU CRT monitor';
-  await app.server.addListings([{ title, priceCents: 1450050, shippingCents: 24500 }]);
+  await app.server.addListings([
+    { title, priceCents: 1450050, shippingCents: 24500, shipsTo: ['US'] },
+  ]);
   const page = await openFeed();
   const card = getSetCard(page, title);
   const expectedBox = await card.boundingBox();

@@ -60,7 +60,7 @@ const ModelDetailScreen = ({ navigation, route }) => {
         <Button label="Edit" icon="create-outline" variant="text" isCompact onPress={openForm} />
       }
     >
-      <StaleDataBanner query={query} />
+      <StaleDataBanner query={query} hasFallbackData />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[tw`column gap-3 px-4 pt-3`, { paddingBottom: bottomInset + 16 }]}
@@ -76,11 +76,15 @@ const ModelDetailScreen = ({ navigation, route }) => {
       >
         <ModelOverview model={model} />
         <ModelSetsSection model={model} group="for_sale" />
-        <ModelSetsSection model={model} group="past">
-          <PricePlot modelId={model.id} />
-        </ModelSetsSection>
-        <ModelSetsSection model={model} group="owned" />
-        {model.revisions && <RecentRevisions model={model} />}
+        {query.data && (
+          <>
+            <ModelSetsSection model={model} group="past">
+              <PricePlot modelId={model.id} />
+            </ModelSetsSection>
+            <ModelSetsSection model={model} group="owned" />
+            <RecentRevisions model={model} />
+          </>
+        )}
       </ScrollView>
       {!query.isError && <PollFailureNotice />}
     </Screen>

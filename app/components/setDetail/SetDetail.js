@@ -56,7 +56,7 @@ const SetDetail = ({ set, query }) => {
       isGrouped
       header={
         <View style={[tw`bg-card`, { paddingTop: top }]}>
-          <StaleDataBanner query={query} />
+          <StaleDataBanner query={query} hasFallbackData />
         </View>
       }
       footer={hasFooter && pinnedActions.map((action) => <Button key={action.icon} {...action} />)}

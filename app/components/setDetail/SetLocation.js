@@ -53,14 +53,11 @@ const SetLocation = ({ set, hasMap }) => {
               <View style={tw`flex-1 bg-pink-fill opacity-25`} />
             </View>
           )}
-          {/* A card's data, which is shown until the detail has loaded, lacks the field. */}
-          {hasRoughPosition !== undefined && (
-            <Tag
-              label={hasRoughPosition ? 'Rough area' : 'Somewhere in this town'}
-              tone="overlay"
-              style={tw`absolute left-2 top-2`}
-            />
-          )}
+          <Tag
+            label={hasRoughPosition ? 'Rough area' : 'Somewhere in this town'}
+            tone="overlay"
+            style={tw`absolute left-2 top-2`}
+          />
         </View>
       )}
     </>

@@ -13,7 +13,7 @@ const RENDERED_VIEWPORT_COUNT = 7;
 const BREAKPOINTS = [
   { minWidth: 900, columnCount: 5 },
   { minWidth: 600, columnCount: 4 },
-  { minWidth: 250, columnCount: 2 },
+  { minWidth: 280, columnCount: 2 },
   { minWidth: 0, columnCount: 1 },
 ];
 

@@ -24,7 +24,7 @@ const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
   }
   return (
     <View>
-      <View style={tw.style('flex-row items-baseline gap-x-0.5', isLarge && 'flex-wrap')}>
+      <View style={tw.style('flex-row items-baseline gap-x-1', isLarge && 'flex-wrap')}>
         <Text
           variant={isLarge ? 'title' : 'subheading'}
           weight={price.kind === 'none' ? 'medium' : 'bold'}
@@ -47,7 +47,7 @@ const SetPrice = ({ set, isEnded = false, isLarge = false }) => {
             >
               {price.previousAmount}
             </Text>
-            <Icon name="trending-down" size={16} color="success" style={tw`ml-1 self-center`} />
+            <Icon name="trending-down" size={16} color="success" style={tw`self-center`} />
           </>
         )}
       </View>
