@@ -37,12 +37,12 @@ export function getModelRevisionsOptions(modelId) {
   };
 }
 
-/** `group` is 'for_sale', 'past' or 'owned'. */
-export function getModelSetsOptions(modelId, group) {
+/** `group` is 'for_sale', 'past' or 'owned', and `origin` adds distances. */
+export function getModelSetsOptions(modelId, group, origin) {
   return {
-    queryKey: ['sets', 'model', modelId, group],
+    queryKey: ['sets', 'model', modelId, group, origin],
     fetchPage: ({ page, signal }) =>
-      fetchData(`/models/${modelId}/sets`, { params: { group, page }, signal }),
+      fetchData(`/models/${modelId}/sets`, { params: { ...origin, group, page }, signal }),
   };
 }
 

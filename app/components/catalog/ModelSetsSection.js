@@ -5,6 +5,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { getModelSetsOptions } from '../../service/models.js';
 import { formatModelName } from '../../utils/modelText.js';
 import SetRow from '../sets/SetRow.js';
+import { useViewerOrigin } from '../sets/useViewerOrigin.js';
 import InlineQueryFallback from '../ui/InlineQueryFallback.js';
 import Text from '../ui/Text.js';
 import SectionHeading from './SectionHeading.js';
@@ -16,7 +17,8 @@ const MAX_ROW_COUNT = 4;
 const ModelSetsSection = ({ model, group, children }) => {
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const query = usePagedQuery(getModelSetsOptions(model.id, group));
+  const origin = useViewerOrigin();
+  const query = usePagedQuery(getModelSetsOptions(model.id, group, origin));
   const { title, emptyText, getSubtitle } = SET_GROUPS[group];
   const isEmpty = query.items.length === 0;
 
@@ -38,7 +40,7 @@ const ModelSetsSection = ({ model, group, children }) => {
       {!query.data && <InlineQueryFallback query={query} />}
       {query.data && isEmpty && <Text color="secondary">{emptyText}</Text>}
       {query.items.slice(0, MAX_ROW_COUNT).map((set) => (
-        <SetRow key={set.id} set={set} subtitle={getSubtitle?.(set)} />
+        <SetRow key={set.id} set={set} subtitle={getSubtitle?.(set)} hasFacts={false} />
       ))}
     </View>
   );

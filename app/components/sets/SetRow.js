@@ -18,8 +18,15 @@ import SourceTag from './SourceTag.js';
 import { useEndedLabel } from './useEndedLabel.js';
 import { useOpenSet } from './useOpenSet.js';
 
+/** True when the price line of a find would only repeat its source tag. */
+function isPriceLineRedundant({ status, priceCents, venue, lastSighting }) {
+  return (
+    status === 'owned' || (status === 'spotted' && priceCents == null && !venue && !lastSighting)
+  );
+}
+
 /** A set as a list row. `subtitle` replaces the location. */
-const SetRow = ({ set, onPress, subtitle }) => {
+const SetRow = ({ set, onPress, subtitle, hasFacts = true }) => {
   const { tw } = useTheme();
   const openSet = useOpenSet(set);
   const endedLabel = useEndedLabel(set);
@@ -47,11 +54,11 @@ const SetRow = ({ set, onPress, subtitle }) => {
       <Touchable onPress={onPress ?? openSet} style={tw`flex-1 flex-row items-center gap-3 p-2`}>
         <SetThumbnail set={set} isEnded={isEnded} style={tw`h-24 w-24 rounded-lg`} />
         <View style={tw`flex-1 gap-0.5`}>
-          <SetPrice set={set} isEnded={isEnded} />
+          {!isPriceLineRedundant(set) && <SetPrice set={set} isEnded={isEnded} />}
           <Text variant="small" weight="semibold" numberOfLines={2}>
             {set.title}
           </Text>
-          <FactsLine set={set} />
+          {hasFacts && <FactsLine set={set} />}
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {subtitle ?? location}
           </Text>

@@ -57,7 +57,7 @@ export async function addSetSummaries(database, models, readContext) {
 }
 
 /** Returns one page of a model's sets: those of `group`, or else all. */
-export async function readModelSetsPage(database, { modelId, group, cursor }, readContext) {
+export async function readModelSetsPage(database, { modelId, group, cursor, origin }, readContext) {
   const [timeColumn, timeKey] =
     group === 'past' ? [sql`ends_at`, 'endedAt'] : [sql`listed_at`, 'listedAt'];
   const rows = await queryRows(
@@ -68,7 +68,7 @@ export async function readModelSetsPage(database, { modelId, group, cursor }, re
         ${buildCursorClause(cursor, timeColumn, sql`id`)}
       ORDER BY ${timeColumn} DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
-  return readSetPage(database, rows, { timeKey, ...readContext });
+  return readSetPage(database, rows, { timeKey, origin, ...readContext });
 }
 
 /** Lists one price for each sold or ended set of a model, newest first: its sale, or else its last. */

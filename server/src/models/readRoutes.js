@@ -1,8 +1,10 @@
 import { SET_TYPES } from '@scanline-scout/common/enums.js';
 import { MAX_BRAND_LENGTH, MAX_QUERY_LENGTH } from '@scanline-scout/common/limits.js';
 import { Joi, keywordField, singleLineTextField } from '@scanline-scout/common/schemas/fields.js';
-import { pageQuerySchema } from '../http/pagination.js';
+import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
+import { cursorField, pageQuerySchema } from '../http/pagination.js';
 import { createIdParamsSchema } from '../http/validation.js';
+import { resolveFilterOrigin } from '../places/placeLookup.js';
 import { readModelDetail, readVisibleModel } from './modelDetail.js';
 import { SET_GROUPS, listModelPrices, readModelSetsPage } from './modelSets.js';
 import { readRevisionPage } from './revisionQueries.js';
@@ -21,7 +23,8 @@ const searchQuerySchema = Joi.object({
   isConfirmed: Joi.boolean().empty('').label('Confirmed'),
   page: Joi.number().integer().min(1).max(MAX_PAGE_NUMBER).empty('').default(1).label('Page'),
 });
-const setsQuerySchema = pageQuerySchema.keys({
+const setsQuerySchema = filtersSchema.keys({
+  page: cursorField,
   group: keywordField
     .valid(...SET_GROUPS)
     .empty('')
@@ -65,7 +68,12 @@ export function registerModelReadRoutes(app, { database, clock }) {
     async (request) => {
       const { group, page: cursor } = request.query;
       const modelId = await resolveModelId(request);
-      return readModelSetsPage(database, { modelId, group, cursor }, getReadContext(request));
+      const origin = await resolveFilterOrigin(database, request.query);
+      return readModelSetsPage(
+        database,
+        { modelId, group, cursor, origin },
+        getReadContext(request),
+      );
     },
   );
 

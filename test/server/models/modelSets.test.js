@@ -135,6 +135,12 @@ for (const words of ['CRT TV for parts', 'CRT TVs, lot of 3']) {
   });
 }
 
+test("a postal code adds distances to a model's sets", async () => {
+  await logFind(collector, { modelId: model.id, location: { postalCode: '60614' } });
+  const { body } = await server.guest.get(`/models/${model.id}/sets`, { postalCode: '53202' });
+  assert.equal(Math.round(body.items[0].distanceMi / 10) * 10, 80);
+});
+
 for (const [name, fields, expectedCount] of [
   ['with bids', { bidCount: 3 }, 0],
   ['with an unknown number of bids', { bidCount: null }, 0],
