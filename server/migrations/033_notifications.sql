@@ -13,16 +13,17 @@ CREATE TABLE notifications (
   sighting_id bigint REFERENCES sightings ON DELETE CASCADE,
   purchase_id bigint REFERENCES purchases ON DELETE CASCADE,
   message_id bigint REFERENCES messages ON DELETE CASCADE,
+  -- The search that a digest announces.
   search_id bigint REFERENCES saved_searches ON DELETE CASCADE,
+  -- The user's searches that the set meets. A row for each would double the cost of a match. The
+  -- id of a deleted search may remain, and is never used again.
+  search_ids bigint[] NOT NULL DEFAULT '{}',
   data jsonb NOT NULL DEFAULT '{}',
-  -- The set's price as the user was told it.
+  -- The set's price when the notification was recorded.
   price_cents integer,
   currency text,
-  -- A match waits until a digest takes it.
-  awaits_digest boolean NOT NULL DEFAULT false CHECK (NOT awaits_digest OR kind = 'search_match'),
-  digest_id bigint REFERENCES notifications ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL,
-  -- When a gateway last accepted its push.
+  -- When a gateway last accepted a digest.
   pushed_at timestamptz(3),
   -- Seen in Activity, or opened.
   read_at timestamptz(3),
@@ -38,7 +39,16 @@ CREATE INDEX notifications_by_sighting ON notifications (sighting_id) WHERE sigh
 CREATE INDEX notifications_by_purchase ON notifications (purchase_id) WHERE purchase_id IS NOT NULL;
 CREATE INDEX notifications_by_message ON notifications (message_id) WHERE message_id IS NOT NULL;
 CREATE INDEX notifications_by_search ON notifications (search_id) WHERE search_id IS NOT NULL;
-CREATE INDEX notifications_by_digest ON notifications (digest_id) WHERE digest_id IS NOT NULL;
+
+-- The matches that a digest has taken, each with the price that it told. They are apart from
+-- `notifications`, so that marking a match as read never waits for the job that writes digests.
+CREATE TABLE digest_matches (
+  notification_id bigint PRIMARY KEY REFERENCES notifications ON DELETE CASCADE,
+  digest_id bigint REFERENCES notifications ON DELETE SET NULL,
+  price_cents integer,
+  currency text
+);
+CREATE INDEX digest_matches_by_digest ON digest_matches (digest_id);
 
 -- A row per push that is still to be sent, so that a retry for one device repeats nothing on another.
 CREATE TABLE push_deliveries (

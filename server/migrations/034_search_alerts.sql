@@ -29,14 +29,6 @@ WHERE is_new;
 
 DROP TABLE saved_search_matches, alert_deliveries;
 
--- A set that matches several of a user's searches has one notification, and a row here for each.
-CREATE TABLE saved_search_matches (
-  search_id bigint NOT NULL REFERENCES saved_searches ON DELETE CASCADE,
-  notification_id bigint NOT NULL REFERENCES notifications ON DELETE CASCADE,
-  PRIMARY KEY (search_id, notification_id)
-);
-CREATE INDEX saved_search_matches_by_notification ON saved_search_matches (notification_id);
-
 -- The searches that have matches to push.
 CREATE TABLE waiting_searches (
   search_id bigint PRIMARY KEY REFERENCES saved_searches ON DELETE CASCADE,
@@ -44,24 +36,23 @@ CREATE TABLE waiting_searches (
 );
 CREATE INDEX waiting_searches_by_due_time ON waiting_searches (due_at, search_id);
 
-INSERT INTO notifications (user_id, kind, set_id, actor_id, price_cents, currency, awaits_digest,
+INSERT INTO notifications (user_id, kind, set_id, actor_id, price_cents, currency, search_ids,
   created_at, read_at, opened_at)
 SELECT user_id, 'search_match', sets.id, sets.logged_by, sets.price_cents, sets.currency,
-  NOT bool_or(is_seen OR is_pushed) AND sets.logged_by IS DISTINCT FROM user_id, min(matched_at),
+  coalesce(array_agg(search_id) FILTER (WHERE NOT is_seen), array_agg(search_id)), min(matched_at),
   CASE WHEN bool_and(is_seen) THEN min(matched_at) END,
   CASE WHEN bool_and(is_seen) THEN min(matched_at) END
 FROM released_matches JOIN sets ON sets.id = set_id
 GROUP BY user_id, sets.id ORDER BY min(released_matches.id);
 
-INSERT INTO saved_search_matches (search_id, notification_id)
-SELECT released_matches.search_id, notifications.id
-FROM released_matches JOIN notifications USING (user_id, set_id)
-WHERE is_seen = (opened_at IS NOT NULL);
+INSERT INTO digest_matches (notification_id)
+SELECT DISTINCT notifications.id FROM released_matches JOIN notifications USING (user_id, set_id)
+WHERE is_seen OR is_pushed OR actor_id = user_id;
 
 INSERT INTO waiting_searches (search_id, due_at)
-SELECT matches.search_id, min(created_at)
-FROM saved_search_matches AS matches JOIN notifications ON notifications.id = notification_id
-WHERE awaits_digest GROUP BY matches.search_id;
+SELECT searches.id, min(created_at) FROM notifications, unnest(search_ids) AS searches(id)
+WHERE NOT EXISTS (SELECT FROM digest_matches WHERE notification_id = notifications.id)
+GROUP BY searches.id;
 
 INSERT INTO notifications (user_id, kind, search_id, created_at, pushed_at)
 SELECT user_id, 'search_digest', id, last_notified_at, last_notified_at

@@ -54,7 +54,10 @@ function readDigestMatches(database, digestIds, now) {
       FROM unnest(${digestIds}::bigint[]) AS digests(id), LATERAL (
         SELECT *, count(*) OVER ()::integer AS "matchCount" FROM (
           SELECT DISTINCT ON (sets.id) notifications.id, sets.id AS "setId", notifications.data
-          ${VISIBLE_NOTIFICATIONS} AND notifications.digest_id = digests.id
+          ${VISIBLE_NOTIFICATIONS}
+            AND notifications.id = ANY(ARRAY(
+              SELECT notification_id FROM digest_matches WHERE digest_id = digests.id
+            ))
             AND notifications.read_at IS NULL AND ${buildAvailableCondition(now)}
           ORDER BY sets.id, notifications.id
         ) AS matches
@@ -115,7 +118,7 @@ export async function finishDeliveries(database, deliveries) {
       RETURNING notification_id, "pushedAt"
     )
     UPDATE notifications SET pushed_at = "pushedAt" FROM finished
-    WHERE id = notification_id AND "pushedAt" IS NOT NULL`);
+    WHERE id = notification_id AND kind = 'search_digest' AND "pushedAt" IS NOT NULL`);
 }
 
 /** Returns when the next delivery is due, or null when none is queued. */

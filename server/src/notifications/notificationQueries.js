@@ -25,9 +25,7 @@ export const NOTIFICATION_COLUMNS = sql`
   ${buildUserSummary(sql`notifications.actor_id`)} AS actor,
   comments.body AS "commentBody", notifications.search_id AS "searchId", (
     SELECT name FROM saved_searches
-    WHERE deleted_at IS NULL AND id = ANY(notifications.search_id || ARRAY(
-      SELECT search_id FROM saved_search_matches WHERE notification_id = notifications.id
-    ))
+    WHERE deleted_at IS NULL AND id = ANY(notifications.search_id || notifications.search_ids)
     ORDER BY id LIMIT 1
   ) AS "searchName"`;
 
@@ -84,7 +82,7 @@ export async function markActivityRead(database, { userId, lastNotificationId, n
       )`
     : empty;
   await database.query(sql`
-    UPDATE notifications SET read_at = ${now}, awaits_digest = false
+    UPDATE notifications SET read_at = ${now}
     WHERE user_id = ${userId} AND read_at IS NULL AND kind = ANY(${ACTIVITY_KINDS}) ${boundClause}`);
 }
 
@@ -92,7 +90,7 @@ export async function markActivityRead(database, { userId, lastNotificationId, n
 export async function markNotificationsOpened(database, { userId, condition, now }) {
   await database.query(sql`
     UPDATE notifications
-    SET opened_at = ${now}, read_at = coalesce(read_at, ${now}), awaits_digest = false
+    SET opened_at = ${now}, read_at = coalesce(read_at, ${now})
     WHERE user_id = ${userId} AND opened_at IS NULL AND ${condition}`);
 }
 

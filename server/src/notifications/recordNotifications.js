@@ -10,7 +10,7 @@ import { buildSurvivingSetJoin } from './referencedSets.js';
 export const DELIVERY_CHANNEL = 'push_deliveries';
 
 // An open thread marks a message as read within this time, which cancels its push.
-const MESSAGE_PUSH_DELAY_MS = 3 * SECOND_MS;
+export const MESSAGE_PUSH_DELAY_MS = 3 * SECOND_MS;
 
 function insertNotifications(transaction, notifications, now) {
   const setIds = [...new Set(notifications.map(({ setId }) => setId))];
@@ -22,15 +22,16 @@ function insertNotifications(transaction, notifications, now) {
         FROM unnest(${setIds}::bigint[]) AS requested(id) ${buildSurvivingSetJoin(sql`requested.id`)}
       )
       INSERT INTO notifications (user_id, kind, set_id, actor_id, comment_id, sighting_id,
-        purchase_id, message_id, search_id, data, price_cents, currency, awaits_digest, created_at)
+        purchase_id, message_id, search_id, search_ids, data, price_cents, currency, created_at)
       SELECT "userId", input.kind, "setId",
         -- A moderator stays anonymous, and cannot be blocked.
         CASE WHEN input.kind <> 'moderation' THEN "actorId" END,
         "commentId", "sightingId", "purchaseId", "messageId", "searchId",
-        coalesce(input.data, '{}'), sets.price_cents, sets.currency, input.kind = 'search_match', ${now}
-      FROM json_to_recordset(${JSON.stringify(notifications)}) AS input(
+        coalesce("searchIds", '{}'), coalesce(input.data, '{}'), sets.price_cents, sets.currency, ${now}
+      FROM jsonb_to_recordset(${JSON.stringify(notifications)}) AS input(
         "userId" bigint, kind text, "setId" bigint, "actorId" bigint, "commentId" bigint,
-        "sightingId" bigint, "purchaseId" bigint, "messageId" bigint, "searchId" bigint, data jsonb
+        "sightingId" bigint, "purchaseId" bigint, "messageId" bigint, "searchId" bigint,
+        "searchIds" bigint[], data jsonb
       )
       LEFT JOIN notified_sets AS sets ON sets.id = "setId"
       WHERE "userId" IS NOT NULL AND "userId" IS DISTINCT FROM "actorId" AND (
@@ -39,7 +40,7 @@ function insertNotifications(transaction, notifications, now) {
           AND ${buildNotBlockedCondition(sql`"userId"`, sql`"actorId"`)}
         )
       )
-      RETURNING id, kind, user_id AS "userId", set_id AS "setId", search_id AS "searchId"`,
+      RETURNING id, kind, user_id AS "userId", search_id AS "searchId"`,
   );
 }
 
@@ -62,8 +63,9 @@ async function queueDeliveries(transaction, notificationIds, now) {
 
 /**
  * Stores `notifications` and queues their pushes. Each is `{userId, kind}` with any of `setId`,
- * `actorId`, `commentId`, `sightingId`, `purchaseId`, `messageId`, `searchId` and `data`. Those to
- * the actor, from a blocked actor or about a set that is not public are dropped. Returns the rest.
+ * `actorId`, `commentId`, `sightingId`, `purchaseId`, `messageId`, `searchId`, `searchIds` and
+ * `data`. Those to the actor, from a blocked actor or about a set that is not public are dropped.
+ * Returns the rest.
  */
 export async function recordNotifications(transaction, notifications, now) {
   if (notifications.length === 0) {

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { runInTransaction } from '../database/transaction.js';
 import { recordNotifications } from '../notifications/recordNotifications.js';
-import { buildNewMatchesSource } from './matchQueries.js';
+import { AWAITS_DIGEST, buildNewMatchesSource } from './matchQueries.js';
 
 export const DIGEST_CHANNEL = 'waiting_searches';
 
@@ -14,15 +14,17 @@ export function buildLastPushTime(searchId) {
   return sql`(SELECT max(pushed_at) FROM notifications WHERE notifications.search_id = ${searchId})`;
 }
 
+/** A search whose alert is off stays queued, so switching it on writes nothing that this job locks. */
 function lockDueSearches(transaction, now) {
   return queryRows(
     transaction,
     sql`
       WITH due AS MATERIALIZED (
-        SELECT search_id AS id FROM waiting_searches WHERE due_at <= ${now}
+        SELECT search_id AS id FROM waiting_searches
+        WHERE due_at <= ${now} AND (SELECT alerts_on FROM saved_searches WHERE id = search_id)
         ORDER BY due_at, search_id LIMIT ${SEARCH_BATCH_SIZE} FOR UPDATE SKIP LOCKED
       )
-      SELECT id, alerts_on AS "alertsOn", ${buildLastPushTime(sql`due.id`)} AS "lastPushedAt",
+      SELECT id, user_id AS "userId", ${buildLastPushTime(sql`due.id`)} AS "lastPushedAt",
         EXISTS (
           SELECT FROM notifications JOIN push_deliveries ON notification_id = notifications.id
           WHERE search_id = due.id AND pushed_at IS NULL
@@ -39,23 +41,31 @@ function getNextDigestTime({ lastPushedAt, hasUndeliveredDigest }, now) {
   return lastPushedAt ? new Date(lastPushedAt.getTime() + PUSH_INTERVAL_MS) : now;
 }
 
-/** A match that several of `searchIds` share goes to the oldest of them. */
-function listWaitingMatches(transaction, searchIds, now) {
+/** A match that several of `searches` share goes to the oldest of them. */
+function listWaitingMatches(transaction, searches, now) {
   return queryRows(
     transaction,
     sql`
-      SELECT DISTINCT ON (waiting.id) waiting.*, searches.id AS "searchId"
-      FROM unnest(${searchIds}::bigint[]) AS searches(id), LATERAL (
-        SELECT notifications.id, notifications.user_id AS "userId", sets.price_cents, sets.currency
-        ${buildNewMatchesSource(sql`searches.id`, now)} AND notifications.awaits_digest
-        OFFSET 0
+      SELECT waiting.*, "userId"
+      FROM (
+        SELECT "userId", array_agg(id) AS ids
+        FROM json_to_recordset(${JSON.stringify(searches)}) AS searches(id bigint, "userId" bigint)
+        GROUP BY "userId"
+      ) AS searches, LATERAL (
+        SELECT notifications.id, sets.price_cents AS "priceCents", sets.currency, (
+          SELECT min(id) FROM unnest(notifications.search_ids) AS id WHERE id = ANY(searches.ids)
+        ) AS "searchId"
+        ${buildNewMatchesSource(sql`"userId"`, now)}
+          AND notifications.search_ids && searches.ids AND ${AWAITS_DIGEST}
+        -- Skips a match that is being withdrawn.
+        OFFSET 0 FOR KEY SHARE OF notifications
       ) AS waiting
-      ORDER BY waiting.id, searches.id`,
+      ORDER BY waiting.id`,
   );
 }
 
-async function recordDigests(transaction, searchIds, now) {
-  const matches = await listWaitingMatches(transaction, searchIds, now);
+async function recordDigests(transaction, searches, now) {
+  const matches = await listWaitingMatches(transaction, searches, now);
   const digestsBySearchId = new Map(
     matches.map(({ searchId, userId }) => [searchId, { userId, kind: 'search_digest', searchId }]),
   );
@@ -66,16 +76,14 @@ async function recordDigests(transaction, searchIds, now) {
     ))`);
   const digests = await recordNotifications(transaction, [...digestsBySearchId.values()], now);
   const digestIdsBySearchId = new Map(digests.map(({ searchId, id }) => [searchId, id]));
-  const updates = matches.map((match) => ({
+  const digestMatches = matches.map((match) => ({
     ...match,
-    digest_id: digestIdsBySearchId.get(match.searchId),
+    digestId: digestIdsBySearchId.get(match.searchId),
   }));
   await transaction.query(sql`
-    UPDATE notifications SET awaits_digest = false, digest_id = updates.digest_id,
-      price_cents = updates.price_cents, currency = updates.currency
-    FROM json_to_recordset(${JSON.stringify(updates)})
-      AS updates(id bigint, digest_id bigint, price_cents integer, currency text)
-    WHERE notifications.id = updates.id`);
+    INSERT INTO digest_matches (notification_id, digest_id, price_cents, currency)
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(digestMatches)})
+      AS input(id bigint, "digestId" bigint, "priceCents" integer, currency text)`);
 }
 
 /** Handles one batch of waiting searches. Returns false when none is due. */
@@ -96,8 +104,7 @@ async function queueDigestBatch(transaction, now) {
     UPDATE waiting_searches SET due_at = "dueAt"
     FROM json_to_recordset(${JSON.stringify(postponed)}) AS postponed(id bigint, "dueAt" timestamptz)
     WHERE search_id = postponed.id`);
-  const alertingIds = due.filter(({ alertsOn }) => alertsOn).map(({ id }) => id);
-  await recordDigests(transaction, alertingIds, now);
+  await recordDigests(transaction, due, now);
   return true;
 }
 
@@ -111,9 +118,16 @@ export async function queueDigests({ database, clock }, { signal }) {
   }
 }
 
-/** Queues the matches that were waiting when the search's alert was switched off. */
-export async function requeueSearch(transaction, searchId, now) {
+/** Queues for a digest those of `searchIds` whose user has a phone. */
+export async function queueSearches(transaction, searchIds, now) {
   await transaction.query(sql`
-    INSERT INTO waiting_searches (search_id, due_at) VALUES (${searchId}, ${now})
-    ON CONFLICT DO NOTHING`);
+    WITH queued AS (
+      INSERT INTO waiting_searches (search_id, due_at)
+      SELECT id, ${now} FROM saved_searches
+      WHERE id = ANY(${searchIds}::bigint[])
+        AND EXISTS (SELECT FROM devices WHERE devices.user_id = saved_searches.user_id OFFSET 0)
+      -- The row lock keeps a digest from dequeuing the search before it can see its new matches.
+      ON CONFLICT (search_id) DO UPDATE SET due_at = waiting_searches.due_at WHERE false
+    )
+    SELECT pg_notify(${DIGEST_CHANNEL}, '')`);
 }

@@ -1,12 +1,11 @@
 import pLimit from 'p-limit';
-import sql from 'sql-template-tag';
 import { runInTransaction } from '../database/transaction.js';
 import { recordNotifications } from '../notifications/recordNotifications.js';
-import { DIGEST_CHANNEL } from './digests.js';
+import { queueSearches } from './digests.js';
 import { refreshFilterValues } from './filterValues.js';
 import {
+  addMatchedSearches,
   buildSetScope,
-  insertMatches,
   listCheaperCandidates,
   listEnteringCandidates,
   listLastAlerts,
@@ -32,41 +31,39 @@ function getUndercutPrice(set, lastAlert) {
 }
 
 /** A user is told of a set once, whichever searches it meets, and then only when its price falls. */
-async function recordMatches(transaction, candidates, { setsById, now }) {
-  const lastAlerts = await listLastAlerts(transaction, candidates);
+async function recordMatches({ database, clock }, candidates, setsById) {
+  const lastAlerts = await listLastAlerts(database, candidates);
   const alertsByPair = new Map(lastAlerts.map((alert) => [getPairKey(alert), alert]));
-  const notifications = candidates.flatMap(({ userId, setId }) => {
-    const set = setsById.get(setId);
-    const lastAlert = alertsByPair.get(getPairKey({ userId, setId }));
+  const notifications = [];
+  const additions = [];
+  for (const candidate of candidates) {
+    const set = setsById.get(candidate.setId);
+    const lastAlert = alertsByPair.get(getPairKey(candidate));
     const previousPriceCents = lastAlert && getUndercutPrice(set, lastAlert);
     if (lastAlert && previousPriceCents === null) {
-      return [];
+      additions.push({ id: lastAlert.id, searchIds: candidate.searchIds });
+    } else {
+      const data = lastAlert && { previousPriceCents };
+      notifications.push({ ...candidate, kind: 'search_match', actorId: set.loggedBy, data });
     }
-    const data = { previousPriceCents };
-    return { userId, kind: 'search_match', setId, actorId: set.loggedBy, data };
-  });
-  for (const alert of await recordNotifications(transaction, notifications, now)) {
-    alertsByPair.set(getPairKey(alert), alert);
   }
 
-  const matches = candidates.flatMap((candidate) => {
-    const notificationId = alertsByPair.get(getPairKey(candidate))?.id;
-    return notificationId
-      ? [...new Set(candidate.searchIds)].map((searchId) => ({ searchId, notificationId }))
-      : [];
+  if (additions.length > 0) {
+    await addMatchedSearches(database, additions);
+  }
+  const searchIds = new Set(candidates.flatMap((candidate) => candidate.searchIds));
+  await runInTransaction(database, async (transaction) => {
+    await recordNotifications(transaction, notifications, clock.now());
+    await queueSearches(transaction, [...searchIds], clock.now());
   });
-  await insertMatches(transaction, matches, { mayExist: lastAlerts.length > 0, now });
-  await transaction.query(sql`SELECT pg_notify(${DIGEST_CHANNEL}, '')`);
 }
 
-async function recordCandidates({ database, clock }, allCandidates, setsById) {
+async function recordCandidates(services, allCandidates, setsById) {
   // A set that was merged during this run has queued a change of its own.
   const candidates = allCandidates.filter(({ setId }) => setsById.has(setId));
   for (let index = 0; index < candidates.length; index += CANDIDATES_PER_TRANSACTION) {
     const batch = candidates.slice(index, index + CANDIDATES_PER_TRANSACTION);
-    await runInTransaction(database, (transaction) =>
-      recordMatches(transaction, batch, { setsById, now: clock.now() }),
-    );
+    await recordMatches(services, batch, setsById);
   }
 }
 
@@ -79,9 +76,7 @@ export async function matchChanges(services, { changeIds, changedSets, signal })
   const setsById = new Map(changedSets.map((set) => [set.id, set]));
   const setIds = [...setsById.keys()];
   await refreshFilterValues(database);
-  await runInTransaction(database, (transaction) =>
-    withdrawMatches(transaction, buildSetScope(setIds)),
-  );
+  await withdrawMatches(database, buildSetScope(setIds));
   const cheaperCandidates = await listCheaperCandidates(database, setIds, clock.now());
   await recordCandidates(services, cheaperCandidates, setsById);
 

@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { buildColumnFilterCondition } from '../feed/filterConditions.js';
 import { VISIBLE_NOTIFICATIONS } from '../notifications/notificationQueries.js';
@@ -9,7 +9,7 @@ import { SEARCHES_WITH_FILTER_COLUMNS } from './filterValues.js';
 
 const MEETS_FILTERS = buildColumnFilterCondition();
 const CANDIDATE_COLUMNS = sql`
-  searches.user_id AS "userId", sets.id AS "setId", json_agg(searches.id::text) AS "searchIds"`;
+  searches.user_id AS "userId", sets.id AS "setId", json_agg(searches.id) AS "searchIds"`;
 
 /** Selects the ids of `setIds` and of the sets that were merged into them. */
 function buildMemberIdSelect(setIds) {
@@ -24,21 +24,28 @@ export function buildSetScope(setIds) {
 }
 
 const STORED_MATCHES = sql`
-  FROM saved_search_matches AS matches
-  JOIN notifications ON notifications.id = matches.notification_id
-  JOIN (${SEARCHES_WITH_FILTER_COLUMNS}) AS searches ON searches.id = matches.search_id
+  FROM notifications
+  JOIN (${SEARCHES_WITH_FILTER_COLUMNS}) AS searches ON searches.id = ANY(notifications.search_ids)
   ${buildSurvivingSetJoin(sql`notifications.set_id`)}`;
+
+const DIGEST_JOIN = sql`LEFT JOIN digest_matches ON notification_id = notifications.id`;
+const TOLD_PRICE = sql`coalesce(digest_matches.price_cents, notifications.price_cents)`;
+
+/** True for a match that was neither read nor taken by a digest. */
+export const AWAITS_DIGEST = sql`(
+  notifications.kind = 'search_match' AND notifications.read_at IS NULL
+  AND NOT EXISTS (SELECT FROM digest_matches WHERE notification_id = notifications.id OFFSET 0)
+)`;
 
 /** True for a row of `notifications` that is a match of the search `searchId`. */
 export function buildMatchCondition(searchId) {
-  return sql`notifications.id = ANY(ARRAY(
-    SELECT notification_id FROM saved_search_matches AS matches WHERE matches.search_id = ${searchId}
-  ))`;
+  return sql`${searchId} = ANY(notifications.search_ids)`;
 }
 
-/** Returns `FROM … WHERE …` for the matches of a search that are unopened and still available. */
-export function buildNewMatchesSource(searchId, now) {
-  return sql`${VISIBLE_NOTIFICATIONS} AND ${buildMatchCondition(searchId)}
+/** Returns `FROM … WHERE …` for a user's matches that are unopened and still available. */
+export function buildNewMatchesSource(userId, now) {
+  return sql`${VISIBLE_NOTIFICATIONS}
+    AND notifications.user_id = ${userId} AND notifications.search_ids <> '{}'
     AND notifications.opened_at IS NULL AND ${buildAvailableCondition(now)}`;
 }
 
@@ -85,80 +92,74 @@ export function listCheaperCandidates(database, setIds, now) {
   return queryRows(
     database,
     sql`
-      SELECT ${CANDIDATE_COLUMNS} ${STORED_MATCHES}
+      SELECT ${CANDIDATE_COLUMNS} ${STORED_MATCHES} ${DIGEST_JOIN}
       WHERE ${buildSetScope(setIds)} AND searches.alerts_on AND ${buildAvailableCondition(now)}
-        AND coalesce(sets.price_cents < notifications.price_cents, sets.price_cents IS NOT NULL)
+        AND coalesce(sets.price_cents < ${TOLD_PRICE}, sets.price_cents IS NOT NULL)
         AND ${MEETS_FILTERS}
       GROUP BY searches.user_id, sets.id ORDER BY searches.user_id, sets.id`,
   );
 }
 
-/** Returns the last match or price drop that each candidate's user was told about its set. */
+/**
+ * Returns the last match or price drop that each user was told about each set of `candidates`,
+ * which are ordered by user. It scans a range of users per set, so a new set costs one lookup.
+ */
 export function listLastAlerts(database, candidates) {
-  const userIds = candidates.map(({ userId }) => userId);
-  const setIds = candidates.map(({ setId }) => setId);
+  const setIds = [...new Set(candidates.map(({ setId }) => setId))];
   return queryRows(
     database,
     sql`
-      WITH members AS MATERIALIZED (
-        SELECT surviving_id, array_agg(id) AS ids
-        FROM (${buildMemberIdSelect([...new Set(setIds)])}) AS members GROUP BY surviving_id
-      )
-      SELECT candidates.*, last_alert.*
-      FROM unnest(${userIds}::bigint[], ${setIds}::bigint[]) AS candidates("userId", "setId")
-      JOIN members ON surviving_id = "setId"
+      SELECT DISTINCT ON (surviving_id, user_id) notifications.id, user_id AS "userId",
+        surviving_id AS "setId", ${TOLD_PRICE} AS "priceCents",
+        coalesce(digest_matches.currency, notifications.currency) AS currency
+      FROM (${buildMemberIdSelect(setIds)}) AS members
       CROSS JOIN LATERAL (
-        SELECT id, price_cents AS "priceCents", currency FROM notifications
-        WHERE set_id = ANY(members.ids) AND user_id = "userId" AND (
-          kind = 'search_match' OR kind = 'price_drop' AND NOT EXISTS (
-            SELECT FROM muted_push_kinds WHERE user_id = "userId" AND kind = 'price_drop'
-          )
-        )
-        ORDER BY created_at DESC, id DESC LIMIT 1
-      ) AS last_alert`,
+        SELECT * FROM notifications
+        WHERE set_id = members.id
+          AND user_id BETWEEN ${candidates[0].userId} AND ${candidates.at(-1).userId}
+        OFFSET 0
+      ) AS notifications
+      ${DIGEST_JOIN}
+      WHERE kind = 'search_match' OR kind = 'price_drop' AND NOT EXISTS (
+        SELECT FROM muted_push_kinds WHERE user_id = notifications.user_id AND kind = 'price_drop'
+      )
+      ORDER BY surviving_id, user_id, created_at DESC, notifications.id DESC`,
   );
 }
 
-/**
- * Stores `matches`, each `{searchId, notificationId}`, and queues the searches that have a phone.
- * ON CONFLICT slows every row, so it applies only when some of them `mayExist`.
- */
-export async function insertMatches(transaction, matches, { mayExist, now }) {
-  await transaction.query(sql`
-    WITH inserted AS (
-      INSERT INTO saved_search_matches (search_id, notification_id)
-      SELECT * FROM unnest(
-        ${matches.map(({ searchId }) => searchId)}::bigint[],
-        ${matches.map(({ notificationId }) => notificationId)}::bigint[]
-      )
-      ${mayExist ? sql`ON CONFLICT DO NOTHING` : empty} RETURNING search_id
+// The next two statements change rows that requests mark as read. Each is one statement that waits
+// for no lock, so it can neither hold a request up nor deadlock with one.
+
+/** Adds searches to stored notifications. Each of `additions` is `{id, searchIds}`. */
+export async function addMatchedSearches(database, additions) {
+  await database.query(sql`
+    WITH locked AS MATERIALIZED (
+      SELECT id, "searchIds" FROM notifications
+      JOIN json_to_recordset(${JSON.stringify(additions)})
+        AS additions(id bigint, "searchIds" bigint[]) USING (id)
+      WHERE NOT search_ids @> "searchIds" FOR NO KEY UPDATE OF notifications SKIP LOCKED
     )
-    INSERT INTO waiting_searches (search_id, due_at)
-    SELECT id, ${now} FROM saved_searches
-    WHERE id = ANY(ARRAY(SELECT search_id FROM inserted))
-      AND EXISTS (SELECT FROM devices WHERE devices.user_id = saved_searches.user_id OFFSET 0)
-    -- The row lock keeps a digest from dequeuing the search before it can see these matches.
-    ON CONFLICT (search_id) DO UPDATE SET due_at = waiting_searches.due_at WHERE false`);
+    UPDATE notifications
+    SET search_ids = ARRAY(SELECT DISTINCT unnest(search_ids || "searchIds"))
+    FROM locked WHERE notifications.id = locked.id`);
 }
 
 /**
- * Deletes the matches within `scope` whose set no longer meets their search. One that was neither
- * pushed nor read goes altogether, so its set can enter the search anew.
+ * Removes from the matches within `scope` the searches that their set no longer meets. A match that
+ * has none left, and was neither pushed nor read, is deleted, so its set can enter a search anew.
  */
-export async function withdrawMatches(transaction, scope) {
-  const withdrawn = await queryRows(
-    transaction,
-    sql`
-      DELETE FROM saved_search_matches
-      WHERE (search_id, notification_id) IN (
-        SELECT matches.search_id, matches.notification_id ${STORED_MATCHES}
-        WHERE ${scope} AND (${MEETS_FILTERS}) IS NOT TRUE
-        FOR UPDATE OF matches SKIP LOCKED
-      )
-      RETURNING notification_id AS id`,
-  );
-  await transaction.query(sql`
-    DELETE FROM notifications
-    WHERE id = ANY(${withdrawn.map(({ id }) => id)}::bigint[]) AND awaits_digest
-      AND NOT EXISTS (SELECT FROM saved_search_matches WHERE notification_id = notifications.id)`);
+export async function withdrawMatches(database, scope) {
+  await database.query(sql`
+    WITH unmet AS MATERIALIZED (
+      SELECT notifications.id, array_agg(searches.id) AS unmet_ids ${STORED_MATCHES}
+      WHERE ${scope} AND (${MEETS_FILTERS}) IS NOT TRUE GROUP BY notifications.id
+    ), locked AS MATERIALIZED (
+      SELECT id, search_ids <@ unmet_ids AND ${AWAITS_DIGEST} AS should_delete,
+        ARRAY(SELECT unnest(search_ids) EXCEPT SELECT unnest(unmet_ids)) AS remaining_ids
+      FROM unmet JOIN notifications USING (id) FOR UPDATE OF notifications SKIP LOCKED
+    ), deleted AS (
+      DELETE FROM notifications WHERE id = ANY(ARRAY(SELECT id FROM locked WHERE should_delete))
+    )
+    UPDATE notifications SET search_ids = remaining_ids
+    FROM locked WHERE notifications.id = locked.id AND NOT should_delete`);
 }

@@ -3,7 +3,6 @@ import sql from 'sql-template-tag';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/apiError.js';
 import { resolveFilterOrigin } from '../places/placeLookup.js';
-import { requeueSearch } from './digests.js';
 import { withdrawMatches } from './matchQueries.js';
 import {
   countSearches,
@@ -54,10 +53,8 @@ export function editSearch(database, { searchId, userId, changes, now }) {
       isRestarted: isSwitchedOn || hasNewFilters,
     });
     if (hasNewFilters) {
-      await withdrawMatches(transaction, sql`matches.search_id = ${searchId}`);
-    }
-    if (isSwitchedOn) {
-      await requeueSearch(transaction, searchId, now);
+      const scope = sql`notifications.user_id = ${userId} AND searches.id = ${searchId}`;
+      await withdrawMatches(transaction, scope);
     }
     return readOwnSearch(transaction, { searchId, userId, now });
   });

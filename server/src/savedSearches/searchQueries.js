@@ -11,18 +11,22 @@ import { buildNewMatchesSource } from './matchQueries.js';
 const PREVIEW_MATCH_COUNT = 4;
 const LAST_CHANGE_ID = sql`(SELECT coalesce(max(id), 0) FROM set_changes)`;
 
-/** Reads the searches that meet `condition`, newest first, each with its newest unopened matches. */
-async function readSearches(database, condition, now) {
+/** Reads the user's searches that meet `condition`, newest first, with their unopened matches. */
+async function readSearches(database, { userId, condition, now }) {
   const rows = await queryRows(
     database,
     sql`
+      WITH new_matches AS MATERIALIZED (
+        SELECT notifications.id, notifications.search_ids, sets.id AS set_id
+        ${buildNewMatchesSource(userId, now)}
+      )
       SELECT id, user_id AS "userId", name, filters, alerts_on AS "alertsOn",
         created_at AS "createdAt", ${buildLastPushTime(sql`searches.id`)} AS "lastNotifiedAt",
         ARRAY(
-          SELECT sets.id ${buildNewMatchesSource(sql`searches.id`, now)}
-          GROUP BY sets.id ORDER BY max(notifications.id) DESC
+          SELECT set_id FROM new_matches WHERE searches.id = ANY(search_ids)
+          GROUP BY set_id ORDER BY max(new_matches.id) DESC
         ) AS "newSetIds"
-      FROM saved_searches AS searches WHERE ${condition}
+      FROM saved_searches AS searches WHERE user_id = ${userId} AND ${condition}
       ORDER BY created_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
   );
   const previewIds = rows.flatMap(({ newSetIds }) => newSetIds.slice(0, PREVIEW_MATCH_COUNT));
@@ -36,15 +40,14 @@ async function readSearches(database, condition, now) {
 }
 
 export async function readSearchPage(database, { userId, cursor, now }) {
-  const condition = sql`
-    user_id = ${userId} AND deleted_at IS NULL ${buildCursorClause(cursor, sql`created_at`, sql`id`)}`;
-  return buildPage(await readSearches(database, condition, now), 'createdAt');
+  const condition = sql`deleted_at IS NULL ${buildCursorClause(cursor, sql`created_at`, sql`id`)}`;
+  return buildPage(await readSearches(database, { userId, condition, now }), 'createdAt');
 }
 
 /** Throws a 404 unless the search belongs to `userId`. */
 export async function readOwnSearch(database, { searchId, userId, now }) {
-  const condition = sql`id = ${searchId} AND user_id = ${userId} AND deleted_at IS NULL`;
-  const [search] = await readSearches(database, condition, now);
+  const condition = sql`id = ${searchId} AND deleted_at IS NULL`;
+  const [search] = await readSearches(database, { userId, condition, now });
   if (!search) {
     throw createNotFoundError('saved search');
   }
@@ -53,11 +56,8 @@ export async function readOwnSearch(database, { searchId, userId, now }) {
 
 /** Finds a deleted search too, so that a late retry does not bring it back. */
 export async function findSearchByClientId(database, { userId, clientId, now }) {
-  const [search] = await readSearches(
-    database,
-    sql`user_id = ${userId} AND client_id = ${clientId}`,
-    now,
-  );
+  const condition = sql`client_id = ${clientId}`;
+  const [search] = await readSearches(database, { userId, condition, now });
   return search;
 }
 
