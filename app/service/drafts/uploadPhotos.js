@@ -28,10 +28,15 @@ export async function uploadMissingPhotos(clientId, context) {
   }
 }
 
-/** Clears the keys named in `fields`. A photo that was deleted and has no local file is dropped. */
+/**
+ * Clears the keys that the server refused in `fields`. For an edit, its indexes refer to the merged
+ * list of photos, so every added photo loses its key.
+ */
 export function clearUnknownKeys(draft, fields) {
-  const photos = draft.photos
-    .map((photo, index) => (fields[`photos.${index}`] ? { ...photo, key: null } : photo))
-    .filter((photo) => photo.key || photo.fileName);
+  const isUnknown = ({ key }, index) =>
+    draft.original ? !draft.original.photos.includes(key) : fields[`photos.${index}`];
+  const photos = draft.photos.map((photo, index) =>
+    isUnknown(photo, index) ? { ...photo, key: null } : photo,
+  );
   return { ...draft, photos };
 }
