@@ -11,7 +11,9 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { MAX_PHOTO_SIDE_PX } from '@scanline-scout/common/limits.js';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { NativeModules } from 'react-native';
 
 // The system may purge caches, but never the documents directory.
 const DRAFT_PHOTOS_DIRECTORY = `${DocumentDirectoryPath}/draft-photos`;
@@ -76,9 +78,17 @@ async function listPickerCopies() {
     .map(({ path }) => `file://${path}`);
 }
 
+/** Returns the URI of a downscaled JPEG of a picker copy, which is a picker copy too. Android only. */
+async function downscalePhoto(uri) {
+  const outputUri = `${uri}.scaled.jpg`;
+  await NativeModules.PhotoScalerModule.downscalePhoto(uri, outputUri, MAX_PHOTO_SIDE_PX);
+  return outputUri;
+}
+
 export const files = {
   readBytes,
   listPickerCopies,
+  downscalePhoto,
   deletePickedFiles,
   saveDraftPhoto,
   getDraftPhotoUri,

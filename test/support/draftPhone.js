@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import sharp from 'sharp';
 import {
   applyValuesToDraft,
   convertDraftToValues,
@@ -6,6 +7,7 @@ import {
 import { configureApiClient } from '../../app/service/apiClient.js';
 import { createDraft } from '../../app/service/drafts/draft.js';
 import { createDraftQueue } from '../../app/service/drafts/draftQueue.js';
+import { PHOTO_SIZES } from '../../server/src/media/photoSizes.js';
 import { createMemoryStorage } from '../app/support/memoryStorage.js';
 import { startFaultProxy } from './faultProxy.js';
 import { CHICAGO_POSTAL_CODE } from './finds.js';
@@ -18,6 +20,14 @@ function createMemoryFiles(pickedFiles, draftFiles) {
   return {
     readBytes: async (uri) => pickedFiles.get(uri),
     listPickerCopies: async () => [...pickedFiles.keys()],
+    async downscalePhoto(uri) {
+      const bytes = await sharp(pickedFiles.get(uri))
+        .resize({ ...PHOTO_SIZES.full, withoutEnlargement: true })
+        .keepExif()
+        .toBuffer();
+      pickedFiles.set(`${uri}.scaled`, bytes);
+      return `${uri}.scaled`;
+    },
     deletePickedFiles: async (uris) => uris.forEach((uri) => pickedFiles.delete(uri)),
     saveDraftPhoto: async (name, bytes) => draftFiles.set(name, bytes),
     createUploadPart: async (name, type) => new File([draftFiles.get(name)], name, { type }),
@@ -54,6 +64,7 @@ export async function startDraftPhone(server, user) {
   const phone = {
     proxy,
     storage,
+    files,
     pickedFiles,
     draftFiles,
     queue: null,

@@ -41,13 +41,19 @@ export async function deletePickerCopies(files) {
   await files.deletePickedFiles(await files.listPickerCopies());
 }
 
+/** Returns null for the empty file that a cancelled camera leaves. */
+async function importCameraFile(files, { clientId, uri }) {
+  // The picker never got to downscale it. It is the only copy, so a failure leaves that to the server.
+  const scaledUri = await files.downscalePhoto(uri).catch(() => uri);
+  const request = { clientId, uri: scaledUri, maxSidePx: Infinity };
+  return importPhoto(files, request).catch(() => null);
+}
+
 /** Returns `draft`, whose camera was open when the app was killed, with the photo that was taken. */
 export async function adoptCameraPhoto(files, draft) {
   const { clientId, form } = draft;
   const [uri] = await files.listPickerCopies();
-  // The picker never got to shrink it, so the server will. A cancelled camera leaves an empty file.
-  const photo =
-    uri && (await importPhoto(files, { clientId, uri, maxSidePx: Infinity }).catch(() => null));
+  const photo = uri && (await importCameraFile(files, { clientId, uri }));
   const photos = photo ? [...form.values.photos, photo] : form.values.photos;
   return { ...draft, form: { values: { ...form.values, photos }, isCameraOpen: false } };
 }

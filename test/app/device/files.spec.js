@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { CachesDirectoryPath, appendFile, read } from '@dr.pogodin/react-native-fs';
+import { NativeModules } from 'react-native';
 import { files } from '../../../app/device/files.js';
 
 // Node's file system fails as the library does: for a missing file or directory.
@@ -90,4 +91,14 @@ test("only the picker's copies are listed from the cache, largest first", async 
     `file://${CachesDirectoryPath}/rn_image_picker_lib_temp_2.jpg`,
     `file://${CachesDirectoryPath}/rn_image_picker_lib_temp_1.jpg`,
   ]);
+});
+
+test('a downscaled photo is listed as a picker copy, so that it is deleted with them', async () => {
+  NativeModules.PhotoScalerModule = {
+    downscalePhoto: async (_uri, outputUri) => writeFileSync(outputUri.replace('file://', ''), ''),
+  };
+  const uri = await files.downscalePhoto(
+    `file://${CachesDirectoryPath}/rn_image_picker_lib_temp_1.jpg`,
+  );
+  expect(await files.listPickerCopies()).toEqual([uri]);
 });

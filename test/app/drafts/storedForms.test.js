@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { convertDraftToValues } from '../../../app/components/finds/findFormValues.js';
 import { readPhotoWidths } from '../../support/finds.js';
 import { METADATA_MARKER, createPhoto } from '../../support/photos.js';
@@ -56,7 +57,21 @@ test('nothing of a form is uploaded before it is saved', async () => {
   assert.deepEqual(phone.proxy.requests, ['POST /sets']);
 });
 
-test("the camera's leftover file joins the form, although it was never shrunk", async () => {
+test("the camera's leftover file is downscaled on the phone", async () => {
+  const { pickedFiles, draftFiles } = fixture.phone;
+  await fillForm({ isCameraOpen: true });
+  pickedFiles.set('camera', await createPhoto({ width: 4000 }));
+
+  const { draft } = await restartAndReadItem();
+
+  const { width } = await sharp(draftFiles.get(draft.form.values.photos[1].fileName)).metadata();
+  assert.equal(width, 2048);
+});
+
+test("the camera's leftover file joins the form even if downscaling fails", async (t) => {
+  t.mock.method(fixture.phone.files, 'downscalePhoto', () =>
+    Promise.reject(new Error('No memory')),
+  );
   await fillForm({ isCameraOpen: true });
   fixture.phone.pickedFiles.set('camera', await createPhoto({ width: 4000 }));
 
