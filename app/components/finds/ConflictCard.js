@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import Card from '../ui/Card.js';
+import Photo from '../ui/Photo.js';
 import RadioChips from '../ui/RadioChips.js';
 import Text from '../ui/Text.js';
 
 const CHOICE_LABELS = { own: 'Keep mine', saved: 'Keep saved', both: 'Keep both' };
 
-const ConflictCard = ({ label, ownText, savedText, canKeepBoth, choice, onChange }) => {
+const ConflictCard = ({ label, ownText, savedText, photoKeys, canKeepBoth, choice, onChange }) => {
   const { tw } = useTheme();
 
   const renderValue = (side, caption, text) => (
@@ -23,6 +24,13 @@ const ConflictCard = ({ label, ownText, savedText, canKeepBoth, choice, onChange
       <Text selectable weight="medium">
         {text}
       </Text>
+      {photoKeys && (
+        <View style={tw`flex-row flex-wrap gap-x-2`}>
+          {photoKeys[side].map((key) => (
+            <Photo key={key} photo={key} size="pin" style={tw`mt-2 h-14 w-14 rounded-lg`} />
+          ))}
+        </View>
+      )}
     </View>
   );
 

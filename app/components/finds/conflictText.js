@@ -1,5 +1,6 @@
 import { formatMoney } from '@scanline-scout/common/money.js';
 import { formatCalendarDate } from '../../utils/dates.js';
+import { formatCount } from '../../utils/plural.js';
 import { KIND_CHOICES, SIGHTING_CHOICES, VENUE_CHOICES } from './choices.js';
 import { ITEM_DETAILS } from './itemDetails.js';
 import { formatLocation } from './placeText.js';
@@ -10,6 +11,7 @@ function formatPrice(cents, currency) {
 
 const FIELDS = {
   kind: { label: 'Kind of find', formatValue: (kind) => KIND_CHOICES.get(kind).label },
+  photos: { label: 'Photos', formatValue: (keys) => formatCount(keys.length, 'photo') },
   title: { label: 'Description', formatValue: String },
   modelId: { label: 'Model', formatValue: (_id, { modelName }) => modelName ?? 'Another model' },
   venue: { label: 'Where it is', formatValue: (venue) => VENUE_CHOICES.get(venue).label },
@@ -33,10 +35,10 @@ const FIELDS = {
   ...ITEM_DETAILS,
 };
 
-/** Returns `{name, label, ownText, savedText}` for each field in which a refused edit conflicts. */
-export function describeConflicts({ fields, original, model, refusal }, savedModelName) {
+/** Returns `{name, label, ownText, savedText, photoKeys?}` for each conflict of a refused edit. */
+export function describeConflicts({ fields, original, model, photos, refusal }, savedModelName) {
   const { conflicts } = refusal;
-  const ownValues = { ...fields, modelName: model?.name };
+  const ownValues = { ...fields, photos: photos.map(({ key }) => key), modelName: model?.name };
   const savedValues = {
     currency: original.currency ?? fields.currency,
     pricePaidCurrency: original.pricePaidCurrency ?? fields.pricePaidCurrency,
@@ -53,5 +55,6 @@ export function describeConflicts({ fields, original, model, refusal }, savedMod
       label: FIELDS[name].label,
       ownText: formatField(name, ownValues),
       savedText: formatField(name, savedValues),
+      ...(name === 'photos' && { photoKeys: { own: ownValues.photos, saved: conflicts.photos } }),
     }));
 }

@@ -15,7 +15,7 @@ export function canKeepBoth(draft, name) {
 }
 
 /** `choices` has 'own', 'saved' or 'both' for each field in which the refused `draft` conflicts. */
-export function resolveConflicts(draft, choices) {
+export function resolveConflicts(draft, { photos: photosChoice, ...choices }) {
   const savedValues = { ...draft.original, ...draft.refusal.conflicts };
   const fields = { ...draft.fields };
   for (const [name, choice] of Object.entries(choices)) {
@@ -27,5 +27,7 @@ export function resolveConflicts(draft, choices) {
       }
     }
   }
-  return { ...draft, fields };
+  const photos =
+    photosChoice === 'saved' ? savedValues.photos.map((key) => ({ key })) : draft.photos;
+  return { ...draft, fields, photos };
 }

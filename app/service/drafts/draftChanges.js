@@ -24,7 +24,7 @@ function listChangedFields(original, values) {
     .flat();
 }
 
-function pickFields(values, names) {
+export function pickFields(values, names) {
   return Object.fromEntries(names.map((name) => [name, values[name]]));
 }
 

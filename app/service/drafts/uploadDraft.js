@@ -9,6 +9,7 @@ import {
 import { summarizeSet } from './draft.js';
 import { buildRequestBody, readConflicts } from './draftChanges.js';
 import { isRefusal } from './refusals.js';
+import { createRemovalReview } from './upgradeDraft.js';
 import { clearUnknownKeys, uploadMissingPhotos } from './uploadPhotos.js';
 
 const SUBMITTERS = {
@@ -26,14 +27,17 @@ const SUBMITTERS = {
     createSighting(set.id, { ...body, loggedAt: createdAt }, config),
 };
 
-async function sendUnconfirmedRevision(draft, { getRequestConfig }) {
-  const { revision, values } = draft.unconfirmed;
+async function sendRevision(draft, { revision, values }, { getRequestConfig }) {
   const body = { ...buildRequestBody(draft.original, values), clientId: draft.clientId, revision };
   const set = await SUBMITTERS[draft.type](draft, body, getRequestConfig());
   if (!set?.id) {
     throw new Error(`The reply to a draft is not a set (type=${draft.type})`);
   }
   return set;
+}
+
+function pickPrivacyRestrictions({ kind, isPrivate, location }) {
+  return isPrivate ? { kind, isPrivate } : location?.precision && { location };
 }
 
 /**
@@ -47,7 +51,9 @@ async function confirmEarlierRevision(clientId, context) {
   if (!unconfirmed || unconfirmed.revision === revision || type === 'sighting') {
     return;
   }
-  const set = await sendUnconfirmedRevision(draft, context).catch((error) => {
+  // The earlier request may never have arrived, and must not publish what has been restricted since.
+  const values = { ...unconfirmed.values, ...pickPrivacyRestrictions(draft.fields) };
+  const set = await sendRevision(draft, { ...unconfirmed, values }, context).catch((error) => {
     if (!isRefusal(error)) {
       throw error;
     }
@@ -67,8 +73,8 @@ async function submitDraft(clientId, context) {
   const values = { ...draft.fields, photos: draft.photos.map((photo) => photo.key) };
   const unconfirmed = { revision: draft.revision, values };
   // Stored before the request, because the server may commit it even if no reply arrives.
-  const submittedDraft = await store.writeDraft({ ...draft, unconfirmed, wasSubmitted: true });
-  return sendUnconfirmedRevision(submittedDraft, context);
+  await store.writeDraft({ ...draft, unconfirmed, wasSubmitted: true });
+  return sendRevision(draft, unconfirmed, context);
 }
 
 async function submitWithValidKeys(clientId, context) {
@@ -130,6 +136,10 @@ export async function uploadDraft(clientId, context) {
       const refusedDraft = { ...draft, refusal: createRefusal(draft, error), unconfirmed: null };
       return { status: 'refused', draft: await store.writeDraft(refusedDraft) };
     }
+  }
+  const review = result.set && createRemovalReview(store.getDraft(clientId), result.set);
+  if (review) {
+    return { status: 'refused', draft: await store.writeDraft(review) };
   }
   await store.removeDraft(clientId);
   return result;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@scanline-scout/common/durations.js';
 import { describeConflicts } from '../../../app/components/finds/conflictText.js';
 import { resolveConflicts } from '../../../app/service/drafts/conflicts.js';
 import {
@@ -203,4 +204,62 @@ test("correcting a new find whose reply was lost keeps another phone's changes",
   const { ownFind } = (await phone.attemptUpload(draft)).set;
 
   assert.deepEqual([ownFind.title, ownFind.notes, ownFind.photos], ['Second', 'Powers on', photos]);
+});
+
+test('an expired key removes no saved photo when another phone has removed an earlier one', async () => {
+  const { phone, server, user } = fixture;
+  const draft = await phone.saveDraft({ photoWidths: [60, 70] });
+  const { set: oldSet } = await phone.attemptUpload(draft);
+  const edit = await phone.saveDraft({ type: 'edit', set: oldSet, photoWidths: [80] });
+  phone.proxy.cutRequest(1, 'before-request');
+  await phone.attemptUpload(edit);
+  await user.patch(`/sets/${oldSet.id}`, { photos: oldSet.photos.slice(1) });
+  await server.advanceClock(2 * DAY_MS);
+
+  await phone.attemptUpload(edit);
+
+  const { photos } = await readSet(user, oldSet.id);
+  assert.deepEqual(await readPhotoWidths(user, photos), [70, 80]);
+});
+
+/** Saves a find whose request is lost, saves it again with `fields`, and sends only one request. */
+async function repeatLostFind({ firstFields, fields }) {
+  const { phone, user } = fixture;
+  const draft = await phone.saveDraft({ fields: firstFields });
+  phone.proxy.cutRequest(0, 'before-request');
+  await phone.attemptUpload(draft);
+  await phone.editDraft(draft, fields);
+  phone.proxy.cutRequest(1, 'before-request');
+  await phone.attemptUpload(draft);
+  const [{ id }] = (await user.get('/finds')).body.items;
+  return readSet(user, id);
+}
+
+test('a find that was made private after a lost request is never public', async () => {
+  const set = await repeatLostFind({
+    firstFields: { kind: 'spotted' },
+    fields: { kind: 'bought', isPrivate: true },
+  });
+
+  assert.equal(set.visibility, 'private');
+});
+
+test('a position that was reduced to its town after a lost request is never a pin', async () => {
+  const position = { lat: 41.92, lng: -87.65 };
+  const location = { ...position, precision: 'town' };
+
+  const set = await repeatLostFind({ firstFields: { location: position }, fields: { location } });
+
+  assert.deepEqual(set.ownFind.location, location);
+});
+
+test('a find that is made private after a lost reply becomes private', async () => {
+  const { phone } = fixture;
+  const values = { title: 'Zenith', postalCode: '60614' };
+  const draft = await submitAndLoseReply(phone.createDraft({ type: 'find' }), values);
+
+  await phone.submitForm(draft, { kind: 'bought', isPrivate: true, pricePaid: '40' });
+  const { set } = await phone.attemptUpload(draft);
+
+  assert.deepEqual([set.visibility, set.collectionItem.pricePaidCents], ['private', 4000]);
 });

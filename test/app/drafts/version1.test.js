@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { describeConflicts } from '../../../app/components/finds/conflictText.js';
+import { resolveConflicts } from '../../../app/service/drafts/conflicts.js';
 import {
   CHICAGO_POSTAL_CODE,
   logFind,
   readPhotoWidths,
+  readSet,
   uploadPhotos,
 } from '../../support/finds.js';
 import { createPhoto } from '../../support/photos.js';
@@ -109,8 +112,66 @@ test('an edit uploads, and removes no photo or link that it never saw', async ()
   const [{ id: modelId }] = (await user.get('/models')).body.items;
   await user.put(`/sets/${setId}/model`, { modelId });
 
-  const set = await uploadRecord({ type: 'edit', setId, fields: FIND_FIELDS });
+  await uploadRecord({ type: 'edit', setId, fields: FIND_FIELDS });
 
+  const set = await readSet(user, setId);
   assert.deepEqual([set.title, set.modelId], ['Zenith', modelId]);
   assert.deepEqual(await readPhotoWidths(user, set.photos), [90, 64]);
 });
+
+test("a bought find's position is published as its town", async () => {
+  const location = { lat: 41.92, lng: -87.65 };
+
+  const set = await uploadRecord({ type: 'find', fields: { ...FIND_FIELDS, location } });
+
+  assert.deepEqual(set.ownFind.location, { ...location, precision: 'town' });
+});
+
+test('an edit that lacks nothing needs no review', async () => {
+  const { id: setId } = await logFind(fixture.user, { title: 'TV' });
+
+  await uploadRecord({ type: 'edit', setId, fields: FIND_FIELDS });
+
+  assert.equal(await fixture.phone.hasNoDraftData(), true);
+});
+
+/** Uploads an edit that lacks the saved photo, notes and price, and returns the draft that is left. */
+async function uploadEditWithRemovals() {
+  const { phone, user } = fixture;
+  const { id: setId } = await logFind(user, {
+    ...FIND_FIELDS,
+    photos: await uploadPhotos(user, 1),
+  });
+  const fields = { ...FIND_FIELDS, notes: '', pricePaidCents: null };
+  return (await phone.attemptUpload(await launchWithRecord({ type: 'edit', setId, fields }))).draft;
+}
+
+test('an edit asks about the saved values that it lacks', async () => {
+  const conflicts = describeConflicts(await uploadEditWithRemovals());
+
+  assert.deepEqual(
+    conflicts.map(({ ownText, savedText }) => [ownText, savedText]),
+    [
+      ['1 photo', '2 photos'],
+      ['None', '€40'],
+      ['None', 'Powers on'],
+    ],
+  );
+});
+
+for (const [choice, expected] of [
+  ['own', [[90], null, null]],
+  ['saved', [[90, 64], 4000, 'Powers on']],
+]) {
+  test(`the review of an edit applies the choice "${choice}"`, async () => {
+    const { phone, user } = fixture;
+    const draft = await uploadEditWithRemovals();
+    const choices = { photos: choice, pricePaidCents: choice, notes: choice };
+
+    await phone.queue.saveDraft(resolveConflicts(draft, choices));
+    const { photos, collectionItem, ownFind } = (await phone.attemptUpload(draft)).set;
+
+    const photoWidths = await readPhotoWidths(user, photos);
+    assert.deepEqual([photoWidths, collectionItem.pricePaidCents, ownFind.notes], expected);
+  });
+}
