@@ -22,7 +22,7 @@ function getPlaceLabel({ original }, { isPlaceRequired }) {
   return original ? 'New place (optional)' : 'Place (optional)';
 }
 
-const FindFields = ({ draft, photoPicker, pendingFixRef }) => {
+const FindFields = ({ draft, photoPicker, pendingFixRef, isSaving }) => {
   const { tw } = useTheme();
   const kind = useWatch({ name: 'kind' });
   const { field: privacyField } = useController({ name: 'isPrivate' });
@@ -36,7 +36,7 @@ const FindFields = ({ draft, photoPicker, pendingFixRef }) => {
         <ChoiceField name="sighting" label="Is it still there?" choices={SIGHTING_CHOICES} />
       )}
       {sections.hasPhotosAndNotes && (
-        <PhotosField picker={photoPicker} hasCover={sections.hasTitle} />
+        <PhotosField picker={photoPicker} hasCover={sections.hasTitle} isSaving={isSaving} />
       )}
       {sections.hasTitle && <ModelField />}
       {sections.hasOffer && <OfferFields isNewFind={draft.type === 'find'} />}
@@ -50,7 +50,7 @@ const FindFields = ({ draft, photoPicker, pendingFixRef }) => {
       {sections.hasPlace && (
         <PlaceField
           label={getPlaceLabel(draft, sections)}
-          isNewFind={draft.type === 'find'}
+          draft={draft}
           pendingFixRef={pendingFixRef}
         />
       )}

@@ -42,7 +42,7 @@ const FindForm = ({ draft, onSaved }) => {
       joiResolver(createFindFormSchema(draft, values), VALIDATION_OPTIONS)(values, ...rest),
   });
   const storedForm = useStoredForm(form, draft);
-  const photoPicker = usePhotoPicker(form, draft.clientId, storedForm.runWithCamera);
+  const photoPicker = usePhotoPicker(form, draft.clientId, storedForm);
   const pendingFixRef = useRef(null);
   const [isSaving, setIsSaving] = useState(false);
   const { formTitle, submitLabel } = describeDraft(draft);
@@ -91,7 +91,12 @@ const FindForm = ({ draft, onSaved }) => {
         <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />
       )}
       <FormProvider {...form}>
-        <FindFields draft={draft} photoPicker={photoPicker} pendingFixRef={pendingFixRef} />
+        <FindFields
+          draft={draft}
+          photoPicker={photoPicker}
+          pendingFixRef={pendingFixRef}
+          isSaving={isSaving}
+        />
       </FormProvider>
     </FormScreen>
   );

@@ -13,7 +13,7 @@ import PhotoUploadBox from './PhotoUploadBox.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
 /** `picker` comes from `usePhotoPicker`. With `hasCover`, the first photo is the set's cover. */
-const PhotosField = ({ picker, hasCover }) => {
+const PhotosField = ({ picker, hasCover, isSaving }) => {
   const { tw } = useTheme();
   const { field } = useController({ name: 'photos' });
   const photos = field.value;
@@ -56,7 +56,7 @@ const PhotosField = ({ picker, hasCover }) => {
       {photos.length < MAX_PHOTO_COUNT && (
         <PhotoUploadBox
           isCompact={photos.length + picker.importingCount > 0}
-          isDisabled={picker.importingCount > 0}
+          isDisabled={isSaving || picker.importingCount > 0}
           onTakePhoto={picker.takePhoto}
           onChoosePhotos={picker.choosePhotos}
         />

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useDevice } from '../../context/DeviceContext.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import { useHasPostalCodes } from '../../service/places.js';
+import { getServerNow } from '../../service/serverClock.js';
 import DeviceNotice from '../ui/DeviceNotice.js';
 import FieldFrame from '../ui/FieldFrame.js';
 import ChoiceField from './ChoiceField.js';
@@ -11,6 +13,9 @@ import PostalCodePlace from './PostalCodePlace.js';
 import TownPlace from './TownPlace.js';
 import { buildLocation } from './placeValues.js';
 
+// An older form is often continued at home, which is not where the set is.
+const MAX_AUTOFILL_AGE_MS = 5 * MINUTE_MS;
+
 const PLACE_MODE_CHOICES = new Map([
   ['gps', { label: 'My location' }],
   ['postalCode', { label: 'Postal code' }],
@@ -18,7 +23,7 @@ const PLACE_MODE_CHOICES = new Map([
 ]);
 
 /** `pendingFixRef` receives the promise of a GPS fix that is under way, which saving waits for. */
-const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
+const PlaceField = ({ label, draft, pendingFixRef }) => {
   const { location } = useDevice();
   const form = useFormContext();
   const { field } = useController({ name: 'placeMode' });
@@ -30,13 +35,15 @@ const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
   const isAwaitingPosition = () =>
     form.getValues('placeMode') === 'gps' && !form.getValues('position');
 
-  // A failure keeps the earlier position or, without one, returns to the typed place.
+  const returnToTypedPlace = () => {
+    if (isAwaitingPosition()) {
+      form.setValue('placeMode', field.value === 'town' ? 'town' : 'postalCode');
+    }
+  };
+
+  // A failure keeps the earlier position, if there is one.
   const requestPosition = () => {
-    pendingFixRef.current = locateDevice().then(() => {
-      if (isAwaitingPosition()) {
-        form.setValue('placeMode', field.value === 'town' ? 'town' : 'postalCode');
-      }
-    });
+    pendingFixRef.current = locateDevice().then(returnToTypedPlace);
   };
 
   const handleModeChange = (placeMode) => {
@@ -48,7 +55,11 @@ const PlaceField = ({ label, isNewFind, pendingFixRef }) => {
   };
 
   const fillEmptyPlace = useEffectEvent(async () => {
-    const canLocate = isNewFind && (await location.hasPermission());
+    if (getServerNow() - Date.parse(draft.createdAt) > MAX_AUTOFILL_AGE_MS) {
+      returnToTypedPlace();
+      return;
+    }
+    const canLocate = draft.type === 'find' && (await location.hasPermission());
     if (canLocate && !buildLocation(form.getValues()) && form.getValues('venue') !== 'online') {
       form.setValue('placeMode', 'gps');
     }

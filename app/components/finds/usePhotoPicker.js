@@ -34,7 +34,7 @@ function describeFailures(failureMessages, pickedCount) {
 }
 
 /** Adds photos from the camera or the library to the `photos` value of `form`. */
-export function usePhotoPicker(form, clientId, runWithCamera) {
+export function usePhotoPicker(form, clientId, { runWithPicker, runWithCamera }) {
   const device = useDevice();
   const queue = useDraftQueue();
   const [importingCount, setImportingCount] = useState(0);
@@ -74,12 +74,14 @@ export function usePhotoPicker(form, clientId, runWithCamera) {
     }
   };
 
+  const openCamera = () => pickPhotos(() => device.photos.takeWithCamera(), CAMERA_NOTICES);
+  const openLibrary = () =>
+    pickPhotos((options) => device.photos.pickFromLibrary(options), LIBRARY_NOTICES);
+
   return {
     importingCount,
     notice,
-    takePhoto: () =>
-      runWithCamera(() => pickPhotos(() => device.photos.takeWithCamera(), CAMERA_NOTICES)),
-    choosePhotos: () =>
-      pickPhotos((options) => device.photos.pickFromLibrary(options), LIBRARY_NOTICES),
+    takePhoto: () => runWithPicker(() => runWithCamera(openCamera)),
+    choosePhotos: () => runWithPicker(openLibrary),
   };
 }

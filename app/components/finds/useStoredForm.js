@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useDraftQueue } from './DraftQueueContext.js';
 
@@ -10,7 +10,9 @@ export function useStoredForm(form, draft) {
   const queue = useDraftQueue();
   const { clientId } = draft;
   const { subscribe } = form;
-  const hasInput = form.formState.isDirty || Boolean(draft.form);
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  // Discarding deletes the draft's files, including one that is being imported.
+  const hasInput = form.formState.isDirty || isAddingPhotos || Boolean(draft.form);
   const isClosed = useRef(false);
   const isCameraOpen = useRef(false);
 
@@ -50,7 +52,14 @@ export function useStoredForm(form, draft) {
     isClosed.current = true;
   });
 
+  const runWithPicker = (addPhotos) => {
+    setIsAddingPhotos(true);
+    return addPhotos().finally(() => setIsAddingPhotos(false));
+  };
+
   return {
+    runWithPicker,
+
     /** Android often kills an app behind the camera. The next launch then looks for the photo. */
     async runWithCamera(takePhoto) {
       isCameraOpen.current = true;

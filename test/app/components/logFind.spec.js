@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { convertDraftToValues } from '../../../app/components/finds/findFormValues.js';
+import { createDraft } from '../../../app/service/drafts/draft.js';
 import { HttpError, createPage } from '../support/fakeApi.js';
 import { createSignedInDevice } from '../support/fakeDevice.js';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp.js';
@@ -114,6 +116,45 @@ test('a failed update of the position keeps the earlier one', async () => {
   await screen.findByText(/^Saved as a draft/);
 
   expect(JSON.parse(postFind.mock.calls[0][0].data).location).toEqual(POSITION);
+});
+
+test('no photo can be added while saving waits for a GPS fix', async () => {
+  await openForm({ location: createSlowLocation() });
+
+  await pressButton('Save find');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+test("an old unfinished form is not filled with the phone's current position", async () => {
+  const location = {
+    hasPermission: async () => true,
+    getCurrentPosition: async () => ({ status: 'located', ...POSITION }),
+  };
+  const device = createSignedInDevice(USER, { location });
+  const draft = createDraft({ type: 'find', userId: USER.id });
+  const form = { values: { ...convertDraftToValues(draft, 'US'), placeMode: 'gps' } };
+  const record = { ...draft, form, createdAt: '2020-01-01T00:00:00.000Z' };
+  await device.storage.setItem(`draft:${draft.clientId}`, JSON.stringify(record));
+  await renderApp({ device });
+
+  fireEvent.press(await screen.findByText('Continue'));
+  await screen.findByText('Save find');
+  await advanceTime(100);
+
+  expect(screen.getByRole('radio', { name: 'Postal code' })).toBeChecked();
+});
+
+test('leaving while the first photo is being added asks first', async () => {
+  const { device } = await openForm();
+  fireEvent.changeText(screen.getByLabelText('Model or description'), '');
+  device.photos.takeWithCamera.mockResolvedValue({ status: 'picked', uris: ['file:///a.jpg'] });
+  device.files.readBytes = () => new Promise(() => {});
+  await pressButton('Take photo');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('Curb starts as Free', async () => {
