@@ -6,35 +6,45 @@ import { foldUmlautSpellings } from '../places/placeNames.js';
 // no underscore, so a token with one cannot be matched by accident.
 
 /** Raise this when tokens or queries change: stored sets and saved searches are then rebuilt. */
-export const SEARCH_TEXT_VERSION = 2;
+export const SEARCH_TEXT_VERSION = 3;
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
+// A "3 in 1" is a set with a VCR and a DVD player.
 const SIZE_PATTERN =
-  /(?<![\p{L}\p{N}.])(\d{1,2}(?:[.,]\d{1,2})?)[ -]?(?:["“”]|['’′]{2}|(?:inch(?:es)?|in|zoll)(?![\p{L}\p{N}]))/gu;
+  /(?<![\p{L}\p{N}.])(?![2-4][ -]?in[ -]1\b)(\d{1,2}(?:[.,]\d{1,2})?)[ -]?(?:["“”]|['’′]{2}|(?:inch(?:es)?|in|zoll)(?![\p{L}\p{N}]))/gu;
 // A phone's keyboard can turn a hyphen into a dash.
 const EXCLUSION_PATTERN = /(?<=^|\s)[-–—−](?:["“„]([^"“”]+)["“”]|(\p{L}\S*))/gu;
+// The closing quote of "pvm 20" is no inch mark.
+const QUOTED_PHRASE_PATTERN = /(?<=^|\s)["“„](\p{L}[^"“”]*)["“”]/gu;
 
 const MAX_TOKEN_LENGTH = 24;
 const MAX_QUERY_WORD_COUNT = 12;
 // "PVM 20 M2 U" is the longest way in which sellers split a model number.
 const MAX_JOINED_WORD_COUNT = 4;
 const MAX_MODEL_AFFIX_LENGTH = 4;
+// Shorter words are excluded only as whole words, so that "-stand" keeps "standard".
+const MIN_EXCLUDED_PREFIX_LENGTH = 6;
 // Sellers state the size of the tube or that of the picture.
 const MAX_STATED_SIZE_DIFFERENCE_IN = 2;
 
 const STOP_WORDS = new Set(['and', 'und', 'with', 'mit', 'the']);
 // German joins these to the end of another word, as in "Röhrenfernseher".
 const COMPOUND_HEAD_PATTERN = /(?<=\p{L}{2})(?:fernseh|monitor|bildschirm|rohre)\p{L}*/u;
+const BANG_OLUFSEN_PATTERN = /\bb ?(?:&|and ) ?o\b/i;
 const PHRASE_REPLACEMENTS = [
   [/\bs[ -]video\b/g, 'svideo'],
-  [/\bb ?(?:&|and ) ?o\b/g, 'bang olufsen'],
+  [BANG_OLUFSEN_PATTERN, 'bang olufsen'],
+  // These stems also find "Fernsehgerät" and "Monitor".
+  [/(?<=fernseh)er\b|(?<=monitor)e\b/g, ''],
 ];
+// A series is all the letters of "pvm20m4u", and the first three of "bvmd24".
+const SERIES_PATTERNS = [/^(\p{L}{2,})(\d.+)$/u, /^(\p{L}{3})(\p{L}{1,2}\d.+)$/u];
 
 // These match as whole words. As prefixes, "tv" would find "600 TVL", and "Loewe" "lowest".
 const TELEVISION_TOKEN = '_tv';
 const EXACT_TOKENS_BY_WORD = new Map([
   ...['tv', 'tvs', 'television', 'televisions', 'telly'].map((word) => [word, TELEVISION_TOKEN]),
-  ['lowe', '_loewe'],
+  ['lowe', '_lowe'],
 ]);
 
 const SCAN_TYPE_TOKENS = {
@@ -78,8 +88,20 @@ function joinFollowingWords(words, startIndex) {
   return parts.join('');
 }
 
+/** Short words keep their "s", so that "NES" does not find "NEC". */
+export function removePluralEnding(word) {
+  return word.replace(/(?<=^\p{L}{2,}[^\ds])(?:(?<=x|ch|sh)es|(?<=.{5})ies|s)$/u, '');
+}
+
+/** Returns the token that stands for `letters` as a whole word, or null for a long word. */
+function getWholeWordToken(letters) {
+  const singular = removePluralEnding(letters);
+  const isShort = singular !== '' && singular.length < MIN_EXCLUDED_PREFIX_LENGTH;
+  return EXACT_TOKENS_BY_WORD.get(letters) ?? (isShort ? `_${singular}` : null);
+}
+
 function tokenizeText(text) {
-  const words = splitWords(text);
+  const words = splitWords(text.replace(BANG_OLUFSEN_PATTERN, 'Bang Olufsen'));
   return words.flatMap((word, index) => {
     // A query for the word alone still matches, as a prefix of the joined token.
     const token = joinFollowingWords(words, index);
@@ -87,7 +109,7 @@ function tokenizeText(text) {
     return [
       token,
       digitIndex > 0 && token.slice(digitIndex),
-      EXACT_TOKENS_BY_WORD.get(word),
+      getWholeWordToken(word.replace(/\d.*/, '')),
       COMPOUND_HEAD_PATTERN.exec(word)?.[0],
     ];
   });
@@ -118,47 +140,62 @@ function buildPrefixTerm(word) {
   return `${truncateToken(word)}:*`;
 }
 
-/** Short words keep their "s", so that "NES" does not find "NEC". */
-export function removePluralEnding(word) {
-  return word.replace(/(?<=^\p{L}{2,}[^\ds])(?:(?<=x|ch|sh)es|s)$/u, '');
-}
-
 /** A query word matches alone, or as the continuation of the words before it ("20 m2"). */
 function buildWordTerm(words, index) {
   const word = words[index];
   const previousWords = words.slice(Math.max(0, index + 1 - MAX_JOINED_WORD_COUNT), index);
-  // A title can have the two parts of "pvm20m4u" in either order.
-  const [, series, number] = /^(\p{L}{2,})(\d.+)$/u.exec(word) ?? [];
+  const seriesMatches = SERIES_PATTERNS.map((pattern) => pattern.exec(word)).filter(Boolean);
   const alternatives = [
     EXACT_TOKENS_BY_WORD.get(word) ?? buildPrefixTerm(removePluralEnding(word)),
     ...previousWords.map((_word, startIndex) =>
       buildPrefixTerm(previousWords.slice(startIndex).join('') + removePluralEnding(word)),
     ),
-    series && `${buildPrefixTerm(series)} & ${buildPrefixTerm(number)}`,
+    // A title can have the series and the number in either order.
+    ...seriesMatches.map((match) => match.slice(1).map(buildPrefixTerm).join(' & ')),
   ];
   return `(${alternatives.filter(Boolean).join(' | ')})`;
 }
 
-function buildTerms(foldedText) {
+function parseQueryText(foldedText) {
   const text = PHRASE_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldedText.replace(SIZE_PATTERN, ' '),
   );
-  const words = splitWords(text)
-    .filter((word) => !STOP_WORDS.has(word))
-    .slice(0, MAX_QUERY_WORD_COUNT);
-  return [
-    ...findStatedSizes(foldedText).map(formatSizeToken),
-    ...words.map((_word, index) => buildWordTerm(words, index)),
-  ];
+  return {
+    sizeTokens: findStatedSizes(foldedText).map(formatSizeToken),
+    words: splitWords(text).slice(0, MAX_QUERY_WORD_COUNT),
+  };
+}
+
+function buildRequiredTerms(foldedText) {
+  const { sizeTokens, words } = parseQueryText(foldedText);
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  return [...sizeTokens, ...keywords.map((_word, index) => buildWordTerm(keywords, index))];
+}
+
+function buildExcludedWordTerm(word) {
+  return (!hasDigit(word) && getWholeWordToken(word)) || buildWordTerm([word], 0);
+}
+
+/** The words of an excluded phrase must be adjacent: -"not working" keeps "working, not boxed". */
+function buildExcludedTerms(foldedText) {
+  const { sizeTokens, words } = parseQueryText(foldedText);
+  const wordTerms =
+    words.length === 1
+      ? words.map(buildExcludedWordTerm)
+      : words
+          .slice(1)
+          .map((word, index) => buildPrefixTerm(words[index] + removePluralEnding(word)));
+  return [...sizeTokens, ...wordTerms];
 }
 
 /** Returns `query` as text to cast to tsquery, or null when it has nothing to search for. */
 export function buildSearchQuery(query) {
   const text = foldText(query);
   const exclusions = [...text.matchAll(EXCLUSION_PATTERN)]
-    .map(([, phrase, word]) => buildTerms(phrase ?? word).join(' & '))
+    .map(([, phrase, word]) => buildExcludedTerms(phrase ?? word).join(' & '))
     .filter(Boolean)
     .map((term) => `!(${term})`);
-  return [...buildTerms(text.replace(EXCLUSION_PATTERN, ' ')), ...exclusions].join(' & ') || null;
+  const requiredText = text.replace(EXCLUSION_PATTERN, ' ').replace(QUOTED_PHRASE_PATTERN, '$1');
+  return [...buildRequiredTerms(requiredText), ...exclusions].join(' & ') || null;
 }

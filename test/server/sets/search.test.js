@@ -18,6 +18,10 @@ const TITLES = {
   unaccented: 'Saba Rohrenfernseher',
   ampersand: 'Bang & Olufsen MX 4000 CRT TV',
   joinedName: 'NEC MultiSync CRT computer monitor',
+  abbreviated: 'B&O MX 7000 CRT TV, standard definition, not working',
+  combo: 'Magnavox 3 in 1 CRT TV 19", working, accessory not included',
+  letterPrefixed: 'Ikegami R17 HTM CRT monitor',
+  compound: 'Metz Farbfernsehgerät CRT TV',
 };
 const PVM_20M2U = ['hyphenated', 'spaced', 'joined'];
 const TOSHIBAS = ['toshibaTv', 'toshibaTelevision', 'toshibaModel'];
@@ -58,9 +62,17 @@ for (const [queries, expectedIds] of [
   ],
   [['pvm - broken'], ['spaced']],
   [['toshiba -"lowest price"'], ['toshibaTv', 'toshibaTelevision']],
-  [['fernseher', 'röhrenfernseher', 'Roehrenfernseher', 'ROHREN'], GERMAN_TITLES],
+  [['fernseher'], [...GERMAN_TITLES, 'compound']],
+  [['röhrenfernseher', 'Roehrenfernseher', 'ROHREN'], GERMAN_TITLES],
   [['loewe', 'löwe'], ['transliterated']],
-  [['bang and olufsen', 'bang & olufsen', 'B&O'], ['ampersand']],
+  [
+    ['bang and olufsen', 'bang & olufsen', 'B&O', 'olufsen -stand'],
+    ['ampersand', 'abbreviated'],
+  ],
+  [['zenith -stand', 'zenith -stands', '20m2u -pvm'], []],
+  [['working -"not working"', '3 in 1', '3-in-1', 'accessories'], ['combo']],
+  [['"mx 40"'], ['ampersand']],
+  [['htmr17', 'ikegami monitore'], ['letterPrefixed']],
   [['multi sync'], ['joinedName']],
   [['nes'], []],
 ]) {
