@@ -22,7 +22,7 @@ const SearchSuggestions = ({ ref, text, onSelect, onRemove }) => {
         style={tw`min-h-11 flex-1 flex-row items-center gap-2 pl-5 pr-3`}
       >
         <Icon name={icon} size={18} color="secondary" />
-        <Text numberOfLines={1} style={tw`flex-1`}>
+        <Text numberOfLines={2} style={tw`flex-1 py-1`}>
           {label}
         </Text>
         <Text
