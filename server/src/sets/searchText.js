@@ -100,19 +100,22 @@ function getWholeWordToken(letters) {
   return EXACT_TOKENS_BY_WORD.get(letters) ?? (isShort ? `_${singular}` : null);
 }
 
+/** Returns the tokens of `text`, separated by spaces. `flatMap` would be slower. */
 function tokenizeText(text) {
   const words = splitWords(text.replace(BANG_OLUFSEN_PATTERN, 'Bang Olufsen'));
-  return words.flatMap((word, index) => {
+  const tokens = [];
+  for (const [index, word] of words.entries()) {
     // A query for the word alone still matches, as a prefix of the joined token.
     const token = joinFollowingWords(words, index);
     const digitIndex = word.search(/\d/);
-    return [
+    tokens.push(
       token,
       digitIndex > 0 && token.slice(digitIndex),
       getWholeWordToken(word.replace(/\d.*/, '')),
       COMPOUND_HEAD_PATTERN.exec(word)?.[0],
-    ];
-  });
+    );
+  }
+  return tokens.filter(Boolean).map(truncateToken).join(' ');
 }
 
 function listSizeTokens(title, screenSizeIn) {
@@ -128,12 +131,12 @@ export function buildSearchTokens(set) {
   const modelName = `${brand ?? ''} ${modelNumber ?? ''}`;
   const texts = [title, otherTitles, modelName, tubeType, inputs].flat().filter(Boolean);
   const tokens = [
-    ...texts.flatMap(tokenizeText),
+    ...texts.map(tokenizeText),
     ...listSizeTokens(title, set.screenSizeIn),
     ...(SCAN_TYPE_TOKENS[set.scanType] ?? []),
     set.type === 'tv' && TELEVISION_TOKEN,
   ];
-  return tokens.filter(Boolean).map(truncateToken).join(' ');
+  return tokens.filter(Boolean).join(' ');
 }
 
 function buildPrefixTerm(word) {
