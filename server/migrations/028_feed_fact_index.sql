@@ -1,6 +1,6 @@
 -- Facts that never occur together would otherwise take a scan of a whole covering index.
 CREATE INDEX sets_in_feed_by_facts ON sets (screen_size_in, scan_type)
-  INCLUDE (id, listed_at, ends_at, input_keys)
+  INCLUDE (id, listed_at, ends_at, logged_by, input_keys)
   WHERE in_feed;
 
 -- Nearly every set in the Feed is available. The planner would count the conditions as independent.

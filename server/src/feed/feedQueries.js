@@ -10,6 +10,11 @@ import { buildCellCondition } from './mapCells.js';
 import { NEWEST_FIRST, createOrder } from './sortOrders.js';
 import { suggestQuery } from './spelling.js';
 
+// A word is common while one of this many sets matches, after a start that may have no match.
+const MAX_SETS_PER_COMMON_MATCH = 6;
+const MIN_SAMPLED_SET_COUNT = 100;
+const MAX_RANGE_GROWTH = 3;
+
 const ROW_COLUMNS = sql`sets.id, sets.listed_at AS "listedAt"`;
 
 /** Selects the sets that the Feed and the Map show to `viewerId`, who is null for a guest. */
@@ -56,20 +61,30 @@ function findSortedRows(database, { condition, sortValue = sql`NULL`, offset = 0
   );
 }
 
+/** Widens the order's range until it fills a page. Each step aims at an area with two pages. */
+async function findRowsWithValue(database, condition, order, scale = 1) {
+  const range = order.buildRange(scale);
+  const rows = await findSortedRows(database, {
+    condition: sql`${range ?? sql`TRUE`} AND ${condition} AND ${order.remainsWithValue}`,
+    sortValue: order.value,
+  });
+  if (!range || rows.length === PAGE_QUERY_LIMIT) {
+    return rows;
+  }
+  const growth = Math.min(MAX_RANGE_GROWTH, Math.sqrt((2 * PAGE_QUERY_LIMIT) / rows.length));
+  return findRowsWithValue(database, condition, order, scale * growth);
+}
+
 /** Reads the sets with a sort value and those without one apart, so that each can use an index. */
 async function findRowsByIndex(database, condition, order) {
   if (!order.value) {
     return findSortedRows(database, { condition: sql`${condition} AND ${order.isAfterCursor}` });
   }
-  let rowsWithValue = [];
-  for (const range of order.ranges) {
-    rowsWithValue = await findSortedRows(database, {
-      condition: sql`${range} AND ${condition} AND ${order.remainsWithValue}`,
-      sortValue: order.value,
-    });
-    if (rowsWithValue.length === PAGE_QUERY_LIMIT) {
-      return rowsWithValue;
-    }
+  const rowsWithValue = order.isPastValues
+    ? []
+    : await findRowsWithValue(database, condition, order);
+  if (rowsWithValue.length === PAGE_QUERY_LIMIT) {
+    return rowsWithValue;
   }
   const rowsWithoutValue = await findSortedRows(database, {
     condition: sql`${condition} AND ${order.remainsWithoutValue}`,
@@ -78,10 +93,40 @@ async function findRowsByIndex(database, condition, order) {
 }
 
 /**
+ * True when the newest sets soon give `MAX_RESULT_COUNT` matches. The scan stops once matches are
+ * rare. It spares a common word the token index, which lists all of its sets before the first.
+ */
+async function hasCommonMatches(database, condition) {
+  const row = await queryFirstRow(
+    database,
+    sql`
+      SELECT "matchCount" FROM (
+        SELECT row_number() OVER scanned AS set_count,
+          (count(*) FILTER (WHERE is_match) OVER scanned)::integer AS "matchCount"
+        FROM (
+          SELECT ${condition} AS is_match FROM sets WHERE sets.in_feed
+          ORDER BY ${NEWEST_FIRST} LIMIT ${MAX_RESULT_COUNT * MAX_SETS_PER_COMMON_MATCH}
+        ) AS newest
+        WINDOW scanned AS (ROWS UNBOUNDED PRECEDING)
+      ) AS counts
+      WHERE "matchCount" = ${MAX_RESULT_COUNT}
+        OR set_count > ${MIN_SAMPLED_SET_COUNT} + "matchCount" * ${MAX_SETS_PER_COMMON_MATCH}
+      LIMIT 1`,
+  );
+  return row?.matchCount === MAX_RESULT_COUNT;
+}
+
+/**
  * The count decides how a page is found. Few matches are sorted as they are counted. With many, a
  * scan in the Feed's order soon fills the page.
  */
-async function findPageRows(database, condition, order) {
+async function findPageRows(database, condition, order, { query }) {
+  if (query && (await hasCommonMatches(database, condition))) {
+    return {
+      matchCount: MAX_RESULT_COUNT,
+      rows: await findRowsByIndex(database, condition, order),
+    };
+  }
   const { matchCount, rows } = await countAndSortMatches(database, condition, order);
   const isComplete = matchCount < MAX_RESULT_COUNT;
   return {
@@ -134,12 +179,12 @@ export async function readFeedPage(database, { page = 1, cell, ...search }) {
   }
 
   if (cursor) {
-    const { rows } = await findPageRows(database, condition, order);
+    const { rows } = await findPageRows(database, condition, order, filters);
     return readPage(database, rows, order, search);
   }
 
   const [{ matchCount, rows }, unknownCount] = await Promise.all([
-    findPageRows(database, condition, order),
+    findPageRows(database, condition, order, filters),
     countUnknownSets(database, search, cellCondition),
   ]);
   return {

@@ -10,21 +10,22 @@ import { buildCircleCondition, buildDotProduct, getCircle, getUnitVector } from 
 // "<listedAt>_<id>[_<availableAt>[_<sortValue>]]", with times in epoch milliseconds.
 const CURSOR_PATTERN =
   /^(-?\d{1,13})_([1-9]\d{0,17})(?:_(\d{1,13})(?:_(-?\d{1,15}(?:\.\d{1,30})?(?:e-\d{1,2})?))?)?$/;
-const NEAREST_SEARCH_STEPS_MI = [25, 80, 200, 500, 1200, 3000];
+const FIRST_NEAREST_RANGE_MI = 25;
 
 export const NEWEST_FIRST = sql`sets.listed_at DESC, sets.id DESC`;
 
 /** No index has the order of distance, so growing circles limit how many sets are sorted. */
-function listNearestRanges(origin, cursor) {
+function buildNearestRange(origin, cursor, scale) {
   const cursorAngle = Math.acos(Math.max(-1, Math.min(1, -(cursor?.sortValue ?? -1))));
-  return NEAREST_SEARCH_STEPS_MI.map((stepMi) => cursorAngle * EARTH_RADIUS_MI + stepMi)
-    .filter((radiusMi) => radiusMi < Math.PI * EARTH_RADIUS_MI)
-    .map((radiusMi) => buildCircleCondition(getCircle(origin, radiusMi)));
+  const radiusMi = cursorAngle * EARTH_RADIUS_MI + FIRST_NEAREST_RANGE_MI * scale;
+  return radiusMi < Math.PI * EARTH_RADIUS_MI
+    ? buildCircleCondition(getCircle(origin, radiusMi))
+    : null;
 }
 
 /**
  * `buildValue` gives the sort value as SQL, and `buildCursorValue` a cursor's number in that type.
- * Each of `listRanges` is a condition that selects a longer start of the order.
+ * `buildRange` selects a start of the order that grows with `scale`, or gives null for all of it.
  */
 const SORT_ORDERS = {
   newest: {},
@@ -32,7 +33,7 @@ const SORT_ORDERS = {
     buildValue: (origin) => sql`(-${buildDotProduct(getUnitVector(origin))})`,
     buildHasValue: () => sql`sets.lat IS NOT NULL`,
     buildCursorValue: (value) => sql`${value}::float8`,
-    listRanges: listNearestRanges,
+    buildRange: buildNearestRange,
   },
   cheapest: {
     buildValue: () => sql`sets.price_usd_cents`,
@@ -66,7 +67,7 @@ export const feedCursorField = Joi.string().custom((text, helpers) => {
  * otherwise be listed a second time, among the last sets.
  */
 export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
-  const { buildValue, buildHasValue, buildCursorValue, listRanges } = SORT_ORDERS[sort];
+  const { buildValue, buildHasValue, buildCursorValue, buildRange } = SORT_ORDERS[sort];
   const isOlderThanCursor = cursor
     ? sql`(sets.listed_at, sets.id) < (${cursor.listedAt}, ${cursor.id})`
     : sql`TRUE`;
@@ -96,7 +97,8 @@ export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
     remainsWithValue,
     remainsWithoutValue,
     isAfterCursor: cursor ? sql`(${remainsWithValue} OR ${remainsWithoutValue})` : sql`TRUE`,
-    ranges: isPastValues ? [] : [...(listRanges?.(origin, cursor) ?? []), sql`TRUE`],
+    isPastValues,
+    buildRange: (scale) => buildRange?.(origin, cursor, scale),
     formatCursor: (row) =>
       `${formatPosition(row)}_${availableAt.getTime()}${row.sortValue === null ? '' : `_${Number(row.sortValue)}`}`,
   };

@@ -234,6 +234,9 @@ test('all pages and both counts of the Feed equal the reference, for any filters
 for (const sort of Object.keys(SORTS)) {
   test(`all pages of every set equal the reference, ${sort} first`, () =>
     assertFeedEqualsReference({ ...BERLIN, radiusMi: 'any', sort }));
+
+  test(`all pages of a common word equal the reference, ${sort} first`, () =>
+    assertFeedEqualsReference({ ...BERLIN, radiusMi: 'any', query: 'crt', sort }));
 }
 
 test('nearest first works from a place that is far from every set', () =>
