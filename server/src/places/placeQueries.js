@@ -1,5 +1,6 @@
 import { calculateDistanceMi } from '@scanline-scout/common/distance.js';
 import sql from 'sql-template-tag';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 
 const MAX_NEAREST_DISTANCE_MI = 100;
@@ -43,9 +44,9 @@ export function findTownsByKeys(database, townKeys) {
 export function findPostalCode(database, { country, postalKey }) {
   return queryFirstRow(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT ${POSTAL_COLUMNS} FROM postal_codes
-      WHERE country = ${country} AND postal_key = ${postalKey}`,
+      WHERE country = ${country} AND postal_key = ${postalKey}`),
   );
 }
 
