@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { filtersSchema } from '@scanline-scout/common/schemas/filters.js';
 import { setIdsField } from '@scanline-scout/common/schemas/setIds.js';
 import sql from 'sql-template-tag';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { cursorField } from '../http/pagination.js';
 import { readListedSets } from '../sets/setQueries.js';
@@ -22,7 +23,7 @@ const arrivalsQuerySchema = filtersSchema.keys({
 export async function readFeedWatermark(database, now) {
   const { nextId } = await queryFirstRow(
     database,
-    sql`SELECT coalesce(max(id), 0) + 1 AS "nextId" FROM sets`,
+    prepareStatement(sql`SELECT coalesce(max(id), 0) + 1 AS "nextId" FROM sets`),
   );
   return `${now.getTime()}_${nextId}`;
 }
