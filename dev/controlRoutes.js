@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
+import { MESSAGE_PUSH_DELAY_MS } from '../server/src/notifications/recordNotifications.js';
 import { advanceClock, saveMarketplaceAnswer } from './devServices.js';
 import { runAllJobs } from './runAllJobs.js';
 import { SAMPLE_MARKETPLACE_NAMES } from './standInMarketplace.js';
@@ -39,7 +40,9 @@ export function registerControlRoutes(app, { services, outbox, runExclusively })
 
   app.post('/dev/clock', { config, schema: { body: clockSchema } }, (request) =>
     runExclusively(async () => {
-      await advanceClock(services, Math.round(request.body.minutes * MINUTE_MS));
+      const durationMs = Math.round(request.body.minutes * MINUTE_MS);
+      // The minimum makes the push of a message that was just sent due.
+      await advanceClock(services, Math.max(durationMs, MESSAGE_PUSH_DELAY_MS));
       await runAllJobs(services);
       return { now: clock.now() };
     }),
