@@ -13,7 +13,7 @@ const ALL_SETS_KEY = sql`hashtext('all-sets')`;
 
 /** While `transaction` lasts, no other transaction writes any set or record. */
 export async function lockAllSets(transaction) {
-  await transaction.query(sql`SELECT pg_advisory_xact_lock(${ALL_SETS_KEY})`);
+  await transaction.query(sql`SELECT acquire_exclusive_lock(${ALL_SETS_KEY})`);
 }
 
 /** While `transaction` lasts, no set is merged, unmerged or hidden. */
