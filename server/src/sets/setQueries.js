@@ -2,6 +2,7 @@ import { calculateDistanceMi } from '@scanline-scout/common/distance.js';
 import { getCurrentStatus, getEndedAt } from '@scanline-scout/common/lifecycle.js';
 import { MAX_PHOTO_COUNT } from '@scanline-scout/common/limits.js';
 import sql from 'sql-template-tag';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { buildPage } from '../http/pagination.js';
@@ -67,7 +68,7 @@ export async function readSets(
 ) {
   const sets = await queryRows(
     database,
-    sql`
+    prepareStatement(sql`
       SELECT sets.id, sets.version, sets.visibility, sets.source, listings.marketplace,
         listings.external_id AS "externalId", listings.external_url AS "externalUrl", sets.title,
         sets.model_id AS "modelId",
@@ -93,13 +94,14 @@ export async function readSets(
         sets.logged_by AS "loggedBy", sets.last_sighting AS "lastSighting", sets.venue, sets.url,
         sets.url_site_name AS "urlSiteName", sets.lapses_at AS "lapsesAt",
         CASE WHEN sets.status = 'spotted' THEN nullif(sets.available_until, 'infinity') END
-          AS "availableUntil"
+          AS "availableUntil",
+        sets.visibility = 'private' AS "isPrivate", NULL AS "distanceMi"
       FROM sets LEFT JOIN listings ON listings.id = sets.listing_id
-      WHERE sets.id = ANY(${setIds}::bigint[]) AND ${buildReadableCondition(viewerId)}`,
+      WHERE sets.id = ANY(${setIds}::bigint[]) AND ${buildReadableCondition(viewerId)}`),
   );
+  // Every key is already a column, because V8 copies a row much more slowly when a key is added.
   return sets.map((set) => ({
     ...set,
-    isPrivate: set.visibility === 'private',
     status: getCurrentStatus(set, now),
     endedAt: getEndedAt(set, now),
     distanceMi: getDistanceMi(set, origin),
