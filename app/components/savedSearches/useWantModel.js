@@ -50,8 +50,13 @@ export function useWantModel(model) {
     showToast("We'll tell you when one turns up, at any distance.");
     enablePush();
   };
+  const deleteAlert = (searchId) => {
+    // After a lost reply the clientId is still set, and would bring back only the deleted search.
+    clientIdRef.current = null;
+    return deleteSavedSearch(searchId);
+  };
   const saveMutation = useSavedSearchMutation(saveAlert, { onError });
-  const deleteMutation = useSavedSearchMutation(deleteSavedSearch, { onError });
+  const deleteMutation = useSavedSearchMutation(deleteAlert, { onError });
 
   return {
     isWanted,
