@@ -12,6 +12,7 @@ import { SAMPLE_FINDS } from '../../dev/samples/community.js';
 import { STAND_IN_NAMES } from '../../dev/standInMarketplace.js';
 import { buildListing } from '../support/fixedMarketplace.js';
 import { signUpUser } from '../support/httpClient.js';
+import { sendMessage } from '../support/messaging.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { spawnDevProcess, startDevProcess } from './devProcess.js';
@@ -68,6 +69,21 @@ describe('npm run dev on a missing database', () => {
     const mail = await waitUntil(async () => (await dev.api.get('/dev/outbox')).body.mail[0]);
     await waitUntil(() => dev.getOutput().includes(mail.text));
     assert.ok(dev.getOutput().includes(`Mail to ${email}: ${mail.subject}`));
+  });
+
+  test('a push is in the outbox after a clock step of zero minutes', async () => {
+    const [sender, recipient] = [
+      await signUpUser(dev.previewUrl),
+      await signUpUser(dev.previewUrl),
+    ];
+    await recipient.post('/devices', { platform: 'ios', token: 'a1'.repeat(32) });
+    await sendMessage(dev.previewUrl, { sender, recipient, body: 'Which corner?' });
+    await dev.api.post('/dev/clock', { minutes: 0 });
+    const { pushes } = (await dev.api.get('/dev/outbox')).body;
+    assert.deepEqual(
+      pushes.map(({ body }) => body),
+      ['Which corner?'],
+    );
   });
 
   test('the preview proxies the WebSocket', { timeout: 60_000 }, async (context) => {
