@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import { insertPhoto } from '../../../server/src/media/photoQueries.js';
+import { readSetRecords } from '../../../server/src/sets/recordQueries.js';
 import { buildFind } from '../../support/finds.js';
 import { postAction, undoAction } from '../../support/moderation.js';
 
 // `state` is the reference model. Each of its `entries` is `{type, userId, setId, eventId, text,
-// photo}`, and leaves only through an action of its own user. `text` is unique in the test.
+// photo, isPrivate}`, and leaves only through an action of its own user. `text` is unique in the test.
 
 let textCount = 0;
 
 function createUniqueText() {
   textCount += 1;
   return `marker_${textCount}_end`;
+}
+
+export function listTexts({ text, photo, title }) {
+  return [text, photo, title].filter(Boolean);
 }
 
 /** Inserts only the photo's row, because encoding one at each step would be slow. */
@@ -28,13 +33,9 @@ function isAccepted({ status, body }) {
   return status < 300;
 }
 
-async function removeOwnEntries(state, { user, setId, shouldRemove }) {
-  const { rows } = await state.server.database.query(
-    'SELECT id FROM sets WHERE coalesce(merged_into, id) = (SELECT coalesce(merged_into, id) FROM sets WHERE id = $1)',
-    [setId],
-  );
-  const isOnSet = (entry) => entry.userId === user.id && rows.some(({ id }) => id === entry.setId);
-  state.entries = state.entries.filter((entry) => !(isOnSet(entry) && shouldRemove(entry)));
+async function listOwnEntries({ server, entries }, { user, setId }) {
+  const [{ memberIds }] = await readSetRecords(server.database, [setId]);
+  return entries.filter((entry) => entry.userId === user.id && memberIds.includes(entry.setId));
 }
 
 async function runModeration(state, action, report, hiddenState) {
@@ -68,16 +69,10 @@ export const OPERATIONS = {
       buildFind({ kind, title, notes: entry.text, photos: [entry.photo], pricePaidCents: number }),
     );
     state.setIds.push(body.id);
-    state.entries.push({ ...entry, title, setId: body.id, eventId: body.ownFind.eventId });
+    state.entries.push({ ...entry, title, eventId: body.ownFind.eventId });
     if (kind === 'bought') {
       const { eventId } = body.collectionItem;
-      state.entries.push({
-        type: 'purchase',
-        userId: user.id,
-        setId: body.id,
-        eventId,
-        cents: number,
-      });
+      state.entries.push({ type: 'purchase', userId: user.id, eventId, cents: number });
     }
   },
 
@@ -91,13 +86,14 @@ export const OPERATIONS = {
     });
     if (isAccepted(reply)) {
       const event = reply.body.events.find(({ data }) => data.notes === entry.text);
-      state.entries.push({ ...entry, setId: reply.body.id, eventId: event.id });
+      state.entries.push({ ...entry, eventId: event.id });
     }
   },
 
   async buy(state, { user, setId, number }) {
     const entry = await createEntry(state, user, 'purchase');
     const purchase = {
+      clientId: randomUUID(),
       onlyIfAbsent: true,
       pricePaidCents: number,
       notes: entry.text,
@@ -106,11 +102,9 @@ export const OPERATIONS = {
     const reply = await user.put(`/collection/${setId}`, purchase);
     if (isAccepted(reply)) {
       const { eventId } = reply.body.collectionItem;
-      const { rows } = await state.server.database.query(
-        'SELECT set_id FROM purchases WHERE id = $1',
-        [eventId],
-      );
-      state.entries.push({ ...entry, setId: rows[0].set_id, eventId, cents: number });
+      // A dormant purchase is taken up again, with the new values.
+      state.entries = state.entries.filter((other) => other.eventId !== eventId);
+      state.entries.push({ ...entry, eventId, cents: number });
     }
   },
 
@@ -118,10 +112,45 @@ export const OPERATIONS = {
     isAccepted(await author.post(`/collection/${entry.setId}/sale`));
   },
 
-  async switchPrivacy(_state, { author, entry, number }) {
-    isAccepted(
-      await author.put(`/collection/${entry.setId}`, { isPrivate: number % 2 === 0, expected: {} }),
+  async switchPrivacy(state, { author, entry, number }) {
+    const { body: set } = await author.get(`/sets/${entry.setId}`);
+    const isPrivate = !set.collectionItem?.isPrivate;
+    const isFindEdit = number % 2 === 0 && set.ownFind?.isPrivate === !isPrivate;
+    const reply = isFindEdit
+      ? await author.patch(`/sets/${set.id}`, { isPrivate })
+      : await author.put(`/collection/${set.id}`, { isPrivate, expected: {} });
+    if (isAccepted(reply)) {
+      for (const ownEntry of await listOwnEntries(state, { user: author, setId: set.id })) {
+        ownEntry.isPrivate = isPrivate && ownEntry.type !== 'sighting';
+      }
+    }
+  },
+
+  async switchKind(state, { author, entry }) {
+    const { body: set } = await author.get(`/sets/${entry.setId}`);
+    const kind = set.ownFind.kind === 'bought' ? 'spotted' : 'bought';
+    const reply = await author.patch(`/sets/${set.id}`, { kind });
+    if (!isAccepted(reply) || kind === 'spotted') {
+      return;
+    }
+    // The public find has taken up one of its logger's purchases, or made one.
+    const ownEntries = await listOwnEntries(state, { user: author, setId: set.id });
+    for (const purchase of ownEntries.filter(({ type }) => type === 'purchase')) {
+      purchase.isPrivate = false;
+    }
+    const eventId = reply.body.collectionItem?.eventId;
+    if (eventId && !ownEntries.some((other) => other.eventId === eventId)) {
+      state.entries.push({ type: 'purchase', userId: author.id, eventId, cents: null });
+    }
+  },
+
+  async editNotes({ server }, { author, entry }) {
+    const notes = createUniqueText();
+    const isSaved = isAccepted(
+      await author.patch(`/entries/${entry.eventId}`, { notes: `${entry.text} ${notes}` }),
     );
+    const query = 'SELECT FROM sightings WHERE strpos(notes, $1) > 0';
+    assert.equal((await server.database.query(query, [notes])).rowCount === 1, isSaved);
   },
 
   merge: (state, { setId, otherSetId }) =>
@@ -135,16 +164,21 @@ export const OPERATIONS = {
     runModeration(state, 'hide', { targetType: 'set', targetId: setId }, { hiddenSetId: setId }),
 
   async hideEntry(state, { entry }) {
-    const { body: set } = await state.server.guest.get(`/sets/${entry.setId}`);
-    const isLeading = entry.type === 'find' && set.title === entry.title;
-    const hiddenTexts = isLeading ? [entry.text] : [entry.text, entry.photo, entry.title];
+    const [{ listings, finds }] = await readSetRecords(state.server.database, [entry.setId]);
+    const publicFinds = finds.filter(
+      (find) => !find.isPrivate && !find.isDeleted && !find.isContentHidden,
+    );
+    const isOnlyOrigin = entry.type === 'find' && listings.length + publicFinds.length === 1;
+    const hiddenTexts = isOnlyOrigin ? [entry.text] : listTexts(entry);
     await runModeration(
       state,
       'hide',
       { targetType: 'entry', targetId: entry.eventId },
-      { hiddenTexts: hiddenTexts.filter(Boolean) },
+      { hiddenTexts },
     );
   },
+
+  hideFind: (state, choices) => OPERATIONS.hideEntry(state, choices),
 
   async undo({ moderator, actions }, { number }) {
     for (const action of actions.splice(number % actions.length, 1)) {
@@ -162,14 +196,16 @@ export const OPERATIONS = {
     const { rows } = await state.server.database.query(
       'SELECT id FROM purchases WHERE find_id IS NOT NULL',
     );
-    const shouldRemove = ({ type, eventId }) =>
-      type === 'find' || rows.some(({ id }) => id === eventId);
-    await removeOwnEntries(state, { user: author, setId, shouldRemove });
+    const deletedEntries = (await listOwnEntries(state, { user: author, setId })).filter(
+      ({ type, eventId }) => type === 'find' || rows.some(({ id }) => id === eventId),
+    );
+    state.entries = state.entries.filter((entry) => !deletedEntries.includes(entry));
     isAccepted(await author.delete(`/sets/${setId}`));
   },
 
-  async deleteAccount(state, { user }) {
-    assert.equal((await user.delete('/me', { password: user.password })).status, 204);
+  async deleteAccount(state, { user, number }) {
+    const form = { password: user.password, deleteContent: number % 2 === 0 };
+    assert.equal((await user.delete('/me', form)).status, 204);
     state.entries = state.entries.filter((entry) => entry.userId !== user.id);
     state.users[state.users.indexOf(user)] = await state.server.signUp();
   },
