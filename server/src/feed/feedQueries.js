@@ -10,9 +10,11 @@ import { buildCellCondition } from './mapCells.js';
 import { NEWEST_FIRST, createOrder } from './sortOrders.js';
 import { suggestQuery } from './spelling.js';
 
-// A word is common while one of this many sets matches, after a start that may have no match.
-const MAX_SETS_PER_COMMON_MATCH = 6;
+// A word is common while one of this many sets matches. The token index costs more as the table
+// grows and a scan does not, so the two break even at 6 for 100,000 sets and at 17 for a million.
+const MAX_SETS_PER_COMMON_MATCH = sql`(SELECT greatest(6, sqrt(max(id)) / 60) FROM sets)`;
 const MIN_SAMPLED_SET_COUNT = 100;
+const MAX_SAMPLED_SET_COUNT = 20_000;
 const MAX_RANGE_GROWTH = 3;
 
 const ROW_COLUMNS = sql`sets.id, sets.listed_at AS "listedAt"`;
@@ -105,7 +107,7 @@ async function hasCommonMatches(database, condition) {
           (count(*) FILTER (WHERE is_match) OVER scanned)::integer AS "matchCount"
         FROM (
           SELECT ${condition} AS is_match FROM sets WHERE sets.in_feed
-          ORDER BY ${NEWEST_FIRST} LIMIT ${MAX_RESULT_COUNT * MAX_SETS_PER_COMMON_MATCH}
+          ORDER BY ${NEWEST_FIRST} LIMIT ${MAX_SAMPLED_SET_COUNT}
         ) AS newest
         WINDOW scanned AS (ROWS UNBOUNDED PRECEDING)
       ) AS counts
