@@ -18,6 +18,8 @@ const PAIRS_PER_STATEMENT = 250_000;
 // Ranges share no user, so they cannot store the same match.
 const CONCURRENT_RANGE_COUNT = 3;
 const CANDIDATES_PER_TRANSACTION = 2000;
+// Matches that a crash loses are found again: their changes are dequeued by a later, durable commit.
+const UNFLUSHED_COMMIT = { beginStatement: 'BEGIN; SET LOCAL synchronous_commit = off' };
 
 function getPairKey({ userId, setId }) {
   return `${userId}:${setId}`;
@@ -52,10 +54,11 @@ async function recordMatches({ database, clock }, candidates, setsById) {
     await addMatchedSearches(database, additions);
   }
   const searchIds = new Set(candidates.flatMap((candidate) => candidate.searchIds));
-  await runInTransaction(database, async (transaction) => {
+  const storeMatches = async (transaction) => {
     await recordNotifications(transaction, notifications, clock.now());
     await queueSearches(transaction, [...searchIds], clock.now());
-  });
+  };
+  await runInTransaction(database, storeMatches, UNFLUSHED_COMMIT);
 }
 
 async function recordCandidates(services, allCandidates, setsById) {
