@@ -145,7 +145,7 @@ test("a report keeps a message's text after its sender's account is deleted", as
   const message = await fixture.sendToReporter('Wire me the money');
   const report = await fileReport(fixture.reporter, 'message', message.id);
 
-  await fixture.author.delete('/me');
+  await fixture.author.delete('/me', { password: fixture.author.password });
 
   const { reportedText, author } = await findQueueItem(fixture.moderator, report);
   assert.deepEqual([reportedText, author], ['Wire me the money', null]);
