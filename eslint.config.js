@@ -39,7 +39,6 @@ function buildLayerConfigs(directory, layers, buildRules) {
     );
     return {
       files: [`${directory}/${folder}/**`],
-      ignores: ['server/src/database/prepareDatabase.js'],
       rules: buildRules({
         regex: `^(\\.\\./)+(${forbiddenFolders.join('|')})/`,
         message: `${folder} may import only from the rows below it in eslint.layers.js.`,

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@scanline-scout/common/durations.js';
 import pLimit from 'p-limit';
 import { createServer } from '../server/src/createServer.js';
 import { createPool } from '../server/src/database/pool.js';
-import { prepareDatabase } from '../server/src/database/prepareDatabase.js';
+import { prepareDatabase } from '../server/src/startup/prepareDatabase.js';
 import { createLogger } from '../server/src/logger.js';
 import { OperatorError } from '../server/src/operatorError.js';
 import { readSettings } from '../server/src/settings.js';

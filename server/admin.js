@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { closeServices, composeServices, loadAdapter, loadEnvironment } from './compose.js';
 import { accountCommands } from './src/accounts/commands.js';
-import { prepareDatabase } from './src/database/prepareDatabase.js';
+import { prepareDatabase } from './src/startup/prepareDatabase.js';
 import { ingestionCommands } from './src/ingestion/commands.js';
 import { modelCommands } from './src/models/commands.js';
 import { OperatorError, exitWithError } from './src/operatorError.js';

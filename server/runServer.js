@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@scanline-scout/common/durations.js';
 import { closeServices } from './compose.js';
 import { createServer } from './src/createServer.js';
 import { createPool } from './src/database/pool.js';
-import { prepareDatabase } from './src/database/prepareDatabase.js';
+import { prepareDatabase } from './src/startup/prepareDatabase.js';
 import { assertNoSampleData } from './src/deployment/sampleDataCheck.js';
 import { closeServer } from './src/http/closeServer.js';
 import { JOBS } from './src/jobs/jobList.js';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
 import { createMovableClock } from '../../dev/movableClock.js';
 import { createPool } from '../../server/src/database/pool.js';
-import { prepareDatabase } from '../../server/src/database/prepareDatabase.js';
+import { prepareDatabase } from '../../server/src/startup/prepareDatabase.js';
 import { createLogger } from '../../server/src/logger.js';
 
 export async function createEmptyDatabase({ template } = {}) {

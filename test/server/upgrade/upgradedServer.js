@@ -6,7 +6,7 @@ import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import { createMovableClock } from '../../../dev/movableClock.js';
 import { createPool } from '../../../server/src/database/pool.js';
-import { prepareDatabase } from '../../../server/src/database/prepareDatabase.js';
+import { prepareDatabase } from '../../../server/src/startup/prepareDatabase.js';
 import { createLogger } from '../../../server/src/logger.js';
 import { createHttpClient } from '../../support/httpClient.js';
 import { createEmptyDatabase } from '../../support/testDatabase.js';

@@ -5,7 +5,7 @@ import { refreshOutdatedSets } from '../models/refreshOutdatedSets.js';
 import { loadStarterCatalog } from '../models/starterCatalog.js';
 import { OperatorError } from '../operatorError.js';
 import { loadBundledPlaces } from '../places/loadBundledPlaces.js';
-import { runInTransaction } from './transaction.js';
+import { runInTransaction } from '../database/transaction.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const START_UP_REFRESH_MS = 15_000;
