@@ -30,7 +30,7 @@ export const SCREEN_CASES = [
   ['NotificationSettings', {}, 'Price drops on favorites'],
   ['Passkeys', {}, 'Synced passkey'],
   ['ResetPassword', { email: '' }, 'Send code'],
-  ['SavedSearchLink', { searchId: '1' }, '“pvm”'],
+  ['SavedSearchLink', { searchId: '1' }, 'Ikegami'],
   ['SavedSearches', {}, 'PVMs near me'],
   ['SetDetail', { setId: '1' }, 'Bright tube.'],
   ['SignIn', {}, 'Forgot password?'],

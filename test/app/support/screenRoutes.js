@@ -85,7 +85,7 @@ const CONVERSATION = {
 const SAVED_SEARCH = {
   id: '1',
   name: 'PVMs near me',
-  filters: { query: 'pvm' },
+  filters: { query: 'pvm', brands: ['Ikegami'] },
   alertsOn: true,
   newMatchCount: 1,
   newMatches: [SET],
