@@ -33,7 +33,12 @@ test('messages that arrive repeated and in any order end up once each, newest fi
 });
 
 test('an outdated copy does not undo reading or hiding', () => {
-  const message = buildMessage(1, { body: null, readAt: '2027-01-08T12:00:00.000Z' });
+  const message = buildMessage(1, {
+    body: null,
+    set: null,
+    spot: null,
+    readAt: '2027-01-08T12:00:00.000Z',
+  });
 
   const { items } = mergeMessages({ items: [message] }, [buildMessage(1)]);
 

@@ -7,9 +7,11 @@ async function createSearchParams(user) {
 }
 
 export const ALERT_REQUESTS = {
+  // A server without push keys validates a device and then refuses it.
   'POST /devices': [
-    () => ({ body: { platform: 'ios', token: 'ab'.repeat(32) } }),
+    () => ({ body: { platform: 'ios', token: 'ab'.repeat(32) }, expectedStatus: 409 }),
     () => ({
+      expectedStatus: 409,
       body: {
         platform: 'android',
         subscription: {

@@ -1,6 +1,6 @@
 import { findEvent, logFind, logSighting } from '../../../support/finds.js';
 import { hideTarget } from '../../../support/moderation.js';
-import { LOCATION_QUERY, PAGE_QUERY, createSetId } from './fixtures.js';
+import { LOCATION_QUERY, PAGE_QUERY, createModerator, createSetId } from './fixtures.js';
 
 const ITEM_DETAILS = {
   isPrivate: true,
@@ -51,7 +51,11 @@ export const ENTRY_REQUESTS = {
     params: { eventId: await createSightingId(scenario) },
   }),
   'GET /moderation/actions': () => ({ query: PAGE_QUERY }),
-  'POST /moderation/actions/:id/undo': async ({ user, otherUser }) => ({
-    params: { id: (await hideTarget(user, 'set', await createSetId(otherUser))).id },
+  'POST /moderation/actions/:id/undo': async (scenario) => ({
+    params: {
+      id: (
+        await hideTarget(await createModerator(scenario), 'set', await createSetId(scenario.user))
+      ).id,
+    },
   }),
 };

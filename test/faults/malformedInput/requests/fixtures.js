@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { hashSecret } from '../../../../server/src/accounts/secretHashing.js';
 import { createSession } from '../../../../server/src/accounts/sessions.js';
-import { insertUser } from '../../../../server/src/accounts/userQueries.js';
+import { insertUser, updateRole } from '../../../../server/src/accounts/userQueries.js';
 import { insertPhoto } from '../../../../server/src/media/photoQueries.js';
 import { logFind } from '../../../support/finds.js';
 import { createHttpClient } from '../../../support/httpClient.js';
@@ -55,4 +55,10 @@ export async function createPhotoKey({ database, user }) {
   const key = randomBytes(16).toString('hex');
   await insertPhoto(database, { key, userId: user.id, now: new Date() });
   return key;
+}
+
+export async function createModerator(scenario) {
+  const moderator = await createUser(scenario);
+  await updateRole(scenario.database, moderator.id, 'moderator');
+  return moderator;
 }

@@ -1,5 +1,11 @@
 import { fileReport, resolveReport } from '../../../support/moderation.js';
-import { PAGE_QUERY, createModelId, createSetId, createUniqueName } from './fixtures.js';
+import {
+  PAGE_QUERY,
+  createModelId,
+  createSetId,
+  createUniqueName,
+  createModerator,
+} from './fixtures.js';
 
 function buildModelFields() {
   return {
@@ -49,9 +55,14 @@ export const MODEL_REQUESTS = {
   'POST /revisions/:id/revert': async ({ user }) => ({
     params: { id: await createRevisionId(user) },
   }),
-  'POST /revisions/:id/strike': async ({ user }) => {
+  'POST /revisions/:id/strike': async (scenario) => {
+    const { user } = scenario;
     const revisionId = await createRevisionId(user);
-    await resolveReport(user, await fileReport(user, 'revision', revisionId), 'hide');
+    await resolveReport(
+      await createModerator(scenario),
+      await fileReport(user, 'revision', revisionId),
+      'hide',
+    );
     return { params: { id: revisionId } };
   },
   'PUT /sets/:id/model': async ({ user, modelId }) => ({
