@@ -41,3 +41,5 @@ CREATE INDEX sets_in_feed_by_price ON sets (price_usd_cents, listed_at DESC, id 
   WHERE in_feed AND price_usd_cents IS NOT NULL;
 CREATE INDEX sets_in_feed_by_auction_end ON sets (auction_ends_at)
   WHERE in_feed AND auction_ends_at IS NOT NULL;
+-- For the order of distance, which a b-tree cannot give.
+CREATE INDEX sets_in_feed_by_point ON sets USING spgist (point(lng, lat)) WHERE in_feed;

@@ -15,7 +15,6 @@ import { suggestQuery } from './spelling.js';
 const MAX_SETS_PER_COMMON_MATCH = sql`(SELECT greatest(6, sqrt(max(id)) / 60) FROM sets)`;
 const MIN_SAMPLED_SET_COUNT = 100;
 const MAX_SAMPLED_SET_COUNT = 20_000;
-const MAX_RANGE_GROWTH = 3;
 
 const ROW_COLUMNS = sql`sets.id, sets.listed_at AS "listedAt"`;
 
@@ -63,18 +62,24 @@ function findSortedRows(database, { condition, sortValue = sql`NULL`, offset = 0
   );
 }
 
-/** Widens the order's range until it fills a page. Each step aims at an area with two pages. */
-async function findRowsWithValue(database, condition, order, scale = 1) {
-  const range = order.buildRange(scale);
-  const rows = await findSortedRows(database, {
-    condition: sql`${range ?? sql`TRUE`} AND ${condition} AND ${order.remainsWithValue}`,
-    sortValue: order.value,
-  });
-  if (!range || rows.length === PAGE_QUERY_LIMIT) {
-    return rows;
+/** A page in the order's approximation, if it has one, limits the range that must be sorted. */
+async function findRowsWithValue(database, feedCondition, order) {
+  let condition = sql`${feedCondition} AND ${order.remainsWithValue}`;
+  if (order.approximateValue) {
+    const { maxValue } = await queryFirstRow(
+      database,
+      sql`
+        SELECT max(value) AS "maxValue" FROM (
+          SELECT ${order.value} AS value FROM sets WHERE ${condition}
+          ORDER BY ${order.approximateValue} LIMIT ${PAGE_QUERY_LIMIT}
+        ) AS sample`,
+    );
+    if (maxValue === null) {
+      return [];
+    }
+    condition = sql`${order.buildRange(maxValue)} AND ${condition}`;
   }
-  const growth = Math.min(MAX_RANGE_GROWTH, Math.sqrt((2 * PAGE_QUERY_LIMIT) / rows.length));
-  return findRowsWithValue(database, condition, order, scale * growth);
+  return findSortedRows(database, { condition, sortValue: order.value });
 }
 
 /** Reads the sets with a sort value and those without one apart, so that each can use an index. */

@@ -31,6 +31,17 @@ export function buildBoxCondition({ south, north, west, east }) {
   )`;
 }
 
+export const SET_POINT = sql`point(sets.lng, sets.lat)`;
+
+/** `buildBoxCondition` for numbers, in the form that the point index serves. */
+export function buildPointBoxCondition({ south, north, west, east }) {
+  const buildPart = (from, to) =>
+    sql`${SET_POINT} <@ box(point(${from}, ${south}), point(${to}, ${north}))`;
+  return west <= east
+    ? buildPart(west, east)
+    : sql`(${buildPart(west, 180)} OR ${buildPart(-180, east)})`;
+}
+
 export function getUnitVector(point) {
   const lat = convertToRadians(point.lat);
   const lng = convertToRadians(point.lng);

@@ -2,7 +2,13 @@ import { EARTH_RADIUS_MI } from '@scanline-scout/common/distance.js';
 import { Joi } from '@scanline-scout/common/schemas/fields.js';
 import { DEFAULT_SORT } from '@scanline-scout/common/schemas/filters.js';
 import sql from 'sql-template-tag';
-import { buildCircleCondition, buildDotProduct, getCircle, getUnitVector } from './geometry.js';
+import {
+  SET_POINT,
+  buildDotProduct,
+  buildPointBoxCondition,
+  getCircle,
+  getUnitVector,
+} from './geometry.js';
 
 // Every order is ascending by a sort value, and then newest first. A set that is not available or
 // lacks the value has none and comes last. With `newest`, no set has one.
@@ -10,22 +16,23 @@ import { buildCircleCondition, buildDotProduct, getCircle, getUnitVector } from 
 // "<listedAt>_<id>[_<availableAt>[_<sortValue>]]", with times in epoch milliseconds.
 const CURSOR_PATTERN =
   /^(-?\d{1,13})_([1-9]\d{0,17})(?:_(\d{1,13})(?:_(-?\d{1,15}(?:\.\d{1,30})?(?:e-\d{1,2})?))?)?$/;
-const FIRST_NEAREST_RANGE_MI = 25;
+const ROUNDING_MARGIN_MI = 0.1;
 
 export const NEWEST_FIRST = sql`sets.listed_at DESC, sets.id DESC`;
 
-/** No index has the order of distance, so growing circles limit how many sets are sorted. */
-function buildNearestRange(origin, cursor, scale) {
-  const cursorAngle = Math.acos(Math.max(-1, Math.min(1, -(cursor?.sortValue ?? -1))));
-  const radiusMi = cursorAngle * EARTH_RADIUS_MI + FIRST_NEAREST_RANGE_MI * scale;
-  return radiusMi < Math.PI * EARTH_RADIUS_MI
-    ? buildCircleCondition(getCircle(origin, radiusMi))
-    : null;
+/**
+ * The point index orders by degrees, which is not the order of distance. Still, a circle that holds
+ * any page of sets also holds the nearest page.
+ */
+function buildNearestRange(origin, sortValue) {
+  const radiusMi = Math.acos(Math.max(-1, Math.min(1, -sortValue))) * EARTH_RADIUS_MI;
+  return buildPointBoxCondition(getCircle(origin, radiusMi + ROUNDING_MARGIN_MI));
 }
 
 /**
  * `buildValue` gives the sort value as SQL, and `buildCursorValue` a cursor's number in that type.
- * `buildRange` selects a start of the order that grows with `scale`, or gives null for all of it.
+ * An order that no index has gives `buildApproximateValue`, which one has, and `buildRange`, which
+ * selects at least the sets up to a sort value.
  */
 const SORT_ORDERS = {
   newest: {},
@@ -33,6 +40,7 @@ const SORT_ORDERS = {
     buildValue: (origin) => sql`(-${buildDotProduct(getUnitVector(origin))})`,
     buildHasValue: () => sql`sets.lat IS NOT NULL`,
     buildCursorValue: (value) => sql`${value}::float8`,
+    buildApproximateValue: ({ lat, lng }) => sql`${SET_POINT} <-> point(${lng}, ${lat})`,
     buildRange: buildNearestRange,
   },
   cheapest: {
@@ -67,7 +75,8 @@ export const feedCursorField = Joi.string().custom((text, helpers) => {
  * otherwise be listed a second time, among the last sets.
  */
 export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
-  const { buildValue, buildHasValue, buildCursorValue, buildRange } = SORT_ORDERS[sort];
+  const { buildValue, buildHasValue, buildCursorValue, buildApproximateValue, buildRange } =
+    SORT_ORDERS[sort];
   const isOlderThanCursor = cursor
     ? sql`(sets.listed_at, sets.id) < (${cursor.listedAt}, ${cursor.id})`
     : sql`TRUE`;
@@ -98,7 +107,8 @@ export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
     remainsWithoutValue,
     isAfterCursor: cursor ? sql`(${remainsWithValue} OR ${remainsWithoutValue})` : sql`TRUE`,
     isPastValues,
-    buildRange: (scale) => buildRange?.(origin, cursor, scale),
+    approximateValue: buildApproximateValue?.(origin),
+    buildRange: (sortValue) => buildRange(origin, sortValue),
     formatCursor: (row) =>
       `${formatPosition(row)}_${availableAt.getTime()}${row.sortValue === null ? '' : `_${Number(row.sortValue)}`}`,
   };
