@@ -15,6 +15,7 @@ const CLAIM_BATCH_SIZE = 200;
 const LISTED_MATCH_COUNT = 3;
 
 // The first message of a burst that is still unread, unless it has a notification of its own.
+// Ordered by id alone, it would be planned as a scan of all messages.
 const FIRST_UNREAD_MESSAGE = sql`(
   SELECT CASE WHEN unread.id = notified.id OR NOT EXISTS (
     SELECT FROM notifications AS others WHERE others.message_id = unread.id
@@ -22,7 +23,7 @@ const FIRST_UNREAD_MESSAGE = sql`(
   FROM messages AS notified JOIN messages AS unread USING (conversation_id, recipient_id)
   WHERE notified.id = notifications.message_id AND unread.id >= notified.id
     AND unread.read_at IS NULL AND unread.hidden_at IS NULL
-  ORDER BY unread.id LIMIT 1
+  ORDER BY unread.created_at, unread.id LIMIT 1
 )`;
 
 /** The claim schedules the retry, so neither a failure nor a crash needs a further write. */
