@@ -100,7 +100,7 @@ export async function deleteEntry(context, eventId) {
 
 /**
  * Hides an entry, or shows it again. A find that alone describes its set loses only its row in the
- * history. In a merged set, its title, photos and place go with that row.
+ * history. In a merged set, its title, photos, place and model link go with that row.
  */
 export function updateEntryVisibility(context, eventId, { isHidden }) {
   return changeEntry(context, eventId, ({ records, entry }) =>

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_MODEL, isFieldEmpty, isSameFieldValue } from '@scanline-scout/common/modelFields.js';
-import { ApiError } from '../http/apiError.js';
+import { createEditConflictError } from '../http/apiError.js';
 import { normalizeBrand } from '../titles/brands.js';
 import { findBrandSpelling, insertModels, lockCatalog, readModel } from './modelQueries.js';
 import { affectsSets, buildDiff, getBrandKey, omitFields } from './modelRules.js';
@@ -27,9 +27,9 @@ function assertNoConflict(diff, expected) {
     (field) => field in expected && !isSameFieldValue(expected[field], diff[field].from),
   );
   if (conflictingFields.length > 0) {
-    const message = 'Someone else changed this while you were editing.';
-    const fields = Object.fromEntries(conflictingFields.map((field) => [field, message]));
-    throw new ApiError(409, 'edit_conflict', message, fields);
+    throw createEditConflictError(
+      Object.fromEntries(conflictingFields.map((field) => [field, diff[field].from])),
+    );
   }
 }
 

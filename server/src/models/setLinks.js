@@ -1,5 +1,7 @@
 import { canChangeModel } from '@scanline-scout/common/schemas/models.js';
 import { ApiError } from '../http/apiError.js';
+import { listUnhiddenLinks } from '../sets/chooseModel.js';
+import { deriveState } from '../sets/deriveState.js';
 import { readSetRecords } from '../sets/recordQueries.js';
 import { refreshSets } from '../sets/refreshSets.js';
 import { resolveModels } from '../sets/resolveModels.js';
@@ -10,10 +12,9 @@ import { saveModelLinks } from './linkQueries.js';
 import { readModel } from './modelQueries.js';
 
 /** True for a find whose model a person chose. */
-export function isModelLocked(set, { modelLinks }) {
-  return (
-    set.source === 'community' && set.modelId !== null && modelLinks.some((link) => link.modelId)
-  );
+export function isModelLocked(set, records) {
+  const links = listUnhiddenLinks(records, deriveState(records).origins);
+  return set.source === 'community' && set.modelId !== null && links.some((link) => link.modelId);
 }
 
 /** Links a set to `modelId` on behalf of `user`, or unlinks it when `modelId` is null. */

@@ -37,8 +37,8 @@ function listPublicListings({ listings }, now) {
 }
 
 /** The notes of the find that describes the set, for those who may read its entry. */
-async function readShownNotes(database, { set, records, viewerId }) {
-  const [{ notes, isHidden, userId }] = deriveState(records).origins;
+async function readShownNotes(database, { set, origins, viewerId }) {
+  const [{ notes, isHidden, userId }] = origins;
   if (!notes || isHidden || !(isOpenToAll(set) || userId === viewerId)) {
     return null;
   }
@@ -47,8 +47,8 @@ async function readShownNotes(database, { set, records, viewerId }) {
 }
 
 /** True when the set's position is where a collector saw it, rounded, and not a town's center. */
-function hasRoughPosition(set, records) {
-  const origin = deriveState(records).origins.find(({ lat }) => lat !== null);
+function hasRoughPosition(set, origins) {
+  const origin = origins.find(({ lat }) => lat !== null);
   return set.lat !== null && origin?.isTownOnly === false;
 }
 
@@ -58,11 +58,12 @@ export function readSetDetail(database, { setId, viewerId, origin, now }) {
     const set = await readSet(snapshot, setId, { now, origin, viewerId });
     const { modelId, loggedBy } = set;
     const [records] = await readSetRecords(snapshot, [set.id]);
+    const { origins } = deriveState(records);
     const history = await readHistoryPage(snapshot, records, { viewerId });
     return {
       ...set,
-      hasRoughPosition: hasRoughPosition(set, records),
-      notes: await readShownNotes(snapshot, { set, records, viewerId }),
+      hasRoughPosition: hasRoughPosition(set, origins),
+      notes: await readShownNotes(snapshot, { set, origins, viewerId }),
       model: modelId && (await findModel(snapshot, modelId)),
       isModelLocked: isModelLocked(set, records),
       logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),

@@ -1,7 +1,7 @@
 import { CONDITIONS } from '@scanline-scout/common/enums.js';
 import { convertToUsdCents } from '@scanline-scout/common/exchangeRates.js';
 import { decodeModelNumber } from '@scanline-scout/common/modelNumbers/decodeModelNumber.js';
-import { sortByKeys } from '../sortByKeys.js';
+import { chooseModel } from './chooseModel.js';
 import { deriveState } from './deriveState.js';
 import { buildSearchTokens } from './searchText.js';
 
@@ -37,27 +37,6 @@ export function hasRecordsToKeep({ listings, finds, sightings, purchases }) {
 
 function findFirstValue(origins, getValue) {
   return origins.map(getValue).find((value) => value != null) ?? null;
-}
-
-/** Returns those of `links` that were made on `setId`, or on a set after `setId` had joined it. */
-function listLinksCovering(setId, { links, merges }, joinedAt = 0) {
-  const merge = merges.find((other) => other.setId === setId);
-  const laterLinks = merge
-    ? listLinksCovering(merge.intoSetId, { links, merges }, merge.mergedAt)
-    : [];
-  return [
-    ...links.filter((link) => link.setId === setId && link.linkedAt >= joinedAt),
-    ...laterLinks,
-  ];
-}
-
-/** A person's link beats the titles: the latest that covers the leading record, else the latest. */
-function chooseModel({ modelLinks, merges }, origins) {
-  const links = modelLinks.filter((link) => link.model || link.modelId === null);
-  const link =
-    listLinksCovering(origins[0].setId, { links, merges }).at(-1) ??
-    sortByKeys(links, ({ linkedAt }) => [linkedAt]).at(-1);
-  return link ? link.model : findFirstValue(origins, (origin) => origin.model);
 }
 
 /** The worse of the marketplace's and the title's. Other records may be from before a repair. */

@@ -30,8 +30,9 @@ const RECORD_SOURCES = {
       locality, country, venue, price_cents AS "priceCents", currency, url,
       url_site_name AS "urlSiteName", link_key AS "linkKey", is_private AS "isPrivate",
       logged_at AS "loggedAt", created_at AS "listedAt", created_at AS "firstSeenAt",
-      hidden_at IS NOT NULL AS "isHidden", is_content_hidden AS "isContentHidden",
-      deleted_at IS NOT NULL AS "isDeleted", is_town_only AS "isTownOnly"
+      hidden_at AS "hiddenAt", hidden_at IS NOT NULL AS "isHidden",
+      is_content_hidden AS "isContentHidden", deleted_at IS NOT NULL AS "isDeleted",
+      is_town_only AS "isTownOnly"
     FROM finds`,
   sightings: sql`
     SELECT id, set_id AS "setId", user_id AS "userId", sighting, date, notes, photos, locality,

@@ -103,6 +103,7 @@ test('of two simultaneous edits to one field, one is refused as a conflict', asy
   );
   const [accepted, refused] = replies.sort((first, second) => first.status - second.status);
   assert.deepEqual([accepted.status, refused.body.error], [200, 'edit_conflict']);
+  assert.deepEqual(refused.body.conflicts, { tubeType: accepted.body.tubeType });
   assert.equal((await readModel(server, model)).tubeType, accepted.body.tubeType);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SECOND_MS } from '@scanline-scout/common/durations.js';
 import {
   findEvent,
   logFind,
@@ -25,6 +26,43 @@ test("a merged find's hidden title does not return when the other find is delete
   for (const path of ['/sets', `/sets/${original.id}`, `/sets/${offensive.id}`]) {
     assert.doesNotMatch(JSON.stringify((await server.guest.get(path)).body), /Offensive/, path);
   }
+});
+
+/** Merges a find that is linked to a model with an unlinked one, and hides the linked one's entry. */
+async function hideLinkedFind({ doesSurvive }) {
+  const { author, reporter, moderator } = fixture;
+  const [model] = (await author.get('/models?query=PVM-20M2U')).body.items;
+  const original = await logFind(reporter, { title: 'Wood console' });
+  const linked = await logFind(author, { title: 'Spam', modelId: model.id });
+  const [duplicate, survivor] = doesSurvive ? [original, linked] : [linked, original];
+  await mergeSets(moderator, duplicate.id, survivor.id);
+  const action = await hideTarget(moderator, 'entry', linked.ownFind.eventId);
+  return { setId: survivor.id, modelId: model.id, action };
+}
+
+for (const doesSurvive of [false, true]) {
+  test(`hiding a merged find removes its model link (doesSurvive=${doesSurvive})`, async () => {
+    const { setId } = await hideLinkedFind({ doesSurvive });
+
+    assert.equal((await readSet(fixture.reporter, setId)).modelId, null);
+  });
+}
+
+test("undoing the hide restores a merged find's model link", async () => {
+  const { setId, modelId, action } = await hideLinkedFind({ doesSurvive: false });
+
+  await undoAction(fixture.moderator, action);
+
+  assert.equal((await readSet(fixture.reporter, setId)).modelId, modelId);
+});
+
+test('the logger of a hidden find can link the merged set again', async () => {
+  const { setId, modelId } = await hideLinkedFind({ doesSurvive: true });
+  fixture.server.clock.advanceBy(SECOND_MS);
+
+  await fixture.author.put(`/sets/${setId}/model`, { modelId });
+
+  assert.equal((await readSet(fixture.reporter, setId)).modelId, modelId);
 });
 
 test('the logger of a hidden find can delete it, with its exact position', async () => {
