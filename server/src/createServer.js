@@ -31,6 +31,8 @@ import { registerSetDetailRoutes } from './setDetail/routes.js';
 import { readSetDetail } from './setDetail/setDetail.js';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+// Up to a page of sets, one call compresses a reply sooner than a stream is set up and drained.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 // Long enough to receive a photo over a weak mobile connection.
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -74,7 +76,11 @@ export async function createServer(services) {
 
   await registerLoadShedding(app, services);
   await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('x-server-time', clock.now().toISOString());
   });
