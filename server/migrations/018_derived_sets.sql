@@ -33,6 +33,13 @@ ALTER TABLE sets
 UPDATE sets SET
   visibility = CASE WHEN hidden_at IS NULL THEN 'public' ELSE 'hidden' END,
   is_expired = (ended_at = expired_ended_at) IS TRUE,
+  -- Search finds frequent prefixes only as tokens. The refresh removes the others again.
+  search_tokens = CASE WHEN ended_at = expired_ended_at THEN search_tokens
+    ELSE array_to_tsvector(ARRAY(
+      SELECT left(token, generate_series(1, length(token)))
+      FROM unnest(tsvector_to_array(search_tokens)) AS token
+    ))
+  END,
   price_usd_cents = CASE WHEN currency = 'USD' THEN price_cents END,
   available_until = CASE
     WHEN status IN ('active', 'spotted') THEN coalesce(auction_ends_at, 'infinity') ELSE '-infinity'

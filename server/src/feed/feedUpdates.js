@@ -6,7 +6,7 @@ import { prepareStatement } from '../database/preparedStatements.js';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { cursorField } from '../http/pagination.js';
 import { readListedSets } from '../sets/setQueries.js';
-import { buildFeedCondition } from './feedQueries.js';
+import { buildFeedCondition } from './feedConditions.js';
 import { createOrder, feedCursorField } from './sortOrders.js';
 
 const MAX_ARRIVAL_COUNT = 500;

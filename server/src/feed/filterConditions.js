@@ -1,13 +1,12 @@
 import { getCountryCurrency } from '@scanline-scout/common/countries.js';
 import { SHIPS_WORLDWIDE } from '@scanline-scout/common/enums.js';
 import { EXCHANGE_RATES_DATE, convertToUsdCents } from '@scanline-scout/common/exchangeRates.js';
-import { getFeedCutoff } from '@scanline-scout/common/lifecycle.js';
 import { DEFAULT_RADIUS_MI } from '@scanline-scout/common/limits.js';
 import { convertUnitsToCents } from '@scanline-scout/common/money.js';
 import { ANY_RADIUS } from '@scanline-scout/common/schemas/filters.js';
 import sql, { join, raw } from 'sql-template-tag';
 import { SEARCH_TEXT_VERSION, buildSearchQuery } from '../sets/searchText.js';
-import { buildCircleCondition, getCircle } from './geometry.js';
+import { buildCircleCondition, buildDegreeCondition, getCircle } from './geometry.js';
 
 // The one translation of filters to SQL, for the Feed, the Map and saved searches.
 // Every condition refers to a relation named `sets`.
@@ -48,6 +47,8 @@ function getPriceValues({ priceMin, priceMax, country, currency = getCountryCurr
  * `getValues` gives a filter's operands, or nothing while it is off, and `types` their SQL types.
  * `buildCondition` gets each operand as SQL: a parameter for one search, or a column for all saved
  * searches at once. `factColumn` is NULL in the sets that `includeUnknown` adds.
+ * `isBroad` marks a filter that most sets pass. `buildIndexCondition` gets the operands as values,
+ * and adds what the filter's index needs.
  * Cheap and selective conditions come first.
  */
 const FILTER_CONDITIONS = {
@@ -75,6 +76,7 @@ const FILTER_CONDITIONS = {
       destinations: 'text[]',
     },
     getValues: getDistanceValues,
+    buildIndexCondition: (values) => !values.destinations && buildDegreeCondition(values),
     buildCondition: (values) =>
       sql`${buildCircleCondition(values)} OR sets.ships_to && ${values.destinations}`,
   },
@@ -106,11 +108,13 @@ const FILTER_CONDITIONS = {
   availableOnly: {
     types: { availableAt: 'timestamptz' },
     getValues: ({ availableOnly }, { now }) => availableOnly && { availableAt: now },
+    isBroad: true,
     buildCondition: ({ availableAt }) => sql`sets.available_until > ${availableAt}`,
   },
   excludeForParts: {
     types: { excludedCondition: 'text' },
     getValues: ({ excludeForParts }) => excludeForParts && { excludedCondition: 'for_parts' },
+    isBroad: true,
     buildCondition: ({ excludedCondition }) =>
       sql`sets.condition IS DISTINCT FROM ${excludedCondition}`,
   },
@@ -154,6 +158,7 @@ const FILTER_CONDITIONS = {
       const searchQuery = buildSearchQuery(query);
       return searchQuery && { searchQuery };
     },
+    buildIndexCondition: () => sql`NOT sets.is_expired`,
     buildCondition: ({ searchQuery }) => sql`sets.search_tokens @@ ${searchQuery}`,
   },
 };
@@ -192,13 +197,28 @@ export function getFilterValues(filters, origin, now) {
   );
 }
 
+function listActiveEntries(values) {
+  return FILTER_ENTRIES.filter((entry) => getFirstValueName(entry) in values);
+}
+
 /** Returns the condition for one search. Only `availableOnly` needs `now`. */
 export function buildFilterCondition(filters, origin, now) {
   const values = getFilterValues(filters, origin, now);
-  const conditions = FILTER_ENTRIES.filter((entry) => getFirstValueName(entry) in values).map(
-    (entry) => buildEntryCondition(entry, (name, type) => sql`${values[name]}::${raw(type)}`),
+  const conditions = listActiveEntries(values).map((entry) =>
+    buildEntryCondition(entry, (name, type) => sql`${values[name]}::${raw(type)}`),
   );
   return join([sql`TRUE`, ...conditions], ' AND ');
+}
+
+/** Excludes no set in the Feed that passes `filters`, and lets their indexes serve them. */
+export function buildIndexCondition(filters, origin) {
+  const values = getFilterValues(filters, origin);
+  const conditions = listActiveEntries(values).map((entry) => entry.buildIndexCondition?.(values));
+  return join([sql`TRUE`, ...conditions.filter(Boolean)], ' AND ');
+}
+
+export function hasOnlyBroadFilters(filters, origin) {
+  return listActiveEntries(getFilterValues(filters, origin)).every((entry) => entry.isBroad);
 }
 
 /** Returns the condition that joins `sets` to `searches`, a relation of `FILTER_VALUE_COLUMNS`. */
@@ -209,8 +229,4 @@ export function buildColumnFilterCondition() {
       sql`(${buildColumn(getFirstValueName(entry))} IS NULL OR ${buildEntryCondition(entry, buildColumn)})`,
   );
   return join(conditions, ' AND ');
-}
-
-export function buildInFeedCondition(now) {
-  return sql`sets.in_feed AND sets.ends_at > ${getFeedCutoff(now)}`;
 }

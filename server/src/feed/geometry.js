@@ -33,13 +33,14 @@ export function buildBoxCondition({ south, north, west, east }) {
 
 export const SET_POINT = sql`point(sets.lng, sets.lat)`;
 
-/** `buildBoxCondition` for numbers, in the form that the point index serves. */
-export function buildPointBoxCondition({ south, north, west, east }) {
-  const buildPart = (from, to) =>
-    sql`${SET_POINT} <@ box(point(${from}, ${south}), point(${to}, ${north}))`;
-  return west <= east
-    ? buildPart(west, east)
-    : sql`(${buildPart(west, 180)} OR ${buildPart(-180, east)})`;
+export function listLatitudeDegrees({ south, north }) {
+  const length = Math.floor(north) - Math.floor(south) + 1;
+  return Array.from({ length }, (_, index) => Math.floor(south) + index);
+}
+
+/** True for every set in `box`. The position index serves a box only with this condition. */
+export function buildDegreeCondition(box) {
+  return sql`floor(sets.lat) = ANY(${listLatitudeDegrees(box)}::float8[])`;
 }
 
 export function getUnitVector(point) {

@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
-import { buildFeedCondition } from './feedQueries.js';
-import { buildBoxCondition } from './geometry.js';
+import { buildFeedCondition, buildTokenIndexCondition } from './feedConditions.js';
+import { listLatitudeDegrees } from './geometry.js';
 import {
   buildCellKeyExpression,
+  buildViewportCondition,
   chooseCellShift,
   convertKeyToCell,
   formatCellId,
@@ -23,7 +24,7 @@ async function countSetsByCell(database, condition, viewport) {
       SELECT ${buildCellKeyExpression(shift)} AS "cellKey", count(*)::integer,
         min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north,
         (min(lat) + max(lat)) / 2 AS lat, (min(lng) + max(lng)) / 2 AS lng
-      FROM sets WHERE ${condition} AND ${buildBoxCondition(viewport)}
+      FROM sets WHERE ${condition} AND ${buildViewportCondition(viewport, shift)}
       GROUP BY 1`,
   );
   return rows.map(({ cellKey, ...row }) => ({
@@ -32,21 +33,24 @@ async function countSetsByCell(database, condition, viewport) {
   }));
 }
 
-/** Returns `{setId, photo}` of a set on each cluster's northern edge, which the index finds at once. */
+/** Returns `{setId, photo}` of a set on each cluster's western edge, which the index finds at once. */
 function findCoverSets(database, condition, clusters) {
+  const edges = clusters.map((cluster) => ({ ...cluster, degrees: listLatitudeDegrees(cluster) }));
   return queryRows(
     database,
     sql`
       SELECT cover.*
       FROM ROWS FROM (
-        json_to_recordset(${JSON.stringify(clusters)}) AS (west float8, east float8, north float8)
+        json_to_recordset(${JSON.stringify(edges)})
+          AS (west float8, south float8, north float8, degrees float8[])
       ) WITH ORDINALITY AS clusters
       LEFT JOIN LATERAL (
         SELECT sets.id AS "setId",
           coalesce(listings.thumbnail_url, listings.photos[1], sets.photos[1]) AS photo
         FROM (
           SELECT id, listing_id, photos FROM sets
-          WHERE sets.lat = north AND sets.lng BETWEEN west AND east AND ${condition}
+          WHERE floor(sets.lat) = ANY(degrees) AND sets.lng = west
+            AND sets.lat BETWEEN south AND north AND ${condition}
           LIMIT ${COVER_CANDIDATE_COUNT}
         ) AS sets
         LEFT JOIN listings ON listings.id = sets.listing_id
@@ -70,9 +74,9 @@ function formatCluster({ cell, count, lat, lng, ...bounds }, coverSet) {
 
 /** Groups the sets in `viewport` that `search` finds by map cell. */
 export async function readMapClusters(database, { viewport, ...search }) {
-  const condition = buildFeedCondition(search);
+  const condition = buildFeedCondition(search, buildTokenIndexCondition);
   const clusters = limitClusterCount(await countSetsByCell(database, condition, viewport));
-  const coverSets = await findCoverSets(database, condition, clusters);
+  const coverSets = await findCoverSets(database, buildFeedCondition(search), clusters);
   // A cover set is missing when it left the Feed between the two statements.
   return clusters
     .map((cluster, index) => formatCluster(cluster, coverSets[index]))

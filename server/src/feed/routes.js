@@ -52,9 +52,11 @@ export function registerFeedRoutes(app, { database, clock }) {
 
   app.get('/sets', { config, schema: { querystring: feedQuerySchema } }, async (request) => {
     const { page, cluster, ...filters } = request.query;
-    const search = await resolveSortedSearch(request, filters);
-    const watermark = page ? undefined : await readFeedWatermark(database, search.now);
-    return { ...(await readFeedPage(database, { ...search, page, cell: cluster })), watermark };
+    const [search, watermark] = await Promise.all([
+      resolveSortedSearch(request, filters),
+      page ? undefined : readFeedWatermark(database, clock.now()),
+    ]);
+    return { ...(await readFeedPage(database, { ...search, cell: cluster }, page)), watermark };
   });
 
   registerFeedUpdateRoutes(app, { database, resolveSearch: resolveSortedSearch });

@@ -4,8 +4,9 @@ import { DEFAULT_SORT } from '@scanline-scout/common/schemas/filters.js';
 import sql from 'sql-template-tag';
 import {
   SET_POINT,
+  buildCircleCondition,
+  buildDegreeCondition,
   buildDotProduct,
-  buildPointBoxCondition,
   getCircle,
   getUnitVector,
 } from './geometry.js';
@@ -26,7 +27,8 @@ export const NEWEST_FIRST = sql`sets.listed_at DESC, sets.id DESC`;
  */
 function buildNearestRange(origin, sortValue) {
   const radiusMi = Math.acos(Math.max(-1, Math.min(1, -sortValue))) * EARTH_RADIUS_MI;
-  return buildPointBoxCondition(getCircle(origin, radiusMi + ROUNDING_MARGIN_MI));
+  const circle = getCircle(origin, radiusMi + ROUNDING_MARGIN_MI);
+  return sql`${buildCircleCondition(circle)} AND ${buildDegreeCondition(circle)}`;
 }
 
 /**
@@ -82,7 +84,12 @@ export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
     : sql`TRUE`;
   const formatPosition = (row) => `${row.listedAt.getTime()}_${row.id}`;
   if (!buildValue) {
-    return { value: null, isAfterCursor: isOlderThanCursor, formatCursor: formatPosition };
+    return {
+      value: null,
+      valueOrNull: sql`NULL`,
+      isAfterCursor: isOlderThanCursor,
+      formatCursor: formatPosition,
+    };
   }
 
   const availableAt = cursor?.availableAt ?? now;
@@ -102,11 +109,10 @@ export function createOrder({ sort = DEFAULT_SORT, origin, cursor, now }) {
 
   return {
     value,
-    hasValue,
+    valueOrNull: sql`CASE WHEN ${hasValue} THEN ${value} END`,
     remainsWithValue,
     remainsWithoutValue,
     isAfterCursor: cursor ? sql`(${remainsWithValue} OR ${remainsWithoutValue})` : sql`TRUE`,
-    isPastValues,
     approximateValue: buildApproximateValue?.(origin),
     buildRange: (sortValue) => buildRange(origin, sortValue),
     formatCursor: (row) =>

@@ -2,14 +2,17 @@ import getEditDistance from 'damerau-levenshtein';
 import sql from 'sql-template-tag';
 import { buildSearchQuery, removePluralEnding, splitWords } from '../sets/searchText.js';
 import { KNOWN_BRANDS } from '../titles/brands.js';
+import { buildTokenIndexCondition } from './feedConditions.js';
 
 const COMMON_WORDS = `trinitron diamondtron diamondscan multisync multiscan syncmaster flexscan
   beovision profeel megaview videosphere quintrix flatron wega television monitor broadcast computer
   arcade component composite scart multiformat professional portable widescreen monochrome vintage
   retro gaming remote working tested untested broken woodgrain fernseher röhrenfernseher
   röhrenmonitor`;
-// Shorter words are within one edit of too many others. A word with a digit is a model number.
-const CORRECTABLE_WORD_PATTERN = /(?<![\p{L}\p{N}-])\p{L}{4,}(?![\p{L}\p{N}])/gu;
+// Shorter words are within one edit of too many others. A word with a digit is a model number, of
+// which only a last "s" is doubtful: it is a plural in "1702s", and a part of the number in "1084s".
+const CORRECTABLE_WORD_PATTERN =
+  /(?<![\p{L}\p{N}-])(?:\p{L}{4,}|[a-z-]*\d[a-z\d-]*['’]?s)(?![\p{L}\p{N}])/giu;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
 const VOCABULARY = [COMMON_WORDS, ...KNOWN_BRANDS.map(({ name }) => name)]
@@ -36,17 +39,25 @@ async function isWordInFeed(database, word) {
   // Materializing makes the planner use the index, as it would for all matches.
   const { rowCount } = await database.query(sql`
     WITH matches AS MATERIALIZED (
-      SELECT FROM sets WHERE in_feed AND search_tokens @@ ${buildSearchQuery(word)}::tsquery
+      SELECT FROM sets WHERE in_feed AND ${buildTokenIndexCondition(buildSearchQuery(word))}
     )
     SELECT FROM matches LIMIT 1`);
   return rowCount > 0;
+}
+
+/** Returns `pluralNumber` without its "s", or null when that finds nothing either. */
+async function findSingularNumber(database, pluralNumber) {
+  const number = pluralNumber.replace(/['’]?s$/i, '');
+  return (await isWordInFeed(database, number)) ? number : null;
 }
 
 /** Returns `query` with its misspelled words corrected, or null when it has none. */
 export async function suggestQuery(database, query = '') {
   const corrections = new Map();
   for (const word of new Set(query.match(CORRECTABLE_WORD_PATTERN))) {
-    const correction = findCorrection(word);
+    const correction = /\d/.test(word)
+      ? await findSingularNumber(database, word)
+      : findCorrection(word);
     if (correction && !(await isWordInFeed(database, word))) {
       corrections.set(word, correction);
     }

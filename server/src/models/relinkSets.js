@@ -27,8 +27,8 @@ async function queueRelinks(transaction, modelIds) {
     SELECT id FROM sets WHERE model_id = ANY(${modelIds}::bigint[])
     UNION SELECT set_id FROM model_links WHERE model_id = ANY(${modelIds}::bigint[])
     UNION SELECT unnest(ARRAY(
-      SELECT id FROM sets WHERE in_feed AND search_tokens @@ query
-      UNION ALL SELECT id FROM sets WHERE NOT in_feed AND search_tokens @@ query
+      SELECT id FROM sets WHERE NOT is_expired AND search_tokens @@ query
+      UNION ALL SELECT id FROM sets WHERE is_expired AND search_tokens @@ query
     )) FROM queries
     ON CONFLICT DO NOTHING`);
 }

@@ -1,12 +1,13 @@
 import { foldText } from '@scanline-scout/common/text.js';
 import { foldUmlautSpellings } from '../places/placeNames.js';
+import { isIndexedPrefix, listIndexedPrefixes } from './indexedPrefixes.js';
 
 // Search matches by prefix and ignores case, accents, spaces and hyphens. Tokens hold only letters,
 // digits and underscores, so they are safe inside tsvector and tsquery literals. Typed words have
 // no underscore, so a token with one cannot be matched by accident.
 
 /** Raise this when tokens or queries change: stored sets and saved searches are then rebuilt. */
-export const SEARCH_TEXT_VERSION = 3;
+export const SEARCH_TEXT_VERSION = 4;
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 // A "3 in 1" is a set with a VCR and a DVD player.
@@ -100,7 +101,6 @@ function getWholeWordToken(letters) {
   return EXACT_TOKENS_BY_WORD.get(letters) ?? (isShort ? `_${singular}` : null);
 }
 
-/** Returns the tokens of `text`, separated by spaces. `flatMap` would be slower. */
 function tokenizeText(text) {
   const words = splitWords(text.replace(BANG_OLUFSEN_PATTERN, 'Bang Olufsen'));
   const tokens = [];
@@ -115,7 +115,7 @@ function tokenizeText(text) {
       COMPOUND_HEAD_PATTERN.exec(word)?.[0],
     );
   }
-  return tokens.filter(Boolean).map(truncateToken).join(' ');
+  return tokens.filter(Boolean).map(truncateToken);
 }
 
 function listSizeTokens(title, screenSizeIn) {
@@ -131,16 +131,17 @@ export function buildSearchTokens(set) {
   const modelName = `${brand ?? ''} ${modelNumber ?? ''}`;
   const texts = [title, otherTitles, modelName, tubeType, inputs].flat().filter(Boolean);
   const tokens = [
-    ...texts.map(tokenizeText),
+    ...texts.flatMap(tokenizeText),
     ...listSizeTokens(title, set.screenSizeIn),
     ...(SCAN_TYPE_TOKENS[set.scanType] ?? []),
     set.type === 'tv' && TELEVISION_TOKEN,
-  ];
-  return tokens.filter(Boolean).join(' ');
+  ].filter(Boolean);
+  return [...new Set([...tokens, ...tokens.flatMap(listIndexedPrefixes)])].join(' ');
 }
 
 function buildPrefixTerm(word) {
-  return `${truncateToken(word)}:*`;
+  const prefix = truncateToken(word);
+  return isIndexedPrefix(prefix) ? prefix : `${prefix}:*`;
 }
 
 /** A query word matches alone, or as the continuation of the words before it ("20 m2"). */

@@ -11,7 +11,7 @@ import { startTestServer } from '../../support/testServer.js';
 import { fetchWholeFeed } from './feedPages.js';
 
 // The reference filters and sorts the sets of the unfiltered Feed. There are more of them than the
-// Feed counts, so both of its ways to find a page are used.
+// Feed counts, so each of its ways to find a page is used.
 
 const START_MS = Date.parse('2027-01-08T12:00:00Z');
 const LISTING_COUNT_PER_MARKETPLACE = 650;
@@ -237,6 +237,15 @@ for (const sort of Object.keys(SORTS)) {
 
   test(`all pages of a common word equal the reference, ${sort} first`, () =>
     assertFeedEqualsReference({ ...BERLIN, radiusMi: 'any', query: 'crt', sort }));
+
+  test(`all pages of a common word and another filter equal the reference, ${sort} first`, () =>
+    assertFeedEqualsReference({
+      ...BERLIN,
+      radiusMi: 'any',
+      query: '-dell',
+      source: 'marketplace',
+      sort,
+    }));
 }
 
 test('nearest first works from a place that is far from every set', () =>

@@ -75,6 +75,8 @@ for (const [queries, expectedIds] of [
   [['htmr17', 'ikegami monitore'], ['letterPrefixed']],
   [['multi sync'], ['joinedName']],
   [['nes'], []],
+  [['sony 240p'], [...PVM_20M2U, 'reordered', 'modelOnly']],
+  [['sony 24', 'sony 15'], []],
 ]) {
   for (const query of queries) {
     test(`${query} finds ${expectedIds.join(', ') || 'nothing'}`, async () => {
@@ -103,6 +105,9 @@ for (const [query, expectedSuggestion] of [
   ['panasonic', null],
   ['xyzzy', null],
   ['pvm20m5', null],
+  ['MX 4000s', 'MX 4000'],
+  ["PVM-20M2U's", 'PVM-20M2U'],
+  ['1084s', null],
 ]) {
   test(`${query} finds nothing, and suggests ${expectedSuggestion}`, async () => {
     const { body } = await server.guest.get('/sets', { query });

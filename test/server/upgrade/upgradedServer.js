@@ -30,17 +30,22 @@ export const RECORDED_REPLIES = readFixture('replies.jsonl')
   .split('\n')
   .map((line) => JSON.parse(line));
 
-async function restoreReleasedDatabase(databaseUrl, additionalSql) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await runMigrations({
-    dbClient: client,
+/** Applies `count` pending migrations, or all of them. */
+export function migrateDatabase(databaseUrl, count) {
+  return runMigrations({
+    databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
-    count: RELEASED_MIGRATION_COUNT,
+    count,
     migrationsTable: 'migrations',
     log() {},
   });
+}
+
+export async function restoreReleasedDatabase(databaseUrl, additionalSql = '') {
+  await migrateDatabase(databaseUrl, RELEASED_MIGRATION_COUNT);
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
   await client.query(readFixture('database.sql') + additionalSql);
   await client.end();
 }
