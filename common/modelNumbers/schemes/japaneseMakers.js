@@ -3,6 +3,7 @@ export const JAPANESE_SCHEMES = {
   JVC: [
     { nonCrt: 'flatPanel', patterns: [/^(lt|pd|em|jlc|jle)\d\d/, /^dt[a-z]\d{1,2}[lg]\d/] },
     { nonCrt: 'projection', patterns: [/^(av|hd)[4-7]\d/] },
+    { type: 'broadcast', isSeries: true, patterns: [/^(?<prefix>tm)[ah]?(?<size>1\d|2[01])$/] },
     {
       type: 'broadcast',
       scanType: 'multiformat',
@@ -96,7 +97,8 @@ export const JAPANESE_SCHEMES = {
       isSeries: true,
       patterns: [
         /^(?<prefix>ct)(?<size>[1-3]\d)[a-z]{0,2}$/,
-        /^(?<prefix>t[cx])(?<size>14|2[1589])$/,
+        /^(?<prefix>ct)(?<size>9)[a-z]$/,
+        /^(?<prefix>t[cx])(?<size>14|2[1589])[a-z]{0,2}$/,
       ],
     },
     {

@@ -29,6 +29,7 @@ export const SONY_SCHEMES = [
       /^(?<prefix>[pb]vm)[1-3]?\d$/,
     ],
   },
+  { type: 'broadcast', isSeries: true, patterns: [/^(?<prefix>ssm|gvm|hdm)(?<size>14|20)[a-z]?$/] },
   {
     type: 'broadcast',
     scanType: 'multiformat',
@@ -119,7 +120,20 @@ export const SONY_SCHEMES = [
     type: 'tv',
     isExclusive: true,
     isSeries: true,
-    patterns: [/^(?<prefix>kv)(?<size>[1-3]\d|40)[a-z]{0,2}$/],
+    patterns: [
+      /^(?<prefix>kv)(?<size>[1-3]\d|40)[a-z]{0,2}$/,
+      /^(?<prefix>kv)(?<size>3\d|40)xbr$/,
+      /^(?<prefix>kv)(f[sv]|hs)[1-3]\d0/,
+      /^(?<prefix>kv)[a-z](?<size>[1-3]\d)$/,
+    ],
+  },
+  {
+    type: 'tv',
+    isSeries: true,
+    patterns: [
+      /^(?<prefix>kd)(?<size>[23]\d)(fs|xs|xbr|dx)$/,
+      /^(?<prefix>k[wx])(?<size>[1-3]\d)$/,
+    ],
   },
   {
     type: 'tv',

@@ -54,10 +54,20 @@ export function chooseSchemeMatch(terms, brand) {
   return matches.every(isSameModel) && !hasAlternative ? match : null;
 }
 
-/** Returns the usual spelling of the one model number of `brand` in `terms`, or null. */
+/** True for "PVM-20M2 (PVM-20M2MDE)", but not for a full type number: "107G6 (107G66/27)". */
+function namesVariant(terms, { modelNumber }) {
+  return terms.some(
+    ({ schemeMatch }, index) =>
+      schemeMatch?.modelNumber.length > modelNumber.length &&
+      schemeMatch.modelNumber.startsWith(modelNumber) &&
+      terms[index + 1]?.separator !== '/',
+  );
+}
+
+/** Returns `{modelNumber, terms}` for the one number of `brand`, in its usual spelling, or null. */
 export function findModelNumber(terms, { brand, schemeMatch }) {
   if (schemeMatch) {
-    return schemeMatch.scheme.isSeries ? null : schemeMatch.modelNumber;
+    return schemeMatch.scheme.isSeries || namesVariant(terms, schemeMatch) ? null : schemeMatch;
   }
   return brand === null || hasRole(terms, 'modelNumber') ? null : findUnlistedNumber(terms, brand);
 }

@@ -1,6 +1,7 @@
+import { chooseLink } from './chooseLink.js';
 import { findRejectionReason } from './classifyTitle.js';
 import { chooseBrand, chooseModel, chooseType } from './describeSet.js';
-import { chooseSchemeMatch, findModelNumber } from './findModelNumber.js';
+import { chooseSchemeMatch } from './findModelNumber.js';
 import { markModelNumbers } from './markModelNumbers.js';
 import { createModelIndex, findModelMatches } from './modelIndex.js';
 import { parseTerms } from './parseTerms.js';
@@ -47,14 +48,17 @@ export function createTitleReader(models) {
     const model = chooseModel(terms, matches, brand);
     const type = model?.type ?? chooseType(terms, brand);
     const schemeMatch = chooseSchemeMatch(terms, brand);
+    const facts = readFacts({ tokens, terms, type, schemeMatch });
+    const { isLot } = facts;
+    const link = chooseLink(title, terms, { matches, model, brand, schemeMatch, isLot });
     return {
       isSet: reason === null,
       reason,
       brand: model?.brand ?? brand,
       type,
-      model,
-      modelNumber: matches.length === 0 ? findModelNumber(terms, { brand, schemeMatch }) : null,
-      facts: readFacts({ tokens, terms, type, schemeMatch }),
+      model: link.model,
+      modelNumber: link.modelNumber,
+      facts,
     };
   }
 

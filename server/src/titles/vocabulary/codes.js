@@ -25,11 +25,38 @@ export const TUBE_NUMBER_PATTERN =
 
 /** Makers' order numbers of whole monitors, which labels show more prominently than the model. */
 export const ORDER_NUMBER_PATTERNS = new Map([
-  ['Compaq', /^PE-?\d{4}/],
-  ['Dell', /^([A-Z]{2}-)?0?[A-Z\d]{2}\d{3}\b|^0?\d\d[A-Z]{3}$/],
-  ['HP', /^[A-Z]{2}\d{3}AA?$/],
+  ['Compaq', /^PE-?\d{4}|^\d{6}-/],
+  ['Dell', /^([A-Z]{2}[- ])?0?[A-Z\d]{2}\d{3}\b|^0?\d\d[A-Z]{3}$/],
+  ['HP', /^[A-Z]{2}\d{3}AA?$|^\d{6}-/],
+  ['IBM', /^\d\d[A-Z]\d{4}$/],
+  ['Optiquest', /^VCDTS/],
+  ['Sun', /^X\d{3,4}A$/],
   ['ViewSonic', /^VCDTS/],
 ]);
+
+/** Name keys of what titles mention beside a set. */
+export const NON_MODEL_CODE_PATTERN = new RegExp(
+  `^(${[
+    /c(16|128)|a(500|600|1200)|vic20|msx2|pc[89]8|x68000|[2-4]86([sd]x\d?)?|3do/, // Computers
+    /tco\d\d|mpr2|hd15|13w3|drc(50|100)|p31/, // Standards and features
+    /(ctc|cuc|kcs|icc)\d+[a-z]{0,2}/, // Chassis
+  ]
+    .map((pattern) => pattern.source)
+    .join('|')})$`,
+);
+
+/** Years too late to suggest a CRT, which therefore have the role of a code. */
+export const RECENT_YEAR_PATTERN = /^20[0-2]\d$/;
+
+/**
+ * Words and abbreviations that are no part of a number beside them. They are not descriptors,
+ * because they say nothing of a set and must still count as unknown words.
+ */
+export const SHORT_WORDS = new Set(
+  `bj cd diy era es fd fix fst fun gem got had hi hot hq hr jp low me mfd mfg mid mod mts now np off
+  osd out own per pic pip plz rev see tan tel ten too um use uvp vhb via wow yes yuv
+  jan feb mar apr may jun jul aug sep oct nov`.split(/\s+/),
+);
 
 /** Values with a unit that ends no model number: "15khz", "480i", "120v". */
 export const UNIT_VALUE_PATTERN =
