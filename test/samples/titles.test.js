@@ -6,9 +6,9 @@ import { test } from 'node:test';
 import { decodeModelNumber } from '@scanline-scout/common/modelNumbers/decodeModelNumber.js';
 import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import { groupByKey } from '../../server/src/groupByKey.js';
-import { getBrandKey } from '../../server/src/models/modelRules.js';
 import { parseModelCsv } from '../../server/src/models/parseModelCsv.js';
 import { listModelNames } from '../../server/src/titles/modelIndex.js';
+import { getBrandKey } from '../../server/src/titles/modelKey.js';
 import { createTitleReader } from '../../server/src/titles/titleReader.js';
 import { STARTER_MODELS } from '../server/titles/support.js';
 

@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_MODEL, isFieldEmpty, isSameFieldValue } from '@scanline-scout/common/modelFields.js';
 import { createEditConflictError } from '../http/apiError.js';
 import { normalizeBrand } from '../titles/brands.js';
+import { getBrandKey } from '../titles/modelKey.js';
 import { findBrandSpelling, insertModels, lockCatalog, readModel } from './modelQueries.js';
-import { affectsSets, buildDiff, getBrandKey, omitFields } from './modelRules.js';
+import { affectsSets, buildDiff, omitFields } from './modelRules.js';
 import { insertRevision, listRevisionHistory } from './revisionQueries.js';
 import {
   createNameTakenError,

@@ -1,13 +1,12 @@
 import { EMPTY_MODEL, isFieldEmpty } from '@scanline-scout/common/modelFields.js';
 import { runInTransaction } from '../database/transaction.js';
 import { normalizeBrand } from '../titles/brands.js';
+import { getBrandKey, getModelKey } from '../titles/modelKey.js';
 import { insertModels, listModelsForImport, lockCatalog, updateModels } from './modelQueries.js';
 import {
   NAME_FIELDS,
   affectsSets,
   buildDiff,
-  getBrandKey,
-  getModelKey,
   omitFields,
   omitUnorderedYears,
 } from './modelRules.js';

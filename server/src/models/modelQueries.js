@@ -3,7 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { lockAllSets } from '../sets/setLocks.js';
-import { getModelKey } from './modelRules.js';
+import { getModelKey } from '../titles/modelKey.js';
 
 const WRITTEN_NAMES = [...MODEL_FIELD_NAMES, 'nameKey', 'updatedAt', 'updatedBy'];
 

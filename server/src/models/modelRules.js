@@ -3,20 +3,9 @@ import {
   MODEL_FIELD_NAMES,
   isSameFieldValue,
 } from '@scanline-scout/common/modelFields.js';
-import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
-import { normalizeBrand } from '../titles/brands.js';
 
 export const NAME_FIELDS = ['brand', 'modelNumber'];
 export const YEAR_FIELDS = ['yearFrom', 'yearTo'];
-
-export function getBrandKey(brand) {
-  return getNameKey(normalizeBrand(brand));
-}
-
-/** Returns the value of `models.name_key`. */
-export function getModelKey({ brand, modelNumber }) {
-  return `${getBrandKey(brand)} ${getNameKey(modelNumber)}`;
-}
 
 export function omitFields(values, fields) {
   return Object.fromEntries(Object.entries(values).filter(([field]) => !fields.includes(field)));

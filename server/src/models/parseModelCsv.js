@@ -3,8 +3,8 @@ import { VALIDATION_OPTIONS } from '@scanline-scout/common/schemas/fields.js';
 import { newModelSchema } from '@scanline-scout/common/schemas/models.js';
 import { CsvError, parse } from 'csv-parse/sync';
 import { OperatorError } from '../operatorError.js';
+import { getModelKey } from '../titles/modelKey.js';
 import { findColumnField, parseCell } from './modelCsvCells.js';
-import { getModelKey } from './modelRules.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 // A sheet may have a title and notes above its header.

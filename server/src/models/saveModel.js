@@ -1,5 +1,6 @@
 import { YEAR_ORDER_MESSAGE } from '@scanline-scout/common/schemas/modelValues.js';
 import { ApiError, createFieldError } from '../http/apiError.js';
+import { getModelKey } from '../titles/modelKey.js';
 import { reconcileEditPoints } from './editPoints.js';
 import {
   findAbsorbedModel,
@@ -17,7 +18,6 @@ import {
 import {
   NAME_FIELDS,
   buildDiff,
-  getModelKey,
   hasOrderedYears,
   omitFields,
   omitUnorderedYears,

@@ -10,8 +10,8 @@ import { queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT } from '../http/pagination.js';
 import { KNOWN_BRANDS } from '../titles/brands.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
+import { getBrandKey } from '../titles/modelKey.js';
 import { MODEL_COLUMNS, findModel } from './modelQueries.js';
-import { getBrandKey } from './modelRules.js';
 import { IS_MODEL_LISTED, addSetSummaries, buildForSaleCount } from './modelSets.js';
 
 const BRAND_KEY = sql`split_part(name_key, ' ', 1)`;

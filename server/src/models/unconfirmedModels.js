@@ -4,8 +4,9 @@ import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { lockAllSetsShared } from '../sets/setLocks.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
+import { getModelKey } from '../titles/modelKey.js';
 import { insertModels, listModelsByName, updateModels } from './modelQueries.js';
-import { NAME_FIELDS, buildDiff, getModelKey, omitFields } from './modelRules.js';
+import { NAME_FIELDS, buildDiff, omitFields } from './modelRules.js';
 
 const STATE_NAMES = ['isConfirmed', 'decodedFields'];
 

@@ -1,11 +1,11 @@
-import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { loadTitleReader } from '../titles/loadTitleReader.js';
+import { getModelKey } from '../titles/modelKey.js';
 
 /** The `name_key` of the model that a title names although the reader does not know it. */
 function getUnknownModelKey({ model, brand, modelNumber }) {
-  return !model && brand && modelNumber ? `${getNameKey(brand)} ${getNameKey(modelNumber)}` : null;
+  return !model && brand && modelNumber ? getModelKey({ brand, modelNumber }) : null;
 }
 
 /** Reads the surviving model of each of `modelIds` and `nameKeys`. A removed one is left out. */
