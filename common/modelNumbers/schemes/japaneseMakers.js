@@ -6,14 +6,20 @@ export const JAPANESE_SCHEMES = {
     { type: 'broadcast', isSeries: true, patterns: [/^(?<prefix>tm)[ah]?(?<size>1\d|2[01])$/] },
     {
       type: 'broadcast',
-      scanType: 'multiformat',
+      scanType: '15khz',
       isExclusive: true,
-      patterns: [/^(?<prefix>dt)v(?<size>1[079])\d{1,2}c/],
+      patterns: [/^(?<prefix>dt)v(?<size>10)0c/],
     },
     {
       type: 'broadcast',
       scanType: 'multiformat',
-      patterns: [/^(?<prefix>dt)v(?<size>1[079]|20)\d/],
+      isExclusive: true,
+      patterns: [/^(?<prefix>dt)v(?<size>1[79])\d{1,2}c/],
+    },
+    {
+      type: 'broadcast',
+      scanType: 'multiformat',
+      patterns: [/^(?<prefix>dt)v(?<size>1[79]|20)\d/],
     },
     {
       type: 'broadcast',
@@ -30,20 +36,30 @@ export const JAPANESE_SCHEMES = {
       scanType: '15khz',
       patterns: [/^(?<prefix>[tb]m)[ar]?(?<size>9|1[03-79]|2[01])[\da-z]/],
     },
-    { type: 'broadcast', patterns: [/^(?<prefix>tm)[a-z]?\d\d/] },
+    { type: 'broadcast', patterns: [/^(?<prefix>tm)[a-z]?\d\d/, /^(?<prefix>dt)v(?<size>10)\d/] },
     { type: 'tv', isSeries: true, patterns: [/^(?<prefix>av)(?<size>[1-3]\d)[a-z]?$/] },
     { type: 'tv', isSeries: true, isShared: true, patterns: [/^d[1-8]0\d$/] },
     {
       type: 'tv',
       scanType: 'upscaling',
       isExclusive: true,
-      patterns: [/^(?<prefix>av)(?<size>3[04])wp?\d\d/, /^(?<prefix>av)(?<size>3[26])p90/],
+      patterns: [/^(?<prefix>av)(?<size>34)wp\d\d/],
     },
     {
       type: 'tv',
       scanType: '15khz',
       isExclusive: true,
-      patterns: [/^(?<prefix>av)(?<size>14|2[047]|3[26])[dfs]\d{3}/],
+      patterns: [/^(?<prefix>av)(?<size>14|2[047]|3[26])(d|f(?!577))\d{3}/],
+    },
+    // The letter does not tell: the AV-32S575 upscales, the AV-30W475 does not, and the F577 lacks 240p.
+    {
+      type: 'tv',
+      isExclusive: true,
+      patterns: [
+        /^(?<prefix>av)(?<size>14|2[047]|3[26])[fs]\d{3}/,
+        /^(?<prefix>av)(?<size>3[04])wp?\d\d/,
+        /^(?<prefix>av)(?<size>3[26])p90/,
+      ],
     },
     {
       type: 'tv',
@@ -123,7 +139,6 @@ export const JAPANESE_SCHEMES = {
         /^(?<prefix>pvq)m?(?<size>9|13|2[057])\d/,
         /^(?<prefix>pv)(m|df)(?<size>9|13|2[057])\d/,
         /^(?<prefix>ct[a-z]?)(?<size>1[39]|2[057])\d\d/,
-        /^(?<prefix>t[cx])(?<size>14|2[01])[a-z]/,
         /^(?<prefix>tr)\d{3}/,
       ],
     },
@@ -132,7 +147,7 @@ export const JAPANESE_SCHEMES = {
       patterns: [
         /^(?<prefix>ct[a-z]?)(?<size>[1-3]?\d)[a-z]/,
         /^(?<prefix>ct[a-z]?)[1-9]\d{3}/,
-        /^(?<prefix>t[cx])(?<size>2[589])[a-z]/,
+        /^(?<prefix>t[cx])(?<size>14|2[01589])[a-z]/,
         /^(?<prefix>tx)w?(?<size>28|3[26])(p[a-z]|[dr]\d)/,
       ],
     },
@@ -210,7 +225,11 @@ export const JAPANESE_SCHEMES = {
   Sanyo: [
     { nonCrt: 'flatPanel', patterns: [/^(dp|fw|fvd|fve)\d\d/, /^ce\d\dl[a-z]/] },
     { type: 'arcade', scanType: '15khz', patterns: [/^(?<prefix>20)ez/] },
-    { type: 'tv', scanType: 'upscaling', patterns: [/^ht(?<size>27|3[02])74\d/] },
+    {
+      type: 'tv',
+      scanType: 'upscaling',
+      patterns: [/^ht(?<size>27|3[02])74\d/, /^ds(?<size>[23]\d)\d{3}h$/],
+    },
     {
       type: 'tv',
       scanType: '15khz',

@@ -140,11 +140,10 @@ export const SONY_SCHEMES = [
     scanType: 'upscaling',
     isExclusive: true,
     patterns: [
-      /^(?<prefix>kv)(?<size>2[789]|3[02468])(hs|hv|hq|fq)\d/,
+      /^(?<prefix>kv)(?<size>2[789]|3[02468])hs\d/,
       /^(?<prefix>kv)(?<size>3[246]|40)xbr[4-9]\d\d/,
-      /^(?<prefix>kv)h[rx](?<size>29|3[246])/,
       /^(?<prefix>kd)(?<size>3[046])(xs|xbr)\d/,
-      /^(?<prefix>kw)(?<size>28|3[246])hd/,
+      /^(?<prefix>kw)(?<size>34)hd/,
     ],
   },
   {
@@ -160,7 +159,11 @@ export const SONY_SCHEMES = [
       /^(?<prefix>kv)(?<size>2[57]|3[256])xbr(\d\d|[12]\d\d)?$/,
     ],
   },
-  { type: 'tv', isExclusive: true, patterns: [/^(?<prefix>kv)[a-z]{0,2}(?<size>[23]\d|40)/] },
+  {
+    type: 'tv',
+    isExclusive: true,
+    patterns: [/^(?<prefix>kv)[a-z]{0,2}(?<size>[23]\d|40)/, /^(?<prefix>kw)(?<size>28|3[26])hd/],
+  },
   {
     type: 'tv',
     scanType: '15khz',

@@ -31,16 +31,13 @@ export const TELEVISION_SCHEMES = {
     {
       type: 'tv',
       scanType: '15khz',
-      patterns: [
-        /^(?<prefix>tx)[a-z](?<size>1[349]|2[045])\d\d/,
-        /^(?<prefix>c[blstwxz])(?<size>1[45]|20)[a-z]\d/,
-      ],
+      patterns: [/^(?<prefix>tx)[a-z](?<size>1[349]|2[045])\d\d/],
     },
     {
       type: 'tv',
       patterns: [
         /^(?<prefix>tx)[a-z](?<size>[23]\d)\d\d/,
-        /^(?<prefix>c[blstwxz]|ws)(?<size>2[1589]|3[24])[a-z]\d/,
+        /^(?<prefix>c[blstwxz]|ws)(?<size>1[45]|2[01589]|3[24])[a-z]\d/,
       ],
     },
     {

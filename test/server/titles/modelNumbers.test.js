@@ -12,9 +12,15 @@ for (const [brand, modelNumber, type, screenSizeIn, scanType] of [
   ['Sony', 'KV-32HS510', 'tv', 32, 'upscaling'],
   ['Sony', 'KV-27FS100L', 'tv', 27, '15khz'],
   ['Sony', 'KV-29FX30E', 'tv', 29, null],
+  ['Sony', 'KV-32FQ75E', 'tv', 32, null],
   ['Sony', 'PVM-20L5', 'broadcast', 20, 'multiformat'],
   ['Sony', 'CPD-G420', 'computer', 19, '31khz'],
   ['JVC', 'AV-32D503', 'tv', 32, '15khz'],
+  ['JVC', 'AV-34WP84', 'tv', 34, 'upscaling'],
+  ['JVC', 'AV-30W475', 'tv', 30, null],
+  ['JVC', 'AV-32S575', 'tv', 32, null],
+  ['JVC', 'AV-32F577', 'tv', 32, null],
+  ['JVC', 'DT-V100CG', 'broadcast', 10, '15khz'],
   ['JVC', 'DT-V1710CG', 'broadcast', 17, 'multiformat'],
   ['Panasonic', 'CT-34WX54', 'tv', 34, 'upscaling'],
   ['Panasonic', 'BT-S1360Y', 'broadcast', 13, '15khz'],
@@ -27,6 +33,7 @@ for (const [brand, modelNumber, type, screenSizeIn, scanType] of [
   ['Samsung', 'TX-R3079WH', 'tv', 30, 'upscaling'],
   ['Samsung', 'SyncMaster 955DF', 'computer', 19, '31khz'],
   ['Sanyo', 'DS24425', 'tv', 24, '15khz'],
+  ['Sanyo', 'DS32830H', 'tv', 32, 'upscaling'],
   ['Ikegami', 'TM20-18R', 'broadcast', 20, '15khz'],
   ['Grundig', 'ST70-700', 'tv', 28, null],
   ['Dell', 'M992', 'computer', 19, '31khz'],
@@ -55,7 +62,15 @@ for (const [modelNumber, brand] of [
   });
 }
 
-for (const modelNumber of ['PVM-1741', 'KP-53HS30', 'PVM-20', 'KV-27FS120 remote', 'XYZ-1', '']) {
+for (const modelNumber of [
+  'PVM-1741',
+  'KP-53HS30',
+  'PVM-20',
+  'KV-FS120',
+  'KV-27FS120 remote',
+  'XYZ-1',
+  '',
+]) {
   test(`Sony "${modelNumber}" decodes to nothing`, () => {
     assert.equal(decodeModelNumber({ brand: 'Sony', modelNumber }), null);
   });
