@@ -1,14 +1,15 @@
 const TWO_PERSON_WEIGHT_KG = 25;
 
-// Rough ranges in kilograms. A monitor's metal case and shielding make it heavier than a television.
+// Kilograms, for about nine in ten table sets. docs/catalog.md gives the sources.
+// A monitor's metal case and shielding make it heavier than a television.
 const WEIGHT_RANGES = [
   { maxSizeIn: 6, television: [2, 5], monitor: [2, 7] },
-  { maxSizeIn: 10, television: [4, 9], monitor: [4, 12] },
-  { maxSizeIn: 15, television: [8, 15], monitor: [9, 22] },
-  { maxSizeIn: 18, television: [12, 20], monitor: [14, 23] },
+  { maxSizeIn: 10, television: [4, 10], monitor: [4, 12] },
+  { maxSizeIn: 15, television: [8, 15], monitor: [8, 25] },
+  { maxSizeIn: 18, television: [11, 24], monitor: [14, 23] },
   { maxSizeIn: 22, television: [16, 28], monitor: [20, 38] },
-  { maxSizeIn: 25, television: [25, 38], monitor: [35, 55] },
-  { maxSizeIn: 29, television: [32, 52], monitor: [40, 60] },
+  { maxSizeIn: 25, television: [25, 45], monitor: [35, 55] },
+  { maxSizeIn: 29, television: [30, 52], monitor: [40, 60] },
   { maxSizeIn: 33, television: [48, 80], monitor: [55, 95] },
   { maxSizeIn: 37, television: [65, 110], monitor: [65, 110] },
   { maxSizeIn: 40, television: [90, 140], monitor: [90, 140] },

@@ -19,6 +19,10 @@ for (const [facts, expected] of [
     { type: 'broadcast', screenSizeIn: 20 },
     { title: '20 to 40 kg · Takes two people', detail: ESTIMATE },
   ],
+  [
+    { type: 'tv', screenSizeIn: 25 },
+    { title: '25 to 45 kg · Takes two people', detail: ESTIMATE },
+  ],
   [{ type: 'tv', screenSizeIn: 61 }, null],
   [{ type: 'tv', screenSizeIn: null }, null],
 ]) {
