@@ -6,6 +6,7 @@ import {
   SHORT_WORDS,
 } from './vocabulary/codes.js';
 
+// A confirmed model is less likely to be cut short, so only the short patterns apply to it.
 const SHORT_SUFFIX_PATTERN = /^[a-z]{1,2}$/;
 const LONG_SUFFIX_PATTERN = /^[a-z]{1,3}$/;
 const SHORT_SUFFIX_CODE_PATTERN = /^([a-z]|mk)?\d{1,3}$/;
@@ -65,7 +66,7 @@ function hasPossibleSuffix(terms, endIndex, link) {
   if (term.role !== 'unknown') {
     return isSuffixLetter(terms, endIndex + 1);
   }
-  // Three letters are more likely a word, except after an unconfirmed number's digits: "28BD5 EKS".
+  // Three letters are more likely a word, except after a number's digits: "28BD5 EKS".
   const pattern =
     !link.model && endsWithDigit(lastTerm) ? LONG_SUFFIX_PATTERN : SHORT_SUFFIX_PATTERN;
   return pattern.test(term.text) && !SHORT_WORDS.has(term.text) && nextTerm?.role !== 'partNumber';
