@@ -19,6 +19,7 @@ const EIZO_MONITOR = {
 
 export const COMPUTER_SCHEMES = {
   Acer: [
+    { nonCrt: 'nonCrtHint', patterns: [/^al(1[579]|2[0-6])[0-5]\d/] },
     {
       ...VGA_MONITOR,
       namePrefix: 'AcerView ',
@@ -28,8 +29,12 @@ export const COMPUTER_SCHEMES = {
   ],
   Amdek: [{ type: 'computer', patterns: [/^(?<prefix>video|color)[3-7][0-2]\da?$/] }],
   Amstrad: [AMSTRAD_MONITOR],
+  AOC: [{ nonCrt: 'nonCrtHint', patterns: [/^lm[5-9]\d\d/] }],
   Apple: [
-    { nonCrt: 'flatPanel', patterns: [/^(m(2454|4551|5662|761[23]|7649|8149|8536)|a1\d{3})$/] },
+    {
+      nonCrt: 'flatPanel',
+      patterns: [/^(m(2454|4551|5662|761[23]|7649|8149|8536|8893)|a1\d{3})$/],
+    },
     {
       type: 'computer',
       isShared: true,
@@ -41,6 +46,7 @@ export const COMPUTER_SCHEMES = {
     { type: 'computer', scanType: '15khz', patterns: [/^sc(?<size>1[24])\d\d$/] },
     { type: 'computer', patterns: [/^sm(?<size>1[249])\d$/] },
   ],
+  BenQ: [{ nonCrt: 'nonCrtHint', patterns: [/^fp\d\d/] }],
   Commodore: [
     {
       type: 'computer',
@@ -103,7 +109,10 @@ export const COMPUTER_SCHEMES = {
       patterns: [/^eview(?<number>(?<size>1[57])[a-z]\d?)$/],
     },
   ],
-  Gateway: [{ ...VGA_MONITOR, isShared: true, patterns: [/^(ev|vx)(?<size>\d)\d{2,3}[a-z]?$/] }],
+  Gateway: [
+    { nonCrt: 'nonCrtHint', patterns: [/^fpd\d/] },
+    { ...VGA_MONITOR, isShared: true, patterns: [/^(ev|vx)(?<size>\d)\d{2,3}[a-z]?$/] },
+  ],
   HP: [
     { nonCrt: 'nonCrtHint', patterns: [/^[a-z]{0,2}19[0-5]\d/] },
     {
@@ -112,11 +121,13 @@ export const COMPUTER_SCHEMES = {
       patterns: [
         /^(mx|[mpv])(?<size>[579])\d{1,2}[a-z]?$/,
         /^s?(?<size>[579])5[045]0[a-z]?$/,
+        /^p1(1[123]|23)0$/,
         /^d[28][89]\d\d[a-z]?$/,
       ],
     },
   ],
   IBM: [
+    { nonCrt: 'nonCrtHint', patterns: [/^(951[2-49]|66(3[67]|5[678])|673[46])$/] },
     { type: 'computer', patterns: [/^515[134]$/] },
     { ...VGA_MONITOR, patterns: [/^85(03|1[1-8])$/] },
     {
@@ -153,10 +164,18 @@ export const COMPUTER_SCHEMES = {
       ],
     },
     EIZO_MONITOR,
+    { type: 'computer', isShared: true, isSeries: true, patterns: [/^(fx?|t)2$/] },
+    { type: 'computer', isShared: true, patterns: [/^(?<prefix>(fx?|t)2)(?<size>1[57]|2[01])/] },
     {
       type: 'computer',
       isShared: true,
-      patterns: [/^([eft]x?\d{1,3}[a-z]{0,2}|\d\d[ft]|9\d{3}[a-z]?)$/],
+      patterns: [/^([eft]x?\d{1,3}[a-z]{0,2}|9\d{3}[a-z]?)$/],
+    },
+    {
+      type: 'computer',
+      isShared: true,
+      namePrefix: 'FlexScan ',
+      patterns: [/^(flexscan)?(?<number>\d\d[ft])$/],
     },
   ],
   NeXT: [{ type: 'computer', patterns: [/^n400[0-6][ab]?$/] }],

@@ -1,7 +1,14 @@
 /** Japanese makers, other than Sony, that built several types of set. */
 export const JAPANESE_SCHEMES = {
   JVC: [
-    { nonCrt: 'flatPanel', patterns: [/^(lt|pd|em|jlc|jle)\d\d/, /^dt[a-z]\d{1,2}[lg]\d/] },
+    {
+      nonCrt: 'flatPanel',
+      patterns: [
+        /^(lt|lm|pd|em|jlc|jle|dtx)\d\d/,
+        /^dt[a-z]\d{1,2}[lg]\d/,
+        /^(tm|gd|gm[a-z]?)\d\dl\d/,
+      ],
+    },
     { nonCrt: 'projection', patterns: [/^(av|hd)[4-7]\d/] },
     { type: 'broadcast', isSeries: true, patterns: [/^(?<prefix>tm)[ah]?(?<size>1\d|2[01])$/] },
     {
@@ -74,12 +81,13 @@ export const JAPANESE_SCHEMES = {
       type: 'tv',
       patterns: [/^(?<prefix>av)[a-z]?(?<size>[1-3]\d)/, /^(?<prefix>c)\d{4,5}[a-z]{0,2}$/],
     },
+    { type: 'tv', isShared: true, patterns: [/^(?<prefix>tv)(?<size>13|20)[12]4\d/] },
   ],
   Panasonic: [
     {
       nonCrt: 'flatPanel',
       patterns: [
-        /^(th(3[7-9]|[4-9]\d|\d\d[lp])|btlh)/,
+        /^(th(3[7-9]|[4-9]\d|\d\d[lp])|btl[hs]|wvl[cdw]\d|txd\dl)/,
         /^t[cx][lp]\d\d/,
         /^t[cx](?!(14|2[1589])l[bdk]?\d)\d\d(l|[a-m][sx]?w?\d{3})/,
       ],
@@ -104,6 +112,7 @@ export const JAPANESE_SCHEMES = {
       type: 'broadcast',
       patterns: [
         /^(?<prefix>bt)[dhsm]\d{3}/,
+        /^(?<prefix>wv)ck(?<size>14|20)\d\d/,
         /^(?<prefix>tr)(?<size>9)\d\d/,
         /^(?<prefix>ct|tc)(?<size>[12]\d)\d\dv?[my]d?$/,
       ],
@@ -163,7 +172,7 @@ export const JAPANESE_SCHEMES = {
       nonCrt: 'flatPanel',
       patterns: [/^\d\d([b-ehjkmr-z]l|[abcdklrxz]v|[df]t|ux)[a-z]?\d/, /^\d\d[celsv]f?\d{3}/],
     },
-    { nonCrt: 'projection', patterns: [/^[4-7]\d(a|h|hm|hx|hdx)\d\d/] },
+    { nonCrt: 'projection', patterns: [/^[4-7]\d(a|h|hm|hx|hdx)\d\d/, /^t[npwz][4-6]\d[a-z]\d\d/] },
     {
       type: 'tv',
       isSeries: true,
@@ -194,7 +203,7 @@ export const JAPANESE_SCHEMES = {
     {
       type: 'tv',
       patterns: [
-        /^(?<size>[1-3]\d)df?\d\d[ac]?$/,
+        /^(?<size>[1-3]\d)(df?|ax)\d\d[ac]?$/,
         /^m[vwd](?<size>[23]\d)[a-z]{1,2}\d/,
         /^c[efnzx](?<size>[1-3]\d)[a-z]?\d\d/,
       ],
@@ -223,7 +232,7 @@ export const JAPANESE_SCHEMES = {
     { type: 'tv', patterns: [/^c?[a-z]?(?<size>[1-3]\d)([a-z]{1,2}\d{2,3}b?|u[cf]\d)$/] },
   ],
   Sanyo: [
-    { nonCrt: 'flatPanel', patterns: [/^(dp|fw|fvd|fve)\d\d/, /^ce\d\dl[a-z]/] },
+    { nonCrt: 'flatPanel', patterns: [/^(dp|fw|fvd|fve|clt|vmcl)\d\d/, /^ce\d\dl[a-z]/] },
     { type: 'arcade', scanType: '15khz', patterns: [/^(?<prefix>20)ez/] },
     {
       type: 'tv',
@@ -325,11 +334,13 @@ export const JAPANESE_SCHEMES = {
   ],
   Hitachi: [
     { nonCrt: 'flatPanel', patterns: [/^(le?|p)\d\d[a-z]/, /^\d\d(ld|pd|hd[a-z]|h[a-z]{1,2})\d/] },
+    { nonCrt: 'projection', patterns: [/^[4-6]\d[a-w]{1,2}x?\d\d/] },
     { type: 'computer', isShared: true, patterns: [/^cm\d{3,4}[a-z]{0,2}$/] },
     { type: 'broadcast', isShared: true, patterns: [/^(?<prefix>vm)\d{3}/] },
     { type: 'tv', isShared: true, patterns: [/^c(pt?|mt)?(?<size>14|2[01589]|32)(\d\d|w)/] },
   ],
   Orion: [
+    { nonCrt: 'flatPanel', patterns: [/^tv\d\d(pl|lb|fx)/] },
     {
       type: 'tv',
       scanType: '15khz',

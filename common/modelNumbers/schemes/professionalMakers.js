@@ -1,7 +1,7 @@
 /** Makers of broadcast, security, medical and arcade monitors. */
 export const PROFESSIONAL_SCHEMES = {
   Ikegami: [
-    { nonCrt: 'flatPanel', patterns: [/^[hu]lm\d/] },
+    { nonCrt: 'flatPanel', patterns: [/^([hu]lm|lcm)\d/] },
     { type: 'broadcast', isSeries: true, patterns: [/^(h?tm|pm)(?<size>[1-3]?\d)$/] },
     {
       type: 'broadcast',
@@ -27,6 +27,7 @@ export const PROFESSIONAL_SCHEMES = {
   ],
   Barco: [{ type: 'broadcast', patterns: [/^(cvm|advm)\d/] }],
   Olympus: [
+    { nonCrt: 'flatPanel', patterns: [/^oev(1[89]1|26\d|32\d)/] },
     {
       type: 'broadcast',
       scanType: '15khz',

@@ -8,13 +8,13 @@ export const SONY_SCHEMES = [
       /^pvm(74[01]|1741|25[45]1|[alx]\d{3})/,
       /^bvm(hx|[eflx])\d{3}/,
       /^(kdl|klv)\d\d/,
-      /^cpd[lm]1\d\d/,
+      /^cpd(l[12]|m1)\d\d/,
     ],
   },
   {
     nonCrt: 'flatPanel',
     patterns: [
-      /^(lmd|kdl|klv|kde|ke|sdm|fwd|mfm|fdl|pfm)[a-z]{0,2}\d/,
+      /^(lmd|kdl|klv|kde|ke|sdm|fwd|mfm|fdl|fdm|pfm|kz|lfx|ssml)[a-z]{0,2}\d/,
       /^(kd|xbr|xr)\d\d[axw][a-h]?\d/,
     ],
   },
@@ -25,7 +25,7 @@ export const SONY_SCHEMES = [
     isExclusive: true,
     isSeries: true,
     patterns: [
-      /^(?<prefix>[pb]vm)[ad]?(?<size>[5689]|1[349]|2[04579]|32)[a-z]?$/,
+      /^(?<prefix>[pb]vm)[ad]?(?<size>[5689]|1[349]|2[04579]|32)[a-z]{0,3}$/,
       /^(?<prefix>[pb]vm)[1-3]?\d$/,
     ],
   },
@@ -121,7 +121,7 @@ export const SONY_SCHEMES = [
     isExclusive: true,
     isSeries: true,
     patterns: [
-      /^(?<prefix>kv)(?<size>[1-3]\d|40)[a-z]{0,2}$/,
+      /^(?<prefix>kv)(?<size>[1-3]\d|40)[a-z]{0,2}x*$/,
       /^(?<prefix>kv)(?<size>3\d|40)xbr$/,
       /^(?<prefix>kv)(f[sv]|hs)[1-3]\d0/,
       /^(?<prefix>kv)[a-z](?<size>[1-3]\d)$/,
@@ -169,6 +169,7 @@ export const SONY_SCHEMES = [
     scanType: '15khz',
     patterns: [
       /^(?<prefix>fd)(?!(13|2[47]|3[246])$)\d{1,3}[a-z]{0,2}$/,
+      /^(?<prefix>fd)c\d{3}/,
       /^(?<prefix>kx)(?<size>1[2469]|2[0157])(\d\d|[a-z]{2}\d)/,
     ],
   },

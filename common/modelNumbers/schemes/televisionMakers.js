@@ -1,3 +1,7 @@
+const SHARED_TV = { type: 'tv', isShared: true };
+// Funai built these for several brands: "CR202SL8" is a Sylvania, and "CR202EM8" an Emerson.
+const FUNAI_SDTV = { ...SHARED_TV, patterns: [/^c[drt](?<size>13|2[07])\d(em|mw|sl)\d/] };
+
 /** Television makers outside Japan, with their monitors. */
 export const TELEVISION_SCHEMES = {
   Samsung: [
@@ -9,7 +13,7 @@ export const TELEVISION_SCHEMES = {
         /^l[tw][a-z]?\d\d/,
       ],
     },
-    { nonCrt: 'projection', patterns: [/^h[lc][a-z]?[4-7]\d/] },
+    { nonCrt: 'projection', patterns: [/^pc[a-z][4-6]\d{3}/, /^h[lc][a-z]?[4-7]\d/] },
     {
       type: 'computer',
       scanType: '31khz',
@@ -67,11 +71,14 @@ export const TELEVISION_SCHEMES = {
       scanType: '31khz',
       isShared: true,
       sizes: { 5: 15, 7: 17, 9: 19 },
-      patterns: [/^(ez)?[ft](?<size>[579])[0-3]\d[a-z]{1,2}$/],
+      patterns: [/^[ft](?<size>[579])[0-3]\d[a-z]{1,2}$/],
     },
   ],
   Philips: [
-    { nonCrt: 'flatPanel', patterns: [/^\d\d(p[fh]|pus|hf)/, /^(1[5-9]|2[2-7])\d[bcelpsv]\d/] },
+    {
+      nonCrt: 'flatPanel',
+      patterns: [/^\d\d(p[fh]|pus|hf)/, /^(1[5-9]|2[2-7])\d[bcelpsv]\d/, /^20[12]el?\d/],
+    },
     { nonCrt: 'projection', patterns: [/^[4-6]\dp[pl]\d/] },
     { type: 'tv', isSeries: true, isShared: true, patterns: [/^(?<size>[1-3]\d)p[tvw]$/] },
     {
@@ -104,7 +111,9 @@ export const TELEVISION_SCHEMES = {
   ],
   Magnavox: [
     { nonCrt: 'flatPanel', patterns: [/^\d\dm[defv]\d{3}/] },
+    { nonCrt: 'projection', patterns: [/^[4-6]\dm[lp]\d/] },
     { type: 'computer', patterns: [/^\d?[bc]m\d{3}/] },
+    FUNAI_SDTV,
     { type: 'tv', patterns: [/^(?<size>27|3\d)mt[6-9]\d\d/] },
     {
       type: 'tv',
@@ -123,6 +132,7 @@ export const TELEVISION_SCHEMES = {
       nonCrt: 'flatPanel',
       patterns: [/^(l|led|rldedv?|rlded[a-z]?|rtu?|rlc|dect?[a-z])\d\d/, /^\d\dl[ab]\d\d/],
     },
+    { nonCrt: 'projection', patterns: [/^(h?d|[pr])[4-6]\dl?w\d/] },
     {
       type: 'tv',
       scanType: 'upscaling',
@@ -137,6 +147,7 @@ export const TELEVISION_SCHEMES = {
   ],
   Zenith: [
     { nonCrt: 'flatPanel', patterns: [/^[lp]\d\d[vw]\d\d/, /^z\d\d[lp][a-z]\d/] },
+    { nonCrt: 'projection', patterns: [/^r[4-6]\d[vw]\d\d/] },
     { type: 'computer', isExclusive: true, patterns: [/^(?<prefix>z[cv]m)(?<size>1[2-7])\d/] },
     {
       type: 'tv',
@@ -157,6 +168,7 @@ export const TELEVISION_SCHEMES = {
   ],
   Emerson: [
     { nonCrt: 'flatPanel', patterns: [/^[bs]?l[cdef]\d{3}/, /^ewl\d\d/] },
+    FUNAI_SDTV,
     {
       type: 'tv',
       scanType: '15khz',
@@ -172,6 +184,7 @@ export const TELEVISION_SCHEMES = {
   ],
   Sylvania: [
     { nonCrt: 'flatPanel', patterns: [/^l[cd]\d{3}/, /^66\d\dl/] },
+    FUNAI_SDTV,
     {
       type: 'tv',
       scanType: '15khz',
@@ -207,6 +220,15 @@ export const TELEVISION_SCHEMES = {
       patterns: [/^(?<prefix>is)tv\d/, /^(?<prefix>ns)f?(?<size>\d\d)[cfhr]?(tv|tr|ct)$/],
     },
   ],
+  Advent: [{ ...SHARED_TV, patterns: [/^(ht|q)(?<size>14|2[047]|3[02])\d\da$/] }],
+  Disney: [
+    { ...SHARED_TV, patterns: [/^(?<prefix>dt(?<size>1[39])\d\d)[a-z]/, /^dt(?<size>1[39])\d\d$/] },
+  ],
+  GE: [{ ...SHARED_TV, patterns: [/^(?<size>[1-3]\d)g[pt]\d{3}/] }],
+  Haier: [{ ...SHARED_TV, patterns: [/^ht[fr](?<size>13|2[047])$/] }],
+  Memorex: [{ ...SHARED_TV, patterns: [/^m(t|v[dt])\d{4}/] }],
+  Sansui: [{ ...SHARED_TV, patterns: [/^dtv(?<size>13|2[07])\d\d/] }],
+  Symphonic: [{ ...SHARED_TV, patterns: [/^(wf|s[ct])\d{3,4}[a-z]?$/] }],
   'Bang & Olufsen': [{ type: 'tv', patterns: [/^[ml]x\d{4}/] }],
   Grundig: [
     { nonCrt: 'flatPanel', patterns: [/^\d\d(vl[ec]|g[fhu][bsw])/] },
