@@ -1,10 +1,17 @@
 import { findModelNumber } from './findModelNumber.js';
+import { listUnlistedNumbers } from './findUnlistedNumber.js';
 import { hasClearBoundaries } from './numberBoundaries.js';
-import { getClauseNeighbor, isSetMention } from './terms.js';
+import { joinTermTexts } from './numberSpans.js';
+import { getClauseNeighbor, hasRole, isSetMention } from './terms.js';
+import { POSSIBLE_PART_PATTERN } from './vocabulary/codes.js';
 
 const NO_LINK = { model: null, modelNumber: null };
 // A region code has two digits: "28PW6006/01".
 const SECOND_NUMBER_PATTERN = /\d{3}/;
+// "2 Sony PVM-8041Qs", but not "2 JVC TM-1500PS".
+const PLURAL_NUMBER_PATTERN = /\d[A-Z]*s\b/;
+// Sellers write these about a set that has or lacks the part.
+const WHOLE_SET_ROLES = ['with', 'and', 'without', 'includedSuffix', 'defect', 'gaming'];
 
 function isSecondNumber(term) {
   return term?.role === 'code' && SECOND_NUMBER_PATTERN.test(term.text);
@@ -28,9 +35,34 @@ function offersOtherBrand(terms, { brand, numberTerms, isLot }) {
     const isSetNumber =
       isSecondNumber(nextTerm) &&
       !numberTerms.includes(nextTerm) &&
-      (!followingTerm || followingTerm.role === 'and' || isSetMention(followingTerm));
+      (!followingTerm ||
+        ['and', 'brand'].includes(followingTerm.role) ||
+        isSetMention(followingTerm));
     return isLot || isSetNumber;
   });
+}
+
+/** A title starts with the number of its own item: "Sony VF-500 PVM-5041Q" offers a hood. */
+function followsOtherNumber(terms, { brand, numberTerms }) {
+  const precedingTerms = terms.slice(0, terms.indexOf(numberTerms[0]));
+  const isOtherNumber = (number) =>
+    precedingTerms.includes(number.terms.at(-1)) &&
+    !joinTermTexts(numberTerms).includes(joinTermTexts(number.terms));
+  return hasRole(precedingTerms, 'code') && listUnlistedNumbers(terms, brand).some(isOtherNumber);
+}
+
+function isPossiblePart({ role, text }) {
+  return role === 'part' || (role === 'unknown' && POSSIBLE_PART_PATTERN.test(text));
+}
+
+/** "BVM-8021 monitor new flyback", but not "BVM-8021 monitor, new flyback". */
+function offersPossiblePart(terms) {
+  const partIndex = terms.findIndex(isPossiblePart);
+  return (
+    partIndex !== -1 &&
+    !terms.slice(0, partIndex + 1).some((term) => term.separator.includes(',')) &&
+    !WHOLE_SET_ROLES.some((role) => hasRole(terms, role))
+  );
 }
 
 function findCandidate(terms, { matches, model, brand, schemeMatch }) {
@@ -47,10 +79,17 @@ function findCandidate(terms, { matches, model, brand, schemeMatch }) {
  */
 export function chooseLink(title, terms, { matches, model, brand, schemeMatch, isLot }) {
   const candidate = findCandidate(terms, { matches, model, brand, schemeMatch });
+  if (!candidate) {
+    return NO_LINK;
+  }
+  const isPossiblePlural =
+    isLot && candidate.modelNumber?.endsWith('S') && PLURAL_NUMBER_PATTERN.test(title);
   const isUnambiguous =
-    candidate &&
+    !isPossiblePlural &&
     hasClearBoundaries(title, terms, candidate) &&
     !hasAlternativeDigits(terms, candidate.terms) &&
+    !followsOtherNumber(terms, { brand, numberTerms: candidate.terms }) &&
+    !offersPossiblePart(terms) &&
     !offersOtherBrand(terms, { brand, numberTerms: candidate.terms, isLot });
   return isUnambiguous ? { model: candidate.model, modelNumber: candidate.modelNumber } : NO_LINK;
 }

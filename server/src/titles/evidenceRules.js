@@ -7,6 +7,8 @@ const CRT_TV_SIZES_IN = new Set([5, 13, 14, 21, 25, 31, 33, 35, 36]);
 const MOSTLY_CRT_TV_SIZES_IN = new Set([9, 20, 27]);
 const CRT_MONITOR_SIZES_IN = new Set([13, 14]);
 const NUMBER_LIKE_PATTERN = /\d[a-z]+\d|[a-z]\d\d|^-\d\d/;
+// Early flat panels were sold with these words too.
+const SHARED_ERA_PATTERN = /^(colou?r(videomonitor)?|acdc|analog(ue)?|heavy)$/;
 const MAX_UNKNOWN_WORD_COUNT = 1;
 const MAX_UNKNOWN_WORD_COUNT_WITH_CONTEXT = 2;
 
@@ -160,4 +162,23 @@ export function hasEraEvidence(terms) {
     ? isHeadNoun || ['size', 'code', 'modelNumber'].some((role) => hasRole(terms, role))
     : isHeadNoun && (isSpecific || countUnknownWords(nounPhrase) <= MAX_UNKNOWN_WORD_COUNT);
   return isDated && isVideoDisplay && isSubject && !isAboutProgram(terms);
+}
+
+function isStrongEraTerm({ role, text, isEra }) {
+  return (isEra || ['era', 'year', 'gaming'].includes(role)) && !SHARED_ERA_PATTERN.test(text);
+}
+
+/**
+ * True when only a size or a word such as "color" dates the display, or when the display noun may
+ * modify an unknown one: "vintage RCA WR-99A TV marker".
+ */
+export function hasOnlyWeakEvidence(terms) {
+  if (hasCrtEvidence(terms) || !hasEraEvidence(terms)) {
+    return false;
+  }
+  const modifiesUnknownNoun = terms.some(
+    (term, index) =>
+      term.role === 'display' && getClauseNeighbor(terms, index, 1)?.role === 'unknown',
+  );
+  return modifiesUnknownNoun || !terms.some(isStrongEraTerm);
 }

@@ -1,4 +1,5 @@
 import { getNameKey } from '@scanline-scout/common/modelNumbers/nameKey.js';
+import { hasOnlyWeakEvidence } from './evidenceRules.js';
 import { SET_DESCRIPTION_ROLES, findEndIndex, formatTerms } from './numberSpans.js';
 import { getClauseNeighbor, isConnector, isSetMention } from './terms.js';
 import { NUMBERED_LINES } from './vocabulary/brands.js';
@@ -8,11 +9,13 @@ import {
   ORDER_NUMBER_PATTERNS,
   RECENT_YEAR_PATTERN,
   SHORT_WORDS,
+  UNLISTED_NUMBER_PATTERNS,
 } from './vocabulary/codes.js';
 
 const MIXED_NUMBER_PATTERN = /^(?=.*[A-Z])(?=.*\d.*\d|.*-).{3,16}$/;
 const TV_NUMBER_PATTERN = /^[A-Z]{2,5}[- ]?\d{3,5}[A-Z]{0,4}$/;
-const DIGITS_ONLY_PATTERN = /^\d[\d-]{2,11}$/;
+// These count only after a product line or "model": "Model 10-401", "SyncMaster 3NE".
+const INTRODUCED_NUMBER_PATTERN = /^\d([\d-]{2,11}|[A-Z]{1,3})$/;
 // Four digits that are no year.
 const FOUR_DIGIT_PATTERN = /^(?!19[3-9]|20[0-3])\d{4}$/;
 // Shorter codes are mostly chassis or stock marks: "K30", "FE-2".
@@ -20,8 +23,9 @@ const DISTINCTIVE_NUMBER_PATTERN = /(\d\D*){3}|^[A-Z]{2}-\d\d|^.{7}/;
 // A size with series letters lacks the rest of its number: "21FB".
 const SERIES_PATTERN = /^[1-3]\d ?[A-Z]{1,3}$/;
 const MAX_PREFIX_LENGTH = 3;
-// Shorter ones may be postcodes or shelf marks: "SE14".
-const MIN_DETACHED_NUMBER_LENGTH = 5;
+const MAX_HYPHENATED_PREFIX_LENGTH = 5;
+// Postcodes, shelf marks and stock numbers: "SE14", "A-1403", "TV402062".
+const SELLER_CODE_PATTERN = /^.{1,4}$|^[A-Z]-?\d+$|\d{6}/;
 
 const LINE_NAMES_BY_KEY = new Map(
   NUMBERED_LINES.split(',').map((name) => [getNameKey(name), name.trim()]),
@@ -30,12 +34,18 @@ const LINE_NAMES_BY_KEY = new Map(
 /** "CT 362" and "F-75", but not "Art 25", which gives a size. */
 function hasLetterPrefix(terms, index) {
   const previousTerm = getClauseNeighbor(terms, index, -1);
-  if (!previousTerm || previousTerm.brand || previousTerm.text.length > MAX_PREFIX_LENGTH) {
+  const { separator, text } = terms[index];
+  const maxLength =
+    separator === '-' && previousTerm?.role === 'unknown'
+      ? MAX_HYPHENATED_PREFIX_LENGTH
+      : MAX_PREFIX_LENGTH;
+  if (!previousTerm || previousTerm.brand || previousTerm.text.length > maxLength) {
     return false;
   }
-  const { separator, text } = terms[index];
   const isLongNumber = text.length > 2 || terms[index + 1]?.separator === '-';
-  return separator === '-' || (previousTerm.role === 'unknown' && isLongNumber);
+  // "CTV" means a color TV, and many brands start their numbers with it.
+  const isPrefixWord = previousTerm.role === 'unknown' || previousTerm.text === 'ctv';
+  return separator === '-' || (isPrefixWord && isLongNumber);
 }
 
 /** True directly after the brand, or one describing term later: "Loewe Profi P115". */
@@ -62,9 +72,10 @@ function findSpan(terms, index) {
 }
 
 /** True for a code that numbers something else: "SN 8004512", "Oct 2004", "CUC 7303". */
-function isOtherCode(terms, { startIndex, number }, brand) {
+function isOtherCode(terms, { startIndex, endIndex, number }, brand) {
   return (
     terms[startIndex - 1]?.role === 'otherLabel' ||
+    getClauseNeighbor(terms, endIndex, 1)?.role === 'includedSuffix' ||
     (SHORT_WORDS.has(terms[startIndex].text) && terms[startIndex + 1].separator === ' ') ||
     NON_MODEL_CODE_PATTERN.test(getNameKey(number)) ||
     RECENT_YEAR_PATTERN.test(number) ||
@@ -72,16 +83,24 @@ function isOtherCode(terms, { startIndex, number }, brand) {
   );
 }
 
+/** True for "CV2011" and "HTR20" beside a size of 20. */
+function repeatsSize(terms, number) {
+  const [digits] = /\d+/.exec(number);
+  return (
+    !SELLER_CODE_PATTERN.test(number) &&
+    terms.some(
+      ({ sizeIn }) => sizeIn >= 10 && (digits.startsWith(sizeIn) || digits.endsWith(sizeIn)),
+    )
+  );
+}
+
 function isMixedModelNumber(terms, { startIndex, endIndex, number }, brand) {
   if (SERIES_PATTERN.test(number)) {
     return false;
   }
-  const containsSize =
-    number.length >= MIN_DETACHED_NUMBER_LENGTH &&
-    terms.some((term) => term.sizeIn >= 10 && number.includes(term.sizeIn));
   const isTvNumber = TV_NUMBER_PATTERN.test(number) && precedesTvNoun(terms, endIndex);
   return (
-    containsSize ||
+    repeatsSize(terms, number) ||
     isTvNumber ||
     (DISTINCTIVE_NUMBER_PATTERN.test(number) && followsBrand(terms, startIndex, brand))
   );
@@ -98,8 +117,8 @@ function readNumber(terms, span, brand) {
   const lineName = LINE_NAMES_BY_KEY.get(previousTerm?.text);
   const isMixed = MIXED_NUMBER_PATTERN.test(number);
   if (lineName || previousTerm?.role === 'modelLabel') {
-    const name = lineName ? `${lineName} ${number}` : number;
-    return isMixed || DIGITS_ONLY_PATTERN.test(number) ? name : null;
+    const name = lineName && /^\d/.test(number) ? `${lineName} ${number}` : number;
+    return isMixed || INTRODUCED_NUMBER_PATTERN.test(number) ? name : null;
   }
   if (isMixed) {
     return isMixedModelNumber(terms, span, brand) ? number : null;
@@ -123,30 +142,31 @@ function isCandidate(term, previousTerm) {
   return term.role === 'code' && !isSuffix && !isStockNumber && !isMeasurement;
 }
 
-/** Returns the terms up to the next item, which starts at a connector or repeats the brand. */
+/** Returns the terms up to the next item, which starts at a connector or a second brand. */
 function listFirstItemTerms(terms, brand) {
   const brandIndex = terms.findIndex((term) => term.brand === brand);
-  const displayIndex = terms.findIndex((term) => term.role === 'display');
+  const nameIndex = terms.findIndex(
+    (term, index) => index > brandIndex && (term.role === 'display' || term.role === 'code'),
+  );
   const endIndex = terms.findIndex(
     (term, index) =>
       index > brandIndex &&
-      (isConnector(term) ||
-        (term.role === 'brand' && brandIndex < displayIndex && displayIndex < index)),
+      (isConnector(term) || (term.role === 'brand' && brandIndex < nameIndex && nameIndex < index)),
   );
   return endIndex === -1 ? terms : terms.slice(0, endIndex);
 }
 
 /**
- * Returns `{modelNumber, terms}` for the one number of `brand` that follows no known scheme, or null.
- * It counts only after the brand, a product line or "model", before "TV", or when it repeats the size.
+ * Lists `{modelNumber, terms}` for each number of the first item that follows no known scheme. It
+ * counts only after the brand, a product line or "model", before "TV", or when it repeats the size.
  */
-export function findUnlistedNumber(terms, brand) {
+export function listUnlistedNumbers(terms, brand) {
   const itemTerms = listFirstItemTerms(terms, brand);
   // "Sony SLV-N51 VCR and Trinitron TV" gives only the other item's number.
   if (!itemTerms.some(isSetMention) && terms.some(isSetMention)) {
-    return null;
+    return [];
   }
-  const numbers = itemTerms.flatMap((term, index) => {
+  return itemTerms.flatMap((term, index) => {
     if (!isCandidate(term, terms[index - 1])) {
       return [];
     }
@@ -156,5 +176,18 @@ export function findUnlistedNumber(terms, brand) {
       ? [{ modelNumber, terms: terms.slice(span.startIndex, span.endIndex + 1) }]
       : [];
   });
-  return new Set(numbers.map(({ modelNumber }) => modelNumber)).size === 1 ? numbers[0] : null;
+}
+
+/** Returns the one unlisted number of `brand`, or null when it may be another product's. */
+export function findUnlistedNumber(terms, brand) {
+  const numbers = listUnlistedNumbers(terms, brand);
+  const keys = new Set(numbers.map(({ modelNumber }) => getNameKey(modelNumber)));
+  if (keys.size !== 1) {
+    return null;
+  }
+  const [key] = keys;
+  const [number] = numbers;
+  const isLabelled = terms[terms.indexOf(number.terms[0]) - 1]?.role === 'modelLabel';
+  const fitsBrand = UNLISTED_NUMBER_PATTERNS.get(brand)?.test(key) ?? true;
+  return isLabelled || (fitsBrand && !hasOnlyWeakEvidence(terms)) ? number : null;
 }

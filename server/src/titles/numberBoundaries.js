@@ -1,9 +1,14 @@
+import { listScreenSizes } from './readFacts.js';
 import { getClauseNeighbor } from './terms.js';
 import {
+  JOINED_WORD_PATTERN,
   MEASUREMENT_PATTERN,
   NON_MODEL_CODE_PATTERN,
   RECENT_YEAR_PATTERN,
+  SERIES_WORDS,
   SHORT_WORDS,
+  SUFFIX_WORDS,
+  UNIT_VALUE_PATTERN,
 } from './vocabulary/codes.js';
 
 // A confirmed model is less likely to be cut short, so only the short patterns apply to it.
@@ -12,24 +17,29 @@ const LONG_SUFFIX_PATTERN = /^[a-z]{1,3}$/;
 const SHORT_SUFFIX_CODE_PATTERN = /^([a-z]|mk)?\d{1,3}$/;
 // Longer codes beside a number are serial or order numbers.
 const LONG_SUFFIX_CODE_PATTERN = /^(?=[a-z]{0,2}\d).{1,4}$/;
+// "KV-21-FT-1-E" and "P 37-066/5". A region code after a slash has a letter or two digits.
+const JOINED_SUFFIX_PATTERN = /^(-[^w]|\/\d)$/;
 const COMMON_SIZE_PATTERN = /^(1[3-9]|2\d|3[2-7])$/;
 // A number gives either the tube's size or the visible size.
 const MAX_SIZE_DIFFERENCE_IN = 2;
-const SET_NAME_ROLES = new Set(['display', 'crt', 'tube', 'size', 'productLine']);
+const SET_NAME_ROLES = new Set(['display', 'crt', 'tube', 'size', 'productLine', 'era', 'code']);
 const TRUNCATION_PATTERN = /\w(\.{3}|…)\s*$/;
+// Kleinanzeigen, Craigslist and eBay cut a title at these lengths, and add no ellipsis.
+const TITLE_LENGTH_LIMITS = [65, 70, 80];
+const INCLUDED_ITEM_ROLES = new Set(['accessory', 'part', 'partNumber', 'equipment', 'literature']);
 
 function endsWithDigit(term) {
   return /\d$/.test(term.text);
 }
 
 /** The "10" of "TM-1010PN 10 retro gaming". */
-function isUnitlessSize(term, decodedSizeIn) {
-  return decodedSizeIn
-    ? Math.abs(Number.parseInt(term.text, 10) - decodedSizeIn) <= MAX_SIZE_DIFFERENCE_IN
+function isUnitlessSize(term, knownSizeIn) {
+  return knownSizeIn
+    ? Math.abs(Number.parseInt(term.text, 10) - knownSizeIn) <= MAX_SIZE_DIFFERENCE_IN
     : COMMON_SIZE_PATTERN.test(term.text);
 }
 
-function isSuffixCode(term, link) {
+function isSuffixCode(terms, term, link) {
   const pattern = link.model ? SHORT_SUFFIX_CODE_PATTERN : LONG_SUFFIX_CODE_PATTERN;
   const schemeMatch = link.terms.find((numberTerm) => numberTerm.schemeMatch)?.schemeMatch;
   return (
@@ -37,15 +47,18 @@ function isSuffixCode(term, link) {
     !RECENT_YEAR_PATTERN.test(term.text) &&
     !NON_MODEL_CODE_PATTERN.test(term.text) &&
     (term.text.startsWith('mk') || !MEASUREMENT_PATTERN.test(term.text)) &&
-    !isUnitlessSize(term, schemeMatch?.screenSizeIn)
+    !isUnitlessSize(term, schemeMatch?.screenSizeIn ?? listScreenSizes(terms)[0])
   );
 }
 
-/** "A", "W" and "Y" are also words, but hardly in "Commodore 1902 A monitor". */
-function isSuffixLetter(terms, index) {
-  const nextTerm = terms[index + 1];
+/** "A", "W" and "Plus" are also words, but hardly in "Commodore 1902 A monitor". */
+function isSuffixWord(terms, index, link) {
+  const [{ text }, nextTerm] = terms.slice(index, index + 2);
+  if (text === 'plus') {
+    return !terms.slice(index).some((term) => INCLUDED_ITEM_ROLES.has(term.role));
+  }
   return (
-    /^[a-z]$/.test(terms[index].text) &&
+    (/^[a-z]$/.test(text) || (!link.model && SUFFIX_WORDS.has(text))) &&
     (!nextTerm || (nextTerm.separator === ' ' && SET_NAME_ROLES.has(nextTerm.role)))
   );
 }
@@ -57,14 +70,18 @@ function hasPossibleSuffix(terms, endIndex, link) {
   if (term?.separator === '(') {
     return SHORT_SUFFIX_PATTERN.test(term.text);
   }
+  // "P95f+B".
+  if (term?.text === '+' && term.separator === '' && nextTerm?.separator === '') {
+    return nextTerm.role === 'unknown' && SHORT_SUFFIX_PATTERN.test(nextTerm.text);
+  }
   if (term?.separator !== ' ') {
-    return false;
+    return !link.model && Boolean(term) && JOINED_SUFFIX_PATTERN.test(term.separator + term.text);
   }
   if (term.role === 'code') {
-    return isSuffixCode(term, link);
+    return isSuffixCode(terms, term, link);
   }
   if (term.role !== 'unknown') {
-    return isSuffixLetter(terms, endIndex + 1);
+    return isSuffixWord(terms, endIndex + 1, link);
   }
   // Three letters are more likely a word, except after a number's digits: "28BD5 EKS".
   const pattern =
@@ -72,23 +89,38 @@ function hasPossibleSuffix(terms, endIndex, link) {
   return pattern.test(term.text) && !SHORT_WORDS.has(term.text) && nextTerm?.role !== 'partNumber';
 }
 
-/** True for the "KX36" of "Q015-KX36". */
+/** True for the "KX36" of "Q015-KX36", and for the unlisted "1710E" of "EN 1710E". */
 function hasPossiblePrefix(terms, startIndex) {
-  return terms[startIndex].separator === '-' && terms[startIndex - 1]?.role === 'code';
+  const { role, separator, text } = terms[startIndex];
+  const previousTerm = getClauseNeighbor(terms, startIndex, -1);
+  const followsShortWord =
+    ['descriptor', 'article', 'display'].includes(previousTerm?.role) &&
+    SHORT_SUFFIX_PATTERN.test(previousTerm.text);
+  return (
+    (separator === '-' && previousTerm?.role === 'code') ||
+    (role === 'code' && /^\d{3}/.test(text) && followsShortWord)
+  );
 }
 
-/** True when the number's last letter may start the next phrase: "S VHS", "B and W". */
+/** True when the number's last letter may start the next phrase ("S VHS") or be a unit ("220 V"). */
 function endsWithPossibleWord(terms, endIndex) {
   const { text, separator } = terms[endIndex];
   const nextTerm = getClauseNeighbor(terms, endIndex, 1);
-  if (separator !== ' ' || !/^[a-z]$/.test(text) || !nextTerm) {
+  if (separator !== ' ' || !/^[a-z]$/.test(text)) {
     return false;
   }
   const isSecondSuffix = !endsWithDigit(terms[endIndex - 1]);
   return (
-    (text === 's' && nextTerm.text === 'vhs') ||
-    (isSecondSuffix && ['unknown', 'and'].includes(nextTerm.role))
+    UNIT_VALUE_PATTERN.test(terms[endIndex - 1].text + text) ||
+    (text === 's' && nextTerm?.text === 'vhs') ||
+    (isSecondSuffix && ['unknown', 'and'].includes(nextTerm?.role))
   );
+}
+
+/** A title of the maximum length may also be whole, so a confirmed model at its end counts. */
+function isPossiblyTruncated(title, link) {
+  const fillsLimit = TITLE_LENGTH_LIMITS.includes(title.length) && /\w$/.test(title);
+  return TRUNCATION_PATTERN.test(title) || (!link.model && fillsLimit);
 }
 
 /** False when the number in `link.terms` may start earlier, or end elsewhere, in `title`. */
@@ -99,9 +131,11 @@ export function hasClearBoundaries(title, terms, link) {
   if (startIndex === -1 || endIndex === -1) {
     return false;
   }
-  const isTruncated = endIndex === terms.length - 1 && TRUNCATION_PATTERN.test(title);
+  const isTruncated = endIndex === terms.length - 1 && isPossiblyTruncated(title, link);
   return (
     !isTruncated &&
+    !SERIES_WORDS.has(getClauseNeighbor(terms, endIndex, 1)?.text) &&
+    !JOINED_WORD_PATTERN.test(link.modelNumber ?? '') &&
     !hasPossiblePrefix(terms, startIndex) &&
     !hasPossibleSuffix(terms, endIndex, link) &&
     (startIndex === endIndex || !endsWithPossibleWord(terms, endIndex))

@@ -1,4 +1,5 @@
 import { getClauseNeighbor, isSetMention } from './terms.js';
+import { SHORT_WORDS } from './vocabulary/codes.js';
 
 // "KV X 2581" has two terms before its digits, and "38-V20101-60" has two after its first.
 const MAX_AFFIX_TERM_COUNT = 2;
@@ -70,13 +71,23 @@ function startsOtherName(terms, index) {
   return ['-', '/'].includes(nextTerm.separator) || nextTerm.role === 'code';
 }
 
+/** The last terms of "PVM-1390-RGB", "PVM-1390-no power" and "PVM-1390-w/ cord". */
+function isWordAfterHyphen(terms, index) {
+  const { role, text } = terms[index];
+  return (
+    (!['unknown', 'code', 'year'].includes(role) && text.length > 2) ||
+    role === 'without' ||
+    (role === 'with' && terms[index + 1]?.separator.startsWith('/'))
+  );
+}
+
 function isFollowedBySuffix(terms, index) {
   const term = getClauseNeighbor(terms, index, 1);
   if (!term || term.role === 'size' || isSetMention(term)) {
     return false;
   }
   if (term.separator === '-') {
-    const isWord = !['unknown', 'code', 'year'].includes(term.role) && term.text.length > 2;
+    const isWord = isWordAfterHyphen(terms, index + 1);
     // A hyphen may also be punctuation: "KV-1380R-1986".
     const isDate = term.role === 'year' && COMPLETE_NUMBER_PATTERN.test(terms[index].text);
     return !isWord && !isDate && HYPHENATED_SUFFIX_PATTERN.test(term.text);
@@ -85,6 +96,7 @@ function isFollowedBySuffix(terms, index) {
     term.separator === ' ' &&
     term.role === 'unknown' &&
     SPACED_SUFFIX_PATTERN.test(term.text) &&
+    !SHORT_WORDS.has(term.text) &&
     (term.text.length === 1 || /\d$/.test(terms[index].text)) &&
     !startsOtherName(terms, index + 1);
   return isSpacedSuffix || isPlusVariant(terms, index + 1);

@@ -11,10 +11,20 @@ const CLAUSE_SEPARATOR = /[,;:()[\]|!*~•]|\s-|[-.]\s/;
 const SPACED_PREFIX_HYPHENS = /\b(kv|[pb]vm|ssm|gdm|cpd|tm) ?- ?(?=[a-z]\d{3}|\d\d[a-z]+\d|\d{4})/g;
 const ASPECT_RATIOS = /\b(4|16):([39])\b/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+// UTF-8 that was read as Latin-1. Folding would append its first letter to the number before it.
+const MISENCODED_INCH_MARKS = /â(?<=\b\d\d?.)€?/g;
+const MISENCODED_SEPARATORS = /[âÂ](?!\p{L})/gu;
+const EURO_SUFFIXES = /€(?<=\d ?.)(?! ?\d)/g;
 
 function normalizeTitle(title) {
   // Folding would expand the trademark sign to "tm", and "5½" to "51⁄2".
-  return foldText(title.replaceAll('™', '').replace(/ ?½| 1\/2(?=["”])/g, '.5'))
+  const foldableTitle = title
+    .replaceAll('™', '')
+    .replace(/ ?½| 1\/2(?=["”])/g, '.5')
+    .replace(MISENCODED_INCH_MARKS, '"')
+    .replace(MISENCODED_SEPARATORS, ' ');
+  return foldText(foldableTitle)
+    .replace(EURO_SUFFIXES, ' euro ')
     .replace(DASHES, '-')
     .replace(SPACED_PREFIX_HYPHENS, '$1-')
     .replace(ASPECT_RATIOS, '$1x$2')

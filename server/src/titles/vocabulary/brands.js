@@ -228,7 +228,10 @@ export const PRODUCT_LINES = [
   { brand: 'Commodore', isEra: true, type: 'computer', makesComputers: true, names: 'amiga, c64' },
 ];
 
-/** Product lines whose name is part of a model's name: "SyncMaster 17GL". */
-export const NUMBERED_LINES = `AccuSync, Accuvue, AcerView, AppleVision, Brilliance, ColorSync,
-  CrystalScan, Diamond Plus, Diamond Pro, Diamond Scan, eView, FlexScan, MegaView, Multiple Scan,
-  MultiSync, QVision, StudioWorks, SuperScan, SyncMaster, TekBright, Ultrascan, Vivitron`;
+/** Product lines whose name is part of a number that starts with a digit: "SyncMaster 17GL". */
+export const NUMBERED_LINES = `AccuSync, Accuvue, AcerView, Aconda, AlphaScan, AppleVision, Arcada,
+  Aventos, BeoVision, Brilliance, Calida, Cantus, Colorlux, Colormat, ColorSync, Colortron, Contur,
+  Credo, CrystalScan, DeluxScan, Diamond Plus, Diamond Pro, Diamond Scan, eView, Flatron, FlexScan,
+  Mazellan, MegaView, MicroScan, Multigraph, Multiple Scan, MultiSync, Nemos, PALcolor, Planus,
+  QVision, Spectrum, StudioWorks, Super Color, SuperScan, SyncMaster, TekBright, Ultrascan,
+  Valuegraph, Vitros, Vivitron, Xelos`;

@@ -1,9 +1,9 @@
 /** Numbers that spell out their technology, such as "LCD1970NX". */
 export const FLAT_PANEL_NUMBER_PATTERN = /lcd|tft|^led\d/;
 
-/** Part numbers of remote controls, option cards and stands. */
+/** Part numbers of remote controls, option cards, stands and semiconductors. */
 export const PART_NUMBER_PATTERN =
-  /^(rm[a-z]{0,2}\d{3}|eur\d{5}|bkm\d{2}|ifc\d\d|mb5\d\d|su\d\d[a-z])/;
+  /^(rm[a-z]{0,2}\d{3}|eur\d{5}|bkm\d{2}|ifc\d\d|mb5\d\d|(su|ty|rkc)\d\d[a-z]|2s[a-dk]\d{3}|(cxa|tda|stk)\d{4})/;
 
 /** Makers' numbers for boards and other spares, with their hyphens. */
 export const SPARE_NUMBER_PATTERNS = [
@@ -26,20 +26,37 @@ export const TUBE_NUMBER_PATTERN =
 /** Makers' order numbers of whole monitors, which labels show more prominently than the model. */
 export const ORDER_NUMBER_PATTERNS = new Map([
   ['Compaq', /^PE-?\d{4}|^\d{6}-/],
-  ['Dell', /^([A-Z]{2}[- ])?0?[A-Z\d]{2}\d{3}\b|^0?\d\d[A-Z]{3}$/],
-  ['HP', /^[A-Z]{2}\d{3}AA?$|^\d{6}-/],
+  ['Dell', /^([A-Z]{2}[- ])?0?[A-Z\d]{2}\d{3}\b|^0?(\d\d[A-Z]{3}|\d{4}[A-Z]|\d{3}[A-Z]{2})$/],
+  ['HP', /^[A-Z]{2}\d{3}(AA?)?\b|^[DP]\d{4}[AW]\b|^\d{6}-/],
   ['IBM', /^\d\d[A-Z]\d{4}$/],
   ['Optiquest', /^VCDTS/],
   ['Sun', /^X\d{3,4}A$/],
-  ['ViewSonic', /^VCDTS/],
+  ['ViewSonic', /^VCDTS|^VS\d{5}/],
+]);
+
+/**
+ * The name keys that a CRT can have outside its brand's schemes. These brands made many other
+ * products, so any other number is a recorder's, a computer's, a part's or a seller's.
+ */
+export const UNLISTED_NUMBER_PATTERNS = new Map([
+  ['Apple', /^(m[2-7]\d{3}$|applevision|colorsync|multiplescan)/],
+  ['Compaq', /^(\d{3}[a-z]{0,2}$|1\d{3}$|[psv]\d{2,4}[a-z]?$|qvision)/],
+  ['Dell', /^(\d{3}[a-z]$|15\d\d$|[dmp][12]\d{3}[a-z]{0,3}$|d8\d\d|vs?1\d|es1|gpd|ultrascan)/],
+  ['eMachines', /^(eview|\d{3}[a-z])/],
+  ['HP', /^([ad]\d{4}[a-d]?$|[psv]\d{2,4}$|[mv]x\d)/],
+  ['JVC', /^(\d{4}|c[a-z]?\d|tv\d|vm|gm[a-z]?\d{4}|p100|\d[a-z]\d{3})/],
+  ['Panasonic', /^(ag5|an\d|bt|c\d|ct|dt|pc\d|pv[cmq]|t[chrx]|wv[bc]?[km]?\d)/],
+  ['RCA', /^(?!(vr|v[a-z]t|w[orv]|rcu|crk|drc|s[fgj]t|rp)\d)/],
+  ['Sony', /^(tv\d|[4-9]\d{3}[uw]{1,2}$|fdt|ddm|ktx|ckv|evm|evdt|kv)/],
+  ['Toshiba', /^(?!(sd[a-z]?|svf?|st|w|m|dvr)\d{3})/],
 ]);
 
 /** Name keys of what titles mention beside a set. */
 export const NON_MODEL_CODE_PATTERN = new RegExp(
   `^(${[
-    /c(16|128)|a(500|600|1200)|vic20|msx2|pc[89]8|x68000|[2-4]86([sd]x\d?)?|3do/, // Computers
+    /c(16|128)|a(500|600|1200)|vic20|msx2|pc[89]8|x68000|[2-4]86([sd]x\d{0,3})?|3do/, // Computers
     /tco\d\d|mpr2|hd15|13w3|drc(50|100)|p31/, // Standards and features
-    /(ctc|cuc|kcs|icc)\d+[a-z]{0,2}/, // Chassis
+    /(ctc|cuc|kcs|icc)\d+[a-z]{0,2}|q2[1-5]00|e3000/, // Chassis
   ]
     .map((pattern) => pattern.source)
     .join('|')})$`,
@@ -53,9 +70,30 @@ export const RECENT_YEAR_PATTERN = /^20[0-2]\d$/;
  * because they say nothing of a set and must still count as unknown words.
  */
 export const SHORT_WORDS = new Set(
-  `bj cd diy era es fd fix fst fun gem got had hi hot hq hr jp low me mfd mfg mid mod mts now np off
-  osd out own per pic pip plz rev see tan tel ten too um use uvp vhb via wow yes yuv
+  `bj cd diy era fd fix fst fun gem got had hi hot hq hr jp low mfd mfg mid mod mts now np off
+  osd out own per pic pip plz rev see tag tan tel ten too um use uvp vhb via wow yes yuv
   jan feb mar apr may jun jul aug sep oct nov`.split(/\s+/),
+);
+
+/** Vocabulary words that also end model numbers: "TX-D1733-SW", "AppleVision 850 AV". */
+export const SUFFIX_WORDS = new Set('av de en eu ex fs sw uk us'.split(' '));
+
+/** The number before one of these stands for several models. */
+export const SERIES_WORDS = new Set(['series', 'serie', 'reihe', 'baureihe']);
+
+/** A number with the next word joined to it: "KV-27S46TV", "AT130213INCH". */
+export const JOINED_WORD_PATTERN = /(CRT|INCH|ZOLL|NTSC|WEGA|\d[A-Z]+\d+[A-Z]?TV)$/;
+
+/** Unknown words that usually name a part. They withhold the link, and do not reject the title. */
+export const POSSIBLE_PART_PATTERN = new RegExp(
+  [
+    /^(panel|block|drawer|delay|crystal|ears?|frame|glass|slides?|keys?|furniture|matches|matching)$/,
+    /^(dustcover|raincover|portabrace|brace|beolink|decoder|interface|expansion|option|bleeder)$/,
+    /^(maske|schublade|bedienfeld|unterbau|untersatz|frontal|marco|embellecedor)$/,
+    /(teil|winkel|schienen?|baustein|schacht|spannung|diode|zeilentransistor|ersatzrohre)$/,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
 );
 
 /** Values with a unit that ends no model number: "15khz", "480i", "120v". */
@@ -64,4 +102,4 @@ export const UNIT_VALUE_PATTERN =
 
 /** Other measurements, counts and standards. Unlike those above, they may end a model number. */
 export const MEASUREMENT_PATTERN =
-  /^([\d.]+(v|w|lb|mm|m|ft|h|hr|pc|ch|ct|k|x|st|nd|rd|th|er)|(19|20)?\d0s|[a-z]*[\d.]+x[\dx.]+|(x|qty|lot|no|rs|ps|mp|db|win|mk|sn|sku|pal|ntsc)\d+|[ad]c\d+v)$/;
+  /^([\d.]+(v|w|lb|mm|m|ft|h|hr|pc|ch|ct|k|x|st|nd|rd|th|er|iger|ziger|pul|plg|dp|vis|ni)|(19|20)?\d0s|[a-z]*[\d.]+x[\dx.]+|(x|qty|lot|no|rs|ps|mp|db|win|mk|sn|sku|pal|ntsc|bj|nr|ref|inv|mfg)\d+|[ad]c\d+v)$/;

@@ -54,6 +54,7 @@ export const SPANISH_PHRASES = {
   material: `madera`,
   comparisonPrefix: `como, tipo, similar, similar a, estilo`,
   modelLabel: `modelo`,
+  unit: `líneas, horas, canales, voltios`,
   article: `el, la, los, las, un, una, o`,
   descriptor: `de, del, en, al, por, muy, para piezas, por piezas, para reparar, para repuestos,
     para despiece, o piezas, no funciona, no enciende, sin probar, sin uso, como nuevo, como nueva,
