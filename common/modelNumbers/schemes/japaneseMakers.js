@@ -43,7 +43,14 @@ export const JAPANESE_SCHEMES = {
       scanType: '15khz',
       patterns: [/^(?<prefix>[tb]m)[ar]?(?<size>9|1[03-79]|2[01])[\da-z]/],
     },
-    { type: 'broadcast', patterns: [/^(?<prefix>tm)[a-z]?\d\d/, /^(?<prefix>dt)v(?<size>10)\d/] },
+    {
+      type: 'broadcast',
+      patterns: [
+        /^(?<prefix>tm)[a-z]?\d\d/,
+        /^(?<prefix>dt)v(?<size>10)\d/,
+        /^(?<prefix>vm)r(?<size>1[459])\d/,
+      ],
+    },
     { type: 'tv', isSeries: true, patterns: [/^(?<prefix>av)(?<size>[1-3]\d)[a-z]?$/] },
     { type: 'tv', isSeries: true, isShared: true, patterns: [/^d[1-8]0\d$/] },
     {
@@ -156,6 +163,7 @@ export const JAPANESE_SCHEMES = {
       patterns: [
         /^(?<prefix>ct[a-z]?)(?<size>[1-3]?\d)[a-z]/,
         /^(?<prefix>ct[a-z]?)[1-9]\d{3}/,
+        /^(?<prefix>pv)(?<size>9|2[07])df?\d/,
         /^(?<prefix>t[cx])(?<size>14|2[01589])[a-z]/,
         /^(?<prefix>tx)w?(?<size>28|3[26])(p[a-z]|[dr]\d)/,
       ],

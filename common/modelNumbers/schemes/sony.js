@@ -14,8 +14,9 @@ export const SONY_SCHEMES = [
   {
     nonCrt: 'flatPanel',
     patterns: [
-      /^(lmd|kdl|klv|kde|ke|sdm|fwd|mfm|fdl|fdm|pfm|kz|lfx|ssml)[a-z]{0,2}\d/,
+      /^(lmd|kdl|klv|kde|ke|sdm|fwd|mfm|fdl|pfm|kz|lfx|ssml)[a-z]{0,2}\d/,
       /^(kd|xbr|xr)\d\d[axw][a-h]?\d/,
+      /^fdm330/,
     ],
   },
   { nonCrt: 'projection', patterns: [/^(kp|kdf|kds|kdp|kf|vph)[a-z]?\d\d/] },

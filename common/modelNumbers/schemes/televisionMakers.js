@@ -52,11 +52,16 @@ export const TELEVISION_SCHEMES = {
       sizes: { 4: 14, 5: 15, 7: 17, 9: 19, 10: 21, 11: 21 },
       patterns: [/^(syncmaster)?(?<number>(?<size>[4-9]|1[01](?=00))[059]\d([bpsv]|ift|sl))$/],
     },
+    { ...SHARED_TV, patterns: [/^(?<prefix>c[bik])[3-7]\d{3}/, /^cx[a-z](?<size>1[39])\d\d/] },
   ],
   LG: [
     {
       nonCrt: 'flatPanel',
-      patterns: [/^\d\d([lmupg][a-z]|e[an]|b[kl]|t[klnq])\d/, /^[lwem]\d{4}/],
+      patterns: [
+        /^\d\d([lmupg][a-z]|e[an]|b[kl]|t[klnq])\d/,
+        /^[lwem]\d{4}/,
+        /^r[mtuz]\d\d(l[az]|p[xyz])\d/,
+      ],
     },
     {
       type: 'tv',
@@ -183,7 +188,7 @@ export const TELEVISION_SCHEMES = {
     },
   ],
   Sylvania: [
-    { nonCrt: 'flatPanel', patterns: [/^l[cd]\d{3}/, /^66\d\dl/] },
+    { nonCrt: 'flatPanel', patterns: [/^l[cd]\d{3}/, /^66\d\dl/, /^srt[79]02/] },
     FUNAI_SDTV,
     {
       type: 'tv',
