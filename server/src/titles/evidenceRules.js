@@ -9,6 +9,7 @@ const CRT_MONITOR_SIZES_IN = new Set([13, 14]);
 const NUMBER_LIKE_PATTERN = /\d[a-z]+\d|[a-z]\d\d|^-\d\d/;
 // Early flat panels were sold with these words too.
 const SHARED_ERA_PATTERN = /^(colou?r(videomonitor)?|acdc|analog(ue)?|heavy)$/;
+const WHOLE_DISPLAY_ROLES = new Set(['display', 'size', 'gaming', 'productLine', 'qualifier']);
 const MAX_UNKNOWN_WORD_COUNT = 1;
 const MAX_UNKNOWN_WORD_COUNT_WITH_CONTEXT = 2;
 
@@ -168,17 +169,23 @@ function isStrongEraTerm({ role, text, isEra }) {
   return (isEra || ['era', 'year', 'gaming'].includes(role)) && !SHARED_ERA_PATTERN.test(text);
 }
 
+/** The "TV" of "TV marker" and "AM/FM/TV radio" may only describe another device. */
+function isPossibleModifier(terms, index) {
+  return (
+    terms[index].role === 'display' &&
+    (getClauseNeighbor(terms, index, 1)?.role === 'unknown' || terms[index - 1]?.text === 'fm')
+  );
+}
+
 /**
- * True when only a size or a word such as "color" dates the display, or when the display noun may
- * modify an unknown one: "vintage RCA WR-99A TV marker".
+ * True when the evidence also fits another product: a bare "CRT", which may be a tube or an
+ * oscilloscope, or a display that only a size or a word such as "color" dates.
  */
 export function hasOnlyWeakEvidence(terms) {
-  if (hasCrtEvidence(terms) || !hasEraEvidence(terms)) {
-    return false;
+  if (hasCrtEvidence(terms)) {
+    return !terms.some(({ role }) => WHOLE_DISPLAY_ROLES.has(role));
   }
-  const modifiesUnknownNoun = terms.some(
-    (term, index) =>
-      term.role === 'display' && getClauseNeighbor(terms, index, 1)?.role === 'unknown',
-  );
-  return modifiesUnknownNoun || !terms.some(isStrongEraTerm);
+  const isDoubtful =
+    !terms.some(isStrongEraTerm) || terms.some((_, index) => isPossibleModifier(terms, index));
+  return isDoubtful && hasEraEvidence(terms);
 }

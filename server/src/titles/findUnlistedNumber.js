@@ -4,6 +4,7 @@ import { SET_DESCRIPTION_ROLES, findEndIndex, formatTerms } from './numberSpans.
 import { getClauseNeighbor, isConnector, isSetMention } from './terms.js';
 import { NUMBERED_LINES } from './vocabulary/brands.js';
 import {
+  LETTERED_NUMBER_BRANDS,
   MEASUREMENT_PATTERN,
   NON_MODEL_CODE_PATTERN,
   ORDER_NUMBER_PATTERNS,
@@ -129,7 +130,8 @@ function readNumber(terms, span, brand) {
     previousTerm?.role === 'brand' &&
     followsBrand(terms, startIndex, brand) &&
     ['size', 'display', 'crt'].includes(nextRole);
-  return isBetweenBrandAndSet && FOUR_DIGIT_PATTERN.test(number) ? number : null;
+  const isWholeNumber = FOUR_DIGIT_PATTERN.test(number) && !LETTERED_NUMBER_BRANDS.has(brand);
+  return isBetweenBrandAndSet && isWholeNumber ? number : null;
 }
 
 function isCandidate(term, previousTerm) {

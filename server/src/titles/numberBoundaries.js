@@ -9,16 +9,19 @@ import {
   SHORT_WORDS,
   SUFFIX_WORDS,
   UNIT_VALUE_PATTERN,
+  VARIANT_CODE_BRANDS,
 } from './vocabulary/codes.js';
 
 // A confirmed model is less likely to be cut short, so only the short patterns apply to it.
-const SHORT_SUFFIX_PATTERN = /^[a-z]{1,2}$/;
-const LONG_SUFFIX_PATTERN = /^[a-z]{1,3}$/;
+const SHORT_SUFFIX_PATTERN = /^\p{L}{1,2}$/u;
+const LONG_SUFFIX_PATTERN = /^\p{L}{1,3}$/u;
 const SHORT_SUFFIX_CODE_PATTERN = /^([a-z]|mk)?\d{1,3}$/;
 // Longer codes beside a number are serial or order numbers.
 const LONG_SUFFIX_CODE_PATTERN = /^(?=[a-z]{0,2}\d).{1,4}$/;
 // "KV-21-FT-1-E" and "P 37-066/5". A region code after a slash has a letter or two digits.
 const JOINED_SUFFIX_PATTERN = /^(-[^w]|\/\d)$/;
+// The series and the type are both there: "27S42" and "1440QM", but not "27S".
+const COMPLETE_NUMBER_PATTERN = /\d[a-z]+\d|\d{3}/;
 const COMMON_SIZE_PATTERN = /^(1[3-9]|2\d|3[2-7])$/;
 // A number gives either the tube's size or the visible size.
 const MAX_SIZE_DIFFERENCE_IN = 2;
@@ -57,8 +60,9 @@ function isSuffixWord(terms, index, link) {
   if (text === 'plus') {
     return !terms.slice(index).some((term) => INCLUDED_ITEM_ROLES.has(term.role));
   }
+  const isOpenEnded = !link.model || endsWithDigit(terms[index - 1]);
   return (
-    (/^[a-z]$/.test(text) || (!link.model && SUFFIX_WORDS.has(text))) &&
+    (/^[a-z]$/.test(text) || (isOpenEnded && SUFFIX_WORDS.has(text))) &&
     (!nextTerm || (nextTerm.separator === ' ' && SET_NAME_ROLES.has(nextTerm.role)))
   );
 }
@@ -102,7 +106,7 @@ function hasPossiblePrefix(terms, startIndex) {
   );
 }
 
-/** True when the number's last letter may start the next phrase ("S VHS") or be a unit ("220 V"). */
+/** True when the number's last letter may be a word or a unit: "S VHS", "m. FB", "220 V". */
 function endsWithPossibleWord(terms, endIndex) {
   const { text, separator } = terms[endIndex];
   const nextTerm = getClauseNeighbor(terms, endIndex, 1);
@@ -110,11 +114,24 @@ function endsWithPossibleWord(terms, endIndex) {
     return false;
   }
   const isSecondSuffix = !endsWithDigit(terms[endIndex - 1]);
+  const isAbbreviation =
+    terms[endIndex + 1]?.separator.startsWith('.') || (text === 'c' && nextTerm?.role === 'year');
   return (
+    isAbbreviation ||
     UNIT_VALUE_PATTERN.test(terms[endIndex - 1].text + text) ||
     (text === 's' && nextTerm?.text === 'vhs') ||
     (isSecondSuffix && ['unknown', 'and'].includes(nextTerm?.role))
   );
+}
+
+/** The last term of "PVM 1351Q R" or "KV-27S42-27" may be a seller's mark or a size. */
+function endsWithExtraCode({ model, terms }) {
+  const [previousTerm, lastTerm] = terms.slice(-2);
+  if (model || !lastTerm.schemeMatch || !COMPLETE_NUMBER_PATTERN.test(previousTerm.text)) {
+    return false;
+  }
+  const isSecondSuffix = !endsWithDigit(previousTerm) && !['+', 'plus'].includes(lastTerm.text);
+  return /^\d/.test(lastTerm.text) || (isSecondSuffix && !VARIANT_CODE_BRANDS.has(lastTerm.brand));
 }
 
 /** A title of the maximum length may also be whole, so a confirmed model at its end counts. */
@@ -132,12 +149,14 @@ export function hasClearBoundaries(title, terms, link) {
     return false;
   }
   const isTruncated = endIndex === terms.length - 1 && isPossiblyTruncated(title, link);
+  const hasDoubtfulEnd =
+    startIndex < endIndex && (endsWithPossibleWord(terms, endIndex) || endsWithExtraCode(link));
   return (
     !isTruncated &&
     !SERIES_WORDS.has(getClauseNeighbor(terms, endIndex, 1)?.text) &&
     !JOINED_WORD_PATTERN.test(link.modelNumber ?? '') &&
     !hasPossiblePrefix(terms, startIndex) &&
     !hasPossibleSuffix(terms, endIndex, link) &&
-    (startIndex === endIndex || !endsWithPossibleWord(terms, endIndex))
+    !hasDoubtfulEnd
   );
 }

@@ -3,7 +3,7 @@ export const FLAT_PANEL_NUMBER_PATTERN = /lcd|tft|^led\d/;
 
 /** Part numbers of remote controls, option cards, stands and semiconductors. */
 export const PART_NUMBER_PATTERN =
-  /^(rm[a-z]{0,2}\d{3}|eur\d{5}|bkm\d{2}|ifc\d\d|mb5\d\d|(su|ty|rkc)\d\d[a-z]|2s[a-dk]\d{3}|(cxa|tda|stk)\d{4})/;
+  /^(rm[a-z]{0,2}\d{3}|eur\d{5}|bkm\d{2}|ifc\d\d|mb5\d\d|(su|ty|rkc)\d\d[a-z]|2s[a-dk]\d{3}|(cxa|tda)\d{4})/;
 
 /** Makers' numbers for boards and other spares, with their hyphens. */
 export const SPARE_NUMBER_PATTERNS = [
@@ -40,23 +40,36 @@ export const ORDER_NUMBER_PATTERNS = new Map([
  */
 export const UNLISTED_NUMBER_PATTERNS = new Map([
   ['Apple', /^(m[2-7]\d{3}$|applevision|colorsync|multiplescan)/],
+  ['Citizen', /^(?!(dd|m|p|st)\d{3})/],
   ['Compaq', /^(\d{3}[a-z]{0,2}$|1\d{3}$|[psv]\d{2,4}[a-z]?$|qvision)/],
   ['Dell', /^(\d{3}[a-z]$|15\d\d$|[dmp][12]\d{3}[a-z]{0,3}$|d8\d\d|vs?1\d|es1|gpd|ultrascan)/],
   ['eMachines', /^(eview|\d{3}[a-z])/],
   ['HP', /^([ad]\d{4}[a-d]?$|[psv]\d{2,4}$|[mv]x\d)/],
-  ['JVC', /^(\d{4}|c[a-z]?\d|tv\d|vm|gm[a-z]?\d{4}|p100|\d[a-z]\d{3})/],
+  ['JVC', /^(3\d{3}|c[a-z]?\d|tv\d|vm|gm[a-z]?\d{4}|p100|\d[a-z]\d{3})/],
   ['Panasonic', /^(ag5|an\d|bt|c\d|ct|dt|pc\d|pv[cmq]|t[chrx]|wv[bc]?[km]?\d)/],
-  ['RCA', /^(?!(vr|v[a-z]t|w[orv]|rcu|crk|drc|s[fgj]t|rp)\d)/],
+  ['Pioneer', /^(?!(sd|pro|sx|tvx)\d)/],
+  ['RCA', /^(?!(vr|v[a-z]t|w[orv]|rcu|crk|drc|s[fgj]t|rp|tk)\d)/],
   ['Sony', /^(tv\d|[4-9]\d{3}[uw]{1,2}$|fdt|ddm|ktx|ckv|evm|evdt|kv)/],
+  ['Tektronix', /^(6[3-9]\d|4[01]\d\d)/],
   ['Toshiba', /^(?!(sd[a-z]?|svf?|st|w|m|dvr)\d{3})/],
 ]);
+
+/** These brands' numbers have letters, so bare digits are a part: "Zenith 1490" is a ZCM-1490. */
+export const LETTERED_NUMBER_BRANDS = new Set(
+  `Apex Daewoo Emerson GE Hitachi Ikegami LG Magnavox Mitsubishi NEC Orion Philips RCA Samsung
+  Sanyo Seiko Sharp Sylvania Toshiba ViewSonic Zenith`.split(/\s+/),
+);
+
+/** These brands add a color or a market after a number's last letters: "TM-1700PN-K". */
+export const VARIANT_CODE_BRANDS = new Set('Commodore JVC LG Mitsubishi NEC Panasonic'.split(' '));
 
 /** Name keys of what titles mention beside a set. */
 export const NON_MODEL_CODE_PATTERN = new RegExp(
   `^(${[
     /c(16|128)|a(500|600|1200)|vic20|msx2|pc[89]8|x68000|[2-4]86([sd]x\d{0,3})?|3do/, // Computers
-    /tco\d\d|mpr2|hd15|13w3|drc(50|100)|p31/, // Standards and features
+    /tco\d\d|mpr2|hd15|13w3|drc(50|100)|p31|sr[1-3]000/, // Standards, features and lines
     /(ctc|cuc|kcs|icc)\d+[a-z]{0,2}|q2[1-5]00|e3000/, // Chassis
+    /ecc\d+s?|el[38]4|gz3\d|[56][a-z]{1,2}\d(g[abty]?|wg?[abt]?)/, // Valves
   ]
     .map((pattern) => pattern.source)
     .join('|')})$`,
@@ -72,11 +85,11 @@ export const RECENT_YEAR_PATTERN = /^20[0-2]\d$/;
 export const SHORT_WORDS = new Set(
   `bj cd diy era fd fix fst fun gem got had hi hot hq hr jp low mfd mfg mid mod mts now np off
   osd out own per pic pip plz rev see tag tan tel ten too um use uvp vhb via wow yes yuv
-  jan feb mar apr may jun jul aug sep oct nov`.split(/\s+/),
+  ja le lo mi ni od si va ya jan feb mar apr may jun jul aug sep oct nov`.split(/\s+/),
 );
 
 /** Vocabulary words that also end model numbers: "TX-D1733-SW", "AppleVision 850 AV". */
-export const SUFFIX_WORDS = new Set('av de en eu ex fs sw uk us'.split(' '));
+export const SUFFIX_WORDS = new Set('av be de en eu ex fs sw uk us'.split(' '));
 
 /** The number before one of these stands for several models. */
 export const SERIES_WORDS = new Set(['series', 'serie', 'reihe', 'baureihe']);
