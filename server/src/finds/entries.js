@@ -1,4 +1,5 @@
 import { createForbiddenError, createNotFoundError } from '../http/apiError.js';
+import { reconcileLinkPoints } from '../models/linkPoints.js';
 import { deriveState } from '../sets/deriveState.js';
 import { refreshSets } from '../sets/refreshSets.js';
 import { lockSets } from '../sets/setLocks.js';
@@ -61,6 +62,9 @@ async function changeEntry(context, eventId, operation) {
   }
   await operation({ records, entry });
   await refreshSets(transaction, setIds, { now });
+  if (entry.entryType === 'find') {
+    await reconcileLinkPoints(transaction, records.memberIds, now);
+  }
   return records.setId;
 }
 

@@ -12,8 +12,8 @@ import { saveModelLinks } from './linkQueries.js';
 import { readModel } from './modelQueries.js';
 
 /** True for a find whose model a person chose. */
-export function isModelLocked(set, records) {
-  const links = listUnhiddenLinks(records, deriveState(records).origins);
+export function isModelLocked(set, records, origins = deriveState(records).origins) {
+  const links = listUnhiddenLinks(records, origins);
   return set.source === 'community' && set.modelId !== null && links.some((link) => link.modelId);
 }
 

@@ -65,7 +65,7 @@ export function readSetDetail(database, { setId, viewerId, origin, now }) {
       hasRoughPosition: hasRoughPosition(set, origins),
       notes: await readShownNotes(snapshot, { set, origins, viewerId }),
       model: modelId && (await findModel(snapshot, modelId)),
-      isModelLocked: isModelLocked(set, records),
+      isModelLocked: isModelLocked(set, records, origins),
       logger: loggedBy && (await readAuthors(snapshot, { userIds: [loggedBy] })).get(loggedBy),
       listings: isOpenToAll(set) ? listPublicListings(records, now) : [],
       events: history.items,

@@ -1,10 +1,10 @@
 import { sortByKeys } from '../sortByKeys.js';
 
-/** Excludes the link that a logger made on their find, once hiding removed it from `origins`. */
+/** Excludes the links that a logger had made when a hide removed their find from `origins`. */
 export function listUnhiddenLinks({ modelLinks, finds }, origins) {
   const hiddenFinds = finds.filter((find) => find.isContentHidden && !origins.includes(find));
   const isLinkOfFind = (link, find) =>
-    link.setId === find.setId && link.userId === find.userId && link.linkedAt <= find.hiddenAt;
+    link.userId === find.userId && link.linkedAt <= find.hiddenAt;
   return modelLinks.filter((link) => !hiddenFinds.some((find) => isLinkOfFind(link, find)));
 }
 

@@ -48,6 +48,32 @@ for (const doesSurvive of [false, true]) {
   });
 }
 
+test('hiding a merged find removes a model link that its logger made after the merge', async () => {
+  const { author, reporter, moderator } = fixture;
+  const duplicate = await logFind(author, { title: 'Spam' });
+  const survivor = await logFind(reporter, { title: 'Wood console' });
+  await mergeSets(moderator, duplicate.id, survivor.id);
+  const { body: link } = await author.put(`/sets/${survivor.id}/model`, { modelId: '1' });
+
+  await hideTarget(moderator, 'entry', duplicate.ownFind.eventId);
+
+  assert.deepEqual([link.model.id, (await readSet(reporter, survivor.id)).modelId], ['1', null]);
+});
+
+test('a model link that is hidden with its find loses its points', async () => {
+  const { server, author, reporter, moderator } = fixture;
+  const duplicate = await logFind(author, { title: 'Spam' });
+  await author.put(`/sets/${duplicate.id}/model`, { modelId: '1' });
+  await mergeSets(moderator, duplicate.id, (await logFind(reporter, { title: 'Console' })).id);
+  const query = "SELECT FROM point_entries WHERE user_id = $1 AND reason = 'set_link'";
+  const countAwards = async () => (await server.database.query(query, [author.id])).rowCount;
+  const initialCount = await countAwards();
+
+  await hideTarget(moderator, 'entry', duplicate.ownFind.eventId);
+
+  assert.deepEqual([initialCount, await countAwards()], [1, 0]);
+});
+
 test("undoing the hide restores a merged find's model link", async () => {
   const { setId, modelId, action } = await hideLinkedFind({ doesSurvive: false });
 
