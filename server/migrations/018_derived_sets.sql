@@ -69,8 +69,6 @@ CREATE INDEX sets_in_feed_by_coarse_cell ON sets (coarse_cell_key) INCLUDE (lat,
   WHERE in_feed;
 CREATE INDEX sets_in_feed_by_brand ON sets (brand_key, listed_at, id) WHERE in_feed;
 CREATE INDEX sets_in_feed_by_type_and_price ON sets (type, price_cents) WHERE in_feed;
-CREATE INDEX sets_in_feed_by_token ON sets USING gin (search_tokens) WHERE in_feed;
-CREATE INDEX sets_outside_feed_by_token ON sets USING gin (search_tokens) WHERE NOT in_feed;
 CREATE INDEX sets_in_feed_by_ending ON sets (ends_at, id) WHERE in_feed AND ends_at < 'infinity';
 CREATE STATISTICS sets_feed_membership (mcv) ON in_feed, ends_at FROM sets;
 

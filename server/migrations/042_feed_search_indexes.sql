@@ -1,5 +1,5 @@
--- By latitude alone, a scan of a small box read that latitude around the whole world. With whole
--- degrees first, it reads one range of longitudes for each degree.
+-- With whole degrees first, a scan of a box reads one range of longitudes for each degree. With the
+-- latitude first, it would read that latitude around the whole world.
 DROP INDEX sets_in_feed_by_position;
 CREATE INDEX sets_in_feed_by_position ON sets (floor(lat), lng, lat, screen_size_in, price_usd_cents)
   INCLUDE (id, listed_at, ends_at, available_until, map_x, map_y, unit_x, unit_y, unit_z, type,
@@ -10,8 +10,8 @@ CREATE INDEX sets_in_feed_by_position ON sets (floor(lat), lng, lat, screen_size
 CREATE STATISTICS sets_latitude_degree ON (floor(lat)) FROM sets;
 
 -- The planner never combines two indexes with the same predicate, so with `in_feed` a search in a
--- radius read every set with its words. Nearly all sets outside the Feed are expired.
-DROP INDEX sets_in_feed_by_token, sets_outside_feed_by_token;
+-- radius would read every set with its words. Nearly all sets outside the Feed are expired.
+DROP INDEX IF EXISTS sets_in_feed_by_token, sets_outside_feed_by_token;
 CREATE INDEX sets_unexpired_by_token ON sets USING gin (search_tokens) WHERE NOT is_expired;
 CREATE INDEX sets_expired_by_token ON sets USING gin (search_tokens) WHERE is_expired;
 DROP STATISTICS sets_feed_membership;
@@ -29,5 +29,7 @@ CREATE INDEX sets_in_feed_by_model ON sets (model_id)
   WHERE in_feed AND model_id IS NOT NULL;
 -- Finds are a small share of the Feed.
 CREATE INDEX sets_found_in_feed ON sets (listed_at, id) WHERE in_feed AND source = 'community';
+-- A hundredth of the Feed in random order, for estimating how many sets a search text matches.
+CREATE INDEX sets_in_feed_sample ON sets (hashint8(id)) WHERE in_feed AND id % 100 = 0;
 
 ANALYZE sets;

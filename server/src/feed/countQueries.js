@@ -23,8 +23,9 @@ async function countSets(database, condition, limit) {
   return count;
 }
 
+/** For a plan that expects many matches. The newest sets lie close together in the table. */
 export function countMatches(database, plan) {
-  return plan.countsNewestFirst
+  return plan.isTextCommon
     ? countSets(database, hideFromPlanner(plan.condition), NEWEST_FIRST_LIMIT)
     : countSets(database, plan.buildCountCondition(), UNORDERED_LIMIT);
 }

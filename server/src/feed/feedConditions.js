@@ -33,7 +33,7 @@ export function buildTokenLookupCondition(searchQuery) {
  * `buildFeedCondition` without `in_feed`, which must stay visible to the planner.
  * `buildTextCondition` is one of the two above, for a statement that needs that plan.
  */
-export function buildMatchCondition(search, buildTextCondition) {
+export function buildSearchCondition(search, buildTextCondition) {
   const { origin, viewerId, now, cell } = search;
   const searchQuery = buildTextCondition && buildSearchQuery(search.filters.query ?? '');
   const filters = searchQuery ? { ...search.filters, query: '' } : search.filters;
@@ -50,5 +50,5 @@ export function buildMatchCondition(search, buildTextCondition) {
 
 /** Selects the sets that the Feed and the Map show for a `Search`. */
 export function buildFeedCondition(search, buildTextCondition) {
-  return sql`sets.in_feed AND ${buildMatchCondition(search, buildTextCondition)}`;
+  return sql`sets.in_feed AND ${buildSearchCondition(search, buildTextCondition)}`;
 }

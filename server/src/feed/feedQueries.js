@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@scanline-scout/common/limits.js';
 import { MAX_RESULT_COUNT } from '@scanline-scout/common/schemas/filters.js';
 import { readListedSets } from '../sets/setQueries.js';
 import { countAndSortMatches, countMatches, countUnknownSets } from './countQueries.js';
-import { buildMatchCondition } from './feedConditions.js';
+import { buildSearchCondition } from './feedConditions.js';
 import { findSortedRows, scanPageRows } from './pageQueries.js';
 import { planSearch } from './searchPlans.js';
 import { createOrder } from './sortOrders.js';
@@ -16,7 +16,7 @@ async function readPage(database, rows, { search: { origin, viewerId, now }, ord
 }
 
 /** For a search with many matches, the page does not wait for the count. */
-async function readPageBesideCount(database, { search, order, plan, isFirstPage }) {
+async function readPageAndCountConcurrently(database, { search, order, plan, isFirstPage }) {
   const [page, matchCount] = await Promise.all([
     scanPageRows(database, { plan, order }).then((rows) =>
       readPage(database, rows, { search, order }),
@@ -48,7 +48,7 @@ export async function readFeedPage(database, search, position = 1) {
 
   if (!cursor && position > 1) {
     const rows = await findSortedRows(database, {
-      condition: buildMatchCondition(search),
+      condition: buildSearchCondition(search),
       sortValue: order.valueOrNull,
       offset: (position - 1) * PAGE_SIZE,
     });
@@ -56,7 +56,9 @@ export async function readFeedPage(database, search, position = 1) {
   }
 
   const plan = await planSearch(database, search);
-  const readCountedPage = plan.expectsManyMatches ? readPageBesideCount : readPageAfterCount;
+  const readCountedPage = plan.expectsManyMatches
+    ? readPageAndCountConcurrently
+    : readPageAfterCount;
   const [{ page, matchCount }, unknownCount] = await Promise.all([
     readCountedPage(database, { search, order, plan, isFirstPage: !cursor }),
     cursor ? null : countUnknownSets(database, plan, filters),

@@ -24,7 +24,7 @@ function getBoundingBox({ lat, lng }, radiusMi) {
 }
 
 /** The edges are numbers or SQL. For numbers, the planner keeps only one of the two alternatives. */
-export function buildBoxCondition({ south, north, west, east }) {
+function buildBoxCondition({ south, north, west, east }) {
   return sql`sets.lat BETWEEN ${south} AND ${north} AND (
     sets.lng BETWEEN ${west} AND ${east}
     OR ${west}::float8 > ${east}::float8 AND (sets.lng >= ${west} OR sets.lng <= ${east})
@@ -41,6 +41,10 @@ export function listLatitudeDegrees({ south, north }) {
 /** True for every set in `box`. The position index serves a box only with this condition. */
 export function buildDegreeCondition(box) {
   return sql`floor(sets.lat) = ANY(${listLatitudeDegrees(box)}::float8[])`;
+}
+
+export function buildIndexedBoxCondition(box) {
+  return sql`${buildBoxCondition(box)} AND ${buildDegreeCondition(box)}`;
 }
 
 export function getUnitVector(point) {

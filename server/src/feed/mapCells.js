@@ -1,6 +1,6 @@
 import { convertToDegrees, convertToRadians } from '@scanline-scout/common/distance.js';
 import sql from 'sql-template-tag';
-import { buildBoxCondition, buildDegreeCondition } from './geometry.js';
+import { buildIndexedBoxCondition } from './geometry.js';
 
 // A cell is `{shift, x, y}`: the sets whose `map_x >> shift` is x and `map_y >> shift` is y.
 // The projection below is that of the `map_x` and `map_y` columns.
@@ -46,13 +46,6 @@ export function buildCellKeyExpression(shift) {
     : sql`(sets.map_y >> ${shift}) * ${CELL_KEY_STRIDE}::bigint + (sets.map_x >> ${shift})`;
 }
 
-/** Coarse cells are counted on an index of their own, and the others on the position index. */
-export function buildViewportCondition(viewport, shift) {
-  return shift === COARSE_CELL_SHIFT
-    ? buildBoxCondition(viewport)
-    : sql`${buildBoxCondition(viewport)} AND ${buildDegreeCondition(viewport)}`;
-}
-
 export function convertKeyToCell(cellKey, shift) {
   const y = Math.floor(cellKey / CELL_KEY_STRIDE);
   return { shift, x: cellKey - y * CELL_KEY_STRIDE, y };
@@ -85,7 +78,6 @@ function getCellBox({ shift, x, y }) {
 
 export function buildCellCondition(cell) {
   // The box lets the position index narrow the scan.
-  const box = getCellBox(cell);
-  return sql`${buildBoxCondition(box)} AND ${buildDegreeCondition(box)}
+  return sql`${buildIndexedBoxCondition(getCellBox(cell))}
     AND sets.map_x >> ${cell.shift} = ${cell.x} AND sets.map_y >> ${cell.shift} = ${cell.y}`;
 }

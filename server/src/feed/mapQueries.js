@@ -1,15 +1,15 @@
 import sql from 'sql-template-tag';
 import { queryRows } from '../database/query.js';
 import { buildFeedCondition, buildTokenIndexCondition } from './feedConditions.js';
-import { listLatitudeDegrees } from './geometry.js';
+import { buildIndexedBoxCondition, listLatitudeDegrees } from './geometry.js';
 import {
   buildCellKeyExpression,
-  buildViewportCondition,
   chooseCellShift,
   convertKeyToCell,
   formatCellId,
 } from './mapCells.js';
 import { limitClusterCount } from './mapClusters.js';
+import { planSearch } from './searchPlans.js';
 
 // About one meter.
 const PIN_DECIMAL_PLACES = 5;
@@ -24,7 +24,7 @@ async function countSetsByCell(database, condition, viewport) {
       SELECT ${buildCellKeyExpression(shift)} AS "cellKey", count(*)::integer,
         min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north,
         (min(lat) + max(lat)) / 2 AS lat, (min(lng) + max(lng)) / 2 AS lng
-      FROM sets WHERE ${condition} AND ${buildViewportCondition(viewport, shift)}
+      FROM sets WHERE ${condition} AND ${buildIndexedBoxCondition(viewport)}
       GROUP BY 1`,
   );
   return rows.map(({ cellKey, ...row }) => ({
@@ -74,7 +74,8 @@ function formatCluster({ cell, count, lat, lng, ...bounds }, coverSet) {
 
 /** Groups the sets in `viewport` that `search` finds by map cell. */
 export async function readMapClusters(database, { viewport, ...search }) {
-  const condition = buildFeedCondition(search, buildTokenIndexCondition);
+  const { isTextCommon } = await planSearch(database, search);
+  const condition = buildFeedCondition(search, isTextCommon ? null : buildTokenIndexCondition);
   const clusters = limitClusterCount(await countSetsByCell(database, condition, viewport));
   const coverSets = await findCoverSets(database, buildFeedCondition(search), clusters);
   // A cover set is missing when it left the Feed between the two statements.

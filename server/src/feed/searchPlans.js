@@ -4,7 +4,7 @@ import { prepareStatement } from '../database/preparedStatements.js';
 import { queryFirstRow } from '../database/query.js';
 import { buildSearchQuery } from '../sets/searchText.js';
 import {
-  buildMatchCondition,
+  buildSearchCondition,
   buildTokenIndexCondition,
   buildTokenLookupCondition,
 } from './feedConditions.js';
@@ -15,37 +15,36 @@ import { hasOnlyBroadFilters } from './filterConditions.js';
 
 /**
  * @typedef {object} SearchPlan
- * @property {object} condition The result of `buildMatchCondition`.
+ * @property {object} condition The result of `buildSearchCondition`.
  * @property {Function} buildCountCondition The same in the form for a count. It takes filters to override.
  * @property {boolean} hasText True when testing a set takes a read of its row.
  * @property {boolean} expectsManyMatches True when the count will most likely reach its limit.
- * @property {boolean} countsNewestFirst True when the count should read the newest sets.
+ * @property {boolean} isTextCommon True when reading sets is cheaper than the token index.
  */
 
-const SAMPLED_SET_COUNT = 100;
+const IS_SAMPLED = sql`in_feed AND id % 100 = 0`;
 // A few matches in the sample can be the only ones, and a scan for a page would then read every set.
 const MIN_RELIABLE_MATCH_SHARE = 0.05;
 // Reading a set takes as long as listing this many entries of the token index.
 const ROW_COST = 5;
 
-/** The sample spans all ids, because the newest sets often come from one marketplace search. */
+/** Tests `searchQuery` on a random sample of the Feed, which `sets_in_feed_sample` holds. */
 async function estimateFrequency(database, searchQuery) {
   const { matchShare, feedSetCount } = await queryFirstRow(
     database,
     prepareStatement(sql`
       SELECT avg((search_tokens @@ ${searchQuery}::tsquery)::integer)::float8 AS "matchShare",
-        avg(in_feed::integer)::float8 * max(id) AS "feedSetCount"
-      FROM sets WHERE id = ANY(ARRAY(
-        SELECT generate_series(1, max_id, max_id / ${SAMPLED_SET_COUNT} + 1)
-        FROM (SELECT max(id) AS max_id FROM sets) AS ids
-      ))`),
+        (SELECT count(*)::integer * 100 FROM sets WHERE ${IS_SAMPLED}) AS "feedSetCount"
+      FROM (
+        SELECT search_tokens FROM sets WHERE ${IS_SAMPLED} ORDER BY hashint8(id) LIMIT 100
+      ) AS sample`),
   );
   const matchCount = matchShare * feedSetCount;
   const rejectedSetCount = MAX_RESULT_COUNT / matchShare - MAX_RESULT_COUNT;
   return {
     hasManyMatches: matchShare >= MIN_RELIABLE_MATCH_SHARE && matchCount > MAX_RESULT_COUNT,
     // The token index lists all matches before it returns the first. A scan stops at the limit.
-    isScanCheaper: rejectedSetCount * ROW_COST < matchCount,
+    isTextCommon: rejectedSetCount * ROW_COST < matchCount,
   };
 }
 
@@ -54,19 +53,19 @@ export async function planSearch(database, search) {
   const { query = '', ...filters } = search.filters;
   const searchQuery = buildSearchQuery(query);
   const isBroad = !search.cell && hasOnlyBroadFilters(filters, search.origin);
-  const { hasManyMatches, isScanCheaper } = searchQuery
+  const { hasManyMatches, isTextCommon } = searchQuery
     ? await estimateFrequency(database, searchQuery)
-    : { hasManyMatches: true, isScanCheaper: false };
-  const buildTextCondition = isScanCheaper ? buildTokenLookupCondition : buildTokenIndexCondition;
+    : { hasManyMatches: true, isTextCommon: false };
+  const buildTextCondition = isTextCommon ? buildTokenLookupCondition : buildTokenIndexCondition;
   return {
-    condition: buildMatchCondition(search),
+    condition: buildSearchCondition(search),
     buildCountCondition: (overrides) =>
-      buildMatchCondition(
+      buildSearchCondition(
         { ...search, filters: { ...search.filters, ...overrides } },
         buildTextCondition,
       ),
     hasText: searchQuery !== null,
     expectsManyMatches: isBroad && hasManyMatches,
-    countsNewestFirst: isBroad && isScanCheaper,
+    isTextCommon,
   };
 }

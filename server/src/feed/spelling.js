@@ -1,6 +1,11 @@
 import getEditDistance from 'damerau-levenshtein';
 import sql from 'sql-template-tag';
-import { buildSearchQuery, removePluralEnding, splitWords } from '../sets/searchText.js';
+import {
+  MAX_QUERY_WORD_COUNT,
+  buildSearchQuery,
+  removePluralEnding,
+  splitWords,
+} from '../sets/searchText.js';
 import { KNOWN_BRANDS } from '../titles/brands.js';
 import { buildTokenIndexCondition } from './feedConditions.js';
 
@@ -9,10 +14,14 @@ const COMMON_WORDS = `trinitron diamondtron diamondscan multisync multiscan sync
   arcade component composite scart multiformat professional portable widescreen monochrome vintage
   retro gaming remote working tested untested broken woodgrain fernseher röhrenfernseher
   röhrenmonitor`;
-// Shorter words are within one edit of too many others. A word with a digit is a model number, of
-// which only a last "s" is doubtful: it is a plural in "1702s", and a part of the number in "1084s".
-const CORRECTABLE_WORD_PATTERN =
-  /(?<![\p{L}\p{N}-])(?:\p{L}{4,}|[a-z-]*\d[a-z\d-]*['’]?s)(?![\p{L}\p{N}])/giu;
+// Shorter words are within one edit of too many others.
+const SPELLED_WORD_PATTERN = /\p{L}{4,}/u;
+// Only the last "s" of a model number is doubtful: it is a plural in "1702s", but not in "1084s".
+const PLURAL_NUMBER_PATTERN = /[a-z-]*\d[a-z\d-]{2,}['’]?s(?!-)/u;
+const CORRECTABLE_WORD_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\p{N}-])(?:${SPELLED_WORD_PATTERN.source}|${PLURAL_NUMBER_PATTERN.source})(?![\p{L}\p{N}])`,
+  'giu',
+);
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
 const VOCABULARY = [COMMON_WORDS, ...KNOWN_BRANDS.map(({ name }) => name)]
@@ -54,7 +63,9 @@ async function findSingularNumber(database, pluralNumber) {
 /** Returns `query` with its misspelled words corrected, or null when it has none. */
 export async function suggestQuery(database, query = '') {
   const corrections = new Map();
-  for (const word of new Set(query.match(CORRECTABLE_WORD_PATTERN))) {
+  for (const word of new Set(
+    query.match(CORRECTABLE_WORD_PATTERN)?.slice(0, MAX_QUERY_WORD_COUNT),
+  )) {
     const correction = /\d/.test(word)
       ? await findSingularNumber(database, word)
       : findCorrection(word);

@@ -19,7 +19,7 @@ const EXCLUSION_PATTERN = /(?<=^|\s)[-–—−](?:["“„]([^"“”]+)["“�
 const QUOTED_PHRASE_PATTERN = /(?<=^|\s)["“„](\p{L}[^"“”]*)["“”]/gu;
 
 const MAX_TOKEN_LENGTH = 24;
-const MAX_QUERY_WORD_COUNT = 12;
+export const MAX_QUERY_WORD_COUNT = 12;
 // "PVM 20 M2 U" is the longest way in which sellers split a model number.
 const MAX_JOINED_WORD_COUNT = 4;
 const MAX_MODEL_AFFIX_LENGTH = 4;
@@ -34,6 +34,7 @@ const COMPOUND_HEAD_PATTERN = /(?<=\p{L}{2})(?:fernseh|monitor|bildschirm|rohre)
 const BANG_OLUFSEN_PATTERN = /\bb ?(?:&|and ) ?o\b/i;
 const PHRASE_REPLACEMENTS = [
   [/\bs[ -]video\b/g, 'svideo'],
+  [/\b(15|31|240)[ -](khz|p)\b/g, '$1$2'],
   [BANG_OLUFSEN_PATTERN, 'bang olufsen'],
   // These stems also find "Fernsehgerät" and "Monitor".
   [/(?<=fernseh)er\b|(?<=monitor)e\b/g, ''],
@@ -48,11 +49,13 @@ const EXACT_TOKENS_BY_WORD = new Map([
   ['lowe', '_lowe'],
 ]);
 
+// The underscore keeps "24" from finding every set that shows 240p.
 const SCAN_TYPE_TOKENS = {
-  '15khz': ['15khz', '240p'],
-  multiformat: ['multiformat', '15khz', '240p'],
-  '31khz': ['31khz'],
+  '15khz': ['_15khz', '_240p'],
+  multiformat: ['multiformat', '_15khz', '_240p'],
+  '31khz': ['_31khz'],
 };
+const SCAN_RATE_PATTERN = /^(?:15khz|31khz|240p)$/;
 
 /** Splits `text` into words in the form in which search compares them. */
 export function splitWords(text) {
@@ -151,6 +154,7 @@ function buildWordTerm(words, index) {
   const seriesMatches = SERIES_PATTERNS.map((pattern) => pattern.exec(word)).filter(Boolean);
   const alternatives = [
     EXACT_TOKENS_BY_WORD.get(word) ?? buildPrefixTerm(removePluralEnding(word)),
+    SCAN_RATE_PATTERN.test(word) && `_${word}`,
     ...previousWords.map((_word, startIndex) =>
       buildPrefixTerm(previousWords.slice(startIndex).join('') + removePluralEnding(word)),
     ),

@@ -8,15 +8,12 @@ import {
 } from '../../../server/src/sets/indexedPrefixes.js';
 import { buildSearchQuery } from '../../../server/src/sets/searchText.js';
 
-// A stem that starts with a digit deliberately hides the number that it starts with.
-const WORD_STEMS = FREQUENT_STEMS.filter((stem) => !/^\d/.test(stem));
-
 function listPrefixes(token) {
   return [...token].map((_character, index) => token.slice(0, index + 1));
 }
 
 test('a token is stored with each of its prefixes that a query takes to be indexed', () => {
-  const partArbitrary = fc.constantFrom(...WORD_STEMS, '14', '20', '27', '9', 'm', 's', 'x');
+  const partArbitrary = fc.constantFrom(...FREQUENT_STEMS, '14', '20', '27', '9', 'm', 's', 'x');
   fc.assert(
     fc.property(fc.array(partArbitrary, { minLength: 1, maxLength: 3 }), (parts) => {
       const token = parts.join('');

@@ -21,6 +21,7 @@ const TITLES = {
   abbreviated: 'B&O MX 7000 CRT TV, standard definition, not working',
   combo: 'Magnavox 3 in 1 CRT TV 19", working, accessory not included',
   letterPrefixed: 'Ikegami R17 HTM CRT monitor',
+  statedScanRate: 'Sanyo 240 arcade CRT monitor 15 kHz',
   compound: 'Metz Farbfernsehgerät CRT TV',
 };
 const PVM_20M2U = ['hyphenated', 'spaced', 'joined'];
@@ -75,8 +76,12 @@ for (const [queries, expectedIds] of [
   [['htmr17', 'ikegami monitore'], ['letterPrefixed']],
   [['multi sync'], ['joinedName']],
   [['nes'], []],
-  [['sony 240p'], [...PVM_20M2U, 'reordered', 'modelOnly']],
+  [
+    ['sony 240p', 'sony 15khz', 'sony 15 kHz', 'sony 15-kHz'],
+    [...PVM_20M2U, 'reordered', 'modelOnly'],
+  ],
   [['sony 24', 'sony 15'], []],
+  [['sanyo 24', 'sanyo 15 kHz', 'sanyo 15khz'], ['statedScanRate']],
 ]) {
   for (const query of queries) {
     test(`${query} finds ${expectedIds.join(', ') || 'nothing'}`, async () => {
@@ -108,6 +113,8 @@ for (const [query, expectedSuggestion] of [
   ['MX 4000s', 'MX 4000'],
   ["PVM-20M2U's", 'PVM-20M2U'],
   ['1084s', null],
+  ['4000s-d2', null],
+  ['20s', null],
 ]) {
   test(`${query} finds nothing, and suggests ${expectedSuggestion}`, async () => {
     const { body } = await server.guest.get('/sets', { query });
