@@ -3,31 +3,28 @@ import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT } from '../http/pagination.js';
 import { buildFilterCondition } from './filterConditions.js';
-import { hideFromPlanner } from './pageQueries.js';
 import { NEWEST_FIRST } from './sortOrders.js';
 
 // Counts up to `MAX_RESULT_COUNT`. `plan` is a `SearchPlan`.
 
-// The subquery hides the limit from the planner, which would otherwise scan the whole table for
-// filters that are common but never occur together.
-const UNORDERED_LIMIT = sql`LIMIT (SELECT ${MAX_RESULT_COUNT}::integer)`;
-const NEWEST_FIRST_LIMIT = sql`ORDER BY ${NEWEST_FIRST} LIMIT ${MAX_RESULT_COUNT}`;
+/**
+ * The subquery hides the limit from the planner, which would otherwise scan the whole table for
+ * filters that are common but never occur together.
+ */
+function buildCountLimit({ countsNewestFirst }) {
+  return countsNewestFirst
+    ? sql`ORDER BY ${NEWEST_FIRST} LIMIT ${MAX_RESULT_COUNT}`
+    : sql`LIMIT (SELECT ${MAX_RESULT_COUNT}::integer)`;
+}
 
-async function countSets(database, condition, limit) {
+export async function countMatches(database, plan, condition = plan.buildCountCondition()) {
   const { count } = await queryFirstRow(
     database,
     sql`
       SELECT count(*)::integer
-      FROM (SELECT FROM sets WHERE in_feed AND ${condition} ${limit}) AS matches`,
+      FROM (SELECT FROM sets WHERE in_feed AND ${condition} ${buildCountLimit(plan)}) AS matches`,
   );
   return count;
-}
-
-/** For a plan that expects many matches. The newest sets lie close together in the table. */
-export function countMatches(database, plan) {
-  return plan.isTextCommon
-    ? countSets(database, hideFromPlanner(plan.condition), NEWEST_FIRST_LIMIT)
-    : countSets(database, plan.buildCountCondition(), UNORDERED_LIMIT);
 }
 
 /** Counts the sets that `includeUnknown` would add. */
@@ -39,12 +36,12 @@ export async function countUnknownSets(database, plan, filters) {
   // The fact filters alone give NULL for a set that fails none of them and lacks a fact.
   const condition = sql`${plan.buildCountCondition({ includeUnknown: true })}
     AND (${buildFilterCondition(factFilters, null)}) IS NULL`;
-  return countSets(database, condition, UNORDERED_LIMIT);
+  return countMatches(database, plan, condition);
 }
 
 /**
  * Returns the `matchCount` from the order's cursor on, and the first `rows` of those matches. The
- * rows are the page only if the count is below its limit.
+ * count stops at its limit, so the rows may not be the page.
  */
 export async function countAndSortMatches(database, plan, order) {
   const rows = await queryRows(
@@ -53,7 +50,8 @@ export async function countAndSortMatches(database, plan, order) {
       SELECT id, listed_at AS "listedAt", "sortValue", count(*) OVER ()::integer AS "matchCount"
       FROM (
         SELECT id, listed_at, ${order.valueOrNull} AS "sortValue" FROM sets
-        WHERE in_feed AND ${order.isAfterCursor} AND ${plan.buildCountCondition()} ${UNORDERED_LIMIT}
+        WHERE in_feed AND ${order.isAfterCursor} AND ${plan.buildCountCondition()}
+        ${buildCountLimit(plan)}
       ) AS sets
       ORDER BY "sortValue", ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}`,
   );

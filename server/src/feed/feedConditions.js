@@ -15,6 +15,18 @@ import { buildCellCondition } from './mapCells.js';
  */
 
 /**
+ * No index can serve the result, so the planner scans the index of the order. It would otherwise
+ * sort all matches of a dense place or a common phrase, whose number it underestimates.
+ */
+export function hideFromPlanner(condition) {
+  return sql`coalesce(${condition}, false)`;
+}
+
+export function buildTokenScanCondition(searchQuery) {
+  return hideFromPlanner(sql`sets.search_tokens @@ ${searchQuery}::tsquery`);
+}
+
+/**
  * The subquery hides the words from the planner, which then takes them to be rare and uses the token
  * index. It would scan the whole table for words that are common but never occur together.
  */
@@ -31,7 +43,7 @@ export function buildTokenLookupCondition(searchQuery) {
 
 /**
  * `buildFeedCondition` without `in_feed`, which must stay visible to the planner.
- * `buildTextCondition` is one of the two above, for a statement that needs that plan.
+ * `buildTextCondition` is one of the three above, for a statement that needs that plan.
  */
 export function buildSearchCondition(search, buildTextCondition) {
   const { origin, viewerId, now, cell } = search;

@@ -29,14 +29,14 @@ async function readPageAndCountConcurrently(database, { search, order, plan, isF
 /** Few matches are sorted as they are counted. Otherwise the page takes a scan of its own. */
 async function readPageAfterCount(database, { search, order, plan }) {
   const { matchCount, rows: countedRows } = await countAndSortMatches(database, plan, order);
-  const rows =
-    matchCount < MAX_RESULT_COUNT
-      ? countedRows
-      : await scanPageRows(database, {
-          plan,
-          order,
-          hasFewValues: countedRows.at(-1).sortValue === null,
-        });
+  const hasCountedPage = matchCount < MAX_RESULT_COUNT || (plan.countsNewestFirst && !order.value);
+  const rows = hasCountedPage
+    ? countedRows
+    : await scanPageRows(database, {
+        plan,
+        order,
+        hasFewValues: countedRows.at(-1).sortValue === null,
+      });
   return { page: await readPage(database, rows, { search, order }), matchCount };
 }
 

@@ -217,6 +217,10 @@ export function buildIndexCondition(filters, origin) {
   return join([sql`TRUE`, ...conditions.filter(Boolean)], ' AND ');
 }
 
+export function isLimitedToRadius(filters, origin) {
+  return getDistanceValues(filters, { origin })?.destinations === null;
+}
+
 export function hasOnlyBroadFilters(filters, origin) {
   return listActiveEntries(getFilterValues(filters, origin)).every((entry) => entry.isBroad);
 }

@@ -1,18 +1,11 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT } from '../http/pagination.js';
+import { hideFromPlanner } from './feedConditions.js';
 import { NEWEST_FIRST } from './sortOrders.js';
 
 // Finds the rows `{id, listedAt, sortValue}` of a page. `plan` is a `SearchPlan`, and `order` a
 // result of `createOrder`.
-
-/**
- * No index can serve the result, so the planner scans the index of the order. It would otherwise
- * sort all matches of a dense place or a common phrase, whose number it underestimates.
- */
-export function hideFromPlanner(condition) {
-  return sql`coalesce(${condition}, false)`;
-}
 
 export function findSortedRows(database, { condition, sortValue = sql`NULL`, offset = 0 }) {
   return queryRows(

@@ -7,8 +7,9 @@ import {
   buildSearchCondition,
   buildTokenIndexCondition,
   buildTokenLookupCondition,
+  buildTokenScanCondition,
 } from './feedConditions.js';
-import { hasOnlyBroadFilters } from './filterConditions.js';
+import { hasOnlyBroadFilters, isLimitedToRadius } from './filterConditions.js';
 
 // PostgreSQL misjudges words that always or never occur together, so a sample of the sets decides
 // how a search is counted. Every plan gives the same result.
@@ -20,17 +21,19 @@ import { hasOnlyBroadFilters } from './filterConditions.js';
  * @property {boolean} hasText True when testing a set takes a read of its row.
  * @property {boolean} expectsManyMatches True when the count will most likely reach its limit.
  * @property {boolean} isTextCommon True when reading sets is cheaper than the token index.
+ * @property {boolean} countsNewestFirst True when the count reads the sets in that order.
  */
 
 const IS_SAMPLED = sql`in_feed AND id % 100 = 0`;
 // A few matches in the sample can be the only ones, and a scan for a page would then read every set.
 const MIN_RELIABLE_MATCH_SHARE = 0.05;
-// Reading a set takes as long as listing this many entries of the token index.
-const ROW_COST = 5;
+// The time to reject one set, in entries of the token index. Other filters add reads to each.
+const BROAD_ROW_COST = 5;
+const FILTERED_ROW_COST = 12;
 
 /** Tests `searchQuery` on a random sample of the Feed, which `sets_in_feed_sample` holds. */
-async function estimateFrequency(database, searchQuery) {
-  const { matchShare, feedSetCount } = await queryFirstRow(
+function sampleFeed(database, searchQuery) {
+  return queryFirstRow(
     database,
     prepareStatement(sql`
       SELECT avg((search_tokens @@ ${searchQuery}::tsquery)::integer)::float8 AS "matchShare",
@@ -39,12 +42,16 @@ async function estimateFrequency(database, searchQuery) {
         SELECT search_tokens FROM sets WHERE ${IS_SAMPLED} ORDER BY hashint8(id) LIMIT 100
       ) AS sample`),
   );
+}
+
+async function estimateFrequency(database, searchQuery, rowCost) {
+  const { matchShare, feedSetCount } = await sampleFeed(database, searchQuery);
   const matchCount = matchShare * feedSetCount;
   const rejectedSetCount = MAX_RESULT_COUNT / matchShare - MAX_RESULT_COUNT;
   return {
     hasManyMatches: matchShare >= MIN_RELIABLE_MATCH_SHARE && matchCount > MAX_RESULT_COUNT,
     // The token index lists all matches before it returns the first. A scan stops at the limit.
-    isTextCommon: rejectedSetCount * ROW_COST < matchCount,
+    isTextCommon: rejectedSetCount * rowCost < matchCount,
   };
 }
 
@@ -52,11 +59,15 @@ async function estimateFrequency(database, searchQuery) {
 export async function planSearch(database, search) {
   const { query = '', ...filters } = search.filters;
   const searchQuery = buildSearchQuery(query);
-  const isBroad = !search.cell && hasOnlyBroadFilters(filters, search.origin);
+  const isLocal = Boolean(search.cell) || isLimitedToRadius(filters, search.origin);
+  const isBroad = !isLocal && hasOnlyBroadFilters(filters, search.origin);
   const { hasManyMatches, isTextCommon } = searchQuery
-    ? await estimateFrequency(database, searchQuery)
+    ? await estimateFrequency(database, searchQuery, isBroad ? BROAD_ROW_COST : FILTERED_ROW_COST)
     : { hasManyMatches: true, isTextCommon: false };
-  const buildTextCondition = isTextCommon ? buildTokenLookupCondition : buildTokenIndexCondition;
+  // Common text is counted in the order of position or time. In that of another index, such as by
+  // type, all of its matches can come last.
+  const buildCommonTextCondition = isLocal ? buildTokenLookupCondition : buildTokenScanCondition;
+  const buildTextCondition = isTextCommon ? buildCommonTextCondition : buildTokenIndexCondition;
   return {
     condition: buildSearchCondition(search),
     buildCountCondition: (overrides) =>
@@ -67,5 +78,6 @@ export async function planSearch(database, search) {
     hasText: searchQuery !== null,
     expectsManyMatches: isBroad && hasManyMatches,
     isTextCommon,
+    countsNewestFirst: isTextCommon && !isLocal,
   };
 }
