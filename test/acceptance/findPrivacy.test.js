@@ -51,7 +51,8 @@ test('the owner can choose a rough pin', async () => {
 test('a set added from My Collection is private, needs no place and keeps its details', async () => {
   const { page } = await openSignedInPhone(app);
   await openCollection(page);
-  await pressButton(page, 'Add a set');
+  // The empty state repeats the header's button once the collection has loaded.
+  await getButton(page, 'Add a set').first().click();
   await getTextbox(page, 'Model or description').fill('BVM in the den');
   await pressButton(page, 'Add private details');
   await getTextbox(page, 'Serial number').fill('0020417');
