@@ -9,6 +9,13 @@ function containsName(text, name) {
   return getNameKey(text).includes(getNameKey(name));
 }
 
+/** A space leaves a number's end in doubt. The reader would cut a number at a slash. */
+function labelModelNumber(title, modelNumber) {
+  return modelNumber === '' || modelNumber.includes('/')
+    ? title
+    : title.replace(modelNumber, () => `model ${modelNumber.replaceAll(' ', '-')}`);
+}
+
 /**
  * Returns `{title, model}` for a row's Name, Brand and Model cells. Without a catalog model, the
  * title takes in the brand and number, so that they are kept and link when the catalog gains them.
@@ -24,9 +31,10 @@ export function identifySet({ title = '', brand: brandText = '', modelNumber = '
     return { title, model };
   }
   // The reader takes a number of no known scheme only after the brand or the word "model".
-  const names = containsName(title, modelNumber)
+  const plainNames = containsName(title, modelNumber)
     ? [title]
     : [joinNames(title, modelNumber), joinNames(title, 'model', modelNumber)];
+  const names = [...plainNames, labelModelNumber(plainNames[0], modelNumber)];
   const fullNames = names.map((name) =>
     titleReading.brand || containsName(name, brand) ? name : joinNames(brand, name),
   );

@@ -155,7 +155,7 @@ export function hasClearBoundaries(title, terms, link) {
     !isTruncated &&
     !SERIES_WORDS.has(getClauseNeighbor(terms, endIndex, 1)?.text) &&
     !JOINED_WORD_PATTERN.test(link.modelNumber ?? '') &&
-    !hasPossiblePrefix(terms, startIndex) &&
+    (Boolean(link.model) || !hasPossiblePrefix(terms, startIndex)) &&
     !hasPossibleSuffix(terms, endIndex, link) &&
     !hasDoubtfulEnd
   );
